@@ -1,0 +1,91 @@
+#include "Commands.h"
+
+#include "Outbox.h"
+#include "Parser.h"
+#include "Pins.h"
+#include "Session.h"
+
+namespace commands {
+namespace {
+// Once the app has spoken, a bare M or W is more likely a damaged frame than a person typing.
+bool requiresChecks;
+
+void queueReading(char tag, const Command &command) {
+  if (command.isAnalog) return outbox::add(tag, Reply::AnalogInput, command.pin);
+  const PinState &state = pins::stateOf(command.pin);
+  if (state.isOutput() && !state.isDriven && tag != NO_TAG) {
+    outbox::add(tag, Reply::Undriven, command.pin);
+  } else if (state.mode == Mode::Pwm || state.mode == Mode::Servo) {
+    outbox::add(tag, Reply::WrittenValue, command.pin, state.value);
+  } else if (state.isDriven) {
+    outbox::add(tag, Reply::WrittenLevel, command.pin, state.value);
+  } else {
+    outbox::add(tag, Reply::DigitalInput, command.pin);
+  }
+}
+
+Refusal changeAnalogPin(const Command &command) {
+  if (command.verb == 'W') return Refusal::NotAnOutput;
+  if (command.verb == 'O') return Refusal::OptionNotInMode;
+  return Mode(command.argument) == Mode::Analog ? Refusal::None : Refusal::ModeNotOnPin;
+}
+
+Refusal changePin(const Command &command) {
+  if (command.verb == 'M' && !isMode(command.argument)) return Refusal::UnknownMode;
+  if (command.isAnalog) return changeAnalogPin(command);
+  if (command.verb == 'M') return pins::setMode(command.pin, Mode(command.argument));
+  if (command.verb == 'O') return pins::setOptions(command.pin, command.argument);
+  return pins::write(command.pin, command.argument);
+}
+
+Refusal run(char tag, const Command &command) {
+  switch (command.verb) {
+    case 'H':
+      outbox::add(tag, Reply::Hello);
+      return Refusal::None;
+    case 'V':
+      outbox::add(tag, Reply::Abilities, 0, session::isFresh());
+      return Refusal::None;
+    case 'B':
+      outbox::add(tag, Reply::Beat);
+      return Refusal::None;
+    case 'X':
+      session::close();
+      outbox::add(tag, Reply::Closed);
+      return Refusal::None;
+    case 'R':
+      queueReading(tag, command);
+      return Refusal::None;
+  }
+  if (tag == NO_TAG) return requiresChecks ? Refusal::Unchecked : changePin(command);
+
+  const Refusal refusal = changePin(command);
+  if (refusal == Refusal::None) {
+    const bool tellsOptions = command.verb != 'W' && !command.isAnalog;
+    outbox::add(tag, Reply::Done, 0, tellsOptions ? pins::stateOf(command.pin).options : 0);
+  }
+  return refusal;
+}
+
+bool admit(char tag, char verb) {
+  // During a session any bare line but a hello is the remains of a damaged frame.
+  if (tag == NO_TAG) return verb == 'H' || !session::isOpen();
+  requiresChecks = true;
+  if (verb == 'V') {
+    session::open(tag);
+    return true;
+  }
+  if (session::isOpen()) return session::advance(tag);
+  outbox::add(tag, Reply::Closed);
+  return false;
+}
+}
+
+void handle(const Line &line) {
+  Command command = {};
+  Refusal refusal = line.isTooLong ? Refusal::TooLong : parse(line.text, line.tag != NO_TAG, command);
+  if (!admit(line.tag, refusal == Refusal::None ? command.verb : 0)) return;
+  if (refusal == Refusal::None) refusal = run(line.tag, command);
+  if (refusal != Refusal::None) outbox::add(line.tag, Reply::Error, 0, uint8_t(refusal));
+}
+}

@@ -1,0 +1,96 @@
+#include "Inputs.h"
+
+#include "Board.h"
+
+namespace inputs {
+namespace {
+constexpr uint8_t BOUNCE_MS = 20;
+// Each edge heats a pin by one and each interval cools it by one, so up to 15 edges a second
+// stay calm: faster than a finger, slower than mains hum on a floating pin.
+constexpr uint8_t COOLING_MS = 64;
+constexpr uint8_t CHATTER_HEAT = 6;
+
+struct Watch {
+  bool isWatched : 1;
+  bool level : 1;
+  bool reportedLevel : 1;
+  bool hasUnreportedEdge : 1;
+  bool isBouncing : 1;
+  bool isChattering : 1;
+  uint8_t heat;
+  uint8_t edgeAt;
+  uint8_t quietIntervals;
+};
+
+Watch watches[DIGITAL_COUNT];
+uint8_t cooledAt;
+bool isListening;
+
+void startAfresh(uint8_t pin) {
+  Watch &watch = watches[pin - FIRST_DIGITAL];
+  watch.level = watch.reportedLevel = levelOf(pin);
+  watch.hasUnreportedEdge = watch.isBouncing = false;
+}
+
+void sample(Watch &watch, uint8_t pin, uint8_t now) {
+  if (watch.isBouncing && uint8_t(now - watch.edgeAt) <= BOUNCE_MS) return;
+  watch.isBouncing = levelOf(pin) != watch.level;
+  if (!watch.isBouncing) return;
+  watch.level = !watch.level;
+  watch.edgeAt = now;
+  if (watch.heat < CHATTER_HEAT) watch.heat++;
+  if (watch.heat == CHATTER_HEAT) watch.isChattering = true;
+  // A chattering pin's turn may be seconds away, and by then a latched edge would be a lie.
+  watch.hasUnreportedEdge = !watch.isChattering;
+}
+
+void cool(Watch &watch) {
+  if (watch.heat > 0) watch.heat--;
+  if (watch.heat == 0) watch.isChattering = false;
+  if (watch.quietIntervals < UINT8_MAX) watch.quietIntervals++;
+}
+}
+
+void watch(uint8_t pin, bool isWatched) {
+  Watch &watch = watches[pin - FIRST_DIGITAL];
+  if (isWatched && !watch.isWatched) startAfresh(pin);
+  watch.isWatched = isWatched;
+}
+
+void scan(bool hasListener) {
+  const bool isNewListener = hasListener && !isListening;
+  isListening = hasListener;
+  if (!hasListener) return;
+  const uint8_t now = millis();
+  const bool isCoolingDue = uint8_t(now - cooledAt) >= COOLING_MS;
+  if (isCoolingDue) cooledAt = now;
+  uint8_t pin = FIRST_DIGITAL;
+  for (Watch &watch : watches) {
+    if (watch.isWatched) {
+      if (isNewListener) startAfresh(pin);
+      sample(watch, pin, now);
+      if (isCoolingDue) cool(watch);
+    }
+    pin++;
+  }
+}
+
+uint8_t nextWithNews(bool chattering) {
+  const Watch *best = nullptr;
+  for (const Watch &watch : watches) {
+    if (!watch.isWatched || watch.isChattering != chattering) continue;
+    const bool hasNews = watch.hasUnreportedEdge || watch.level != watch.reportedLevel;
+    if (hasNews && (!best || watch.quietIntervals > best->quietIntervals)) best = &watch;
+  }
+  return best ? FIRST_DIGITAL + (best - watches) : NO_PIN;
+}
+
+bool takeLevel(uint8_t pin) {
+  Watch &watch = watches[pin - FIRST_DIGITAL];
+  if (!watch.isWatched || !isListening) return levelOf(pin);
+  watch.reportedLevel = watch.hasUnreportedEdge ? !watch.reportedLevel : watch.level;
+  watch.hasUnreportedEdge = false;
+  watch.quietIntervals = 0;
+  return watch.reportedLevel;
+}
+}

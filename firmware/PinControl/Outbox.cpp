@@ -1,0 +1,65 @@
+#include "Outbox.h"
+
+#include "Board.h"
+#include "Inputs.h"
+#include "Radio.h"
+#include "Session.h"
+
+namespace outbox {
+namespace {
+// Room for a pasted read of every pin. The app never has more than eight lines unanswered.
+constexpr uint8_t QUEUE_SIZE = DIGITAL_COUNT + ANALOG_COUNT;
+// A push takes 14 ms at 9600 baud and is charged 21, which leaves replies a third of the wire.
+constexpr uint8_t PUSH_COST_MS = 21;
+constexpr uint8_t PUSH_CREDIT_MS = 2 * PUSH_COST_MS;
+// All chattering pins together get one push in this time.
+constexpr uint8_t CHATTER_GAP_MS = 120;
+
+Message queue[QUEUE_SIZE];
+uint8_t first, count;
+uint8_t pushDebtMs, chatterDebtMs;
+uint8_t paidAt;
+
+void payDebts() {
+  const uint8_t elapsed = uint8_t(millis()) - paidAt;
+  paidAt += elapsed;
+  pushDebtMs -= min(pushDebtMs, elapsed);
+  chatterDebtMs -= min(chatterDebtMs, elapsed);
+}
+
+void send(const Message &message) {
+  char frame[FRAME_SIZE];
+  radio::write(frame, composeFrame(frame, message));
+}
+
+bool push(bool chattering) {
+  const uint8_t pin = inputs::nextWithNews(chattering);
+  if (pin == NO_PIN) return false;
+  send({session::pushTag(), Reply::DigitalInput, pin, 0});
+  session::countPush();
+  pushDebtMs += PUSH_COST_MS;
+  if (chattering) chatterDebtMs = CHATTER_GAP_MS;
+  return true;
+}
+}
+
+// When full, the reply is dropped. Pausing the input instead would overflow the UART's buffer,
+// and a byte lost there can turn one pin's name into another's.
+void add(char tag, Reply reply, uint8_t pin, uint8_t value) {
+  if (count < QUEUE_SIZE) queue[(first + count++) % QUEUE_SIZE] = {tag, reply, pin, value};
+}
+
+void sendNext() {
+  payDebts();
+  if (!radio::isReady()) return;
+  const bool mayPush = session::isOpen() && pushDebtMs <= PUSH_CREDIT_MS;
+  if (mayPush && push(false)) return;
+  if (count > 0) {
+    send(queue[first]);
+    first = (first + 1) % QUEUE_SIZE;
+    count--;
+  } else if (mayPush && pushDebtMs == 0 && chatterDebtMs == 0) {
+    push(true);
+  }
+}
+}

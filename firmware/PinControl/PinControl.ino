@@ -1,0 +1,46 @@
+// Companion sketch of the Arduino Pin Control app. It needs no library installed.
+
+// ---- Settings ---------------------------------------------------------------
+// SERIAL_MODULE: HM-10 and clones, HM-11, Bluefruit UART, BLE Mini, on pins 0 and 1.
+// BLUEFRUIT_SPI: Bluefruit SPI Friend, Bluefruit Shield, Feather 32u4 Bluefruit.
+#define MODULE SERIAL_MODULE
+// A serial module's speed: 9600 for most, 57600 for BLE Mini, 115200 for some clones.
+#define BAUD_RATE 9600
+// -----------------------------------------------------------------------------
+
+#define SERIAL_MODULE 1
+#define BLUEFRUIT_SPI 2
+
+#if MODULE == SERIAL_MODULE
+#include "SerialRadio.h"
+#elif MODULE == BLUEFRUIT_SPI
+#include "BluefruitRadio.h"
+#else
+#error "MODULE must be SERIAL_MODULE or BLUEFRUIT_SPI"
+#endif
+
+#include "Commands.h"
+#include "Inputs.h"
+#include "LineReader.h"
+#include "Outbox.h"
+#include "Pulses.h"
+#include "Session.h"
+
+void setup() {
+  pulses::begin();
+  radio::begin();
+  outbox::add(NO_TAG, Reply::Hello);
+}
+
+void loop() {
+  radio::service();
+  // Before any line is read, so that a write held up by a stalled radio meets a closed session.
+  session::closeIfSilent();
+  inputs::scan(session::isOpen());
+  // A pin that is finishing its last servo pulse must not be given a new job yet.
+  if (!pulses::isFinishing()) {
+    Line line = {};
+    if (lineReader::poll(line)) commands::handle(line);
+  }
+  outbox::sendNext();
+}

@@ -1,0 +1,29 @@
+// The mode, options and value of each digital pin, and the only code that starts or stops driving one.
+#pragma once
+#include "Refusal.h"
+
+enum class Mode : uint8_t { None = 0, Output = 'O', Pwm = 'P', Servo = 'S', Input = 'I', Analog = 'A' };
+
+inline bool isMode(char letter) { return letter && strchr_P(PSTR("OPSIA"), letter); }
+
+constexpr uint8_t OPTION_PULL_UP = 1;
+constexpr uint8_t OPTION_MUTED = 2;
+constexpr uint8_t OPTION_FAIL_SAFE = 4;
+constexpr uint8_t OPTION_OFF_IS_HIGH = 8;
+
+struct PinState {
+  Mode mode;
+  uint8_t options : 4;
+  bool isDriven : 1;
+  uint8_t value;
+
+  bool isOutput() const { return mode == Mode::Output || mode == Mode::Pwm || mode == Mode::Servo; }
+};
+
+namespace pins {
+const PinState &stateOf(uint8_t pin);
+Refusal setMode(uint8_t pin, Mode mode);
+Refusal setOptions(uint8_t pin, uint8_t options);
+Refusal write(uint8_t pin, uint8_t value);
+void tripFailSafes();
+}

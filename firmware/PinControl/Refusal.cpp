@@ -1,0 +1,18 @@
+#include "Refusal.h"
+
+PGM_P describe(Refusal refusal) {
+  switch (refusal) {
+    case Refusal::TooLong: return PSTR("line too long");
+    case Refusal::UnknownCommand: return PSTR("unknown command");
+    case Refusal::UnknownPin: return PSTR("unknown pin");
+    case Refusal::SerialPin: return PSTR("pin reserved for serial");
+    case Refusal::RadioPin: return PSTR("pin reserved for radio");
+    case Refusal::UnknownMode: return PSTR("unknown mode");
+    case Refusal::ModeNotOnPin: return PSTR("pin lacks that mode");
+    case Refusal::NotAnOutput: return PSTR("set mode O, P or S first");
+    case Refusal::OutOfRange: return PSTR("value out of range");
+    case Refusal::OptionNotInMode: return PSTR("mode lacks that option");
+    case Refusal::Unchecked: return PSTR("checks are on until reset");
+    default: return PSTR("malformed line");
+  }
+}

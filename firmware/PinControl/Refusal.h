@@ -1,0 +1,22 @@
+// Why a line changed nothing.
+#pragma once
+#include <Arduino.h>
+
+enum class Refusal : uint8_t {
+  None,
+  TooLong,
+  Malformed,
+  UnknownCommand,
+  UnknownPin,
+  SerialPin,
+  RadioPin,
+  UnknownMode,
+  ModeNotOnPin,
+  NotAnOutput,
+  OutOfRange,
+  OptionNotInMode,
+  Unchecked,
+};
+
+// The text for the E line, in flash.
+PGM_P describe(Refusal refusal);

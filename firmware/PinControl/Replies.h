@@ -1,0 +1,28 @@
+// The text of every line that the board sends.
+#pragma once
+#include <Arduino.h>
+
+enum class Reply : uint8_t {
+  Hello,
+  Abilities,
+  Done,
+  Beat,
+  Closed,
+  Error,
+  // Inputs are sampled as the line leaves, so that no reply is older than a push ahead of it.
+  DigitalInput,
+  AnalogInput,
+  WrittenLevel,
+  WrittenValue,
+  Undriven,
+};
+
+struct Message {
+  char tag;
+  Reply reply;
+  uint8_t pin;
+  uint8_t value;
+};
+
+// Writes the line, with its check line if it has a tag, and returns their length.
+uint8_t composeFrame(char *frame, const Message &message);

@@ -1,0 +1,53 @@
+#include "Session.h"
+
+#include "Pins.h"
+
+namespace session {
+namespace {
+constexpr uint16_t SILENCE_MS = 900;
+constexpr uint8_t COMMAND_TAGS = 26;
+constexpr uint8_t PUSH_TAGS = 10;
+
+bool opened;
+bool used;
+char lastTag;
+uint8_t pushCount;
+uint16_t heardAt;
+
+void hear(char tag) {
+  lastTag = tag;
+  heardAt = millis();
+}
+}
+
+void open(char tag) {
+  if (!opened) pushCount = 0;
+  opened = true;
+  hear(tag);
+}
+
+void close() {
+  opened = false;
+  pins::tripFailSafes();
+}
+
+void closeIfSilent() {
+  if (opened && uint16_t(uint16_t(millis()) - heardAt) > SILENCE_MS) close();
+}
+
+bool isOpen() { return opened; }
+
+bool isFresh() { return !used; }
+
+bool advance(char tag) {
+  const uint8_t ahead = uint8_t(tag + COMMAND_TAGS - lastTag) % COMMAND_TAGS;
+  if (ahead == 0 || ahead > COMMAND_TAGS / 2) return false;
+  used = true;
+  hear(tag);
+  return true;
+}
+
+char pushTag() { return '0' + pushCount; }
+
+void countPush() { pushCount = (pushCount + 1) % PUSH_TAGS; }
+}

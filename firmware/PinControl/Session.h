@@ -1,0 +1,18 @@
+// The app's hold on the board. It lapses with silence, which trips the fail-safe, and nothing
+// is obeyed again until the app has opened a new one and so knows of the trip.
+#pragma once
+#include <Arduino.h>
+
+namespace session {
+void open(char tag);
+void close();
+void closeIfSilent();
+bool isOpen();
+// True from boot until a session has carried a command: the app must set every pin up again.
+bool isFresh();
+// Accepts a command's tag, unless it is a repeat of one already seen.
+bool advance(char tag);
+// The tag that the next pushed input will carry.
+char pushTag();
+void countPush();
+}
