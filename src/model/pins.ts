@@ -1,0 +1,77 @@
+import { catalogueOf, type CataloguePin } from './boards';
+import type { BoardProfile, PinConfig, PinMode, PinSetup } from './types';
+
+export const ANALOG_MAX = 1023;
+export const DEFAULT_VREF = 5;
+export const LOW_VOLTAGE_VREF = 3.3;
+
+export const MAX_VALUE: Record<PinMode, number> = {
+  OUTPUT: 1,
+  PWM: 255,
+  SERVO: 180,
+  INPUT: 1,
+  ANALOG: ANALOG_MAX,
+};
+
+export type PinSwitch = 'pullUp' | 'activeLow' | 'failSafe';
+
+export const SWITCHES_IN_MODE: Record<PinMode, PinSwitch[]> = {
+  OUTPUT: ['activeLow', 'failSafe'],
+  PWM: ['failSafe'],
+  SERVO: [],
+  INPUT: ['pullUp', 'activeLow'],
+  ANALOG: [],
+};
+
+export const SWITCHES_OFF: Record<PinSwitch, boolean> = { pullUp: false, activeLow: false, failSafe: false };
+
+export const pinIdOf = (boardId: string, pinKey: string) => `${boardId}:${pinKey}`;
+
+export const isWritable = (mode: PinMode) => mode === 'OUTPUT' || mode === 'PWM' || mode === 'SERVO';
+
+export function allowedModes({ kind, pwmCapable }: CataloguePin): PinMode[] {
+  if (kind === 'ANALOG') return ['ANALOG'];
+  return pwmCapable ? ['OUTPUT', 'PWM', 'SERVO', 'INPUT'] : ['OUTPUT', 'INPUT'];
+}
+
+export const clampValue = (mode: PinMode, value: number) =>
+  Math.min(MAX_VALUE[mode], Math.max(0, Math.round(value) || 0));
+
+type Polarity = Pick<PinSetup, 'mode' | 'activeLow'>;
+
+/** A servo has no off: it holds its angle. */
+export function offValueOf({ mode, activeLow }: Polarity): number | null {
+  if (mode === 'OUTPUT') return activeLow ? 1 : 0;
+  return mode === 'PWM' ? 0 : null;
+}
+
+export const isOn = ({ activeLow }: Polarity, level: number) => level === (activeLow ? 0 : 1);
+
+export const levelFor = ({ activeLow }: Polarity, on: boolean) => (on === activeLow ? 0 : 1);
+
+export function isNearerOff(pin: Polarity, value: number, than: number): boolean {
+  const off = offValueOf(pin);
+  return off !== null && Math.abs(value - off) < Math.abs(than - off);
+}
+
+export const voltsOf = (value: number, vRef: number) => ((value / ANALOG_MAX) * vRef).toFixed(2);
+
+export function defaultPins({
+  id: boardId,
+  boardType,
+  abilities,
+}: Pick<BoardProfile, 'id' | 'boardType' | 'abilities'>): PinConfig[] {
+  return catalogueOf(boardType).map((pin, order) => ({
+    ...pin,
+    ...SWITCHES_OFF,
+    id: pinIdOf(boardId, pin.pinKey),
+    boardId,
+    label: pin.pinKey,
+    mode: pin.kind === 'ANALOG' ? 'ANALOG' : pin.pinKey === 'D13' ? 'OUTPUT' : 'INPUT',
+    visible: true,
+    order,
+    displayType: pin.kind === 'ANALOG' ? 'CHART' : null,
+    vRef: abilities?.lowVoltage ? LOW_VOLTAGE_VREF : DEFAULT_VREF,
+    windowSize: 60,
+  }));
+}

@@ -1,0 +1,101 @@
+import type { Abilities, ConnectionState } from '../../model/types';
+import { isRadioProblem, type ConnectProblem, type RadioProblem } from '../transport/types';
+
+export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
+
+export type Problem = ConnectProblem | 'linkLost';
+
+/** `retry` counts from 1; 0 is an attempt that the user or auto-connect started. */
+export type Phase =
+  | { name: 'idle'; problem: Problem | null }
+  | { name: 'connecting'; retry: number; problem: Problem | null }
+  | { name: 'greeting'; retry: number }
+  /** The link stays open and the hellos go on. */
+  | { name: 'noSketch'; retry: number }
+  | { name: 'wrongBoard'; reported: string }
+  | { name: 'connected'; abilities: Abilities }
+  | { name: 'waiting'; retry: number; problem: Problem }
+  /** Retrying is pointless until the user changes something on the phone. */
+  | { name: 'blocked'; problem: RadioProblem }
+  /** Wanted, but the app is in the background. */
+  | { name: 'parked' };
+
+export type ConnectionEvent =
+  | { type: 'open' | 'close' | 'connected' | 'silence' | 'retryDue' | 'dropped' }
+  | { type: 'radioOn' | 'radioOff' | 'background' | 'foreground' }
+  | { type: 'failed'; problem: ConnectProblem }
+  | { type: 'greeted'; abilities: Abilities }
+  | { type: 'wrongBoard'; reported: string };
+
+export const IDLE: Phase = { name: 'idle', problem: null };
+
+function afterFailure(phase: Phase, problem: Problem, inBackground: boolean): Phase {
+  if (isRadioProblem(problem)) return { name: 'blocked', problem };
+  if (inBackground) return { name: 'parked' };
+  const retry = ('retry' in phase ? phase.retry : 0) + 1;
+  const isHopeless = problem === 'forgotten' || problem === 'noSerialService';
+  return isHopeless || retry > RETRY_DELAYS_MS.length
+    ? { name: 'idle', problem }
+    : { name: 'waiting', retry, problem };
+}
+
+export const isGreeting = (phase: Phase) => phase.name === 'greeting' || phase.name === 'noSketch';
+
+export const holdsLink = (phase: Phase) =>
+  isGreeting(phase) ||
+  phase.name === 'connecting' ||
+  phase.name === 'connected' ||
+  phase.name === 'wrongBoard';
+
+/** Returns the same object for an event that means nothing in this phase. */
+export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: boolean): Phase {
+  const attempt: Phase = inBackground ? { name: 'parked' } : { name: 'connecting', retry: 0, problem: null };
+  switch (event.type) {
+    case 'open':
+      return attempt;
+    case 'close':
+      return IDLE;
+    case 'connected':
+      return phase.name === 'connecting' ? { name: 'greeting', retry: phase.retry } : phase;
+    case 'silence':
+      return phase.name === 'greeting' ? { name: 'noSketch', retry: phase.retry } : phase;
+    case 'greeted':
+      return isGreeting(phase) ? { name: 'connected', abilities: event.abilities } : phase;
+    case 'wrongBoard':
+      return isGreeting(phase) ? { name: 'wrongBoard', reported: event.reported } : phase;
+    case 'failed':
+      return phase.name === 'connecting' ? afterFailure(phase, event.problem, inBackground) : phase;
+    case 'dropped':
+      return holdsLink(phase) ? afterFailure(phase, 'linkLost', inBackground) : phase;
+    case 'retryDue':
+      return phase.name === 'waiting' ? { ...phase, name: 'connecting' } : phase;
+    case 'radioOff':
+      return phase.name === 'idle' ? phase : { name: 'blocked', problem: 'bluetoothOff' };
+    case 'radioOn':
+      return phase.name === 'blocked' ? attempt : phase;
+    case 'background':
+      return isGreeting(phase) || phase.name === 'connecting' || phase.name === 'waiting'
+        ? { name: 'parked' }
+        : phase;
+    case 'foreground':
+      return phase.name === 'parked' || phase.name === 'blocked' ? attempt : phase;
+  }
+}
+
+export function connectionStateOf(phase: Phase): ConnectionState {
+  switch (phase.name) {
+    case 'connecting':
+      return 'CONNECTING';
+    case 'greeting':
+      return 'HANDSHAKING';
+    case 'connected':
+      return 'CONNECTED';
+    case 'idle':
+    case 'parked':
+      return 'DISCONNECTED';
+    case 'waiting':
+      return phase.problem === 'linkLost' ? 'DISCONNECTED' : 'ERROR';
+    default:
+      return 'ERROR';
+  }
+}

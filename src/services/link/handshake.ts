@@ -1,0 +1,86 @@
+import type { Abilities } from '../../model/types';
+import { Alarm, type Cancel, type Clock } from '../clock';
+import { checkLineFor, COMMAND_TAGS, FrameReader, isCheckLine } from '../protocol/checks';
+import { parseReport } from '../protocol/reports';
+import type { Transport } from '../transport/types';
+
+export interface Greeting {
+  board: string;
+  abilities: Abilities;
+  /** The board has restarted since an app last used it. */
+  fresh: boolean;
+}
+
+interface HandshakeListener {
+  onGreeting(greeting: Greeting): void;
+  /** Three seconds without an OK. The hellos go on. */
+  onSilence(): void;
+}
+
+const SILENCE_MS = 3000;
+const REPEAT_MS = 400;
+// Between an OK and the next question, so that a burst of late OKs counts once.
+const ROUND_GAP_MS = 60;
+// A board is taken to lack the checks only after it has answered this many hellos and not one
+// of the questions in front of them.
+const ROUNDS = 5;
+const ROUNDS_IF_KNOWN_TO_CHECK = 20;
+
+const PLAIN: Abilities = { checked: false, lowVoltage: false, radioPins: [] };
+
+/** Says hello until the sketch answers, then finds out whether it knows the checked protocol. */
+export function startHandshake(
+  transport: Pick<Transport, 'write' | 'onLine'>,
+  clock: Clock,
+  knownToCheck: boolean,
+  listener: HandshakeListener,
+): Cancel {
+  const frames = new FrameReader();
+  const repeat = new Alarm(clock);
+  const silence = new Alarm(clock);
+  let roundsLeft = knownToCheck ? ROUNDS_IF_KNOWN_TO_CHECK : ROUNDS;
+  let heardHello = false;
+  let awaitsRound = false;
+
+  function ask() {
+    awaitsRound = heardHello;
+    repeat.set(REPEAT_MS, ask);
+    if (heardHello) transport.write(checkLineFor(COMMAND_TAGS.charAt(0), 'V'), 'V', 'H');
+    else transport.write('H');
+  }
+
+  function onHello(board: string) {
+    silence.set(SILENCE_MS, listener.onSilence);
+    if (!heardHello) {
+      heardHello = true;
+      ask();
+    } else if (awaitsRound) {
+      awaitsRound = false;
+      if (--roundsLeft > 0) repeat.set(ROUND_GAP_MS, ask);
+      else finish({ board, abilities: PLAIN, fresh: false });
+    }
+  }
+
+  const stopListening = transport.onLine((line) => {
+    if (isCheckLine(line)) roundsLeft = ROUNDS_IF_KNOWN_TO_CHECK;
+    const frame = frames.read(line);
+    const report = frame && parseReport(frame.line);
+    if (report?.kind === 'hello') onHello(report.board);
+    else if (report?.kind === 'opened' && frame?.tag && heardHello) finish(report);
+  });
+
+  function stop() {
+    stopListening();
+    repeat.clear();
+    silence.clear();
+  }
+
+  function finish({ board, abilities, fresh }: Greeting) {
+    stop();
+    listener.onGreeting({ board, abilities, fresh });
+  }
+
+  silence.set(SILENCE_MS, listener.onSilence);
+  ask();
+  return stop;
+}

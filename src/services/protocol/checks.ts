@@ -1,0 +1,35 @@
+import crc16ccitt from 'crc/calculators/crc16ccitt';
+
+export const COMMAND_TAGS = 'abcdefghijklmnopqrstuvwxyz';
+export const PUSH_TAGS = '0123456789';
+
+const CHECK_LINE = /^[a-z0-9][0-9A-F]{4}$/;
+const encoder = new TextEncoder();
+
+export const isCheckLine = (line: string) => CHECK_LINE.test(line);
+
+export function checkLineFor(tag: string, line: string): string {
+  const crc = crc16ccitt(encoder.encode(tag + line));
+  return tag + crc.toString(16).toUpperCase().padStart(4, '0');
+}
+
+export interface Frame {
+  line: string;
+  /** Null for a bare line. */
+  tag: string | null;
+}
+
+/** Pairs each line with the check line in front of it. */
+export class FrameReader {
+  private heldCheck: string | null = null;
+
+  /** Null for a check line, and for a line whose check fails. */
+  read(line: string): Frame | null {
+    const check = this.heldCheck;
+    this.heldCheck = isCheckLine(line) ? line : null;
+    if (this.heldCheck) return null;
+    if (check === null) return { line, tag: null };
+    const tag = check.charAt(0);
+    return checkLineFor(tag, line) === check ? { line, tag } : null;
+  }
+}
