@@ -1,0 +1,117 @@
+import { PinState } from 'avr8js';
+import type { Build } from '../../scripts/lib/firmware';
+import { Listeners } from '../../src/services/listeners';
+import type { EmulatedClock } from '../emulatedClock';
+import { Core } from './core';
+import { HARDWARE } from './layouts';
+
+export type Drive = 'low' | 'high' | 'released' | 'pulledUp';
+
+export interface PinChange {
+  pinKey: string;
+  drive: Drive;
+  at: number;
+}
+
+const DRIVES: Record<PinState, Drive> = {
+  [PinState.Low]: 'low',
+  [PinState.High]: 'high',
+  [PinState.Input]: 'released',
+  [PinState.InputPullUp]: 'pulledUp',
+};
+
+interface Pin {
+  pinKey: string;
+  port: string;
+  bit: number;
+  drive: Drive;
+  applied: number | null;
+}
+
+/** An emulated board running a compiled sketch, seen from its pins. */
+export class Chip {
+  /** Every change of a pin's drive, to the instruction. */
+  readonly changes = new Listeners<PinChange>();
+  readonly starts = new Listeners<Core>();
+  core: Core | null = null;
+  private readonly pins: Map<string, Pin>;
+  private readonly analog = new Map<string, number>();
+  private cancelBoot = () => {};
+
+  constructor(
+    readonly build: Build,
+    private readonly clock: EmulatedClock,
+  ) {
+    const pins = HARDWARE[build].layout.digital.map((name, index): Pin => ({
+      pinKey: `D${index + 2}`,
+      port: name.charAt(0),
+      bit: Number(name.charAt(1)),
+      drive: 'released',
+      applied: null,
+    }));
+    this.pins = new Map(pins.map((pin) => [pin.pinKey, pin]));
+    clock.chips.add(this);
+  }
+
+  get now(): number {
+    return this.core?.nowMs ?? this.clock.now();
+  }
+
+  runUntil(ms: number): void {
+    this.core?.runUntil(ms);
+  }
+
+  powerOff(): void {
+    this.cancelBoot();
+    this.core = null;
+    for (const pin of this.pins.values()) this.setDrive(pin, 'released');
+  }
+
+  /** Starts the sketch after the time that a bootloader would take. */
+  reset(bootloaderMs = 0): void {
+    this.powerOff();
+    this.cancelBoot = this.clock.wireAfter(bootloaderMs, () => this.start());
+  }
+
+  drive(pinKey: string): Drive {
+    return this.pin(pinKey).drive;
+  }
+
+  /** Puts a level, or on an analog pin 0-1023, on a pin. Null disconnects it. */
+  apply(pinKey: string, value: number | null): void {
+    if (pinKey.startsWith('A')) return void this.analog.set(pinKey, value ?? 0);
+    const pin = this.pin(pinKey);
+    pin.applied = value;
+    this.feed(pin);
+  }
+
+  private pin(pinKey: string): Pin {
+    const pin = this.pins.get(pinKey);
+    if (!pin) throw new Error(`${this.build} has no pin ${pinKey}`);
+    return pin;
+  }
+
+  private start(): void {
+    const core = new Core(this.build, this.clock.now(), (index) => this.analog.get(`A${index}`) ?? 0);
+    this.core = core;
+    for (const [name, port] of core.ports) {
+      const pins = [...this.pins.values()].filter((pin) => pin.port === name);
+      pins.forEach((pin) => this.feed(pin));
+      port.addListener(() => pins.forEach((pin) => this.setDrive(pin, DRIVES[port.pinState(pin.bit)])));
+    }
+    this.starts.emit(core);
+  }
+
+  private setDrive(pin: Pin, drive: Drive): void {
+    if (drive === pin.drive) return;
+    pin.drive = drive;
+    this.feed(pin);
+    this.changes.emit({ pinKey: pin.pinKey, drive, at: this.now });
+  }
+
+  private feed(pin: Pin): void {
+    this.core?.ports
+      .get(pin.port)
+      ?.setPin(pin.bit, pin.applied === null ? pin.drive === 'pulledUp' : pin.applied === 1);
+  }
+}

@@ -1,0 +1,94 @@
+import type { Build } from '../scripts/lib/firmware';
+import { Chip } from './chip/chip';
+import { HARDWARE } from './chip/layouts';
+import { EmulatedClock } from './emulatedClock';
+import { Phone } from './phone/phone';
+import type { BoardPort } from './radio/boardPort';
+import { hm10Gatt, NORDIC_GATT } from './radio/gatt';
+import { RadioModule, type Identity } from './radio/radioModule';
+import { SdepPort } from './radio/sdepPort';
+import { SerialPort } from './radio/serialPort';
+import type { Random } from './random';
+
+const FLOATING_TOGGLE_MS = 10;
+
+interface BoardOptions extends Partial<Identity> {
+  baud?: number;
+}
+
+/** A chip running a compiled sketch, behind its module. */
+export class Board {
+  readonly chip: Chip;
+  readonly port: SerialPort | SdepPort;
+  readonly module: RadioModule;
+  /** Every byte that the module has passed to the board. */
+  private received = '';
+
+  constructor(
+    readonly build: Build,
+    private readonly clock: EmulatedClock,
+    { baud, ...identity }: BoardOptions,
+  ) {
+    const isSpi = build === 'feather' || build.endsWith('-spi');
+    this.chip = new Chip(build, clock);
+    this.port = isSpi ? new SdepPort(this.chip) : new SerialPort(this.chip, clock, baud);
+    this.module = new RadioModule(this.port, clock, { gatt: isSpi ? NORDIC_GATT : hm10Gatt(), ...identity });
+    this.module.traffic.add(({ packet, direction }) => direction === 'toBoard' && (this.received += packet));
+    this.chip.reset();
+  }
+
+  get boardType() {
+    return HARDWARE[this.build].boardType;
+  }
+
+  /** The lines passed to the board since the last call. */
+  takeLines(): string[] {
+    const lines = this.received.split('\n');
+    this.received = lines.pop() ?? '';
+    return lines;
+  }
+
+  powerOff(): void {
+    this.chip.powerOff();
+    this.module.isReachable = false;
+  }
+
+  powerOn(): void {
+    this.module.dropLink();
+    this.module.isReachable = true;
+    this.chip.reset();
+  }
+
+  /** Lets an input float until the returned function is called. */
+  float(pinKey: string, random: Random): () => void {
+    let level = 0;
+    const toggle = () => {
+      this.chip.apply(pinKey, (level ^= 1));
+      cancel = this.clock.wireAfter(FLOATING_TOGGLE_MS, toggle);
+    };
+    let cancel = this.clock.wireAfter(random.between(0, 2 * FLOATING_TOGGLE_MS), toggle);
+    return () => cancel();
+  }
+}
+
+/** A phone and the boards around it, on emulated time. */
+export class Rig {
+  readonly clock = new EmulatedClock();
+  readonly phone: Phone;
+
+  constructor(os?: Phone['os']) {
+    this.phone = new Phone(this.clock, os);
+  }
+
+  addBoard(build: Build, options: BoardOptions = {}): Board {
+    const board = new Board(build, this.clock, options);
+    this.phone.modules.push(board.module);
+    return board;
+  }
+
+  addModule(port: BoardPort, identity: Partial<Identity> = {}): RadioModule {
+    const module = new RadioModule(port, this.clock, identity);
+    this.phone.modules.push(module);
+    return module;
+  }
+}
