@@ -5,7 +5,7 @@ import { run } from './shell';
 const DEBIAN_CORE = '/usr/share/arduino/hardware/arduino/avr';
 
 function onPath(...names: string[]): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return names
     .flatMap((name) =>
       folders.flatMap((folder) => [path.join(folder, name), path.join(folder, `${name}.exe`)]),

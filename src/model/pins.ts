@@ -2,8 +2,8 @@ import { catalogueOf, type CataloguePin } from './boards';
 import type { BoardProfile, PinConfig, PinMode, PinSetup } from './types';
 
 export const ANALOG_MAX = 1023;
-export const DEFAULT_VREF = 5;
-export const LOW_VOLTAGE_VREF = 3.3;
+
+export const defaultVRef = (lowVoltage: boolean) => (lowVoltage ? 3.3 : 5);
 
 export const MAX_VALUE: Record<PinMode, number> = {
   OUTPUT: 1,
@@ -71,7 +71,17 @@ export function defaultPins({
     visible: true,
     order,
     displayType: pin.kind === 'ANALOG' ? 'CHART' : null,
-    vRef: abilities?.lowVoltage ? LOW_VOLTAGE_VREF : DEFAULT_VREF,
+    vRef: defaultVRef(pin.kind === 'ANALOG' && Boolean(abilities?.lowVoltage)),
     windowSize: 60,
   }));
 }
+
+export const byPinKey = (pins: PinConfig[]): Record<string, PinConfig> =>
+  Object.fromEntries(pins.map((pin) => [pin.pinKey, pin]));
+
+export const inOrder = (pins: Record<string, PinConfig> = {}) =>
+  Object.values(pins).sort((a, b) => a.order - b.order);
+
+/** True if a value that was right for one setup means something else in the other. */
+export const changesMeaning = (before: Polarity, after: Polarity) =>
+  before.mode !== after.mode || offValueOf(before) !== offValueOf(after);

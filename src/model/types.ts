@@ -91,6 +91,23 @@ export interface AppSettings {
   autoConnect: boolean;
   pollMs: number;
   restoreOnConnect: boolean;
+  /** The user has read why the app needs Bluetooth, so the system may now ask. */
+  bluetoothExplained: boolean;
+}
+
+export const DEFAULT_SETTINGS: AppSettings = {
+  autoConnect: true,
+  pollMs: 500,
+  restoreOnConnect: true,
+  bluetoothExplained: false,
+};
+
+/** Everything that outlives the app. Pins and their states go by board id, then by pin key. */
+export interface SavedData {
+  boards: Record<string, BoardProfile>;
+  pins: Record<string, Record<string, PinConfig>>;
+  pinStates: Record<string, Record<string, PinState>>;
+  settings: AppSettings;
 }
 
 export type ConnectionState =

@@ -1,4 +1,4 @@
-import { isWritable, MAX_VALUE, offValueOf } from '../../model/pins';
+import { changesMeaning, isWritable, MAX_VALUE } from '../../model/pins';
 import type { PinMode, PinSetup, PinView, Remembered } from '../../model/types';
 import type { Clock } from '../clock';
 import { optionsOf, type Command } from '../protocol/commands';
@@ -108,7 +108,7 @@ export class PinLink {
     const before = this.setup;
     this.setup = setup;
     this.isStale ||= setup.visible !== before.visible || setup.pullUp !== before.pullUp;
-    if (setup.mode !== before.mode || offValueOf(setup) !== offValueOf(before)) {
+    if (changesMeaning(before, setup)) {
       this.told = null;
       this.shown = null;
       this.value = this.newValue(null);

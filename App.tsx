@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Shell } from './src/components/Shell';
+import { systemClock } from './src/services/clock';
+import { createPermissionCheck } from './src/services/platform/permissions';
+import { BleTransport } from './src/services/transport/ble/bleTransport';
+import { createRuntime } from './src/store/runtime';
+
+const transport = new BleTransport(systemClock, createPermissionCheck());
+const runtime = createRuntime({ transport, clock: systemClock, storage: AsyncStorage });
+
+export default function App() {
+  return <Shell runtime={runtime} />;
+}

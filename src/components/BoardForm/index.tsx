@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { FAMILY_TITLES, moduleIdOf } from '../../constants/Wording';
+import { BOARDS } from '../../model/boards';
+import { boardForm } from '../../model/fields';
+import { BOARD_TYPES, type BoardType } from '../../model/types';
+import type { BoardEdits, ModuleChoice } from '../../store/boardActions';
+import { Identity } from '../Common/Identity';
+import { Section } from '../Common/Section';
+import { SettingSwitch } from '../Common/SettingSwitch';
+import { Choice } from '../Form/Choice';
+import { FormPage, type Commit } from '../Form/FormPage';
+import { NameField } from './NameField';
+
+interface Props {
+  initial: Omit<BoardEdits, keyof ModuleChoice>;
+  module: ModuleChoice;
+  hasOtherChanges?: boolean;
+  onSave(edits: BoardEdits, commit: Commit): void;
+  children?: ReactNode;
+}
+
+export function BoardForm({
+  initial: { name, boardType, autoConnect },
+  module,
+  hasOtherChanges = false,
+  onSave,
+  children,
+}: Props) {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(boardForm),
+    defaultValues: { name, boardType, autoConnect },
+  });
+  const { deviceId, address, moduleFamily } = module;
+  return (
+    <FormPage
+      top={
+        <Identity
+          icon="bluetooth"
+          title={`${FAMILY_TITLES[moduleFamily]} module`}
+          detail={moduleIdOf(module)}
+        />
+      }
+      isDirty={formState.isDirty || hasOtherChanges}
+      onSubmit={(commit) =>
+        void handleSubmit((edits) => onSave({ ...edits, deviceId, address, moduleFamily }, commit))()
+      }
+    >
+      <NameField control={control} />
+      <Section title="Board type">
+        <Controller
+          control={control}
+          name="boardType"
+          render={({ field }) => (
+            <Choice
+              label="Board type"
+              options={BOARD_TYPES}
+              titleOf={(type: BoardType) => BOARDS[type].title}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+      <Section title="Connection">
+        <Controller
+          control={control}
+          name="autoConnect"
+          render={({ field }) => (
+            <SettingSwitch
+              label="Auto-connect"
+              hint="When the app opens, if this board was used last."
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        {children}
+      </Section>
+    </FormPage>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Surfaces } from '../../constants/Layout';
+import { useAppSelector } from '../../hooks/useStore';
+import type { BoardProfile } from '../../model/types';
+import { selectBoards } from '../../reducers/selectors';
+import { MainAction, TextAction } from '../Common/Actions';
+import { Band } from '../Common/Band';
+import { Footer } from '../Common/Footer';
+import { Message } from '../Common/Message';
+import { Page } from '../Common/Page';
+import { BoardMenu } from './BoardMenu';
+import { BoardRow } from './BoardRow';
+
+export function BoardList() {
+  const navigation = useNavigation();
+  const boards = useAppSelector(selectBoards);
+  const [menuBoard, setMenuBoard] = useState<BoardProfile | null>(null);
+  const addBoard = <MainAction label="Add board" onPress={() => navigation.navigate('Scan', {})} />;
+
+  if (boards.length === 0) {
+    return (
+      <Page>
+        <Message
+          icon="chip"
+          title="No boards yet"
+          text="Upload the sketch to your Arduino, wire its Bluetooth module, then add it here."
+        >
+          {addBoard}
+          <TextAction label="Get the sketch" onPress={() => navigation.navigate('SketchHelp')} />
+        </Message>
+      </Page>
+    );
+  }
+  return (
+    <View style={Surfaces.fill}>
+      <Band>{`Saved boards: ${boards.length}`}</Band>
+      <FlashList
+        data={boards}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <BoardRow board={item} onMenu={setMenuBoard} />}
+      />
+      <Footer>{addBoard}</Footer>
+      {menuBoard && <BoardMenu board={menuBoard} onClose={() => setMenuBoard(null)} />}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { Space, Surfaces } from '../../constants/Layout';
+import type { Explanation } from '../../constants/Wording';
+import { TextAction, type Action } from './Actions';
+import { Icon } from './Icon';
+import { Words } from './Words';
+
+/** A problem, what to do about it, and the way out. */
+export function Callout({ title, advice, actions = [] }: Explanation & { actions?: Action[] }) {
+  return (
+    <View role="alert" style={[styles.box, actions.length > 0 && styles.withActions]}>
+      <View style={Surfaces.row}>
+        <Icon name="alert-circle" color={Colors.warning} />
+        <Words kind="strong">{title}</Words>
+      </View>
+      <Words style={styles.advice}>{advice}</Words>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <TextAction key={action.label} {...action} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { backgroundColor: Colors.warningTint, paddingHorizontal: Space.large, paddingVertical: Space.medium },
+  withActions: { paddingBottom: 0 },
+  advice: { fontSize: 14, marginTop: Space.tiny },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});

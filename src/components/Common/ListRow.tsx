@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { Space, Surfaces } from '../../constants/Layout';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Words } from './Words';
+
+interface Props extends Pick<TouchableProps, 'onPress' | 'onLongPress'> {
+  icon: IconName;
+  title: string;
+  /** What a screen reader says for the whole row. */
+  label: string;
+  /** Just before the chevron. */
+  aside?: ReactNode;
+  /** A button of its own, which takes the chevron's place. */
+  button?: ReactNode;
+  children: ReactNode;
+}
+
+export function ListRow({ icon, title, label, aside, button, children, ...handlers }: Props) {
+  return (
+    <View style={styles.row}>
+      <Touchable aria-label={label} style={[Surfaces.row, styles.main]} {...handlers}>
+        <Icon name={icon} />
+        <View style={styles.text}>
+          <Words kind="strong">{title}</Words>
+          {children}
+        </View>
+        {aside}
+        {!button && <Icon name="chevron-right" />}
+      </Touchable>
+      {button}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: Space.small,
+    borderBottomWidth: 1,
+    borderColor: Colors.ground,
+  },
+  main: { flex: 1, paddingLeft: Space.large, paddingVertical: Space.medium },
+  text: { flex: 1, gap: 2, marginLeft: Space.tiny },
+});

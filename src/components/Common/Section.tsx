@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { Space, Surfaces } from '../../constants/Layout';
+import { Words } from './Words';
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View style={styles.section}>
+      <View style={Surfaces.row}>
+        <Words kind="strong" role="heading" aria-level={2}>
+          {title}
+        </Words>
+        <View style={styles.rule} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: Space.medium },
+  rule: { flex: 1, height: 1, backgroundColor: Colors.rule },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { Space } from '../../constants/Layout';
+import { Toggle } from './Toggle';
+import { Words } from './Words';
+
+interface Props {
+  label: string;
+  hint: string;
+  value: boolean;
+  disabled?: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SettingSwitch({ label, hint, value, disabled, onChange }: Props) {
+  return (
+    <Toggle
+      label={label}
+      isOn={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Words>{label}</Words>
+      <Words kind="note">{hint}</Words>
+    </Toggle>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: Space.large },
+});

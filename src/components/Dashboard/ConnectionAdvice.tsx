@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { PROBLEMS } from '../../constants/Wording';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { BOARDS, boardTypeNamed } from '../../model/boards';
+import type { BoardProfile } from '../../model/types';
+import { selectPhase } from '../../reducers/selectors';
+import { openAppSettings, openLocationSettings } from '../../services/platform/systemSettings';
+import { disconnect, resumeOutputs } from '../../store/controlActions';
+import type { Action } from '../Common/Actions';
+import { Callout } from '../Common/Callout';
+
+/** Says why the board cannot be used, if it cannot, and offers the way out. */
+export function ConnectionAdvice({ board }: { board: BoardProfile }) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const phase = useAppSelector((state) => selectPhase(state, board.id));
+  const isHalted = useAppSelector(({ connection }) => connection.outputsHalted);
+
+  if (phase.name === 'connected' && isHalted) {
+    return (
+      <Callout
+        title="Check the power supply"
+        advice="The board restarted three times in a row just after its outputs were restored, so they are left off. Give motors, servos and relays a supply of their own."
+        actions={[{ label: 'Restore outputs', onPress: () => dispatch(resumeOutputs()) }]}
+      />
+    );
+  }
+
+  const stop: Action = {
+    label: phase.name === 'waiting' ? 'Stop trying' : 'Disconnect',
+    onPress: () => dispatch(disconnect()),
+  };
+  if (phase.name === 'wrongBoard') {
+    const boardType = boardTypeNamed(phase.reported);
+    const title = boardType ? BOARDS[boardType].title : phase.reported;
+    const correct = () => navigation.navigate('EditBoard', { boardId: board.id, boardType });
+    return (
+      <Callout
+        title={`This board says it is: ${title}`}
+        advice={`It is saved as ${BOARDS[board.boardType].title}, whose pins differ, so nothing has been sent to it.`}
+        actions={boardType ? [stop, { label: `Change to ${title}`, onPress: correct }] : [stop]}
+      />
+    );
+  }
+
+  const problem = phase.name === 'noSketch' ? 'noSketch' : 'problem' in phase ? phase.problem : null;
+  if (!problem) return null;
+  const settings = { label: 'Open settings', onPress: openAppSettings };
+  const edit = {
+    label: 'Edit board',
+    onPress: () => navigation.navigate('EditBoard', { boardId: board.id }),
+  };
+  const help = { label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') };
+  const waysOut: Partial<Record<typeof problem, Action[]>> = {
+    denied: [settings],
+    deniedForGood: [settings],
+    locationOff: [{ label: 'Location settings', onPress: openLocationSettings }],
+    forgotten: [edit],
+    noSerialService: [edit],
+    noSketch: [stop, help],
+  };
+  return (
+    <Callout
+      {...PROBLEMS[problem]}
+      actions={waysOut[problem] ?? (phase.name === 'waiting' ? [stop, help] : [help])}
+    />
+  );
+}

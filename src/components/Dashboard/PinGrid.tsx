@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Space } from '../../constants/Layout';
+import type { PinConfig } from '../../model/types';
+import { Message } from '../Common/Message';
+import { PinTile } from '../PinTile';
+
+const GUTTER = Space.medium / 2;
+
+interface Props {
+  pins: PinConfig[];
+  columns: number;
+  header: ReactElement;
+}
+
+export function PinGrid({ pins, columns, header }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const visible = useMemo(() => pins.filter((pin) => pin.visible), [pins]);
+  return (
+    <FlashList
+      data={visible}
+      numColumns={columns}
+      keyExtractor={({ pinKey }) => pinKey}
+      getItemType={({ mode, displayType }) => displayType ?? mode}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <PinTile pin={item} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={
+        <Message
+          icon="eye-off-outline"
+          title="All pins are hidden"
+          text="Show some again with Edit layout, at the top right."
+        />
+      }
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER + bottom }}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginHorizontal: -GUTTER, marginBottom: GUTTER },
+  cell: { flex: 1, padding: GUTTER },
+});

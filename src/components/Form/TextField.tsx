@@ -1,0 +1,58 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View, type InputModeOptions } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { Colors } from '../../constants/Colors';
+import { Space } from '../../constants/Layout';
+import { Badge } from '../Common/Badge';
+import { Words } from '../Common/Words';
+
+interface Props<Typed extends FieldValues, Parsed> {
+  control: Control<Typed, unknown, Parsed>;
+  name: FieldPath<Typed>;
+  label: string;
+  hint: string;
+  inputMode?: InputModeOptions;
+}
+
+export function TextField<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  hint,
+  inputMode,
+}: Props<Typed, Parsed>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <View style={styles.field}>
+      <Words>{label}</Words>
+      <TextInput
+        ref={ref}
+        mode="outlined"
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={Boolean(error)}
+        inputMode={inputMode}
+        autoCorrect={false}
+        selectTextOnFocus
+        style={styles.input}
+      />
+      {error ? (
+        <View role="alert">
+          <Badge icon="alert-circle" color={Colors.error} text={error.message ?? ''} />
+        </View>
+      ) : (
+        <Words kind="note">{hint}</Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: Space.tiny },
+  input: { backgroundColor: Colors.surface },
+});

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Space } from '../../constants/Layout';
+import { PROBLEMS } from '../../constants/Wording';
+import { useAppDispatch } from '../../hooks/useStore';
+import { openLocationSettings } from '../../services/platform/systemSettings';
+import type { ScanStatus } from '../../services/scanner';
+import { scanIfExplained } from '../../store/controlActions';
+import type { Action } from '../Common/Actions';
+import { Callout } from '../Common/Callout';
+import { Words } from '../Common/Words';
+
+export function ScanOutcome({ status }: { status: Exclude<ScanStatus, 'checking' | 'scanning'> }) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  if (status === 'stopped') {
+    return (
+      <Words kind="note" style={styles.tip}>
+        Not sure which is yours? Hold the phone against it and scan again: it has the strongest signal. A
+        module that is connected to a phone is not listed.
+      </Words>
+    );
+  }
+  const actions: Action[] =
+    status === 'unsupported' ? [] : [{ label: 'Retry', onPress: () => dispatch(scanIfExplained()) }];
+  if (status === 'locationOff')
+    actions.unshift({ label: 'Location settings', onPress: openLocationSettings });
+  if (status === 'notInRange')
+    actions.unshift({ label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') });
+  return <Callout {...PROBLEMS[status]} actions={actions} />;
+}
+
+const styles = StyleSheet.create({
+  tip: { padding: Space.large },
+});

@@ -1,0 +1,43 @@
+import { Controller } from 'react-hook-form';
+import { DISPLAY_TITLES } from '../../constants/Wording';
+import { LIMITS } from '../../model/fields';
+import { DISPLAY_TYPES, type DisplayType } from '../../model/types';
+import { Section } from '../Common/Section';
+import { Choice } from '../Form/Choice';
+import { TextField } from '../Form/TextField';
+import type { PinFormControl } from './formControl';
+
+export function AnalogFields({ control }: { control: PinFormControl }) {
+  const { min, max } = LIMITS.windowSize;
+  return (
+    <Section title="Display">
+      <Controller
+        control={control}
+        name="displayType"
+        render={({ field }) => (
+          <Choice
+            label="Display"
+            options={DISPLAY_TYPES}
+            titleOf={(type: DisplayType) => DISPLAY_TITLES[type]}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <TextField
+        control={control}
+        name="vRef"
+        label="Reference voltage"
+        hint="The volts that read as 1023."
+        inputMode="decimal"
+      />
+      <TextField
+        control={control}
+        name="windowSize"
+        label="Chart window"
+        hint={`${min} to ${max} samples.`}
+        inputMode="numeric"
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { Space } from '../../constants/Layout';
+import { DISPLAY_TITLES, spokenNameOf } from '../../constants/Wording';
+import { ANALOG_MAX, voltsOf } from '../../model/pins';
+import { Words } from '../Common/Words';
+import { Chart, Gauge, Meter } from './AnalogDrawings';
+import { NO_VALUE, type ControlProps } from './controlProps';
+
+const DRAWINGS = { CHART: Chart, GAUGE: Gauge, METER: Meter };
+
+export function AnalogDisplay({ pin, value, isLive }: ControlProps) {
+  const type = pin.displayType ?? 'CHART';
+  const Drawing = DRAWINGS[type];
+  const volts = value === null ? null : `${voltsOf(value, pin.vRef)} V`;
+  const reading = volts ? `${value}, ${volts}` : 'no value';
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${spokenNameOf(pin)} ${DISPLAY_TITLES[type].toLowerCase()}: ${reading}`}
+    >
+      <Drawing
+        pin={pin}
+        share={(value ?? 0) / ANALOG_MAX}
+        color={isLive ? Colors.control : Colors.inactive}
+      />
+      <View style={styles.figures}>
+        <Words kind="reading" color={isLive ? Colors.text : Colors.muted}>
+          {value ?? NO_VALUE}
+        </Words>
+        <Words kind="code">{volts}</Words>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    marginTop: Space.tiny,
+  },
+});

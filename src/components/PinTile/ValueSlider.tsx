@@ -1,0 +1,108 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Colors } from '../../constants/Colors';
+import { TOUCH_SIZE } from '../../constants/Layout';
+import { spokenNameOf } from '../../constants/Wording';
+import { clampValue, MAX_VALUE } from '../../model/pins';
+import { IconAction } from '../Common/Actions';
+import { Words } from '../Common/Words';
+import { NO_VALUE, type ControlProps } from './controlProps';
+
+const SLOP = 8;
+const THUMB_RADIUS = 10;
+// A screen reader's swipe lands on the round values, and the two buttons reach the rest.
+const SWIPE_STEPS = { PWM: 16, SERVO: 15 };
+const SWIPES = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: ControlProps) {
+  const [width, setWidth] = useState(0);
+  const isServo = pin.mode === 'SERVO';
+  const max = MAX_VALUE[pin.mode];
+  const name = spokenNameOf(pin);
+  const position = value ?? (isServo ? max / 2 : 0);
+  const text = isUnknown ? '?' : value === null ? NO_VALUE : `${value}${isServo ? '°' : ''}`;
+
+  const request = (wanted: number) => {
+    const next = clampValue(pin.mode, wanted);
+    if (isLive && (next !== value || isUnknown)) onRequest(next);
+  };
+  const follow = ({ x }: { x: number }) => request(((x - THUMB_RADIUS) / (width - 2 * THUMB_RADIUS)) * max);
+  const swipe = (isUp: boolean) => {
+    const step = isServo ? SWIPE_STEPS.SERVO : SWIPE_STEPS.PWM;
+    request(step * (isUp ? Math.floor(position / step) + 1 : Math.ceil(position / step) - 1));
+  };
+
+  // The slider only draws. On its own it takes any touch, also one that is scrolling the grid.
+  const drag = Gesture.Pan()
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onUpdate(follow)
+    .withTestId(`drag-${pin.pinKey}`);
+  const tap = Gesture.Tap()
+    .maxDistance(SLOP)
+    .onEnd((event, isTap) => isTap && follow(event));
+  const color = isLive ? Colors.control : Colors.inactive;
+  return (
+    <View>
+      <View style={styles.steppers}>
+        <IconAction
+          icon="minus"
+          label={`Decrease ${name}`}
+          color={color}
+          disabled={!isLive}
+          onPress={() => request(position - 1)}
+        />
+        <Words kind="reading" color={isLive ? Colors.text : Colors.muted}>
+          {text}
+        </Words>
+        <IconAction
+          icon="plus"
+          label={`Increase ${name}`}
+          color={color}
+          disabled={!isLive}
+          onPress={() => request(position + 1)}
+        />
+      </View>
+      <GestureDetector gesture={Gesture.Race(drag.runOnJS(true), tap.runOnJS(true))} touchAction="pan-y">
+        <View
+          accessible
+          collapsable={false}
+          role="slider"
+          aria-label={name}
+          aria-disabled={!isLive}
+          aria-valuemin={0}
+          aria-valuemax={max}
+          aria-valuenow={position}
+          aria-valuetext={isUnknown || value === null ? 'unknown' : text}
+          accessibilityActions={SWIPES}
+          onAccessibilityAction={({ nativeEvent }) => swipe(nativeEvent.actionName === 'increment')}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <View aria-hidden style={styles.picture}>
+            <Slider
+              value={position}
+              maximumValue={max}
+              minimumTrackTintColor={color}
+              maximumTrackTintColor={Colors.rule}
+              thumbTintColor={color}
+              style={styles.slider}
+            />
+          </View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steppers: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: -THUMB_RADIUS,
+  },
+  picture: { pointerEvents: 'none' },
+  slider: { height: TOUCH_SIZE },
+});

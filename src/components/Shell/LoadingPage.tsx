@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Colors } from '../../constants/Colors';
+import { Space } from '../../constants/Layout';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ReadProblem } from '../../reducers/storage';
+import { retryLoad, startAfresh } from '../../store/controlActions';
+import { MainAction, TextAction } from '../Common/Actions';
+import { Message } from '../Common/Message';
+import { Page } from '../Common/Page';
+import { Confirm, type Question } from '../Common/Prompt';
+import { Words } from '../Common/Words';
+
+const CAUSES: Record<ReadProblem['kind'], string> = {
+  failed: 'The phone’s storage did not answer.',
+  corrupt: 'Some of the saved data is damaged.',
+  newer: 'Some of it was saved by a newer version of the app. Update the app to open it.',
+};
+
+function lossFrom(problem: ReadProblem): string {
+  if (problem.kind === 'failed') return 'All saved boards and settings will be erased.';
+  return `Unreadable records to be erased: ${problem.unreadableCount}. Readable boards to be kept: ${problem.readableBoards}.`;
+}
+
+function ReadFailure({ problem }: { problem: ReadProblem }) {
+  const dispatch = useAppDispatch();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const askToErase = () =>
+    setQuestion({
+      title: 'Start afresh?',
+      text: `${lossFrom(problem)} This cannot be undone.`,
+      verb: 'Erase',
+      onConfirm: () => dispatch(startAfresh()),
+    });
+  return (
+    <Message
+      icon="database-alert-outline"
+      title="Could not read your boards"
+      text={`${CAUSES[problem.kind]} Nothing has been overwritten.`}
+    >
+      <MainAction label="Retry" onPress={() => dispatch(retryLoad())} />
+      <TextAction label="Start afresh" color={Colors.error} onPress={askToErase} />
+      <Confirm question={question} onClose={() => setQuestion(null)} />
+    </Message>
+  );
+}
+
+export function LoadingPage() {
+  const problem = useAppSelector(({ storage }) => storage.readProblem);
+  return (
+    <View style={styles.page}>
+      <SafeAreaView edges={['top']} style={styles.header}>
+        <Words kind="title" color={Colors.onHeader} style={styles.title}>
+          Boards
+        </Words>
+      </SafeAreaView>
+      <Page>
+        {problem ? (
+          <ReadFailure problem={problem} />
+        ) : (
+          <Words color={Colors.muted}>Reading your boards…</Words>
+        )}
+      </Page>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: Colors.surface },
+  header: { backgroundColor: Colors.header },
+  title: { padding: Space.large, textAlign: 'center' },
+});

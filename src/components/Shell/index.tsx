@@ -1,0 +1,55 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Surfaces } from '../../constants/Layout';
+import { paperTheme } from '../../constants/Theme';
+import { useBundledFonts } from '../../hooks/useBundledFonts';
+import { useLifeCycle } from '../../hooks/useLifeCycle';
+import { SamplesContext } from '../../hooks/useSamples';
+import { useAppSelector } from '../../hooks/useStore';
+import { Navigation } from '../../navigation';
+import { selectIsLoaded } from '../../reducers/selectors';
+import type { Runtime } from '../../store/runtime';
+import { LoadingPage } from './LoadingPage';
+import { NoticeBar } from './NoticeBar';
+import { SaveFailure } from './SaveFailure';
+
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function Content() {
+  const isLoaded = useAppSelector(selectIsLoaded);
+  const isConnected = useAppSelector(({ connection }) => connection.phase.name === 'connected');
+  useLifeCycle();
+  return (
+    <>
+      <StatusBar style="light" />
+      {isLoaded ? <Navigation /> : <LoadingPage />}
+      <SaveFailure />
+      <NoticeBar />
+      {isConnected && <KeepAwake />}
+    </>
+  );
+}
+
+export function Shell({ runtime }: { runtime: Runtime }) {
+  if (!useBundledFonts()) return null;
+  return (
+    <Provider store={runtime.store}>
+      <SamplesContext value={runtime.samples}>
+        <GestureHandlerRootView style={Surfaces.fill}>
+          <SafeAreaProvider>
+            <PaperProvider theme={paperTheme}>
+              <Content />
+            </PaperProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </SamplesContext>
+    </Provider>
+  );
+}

@@ -1,0 +1,23 @@
+/** Every text colour has a contrast of 4.5:1 or more on `surface` and `ground`. */
+export const Colors = {
+  header: '#cc0000',
+  onHeader: '#ffffff',
+  surface: '#ffffff',
+  ground: '#f0f0f0',
+  strip: '#e9e9e9',
+  rule: '#dcdcdc',
+  text: '#111111',
+  muted: '#5f5f5f',
+  control: '#007c8c',
+  controlTint: '#e0f1f3',
+  action: '#0062cc',
+  on: '#34c759',
+  onText: '#17702f',
+  inactive: '#858585',
+  warning: '#8a4b00',
+  warningTint: '#fff3df',
+  error: '#a31515',
+  snackbar: '#2b2b2b',
+  snackbarError: '#ffb4ab',
+  snackbarSuccess: '#7ee59a',
+};

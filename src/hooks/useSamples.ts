@@ -1,0 +1,11 @@
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { Samples } from '../services/samples';
+
+export const SamplesContext = createContext(new Samples());
+
+/** The pin's latest readings, oldest first. Renders again with each new one. */
+export function useSamples(pinId: string, count: number): number[] {
+  const track = useContext(SamplesContext).of(pinId);
+  useSyncExternalStore(track.subscribe, track.newest);
+  return track.lastValues(count);
+}

@@ -1,0 +1,95 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+import { BOARD_TYPES, DISPLAY_TYPES, PIN_MODES } from './types';
+
+export const LIMITS = {
+  name: 40,
+  label: 24,
+  vRef: { min: 0.1, max: 60 },
+  windowSize: { min: 10, max: 300 },
+  pollMs: { min: 100, max: 5000 },
+};
+
+// No emoji is longer, so text past this many code units a character is refused without counting.
+const LONGEST_CHARACTER = 32;
+const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060\ufe0f]*$/;
+
+function text(what: string, max: number) {
+  return z
+    .string()
+    .transform((typed) => typed.replace(/\s+/g, ' ').trim())
+    .refine((value) => !INVISIBLE.test(value), `Enter a ${what}.`)
+    .refine(
+      (value) => value.length <= max * LONGEST_CHARACTER && countGraphemes(value) <= max,
+      `Too long: a ${what} has ${max} characters at most.`,
+    );
+}
+
+// The zero of each set of digits that a phone's keypad types: Arabic, Persian, the scripts of
+// India, Thai, Lao, Tibetan, Burmese, Khmer and full-width.
+const ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20, 0x1040,
+  0x17e0, 0xff10,
+];
+
+function toPlainNumeral(typed: string): string {
+  return typed
+    .replace(/[\u200e\u200f\u061c]/g, '')
+    .replace(/[,，．。٫٬、]/g, '.')
+    .replace(/[^ -~]/g, (char) => {
+      const zero = ZEROS.find((start) => char.charCodeAt(0) >= start && char.charCodeAt(0) <= start + 9);
+      return zero === undefined ? char : String(char.charCodeAt(0) - zero);
+    })
+    .trim();
+}
+
+interface NumberRule {
+  min: number;
+  max: number;
+  unit: string;
+  /** The unit as people may type it after the number. */
+  typedUnit: RegExp;
+  isWhole: boolean;
+  example: string;
+}
+
+function number({ min, max, unit, typedUnit, isWhole, example }: NumberRule) {
+  const shape = isWhole ? /^[+-]?(\d+|[1-9]\d{0,2}([.\s']\d{3})+)$/ : /^[+-]?(\d+\.?\d*|\.\d+)$/;
+  const outOfRange = `Out of range: enter ${min} to ${max} ${unit}.`;
+  return (
+    z
+      .string()
+      .transform((typed) => toPlainNumeral(typed).replace(typedUnit, '').trim())
+      .pipe(z.string().regex(shape, `Enter a ${isWhole ? 'whole ' : ''}number, such as ${example}.`))
+      // In a whole number a separator can only group thousands.
+      .transform((numeral) => Number(isWhole ? numeral.replace(/[.\s']/g, '') : numeral))
+      .refine((value) => value >= min && value <= max, outOfRange)
+  );
+}
+
+export const nameForm = z.object({ name: text('name', LIMITS.name) });
+
+export const boardForm = nameForm.extend({ boardType: z.enum(BOARD_TYPES), autoConnect: z.boolean() });
+
+export const pinForm = z.object({
+  label: text('label', LIMITS.label),
+  mode: z.enum(PIN_MODES),
+  pullUp: z.boolean(),
+  activeLow: z.boolean(),
+  failSafe: z.boolean(),
+  displayType: z.enum(DISPLAY_TYPES).nullable(),
+  vRef: number({ ...LIMITS.vRef, unit: 'V', typedUnit: /(v|volts?|в|ｖ)$/i, isWhole: false, example: '3.3' }),
+  windowSize: number({
+    ...LIMITS.windowSize,
+    unit: 'samples',
+    typedUnit: /samples?$/i,
+    isWhole: true,
+    example: '60',
+  }),
+});
+
+export const pollForm = z.object({
+  pollMs: number({ ...LIMITS.pollMs, unit: 'ms', typedUnit: /(ms|мс)$/i, isWhole: true, example: '500' }),
+});
+
+export type PinEdits = z.output<typeof pinForm>;

@@ -1,0 +1,26 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BoardType } from '../model/types';
+import type { ModuleChoice } from '../store/boardActions';
+
+export type Routes = {
+  Boards: undefined;
+  /** With a board id, the module picked goes back to that board's form. */
+  Scan: { boardId?: string };
+  AddBoard: { module: ModuleChoice };
+  EditBoard: { boardId: string; boardType?: BoardType; module?: ModuleChoice };
+  RenameBoard: { boardId: string };
+  Dashboard: { boardId: string };
+  PinSettings: { boardId: string; pinKey: string };
+  SketchHelp: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged with the library's own
+    interface RootParamList extends Routes {}
+  }
+}

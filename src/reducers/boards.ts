@@ -1,0 +1,15 @@
+import { createReducer } from '@reduxjs/toolkit';
+import type { SavedData } from '../model/types';
+import { allDataDeleted, boardAdded, boardDeleted, boardEdited, boardGreeted } from './events';
+
+export const boards = createReducer<SavedData['boards']>({}, (builder) =>
+  builder
+    .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = payload))
+    .addCase(boardEdited, (state, { payload: { profile } }) => void (state[profile.id] = profile))
+    .addCase(boardGreeted, (state, { payload: { boardId, abilities, at } }) => {
+      const profile = state[boardId];
+      if (profile) state[boardId] = { ...profile, abilities, lastConnectedAt: at };
+    })
+    .addCase(boardDeleted, (state, { payload }) => void delete state[payload])
+    .addCase(allDataDeleted, () => ({})),
+);

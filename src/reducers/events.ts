@@ -1,0 +1,31 @@
+// Actions that more than one slice, or a slice and a service, respond to.
+import { createAction } from '@reduxjs/toolkit';
+import type { Abilities, BoardProfile, PinConfig, Remembered } from '../model/types';
+
+export const boardAdded = createAction<BoardProfile>('boardAdded');
+
+export const boardEdited = createAction<{
+  profile: BoardProfile;
+  pins: PinConfig[];
+  /** Pins whose last values no longer apply. */
+  forgotten: string[];
+}>('boardEdited');
+
+export const boardDeleted = createAction<string>('boardDeleted');
+
+export const allDataDeleted = createAction('allDataDeleted');
+
+export const boardGreeted = createAction<{
+  boardId: string;
+  abilities: Abilities;
+  wasLowVoltage: boolean;
+  at: string;
+}>('boardGreeted');
+
+export const pinEdited = createAction<{ before: PinConfig; after: PinConfig; at: string }>('pinEdited');
+
+export const valuesRemembered = createAction<{
+  boardId: string;
+  values: Record<string, Remembered>;
+  at: string;
+}>('valuesRemembered');

@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { inOrder } from '../model/pins';
+import type { ConnectionState } from '../model/types';
+import { connectionStateOf, IDLE } from '../services/connection/machine';
+import type { RootState } from '.';
+
+export const selectIsLoaded = (state: RootState) => state._persist?.rehydrated === true;
+
+/** Oldest first: a list that kept the latest on top would move as boards connect. */
+export const selectBoards = createSelector([(state: RootState) => state.boards], (boards) =>
+  Object.values(boards).sort((a, b) => Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt)),
+);
+
+export const selectPins = createSelector(
+  [(state: RootState, boardId: string) => state.pins[boardId]],
+  (pins) => inOrder(pins),
+);
+
+export const selectPhase = ({ connection }: RootState, boardId: string) =>
+  connection.boardId === boardId ? connection.phase : IDLE;
+
+export function selectConnectionState(state: RootState, boardId: string): ConnectionState {
+  const phase = selectPhase(state, boardId);
+  return phase.name === 'idle' && state.scan.status === 'scanning' ? 'SCANNING' : connectionStateOf(phase);
+}
+
+export const selectView = ({ connection }: RootState, boardId: string, pinKey: string) =>
+  connection.boardId === boardId ? connection.views[pinKey] : undefined;
+
+export const selectIsRadioPin = (state: RootState, boardId: string, pinKey: string) =>
+  state.boards[boardId]?.abilities?.radioPins.includes(pinKey) ?? false;
+
+/** False only for a board known to speak nothing but the basic lines. */
+export const selectHonoursOptions = (state: RootState, boardId: string) =>
+  state.boards[boardId]?.abilities?.checked ?? true;

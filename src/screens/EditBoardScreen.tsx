@@ -1,0 +1,29 @@
+import { BoardForm } from '../components/BoardForm';
+import { typeChangeWarning } from '../components/BoardForm/typeChangeWarning';
+import { TextAction } from '../components/Common/Actions';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import type { ScreenProps } from '../navigation/routes';
+import { selectPins } from '../reducers/selectors';
+import { editBoard, type BoardEdits } from '../store/boardActions';
+
+export function EditBoardScreen({ navigation, route }: ScreenProps<'EditBoard'>) {
+  const dispatch = useAppDispatch();
+  const { boardId, boardType, module } = route.params;
+  const board = useAppSelector((state) => state.boards[boardId]);
+  const pins = useAppSelector((state) => selectPins(state, boardId));
+  if (!board) return null;
+  const save = (edits: BoardEdits) => {
+    dispatch(editBoard(boardId, edits));
+    navigation.goBack();
+  };
+  return (
+    <BoardForm
+      initial={{ ...board, boardType: boardType ?? board.boardType }}
+      module={module ?? board}
+      hasOtherChanges={module !== undefined && module.deviceId !== board.deviceId}
+      onSave={(edits, commit) => commit(() => save(edits), typeChangeWarning(pins, { ...board, ...edits }))}
+    >
+      <TextAction label="Choose another module" onPress={() => navigation.navigate('Scan', { boardId })} />
+    </BoardForm>
+  );
+}

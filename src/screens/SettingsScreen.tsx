@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { TextAction } from '../components/Common/Actions';
+import { Confirm, type Question } from '../components/Common/Prompt';
+import { Section } from '../components/Common/Section';
+import { SettingSwitch } from '../components/Common/SettingSwitch';
+import { Words } from '../components/Common/Words';
+import { FormPage } from '../components/Form/FormPage';
+import { TextField } from '../components/Form/TextField';
+import { Colors } from '../constants/Colors';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { LIMITS, pollForm } from '../model/fields';
+import type { AppSettings } from '../model/types';
+import type { ScreenProps } from '../navigation/routes';
+import { noticeRaised } from '../reducers/notice';
+import { settingsChanged } from '../reducers/settings';
+import { deleteAllData } from '../store/boardActions';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const dispatch = useAppDispatch();
+  const { autoConnect, restoreOnConnect, pollMs } = useAppSelector((state) => state.settings);
+  const [question, setQuestion] = useState<Question | null>(null);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(pollForm),
+    values: { pollMs: String(pollMs) },
+  });
+  const change = (changes: Partial<AppSettings>) => dispatch(settingsChanged(changes));
+  const save = (edits: Partial<AppSettings>) => {
+    change(edits);
+    navigation.goBack();
+  };
+  const askToDelete = () =>
+    setQuestion({
+      title: 'Delete all data?',
+      text: 'Every board, with its pins and last values, and these settings. This cannot be undone.',
+      verb: 'Delete',
+      onConfirm: () => {
+        dispatch(deleteAllData());
+        dispatch(noticeRaised({ text: 'All data deleted.', tone: 'success' }));
+        navigation.goBack();
+      },
+    });
+
+  return (
+    <FormPage
+      hidesIdleSave
+      isDirty={formState.isDirty}
+      onSubmit={(commit) => void handleSubmit((edits) => commit(() => save(edits)))()}
+    >
+      <Section title="Connection">
+        <SettingSwitch
+          label="Auto-connect"
+          hint="Connect to the board used last when the app opens."
+          value={autoConnect}
+          onChange={(value) => change({ autoConnect: value })}
+        />
+        <SettingSwitch
+          label="Restore last pin states"
+          hint="On connecting, set outputs to their last values. When off, they are read from the board."
+          value={restoreOnConnect}
+          onChange={(value) => change({ restoreOnConnect: value })}
+        />
+        <TextField
+          control={control}
+          name="pollMs"
+          label="Analog polling interval"
+          hint={`${LIMITS.pollMs.min} to ${LIMITS.pollMs.max} ms. With many pins a round takes longer.`}
+          inputMode="numeric"
+        />
+      </Section>
+      <Section title="Help">
+        <TextAction label="Get the sketch" onPress={() => navigation.navigate('SketchHelp')} />
+      </Section>
+      <Section title="Your data">
+        <Words kind="note">Boards and settings stay on this phone. The app collects nothing.</Words>
+        <TextAction label="Delete all data" color={Colors.error} onPress={askToDelete} />
+      </Section>
+      <Confirm question={question} onClose={() => setQuestion(null)} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,159 @@
+import { z } from 'zod';
+import { catalogueOf } from '../../model/boards';
+import { LIMITS } from '../../model/fields';
+import { allowedModes, inOrder, MAX_VALUE, pinIdOf } from '../../model/pins';
+import {
+  BOARD_TYPES,
+  DEFAULT_SETTINGS,
+  DISPLAY_TYPES,
+  MODULE_FAMILIES,
+  PIN_MODES,
+  type AppSettings,
+  type BoardProfile,
+  type PinConfig,
+  type PinState,
+} from '../../model/types';
+
+export const FORMAT_VERSION = 1;
+
+export interface SavedBoard {
+  profile: BoardProfile;
+  pins: Record<string, PinConfig>;
+  states: Record<string, PinState>;
+}
+
+export class NewerFormatError extends Error {}
+
+// A field that holds one of these is left out, which keeps hundreds of boards within a phone's
+// storage limit. They are part of the format: changing one needs a new version.
+const OMITTED = {
+  visible: true,
+  pullUp: false,
+  activeLow: false,
+  failSafe: false,
+  displayType: null,
+  vRef: 5,
+  windowSize: 60,
+};
+
+const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
+
+const pinRecord = z.object({
+  pinKey: z.string(),
+  mode: z.enum(PIN_MODES),
+  label: z.string().optional(),
+  visible: z.boolean().default(OMITTED.visible),
+  pullUp: z.boolean().default(OMITTED.pullUp),
+  activeLow: z.boolean().default(OMITTED.activeLow),
+  failSafe: z.boolean().default(OMITTED.failSafe),
+  displayType: z.enum(DISPLAY_TYPES).nullable().default(OMITTED.displayType),
+  vRef: within(LIMITS.vRef).default(OMITTED.vRef),
+  windowSize: within(LIMITS.windowSize).default(OMITTED.windowSize),
+  last: z.tuple([z.int().min(0), z.boolean(), z.string()]).optional(),
+});
+
+const boardRecord = z.object({
+  profile: z.object({
+    id: z.string(),
+    name: z.string(),
+    boardType: z.enum(BOARD_TYPES),
+    deviceId: z.string(),
+    address: z.string().nullable(),
+    moduleFamily: z.enum(MODULE_FAMILIES),
+    autoConnect: z.boolean(),
+    abilities: z
+      .object({ checked: z.boolean(), lowVoltage: z.boolean(), radioPins: z.array(z.string()) })
+      .nullable(),
+    lastConnectedAt: z.string().nullable(),
+    createdAt: z.string(),
+  }),
+  pins: z.array(pinRecord),
+});
+
+const settingsRecord = z.object({
+  autoConnect: z.boolean().default(DEFAULT_SETTINGS.autoConnect),
+  pollMs: within(LIMITS.pollMs).default(DEFAULT_SETTINGS.pollMs),
+  restoreOnConnect: z.boolean().default(DEFAULT_SETTINGS.restoreOnConnect),
+  bluetoothExplained: z.boolean().default(DEFAULT_SETTINGS.bluetoothExplained),
+});
+
+const versioned = z.object({ version: z.int().min(1) });
+
+function open(text: string): unknown {
+  const record: unknown = JSON.parse(text);
+  if (versioned.parse(record).version > FORMAT_VERSION) throw new NewerFormatError();
+  return record;
+}
+
+const seal = (record: object) => JSON.stringify({ version: FORMAT_VERSION, ...record });
+
+export const encodeSettings = (settings: AppSettings) => seal(settings);
+
+export const decodeSettings = (text: string): AppSettings => settingsRecord.parse(open(text));
+
+export function encodeBoard({ profile, pins, states }: SavedBoard): string {
+  const records = inOrder(pins).map((pin) => {
+    const { pinKey, mode, label } = pin;
+    const state = states[pinKey];
+    const unusual = Object.entries(pin).filter(
+      ([field, value]) => field in OMITTED && value !== Reflect.get(OMITTED, field),
+    );
+    return {
+      pinKey,
+      mode,
+      label: label === pinKey ? undefined : label,
+      ...Object.fromEntries(unusual),
+      last: state && [state.value, state.confirmed, state.updatedAt],
+    };
+  });
+  return seal({ profile, pins: records });
+}
+
+/** Throws unless the record holds exactly the pins of its board type, each in a mode that it has. */
+export function decodeBoard(text: string): SavedBoard {
+  const { profile, pins: records } = boardRecord.parse(open(text));
+  const missing = new Map(catalogueOf(profile.boardType).map((spec) => [spec.pinKey, spec]));
+  const board: SavedBoard = { profile, pins: {}, states: {} };
+  records.forEach((record, order) => {
+    const {
+      pinKey,
+      mode,
+      label = pinKey,
+      last,
+      visible,
+      pullUp,
+      activeLow,
+      failSafe,
+      displayType,
+      vRef,
+      windowSize,
+    } = record;
+    const spec = missing.get(pinKey);
+    if (!spec || !allowedModes(spec).includes(mode) || (last && last[0] > MAX_VALUE[mode])) {
+      throw new Error(`${pinKey} does not fit the board`);
+    }
+    missing.delete(pinKey);
+    const id = pinIdOf(profile.id, pinKey);
+    const { kind, pwmCapable } = spec;
+    board.pins[pinKey] = {
+      id,
+      boardId: profile.id,
+      pinKey,
+      kind,
+      pwmCapable,
+      label,
+      mode,
+      order,
+      visible,
+      pullUp,
+      activeLow,
+      failSafe,
+      displayType,
+      vRef,
+      windowSize,
+    };
+    if (last) board.states[pinKey] = { pinId: id, value: last[0], confirmed: last[1], updatedAt: last[2] };
+  });
+  if (missing.size > 0) throw new Error('Pins are missing');
+  return board;
+}

@@ -1,0 +1,70 @@
+import { v4 as uuid } from 'uuid';
+import { pinsAfterChange } from '../model/boardChange';
+import type { PinEdits } from '../model/fields';
+import { SWITCHES_IN_MODE, SWITCHES_OFF } from '../model/pins';
+import type { BoardProfile, PinConfig } from '../model/types';
+import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited } from '../reducers/events';
+import { selectPhase, selectPins } from '../reducers/selectors';
+import type { Thunk } from './types';
+
+export type ModuleChoice = Pick<BoardProfile, 'deviceId' | 'address' | 'moduleFamily'>;
+export type BoardEdits = ModuleChoice & Pick<BoardProfile, 'name' | 'boardType' | 'autoConnect'>;
+
+export const addBoard =
+  (edits: BoardEdits): Thunk<string> =>
+  (dispatch, _, { board }) => {
+    const id = uuid();
+    dispatch(
+      boardAdded({
+        ...edits,
+        id,
+        abilities: null,
+        lastConnectedAt: null,
+        createdAt: new Date().toISOString(),
+      }),
+    );
+    board.connect(id);
+    return id;
+  };
+
+export const editBoard =
+  (boardId: string, edits: Partial<BoardEdits>): Thunk =>
+  (dispatch, getState, { board }) => {
+    const before = getState().boards[boardId];
+    if (!before) return;
+    const profile = { ...before, ...edits };
+    const current = selectPins(getState(), boardId);
+    const { pins, dropped, demoted } = pinsAfterChange(current, profile);
+    const isOtherModule = profile.deviceId !== before.deviceId;
+    const isRetargeted = isOtherModule || profile.boardType !== before.boardType;
+    const mustReconnect = isRetargeted && selectPhase(getState(), boardId).name !== 'idle';
+    if (mustReconnect) board.release();
+    // Another module may sit on another machine, which must not inherit outputs that were on.
+    const forgotten = isOtherModule ? current.map(({ pinKey }) => pinKey) : [...dropped, ...demoted];
+    dispatch(boardEdited({ profile, pins, forgotten }));
+    if (mustReconnect) board.connect(boardId);
+  };
+
+export const deleteBoard =
+  (boardId: string): Thunk =>
+  (dispatch, _, { board }) => {
+    board.release(boardId);
+    dispatch(boardDeleted(boardId));
+  };
+
+export const deleteAllData =
+  (): Thunk =>
+  (dispatch, _, { board }) => {
+    board.release();
+    dispatch(allDataDeleted());
+  };
+
+export const editPin =
+  ({ boardId, pinKey }: PinConfig, edits: PinEdits): Thunk =>
+  (dispatch, getState) => {
+    const before = getState().pins[boardId]?.[pinKey];
+    if (!before) return;
+    const switches = Object.fromEntries(SWITCHES_IN_MODE[edits.mode].map((name) => [name, edits[name]]));
+    const after = { ...before, ...edits, ...SWITCHES_OFF, ...switches };
+    dispatch(pinEdited({ before, after, at: new Date().toISOString() }));
+  };

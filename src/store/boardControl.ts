@@ -1,0 +1,96 @@
+import type { BoardProfile } from '../model/types';
+import { haltChanged } from '../reducers/connection';
+import { selectIsLoaded } from '../reducers/selectors';
+import { Connection } from '../services/connection/connection';
+import type { Samples } from '../services/samples';
+import { BoardFeed } from './boardFeed';
+import type { Environment, StoreAccess } from './types';
+
+interface Current {
+  boardId: string;
+  connection: Connection;
+  feed: BoardFeed;
+  /** The parts of the store that the link was last told of. */
+  told: unknown[];
+}
+
+/** Decides which board is connected, one at a time. */
+export class BoardControl {
+  private current: Current | null = null;
+  private userDisconnected = false;
+  private inBackground = false;
+
+  constructor(
+    private readonly environment: Environment,
+    private readonly store: StoreAccess,
+    private readonly samples: Samples,
+  ) {}
+
+  connect(boardId: string): void {
+    const { transport, clock } = this.environment;
+    const profile = this.store.getState().boards[boardId];
+    if (!profile) return;
+    this.release();
+    this.samples.keepOnly((pinId) => pinId.startsWith(boardId));
+    const feed = new BoardFeed(profile, this.store, clock, this.samples);
+    const connection = new Connection(transport, clock, feed.source, this.inBackground);
+    this.current = { boardId, connection, feed, told: [] };
+    connection.open();
+  }
+
+  disconnect(): void {
+    this.userDisconnected = true;
+    this.release();
+  }
+
+  /** Ends the connection to that board, or to any. */
+  release(boardId?: string): void {
+    const { current } = this;
+    if (!current || (boardId !== undefined && boardId !== current.boardId)) return;
+    this.current = null;
+    current.connection.close();
+  }
+
+  autoConnect(): void {
+    const state = this.store.getState();
+    const isBusy = state.connection.phase.name !== 'idle';
+    if (!selectIsLoaded(state) || !state.settings.autoConnect || this.userDisconnected || isBusy) return;
+    const lastUsed = ({ lastConnectedAt }: BoardProfile) => lastConnectedAt ?? '';
+    const latest = Object.values(state.boards)
+      .filter(({ autoConnect }) => autoConnect)
+      .reduce<BoardProfile | null>(
+        (best, next) => (best && lastUsed(best) > lastUsed(next) ? best : next),
+        null,
+      );
+    if (latest) this.connect(latest.id);
+  }
+
+  request(boardId: string, pinKey: string, value: number): void {
+    if (this.current?.boardId === boardId) this.current.connection.request(pinKey, value);
+  }
+
+  resumeOutputs(): void {
+    this.store.dispatch(haltChanged(false));
+    this.current?.connection.resumeOutputs();
+  }
+
+  setInBackground(inBackground: boolean): void {
+    if (inBackground === this.inBackground) return;
+    this.inBackground = inBackground;
+    if (inBackground) this.current?.feed.stopKeeping();
+    else this.current?.feed.startKeeping();
+    this.current?.connection.setInBackground(inBackground);
+    if (!inBackground) this.autoConnect();
+  }
+
+  /** Passes edits of pins and settings on to the link. */
+  followStore(): void {
+    const { current } = this;
+    if (!current) return;
+    const { pins, settings } = this.store.getState();
+    const parts = [pins[current.boardId], settings];
+    if (parts.every((part, index) => part === current.told[index])) return;
+    current.told = parts;
+    current.connection.refreshConfig();
+  }
+}

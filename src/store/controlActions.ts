@@ -1,0 +1,64 @@
+// What screens may ask of the connection, the scanner and the storage.
+import type { PinConfig } from '../model/types';
+import { selectPhase } from '../reducers/selectors';
+import { settingsChanged } from '../reducers/settings';
+import { holdsLink } from '../services/connection/machine';
+import type { Controls, Thunk } from './types';
+
+const using =
+  (use: (controls: Controls) => unknown): Thunk =>
+  (_dispatch, _getState, controls) =>
+    void use(controls);
+
+/** Connects, unless that board is connected or on its way. */
+export const openBoard =
+  (boardId: string): Thunk =>
+  (_, getState, { board }) => {
+    if (!holdsLink(selectPhase(getState(), boardId))) board.connect(boardId);
+  };
+
+export const reconnect = (boardId: string) => using(({ board }) => board.connect(boardId));
+
+export const disconnect = () => using(({ board }) => board.disconnect());
+
+export const resumeOutputs = () => using(({ board }) => board.resumeOutputs());
+
+export const requestValue = ({ boardId, pinKey }: PinConfig, value: number) =>
+  using(({ board }) => board.request(boardId, pinKey, value));
+
+export const askForBluetoothAndScan =
+  (): Thunk =>
+  (dispatch, _, { scan }) => {
+    dispatch(settingsChanged({ bluetoothExplained: true }));
+    scan.start(true);
+  };
+
+/** Never raises a system prompt before the user has read the explanation. */
+export const scanIfExplained =
+  (): Thunk =>
+  (_, getState, { scan }) => {
+    if (getState().settings.bluetoothExplained) scan.start(false);
+  };
+
+export const stopScan = () => using(({ scan }) => scan.stop());
+
+export const leaveScan = () => using(({ scan }) => scan.leave());
+
+export const retryLoad = () => using(({ persistence }) => persistence.load());
+
+export const startAfresh = () => using(({ persistence }) => persistence.startAfresh());
+
+export const retrySave = () => using(({ persistence }) => persistence.save());
+
+export const enterBackground = () =>
+  using(({ board, persistence }) => {
+    board.setInBackground(true);
+    // Timers stop in the background, and redux-persist saves from one.
+    return persistence.save();
+  });
+
+export const enterForeground = () =>
+  using(({ board, scan }) => {
+    board.setInBackground(false);
+    scan.recover();
+  });

@@ -1,0 +1,52 @@
+import { moduleSighted, scanCleared, scanStatusChanged } from '../reducers/scan';
+import type { Cancel } from '../services/clock';
+import { startScan } from '../services/scanner';
+import { isRadioProblem } from '../services/transport/types';
+import type { Environment, StoreAccess } from './types';
+
+/** Runs scans for the scan screen, and starts again by itself once an obstacle is gone. */
+export class ScanControl {
+  private stopScan: Cancel = () => {};
+  private stopListening: Cancel = () => {};
+
+  constructor(
+    private readonly environment: Environment,
+    private readonly store: StoreAccess,
+  ) {}
+
+  start(ask: boolean): void {
+    const { transport, clock } = this.environment;
+    this.cancel();
+    this.stopListening = transport.onState(({ type }) => {
+      if (type === 'radioOn') this.recover();
+      if (type !== 'radioOff') return;
+      this.stopScan();
+      this.store.dispatch(scanStatusChanged('bluetoothOff'));
+    });
+    this.stopScan = startScan(transport, clock, ask, {
+      onStatus: (status) => this.store.dispatch(scanStatusChanged(status)),
+      onSighting: (sighting) => this.store.dispatch(moduleSighted(sighting)),
+    });
+  }
+
+  /** The user may have been to the system's settings. */
+  recover(): void {
+    const { status } = this.store.getState().scan;
+    if (status && isRadioProblem(status)) this.start(false);
+  }
+
+  stop(): void {
+    this.cancel();
+    if (this.store.getState().scan.status) this.store.dispatch(scanStatusChanged('stopped'));
+  }
+
+  leave(): void {
+    this.cancel();
+    this.store.dispatch(scanCleared());
+  }
+
+  private cancel(): void {
+    this.stopScan();
+    this.stopListening();
+  }
+}

@@ -1,0 +1,28 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { RootState } from '../reducers';
+import type { Clock } from '../services/clock';
+import type { KeyValueStore } from '../services/storage/archive';
+import type { Transport } from '../services/transport/types';
+import type { BoardControl } from './boardControl';
+import type { Persistence } from './persistence';
+import type { ScanControl } from './scanControl';
+
+/** What differs between a phone, the demo and a test. */
+export interface Environment {
+  transport: Transport;
+  clock: Clock;
+  storage: KeyValueStore;
+}
+
+export interface StoreAccess {
+  getState(): RootState;
+  dispatch(action: UnknownAction): void;
+}
+
+export interface Controls {
+  board: BoardControl;
+  scan: ScanControl;
+  persistence: Persistence;
+}
+
+export type Thunk<Result = void> = ThunkAction<Result, RootState, Controls, UnknownAction>;

@@ -1,0 +1,144 @@
+// Visits every screen and state at three widths, checks it, and leaves its picture in build/screens.
+import axe from 'axe-core';
+import { savedEntries } from '../../rig/savedBoards';
+import { FAKE_MODULE } from '../../src/services/transport/fake/fakeTransport';
+import { setUpDemo } from './demo';
+
+const openDemo = setUpDemo();
+
+const LONGEST_NAME = 'Greenhouse ventilation & watering, north';
+const UNBROKEN_LABEL = 'W'.repeat(24);
+
+const BOARDS = [
+  {
+    name: LONGEST_NAME,
+    deviceId: FAKE_MODULE.deviceId,
+    pins: {
+      D7: { label: 'Porch lamp', mode: 'OUTPUT', activeLow: true, order: -9 },
+      D2: { label: 'Door', pullUp: true, order: -8 },
+      D9: { label: 'Fan', mode: 'PWM', failSafe: true, order: -7 },
+      D3: { label: 'Vent', mode: 'SERVO', order: -6 },
+      A0: { label: 'Soil', displayType: 'GAUGE', order: -5 },
+      A1: { label: 'Light', windowSize: 10, order: -4 },
+      A2: { label: 'Tank', displayType: 'METER', order: -3 },
+      D13: { label: UNBROKEN_LABEL, order: -2 },
+    },
+    values: { D7: 0, D3: 90 },
+  },
+  { name: 'W'.repeat(40), boardType: 'MEGA', autoConnect: false },
+];
+
+/** Runs in the page. */
+function layoutFaults() {
+  const faults = [];
+  const roles = ['button', 'switch', 'radio', 'slider'].map((role) => `[role=${role}]`).join(',');
+  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  for (const control of [...document.querySelectorAll(`${roles},input`)].filter(isShown)) {
+    const { width, height } = control.getBoundingClientRect();
+    if (Math.min(width, height) < 43.5) faults.push(`small target: ${control.ariaLabel ?? control.textContent}`);
+  }
+  for (const text of [...document.querySelectorAll('[dir=auto]')].filter(isShown)) {
+    const { left, right } = text.getBoundingClientRect();
+    const isCut = text.scrollWidth > text.clientWidth + 1 || left < -1 || right > window.innerWidth + 1;
+    if (isCut && text.textContent.trim()) faults.push(`clipped: ${text.textContent}`);
+  }
+  return faults;
+}
+
+describe.each([
+  [320, 568],
+  [390, 844],
+  [800, 1100],
+])('at %i points wide', (width, height) => {
+  async function open(options) {
+    const demo = await openDemo({ width, height, query: 'panel=off', ...options });
+    const { page } = demo;
+    await page.evaluate(axe.source);
+    const look = async (name, text) => {
+      await demo.see(text);
+      // Dialogs fade in.
+      await page.waitForTimeout(350);
+      await page.screenshot({ path: `build/screens/${width}-${name}.png` });
+      const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
+      const serious = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+      expect({ name, faults: [...serious, ...(await page.evaluate(layoutFaults))] }).toEqual({ name, faults: [] });
+    };
+    return { ...demo, look, simulate: (code) => page.evaluate(`void (simulation.${code})`) };
+  }
+
+  test('the way to a first board is whole and accessible', async () => {
+    const { press, look, simulate } = await open();
+    await look('empty', 'No boards yet');
+    await press('Get the sketch');
+    await look('help', 'Upload it');
+    await press('Back');
+    await press('Add board');
+    await look('explanation', 'Allow Bluetooth');
+    await simulate('transport.setRadioProblem("denied")');
+    await press('Continue');
+    await look('denied', 'Bluetooth permission denied');
+    await simulate('transport.setRadioProblem("bluetoothOff")');
+    await look('bluetooth-off', 'Bluetooth is off');
+    await simulate('transport.setRadioProblem(null)');
+    await look('scanning', 'Modules nearby: 1');
+    await press(/^Simulated board/);
+    await press('Save');
+    await look('add', 'Enter a name.');
+  });
+
+  test('a board in use is whole and accessible', async () => {
+    const { page, press, look, simulate } = await open({ saved: savedEntries(BOARDS, { pollMs: 100 }) });
+    await look('boards', /^Connected$/);
+    await press(`Options for ${LONGEST_NAME}`);
+    await look('board-menu', 'Rename');
+    await press('Edit');
+    await look('edit-board', 'Choose another module');
+    await press('Back');
+    await press('Settings');
+    await look('settings', 'Restore last pin states');
+    await press('Delete all data');
+    await look('confirm', 'Delete all data?');
+    await press('Cancel');
+    await press('Back');
+    await press(/^Greenhouse/);
+    await simulate('board.apply("A2", 700)');
+    for (const value of [300, 620, 480, 900]) {
+      await simulate(`board.apply("A1", ${value})`);
+      await page.waitForTimeout(250);
+    }
+    await look('dashboard', 'Confirmed');
+    await press('Settings for Porch lamp, D7');
+    await look('pin-output', 'Active low');
+    await press('Back');
+    await press('Edit layout');
+    await look('layout', 'Drag a pin');
+    await press('Done');
+    await page.getByTestId('tile-D3').scrollIntoViewIfNeeded();
+    await press('Settings for Soil, A0');
+    await look('pin-analog', 'Reference voltage');
+  });
+
+  test('a board in trouble is whole and accessible', async () => {
+    const { press, look, see, simulate } = await open({ saved: savedEntries(BOARDS) });
+    await press(/^Greenhouse/);
+    await see('Confirmed');
+    await simulate('transport.setPowered(false)');
+    await look('connecting', /^Retry 1 of 5/);
+    await press('Disconnect');
+    await look('offline', 'a few seconds ago');
+    await simulate('transport.setPowered(true)');
+    await simulate('swapBoard("MEGA", false)');
+    await press('Reconnect');
+    await look('wrong-board', 'This board says it is');
+    await simulate('transport.isSilent = true');
+    await press('Reconnect');
+    await look('no-sketch', 'Sketch not detected');
+  });
+
+  test('unreadable storage is whole and accessible', async () => {
+    const { look } = await open({ saved: [['pin-control/board/damaged', '{"version":1,"prof']] });
+    await look('unreadable', 'Could not read your boards');
+  });
+});
