@@ -22,6 +22,9 @@ export class EmulatedClock implements Clock {
 
   now = (): number => this.time;
 
+  /** For a fake board, whose timers are not the app's. */
+  readonly boardSide: Clock = { now: this.now, after: (ms, action) => this.wireAfter(ms, action) };
+
   get appTimerCount(): number {
     return this.agenda.filter(({ isAppTimer }) => isAppTimer).length;
   }

@@ -1,4 +1,4 @@
-import { defaultPins, SWITCHES_OFF } from '../src/model/pins';
+import { changesMeaning, defaultPins, freshStartOf, SWITCHES_OFF } from '../src/model/pins';
 import type { BoardType, PinSetup, PinView, Remembered } from '../src/model/types';
 import type { Clock } from '../src/services/clock';
 import { Connection } from '../src/services/connection/connection';
@@ -69,8 +69,9 @@ export class HeadlessApp {
   change(pinKey: string, changes: Partial<PinSetup>): void {
     const edit = (pin: PinSetup) => {
       const isNewMode = changes.mode !== undefined && changes.mode !== pin.mode;
-      if (isNewMode || changes.activeLow !== undefined) delete this.remembered[pinKey];
-      return { ...pin, ...(isNewMode ? SWITCHES_OFF : {}), ...changes };
+      const edited = { ...pin, ...(isNewMode ? SWITCHES_OFF : {}), ...changes };
+      if (changesMeaning(pin, edited)) this.remembered[pinKey] = freshStartOf(edited);
+      return edited;
     };
     this.config = {
       ...this.config,

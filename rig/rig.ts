@@ -21,8 +21,6 @@ export class Board {
   readonly chip: Chip;
   readonly port: SerialPort | SdepPort;
   readonly module: RadioModule;
-  /** Every byte that the module has passed to the board. */
-  private received = '';
 
   constructor(
     readonly build: Build,
@@ -33,19 +31,11 @@ export class Board {
     this.chip = new Chip(build, clock);
     this.port = isSpi ? new SdepPort(this.chip) : new SerialPort(this.chip, clock, baud);
     this.module = new RadioModule(this.port, clock, { gatt: isSpi ? NORDIC_GATT : hm10Gatt(), ...identity });
-    this.module.traffic.add(({ packet, direction }) => direction === 'toBoard' && (this.received += packet));
     this.chip.reset();
   }
 
   get boardType() {
     return HARDWARE[this.build].boardType;
-  }
-
-  /** The lines passed to the board since the last call. */
-  takeLines(): string[] {
-    const lines = this.received.split('\n');
-    this.received = lines.pop() ?? '';
-    return lines;
   }
 
   powerOff(): void {

@@ -31,7 +31,13 @@ export function savedEntries(boards: BoardSeed[], settings: Partial<AppSettings>
       { pinId: pinIdOf(profile.id, pinKey), value, confirmed: true, updatedAt: createdAt },
     ]);
     const configs = defaultPins(profile).map((pin) => ({ ...pin, ...pins[pin.pinKey] }));
-    return [BOARD_PREFIX + profile.id, encodeBoard({ profile, pins: byPinKey(configs), states: Object.fromEntries(states) })];
+    return [
+      BOARD_PREFIX + profile.id,
+      encodeBoard({ profile, pins: byPinKey(configs), states: Object.fromEntries(states) }),
+    ];
   });
-  return [...entries, [SETTINGS_KEY, encodeSettings({ ...DEFAULT_SETTINGS, bluetoothExplained: true, ...settings })]];
+  return [
+    ...entries,
+    [SETTINGS_KEY, encodeSettings({ ...DEFAULT_SETTINGS, bluetoothExplained: true, ...settings })],
+  ];
 }

@@ -45,6 +45,11 @@ Refusal run(char tag, const Command &command) {
       return Refusal::None;
     case 'V':
       outbox::add(tag, Reply::Abilities, 0, session::isFresh());
+      session::open(tag);
+      return Refusal::None;
+    case 'C':
+      session::open(tag);
+      outbox::add(tag, Reply::Done);
       return Refusal::None;
     case 'B':
       outbox::add(tag, Reply::Beat);
@@ -71,12 +76,10 @@ bool admit(char tag, char verb) {
   // During a session any bare line but a hello is the remains of a damaged frame.
   if (tag == NO_TAG) return verb == 'H' || !session::isOpen();
   requiresChecks = true;
-  if (verb == 'V') {
-    session::open(tag);
-    return true;
-  }
+  // An app that only means to continue does not know of the reset yet.
+  if (verb == 'V' || (verb == 'C' && !session::isFresh())) return true;
   if (session::isOpen()) return session::advance(tag);
-  outbox::add(tag, Reply::Closed);
+  outbox::add(tag, Reply::Closed, 0, session::isFresh());
   return false;
 }
 }

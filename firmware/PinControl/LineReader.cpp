@@ -26,9 +26,9 @@ bool endsWithModuleNotice() {
   return !memcmp_P(tail, PSTR("OK+CONN"), NOTICE_LENGTH) || !memcmp_P(tail, PSTR("OK+LOST"), NOTICE_LENGTH);
 }
 
-// Clones announce the same in whole lines: "+CONNECTED", "DISCONNECTED", "OK+WAKE".
+// Whole lines of the same kind: "+CONNECTED", "DISCONNECTED", "OK+WAKE", or the ":address" after a notice.
 bool isModuleChatter() {
-  return text[0] == '+' || !strncmp_P(text, PSTR("OK"), 2) || strstr_P(text, PSTR("CONNECTED"));
+  return text[0] == '+' || text[0] == ':' || !strncmp_P(text, PSTR("OK"), 2) || strstr_P(text, PSTR("CONNECTED"));
 }
 
 void append(char byte) {

@@ -50,10 +50,10 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
   Cursor cursor(text);
   const char verb = command.verb = cursor.next();
   const char afterVerb = cursor.next();
-  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVBX") : PSTR("MWRH"), verb);
+  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVCBX") : PSTR("MWRH"), verb);
   if (!verb) return Refusal::Malformed;
   if (!isKnown || isalpha(afterVerb)) return Refusal::UnknownCommand;
-  if (strchr_P(PSTR("HVBX"), verb)) return afterVerb ? Refusal::Malformed : Refusal::None;
+  if (strchr_P(PSTR("HVCBX"), verb)) return afterVerb ? Refusal::Malformed : Refusal::None;
   if (afterVerb != ',') return Refusal::Malformed;
 
   const char family = cursor.next();

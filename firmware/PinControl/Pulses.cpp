@@ -13,6 +13,8 @@ constexpr uint16_t SHORTEST_PULSE = 544 * TICKS_PER_US;
 constexpr uint16_t LONGEST_PULSE = 2400 * TICKS_PER_US;
 constexpr uint16_t PADDING = 2000 * TICKS_PER_US;
 constexpr uint16_t FRAME = 20000U * TICKS_PER_US;
+// Edges wait for this tick, so that a serial or millis interrupt in front does not shake the servo.
+constexpr uint8_t EDGE_TICK = 32;
 
 struct Period {
   volatile uint8_t *port;
@@ -72,6 +74,7 @@ Period *slotOf(uint8_t pin) {
 }
 
 ISR(TIMER1_OVF_vect) {
+  while (TCNT1 < EDGE_TICK) continue;
   *running.port &= ~running.mask;
   *upcoming.port |= upcoming.mask;
   running = upcoming;

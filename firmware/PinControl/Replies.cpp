@@ -50,7 +50,7 @@ void writeLine(Writer &out, const Message &message) {
       if (message.value) out.field(message.value);
       break;
     case Reply::Beat: out.text(PSTR("B")).field(session::pushTag() - '0'); break;
-    case Reply::Closed: out.text(PSTR("Z")); break;
+    case Reply::Closed: out.text(PSTR("Z")).field(message.value); break;
     case Reply::Error: out.text(PSTR("E,")).text(describe(Refusal(message.value))); break;
     case Reply::DigitalInput: out.text(PSTR("D,D")).number(pin).field(inputs::takeLevel(pin)); break;
     case Reply::AnalogInput: out.text(PSTR("A,A")).number(pin).field(sampleAnalog(pin)); break;

@@ -22,7 +22,7 @@ void hear(char tag) {
 
 void open(char tag) {
   if (!opened) pushCount = 0;
-  opened = true;
+  opened = used = true;
   hear(tag);
 }
 
@@ -42,7 +42,6 @@ bool isFresh() { return !used; }
 bool advance(char tag) {
   const uint8_t ahead = uint8_t(tag + COMMAND_TAGS - lastTag) % COMMAND_TAGS;
   if (ahead == 0 || ahead > COMMAND_TAGS / 2) return false;
-  used = true;
   hear(tag);
   return true;
 }

@@ -8,7 +8,7 @@ void open(char tag);
 void close();
 void closeIfSilent();
 bool isOpen();
-// True from boot until a session has carried a command: the app must set every pin up again.
+// True from boot until the first session: the app must set every pin up again.
 bool isFresh();
 // Accepts a command's tag, unless it is a repeat of one already seen.
 bool advance(char tag);

@@ -9,8 +9,6 @@ const GARBAGE = [0xff, 0x00, 0xf8, 0x80];
 /** An 8N1 line between a module and the chip's UART, behind the module's 90-byte buffer. */
 export class SerialPort implements BoardPort {
   lostBytes = 0;
-  /** All that the chip's UART was given. */
-  delivered = '';
   /** Tells when each byte reaches the chip. */
   onDelivered: (byte: string) => void = () => {};
   private readonly toChip: number[] = [];
@@ -50,7 +48,6 @@ export class SerialPort implements BoardPort {
       if (this.toChip.length > 0) this.shiftOut();
       if (!this.chip.core?.usart.rxEnable) return;
       this.chip.core.usart.writeByte(byte, true);
-      this.delivered += String.fromCharCode(byte);
       this.onDelivered(String.fromCharCode(byte));
     });
   }

@@ -1,5 +1,5 @@
 import { catalogueOf, type CataloguePin } from './boards';
-import type { BoardProfile, PinConfig, PinMode, PinSetup } from './types';
+import type { BoardProfile, PinConfig, PinMode, PinSetup, Remembered } from './types';
 
 export const ANALOG_MAX = 1023;
 
@@ -85,3 +85,9 @@ export const inOrder = (pins: Record<string, PinConfig> = {}) =>
 /** True if a value that was right for one setup means something else in the other. */
 export const changesMeaning = (before: Polarity, after: Polarity) =>
   before.mode !== after.mode || offValueOf(before) !== offValueOf(after);
+
+/** Off, as an unconfirmed request, so that it is written even with restore switched off. */
+export function freshStartOf(pin: Polarity): Remembered | undefined {
+  const value = offValueOf(pin);
+  return value === null ? undefined : { value, confirmed: false };
+}

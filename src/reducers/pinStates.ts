@@ -1,5 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { changesMeaning, offValueOf, pinIdOf } from '../model/pins';
+import { changesMeaning, freshStartOf, pinIdOf } from '../model/pins';
 import type { SavedData } from '../model/types';
 import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited, valuesRemembered } from './events';
 
@@ -15,12 +15,11 @@ export const pinStates = createReducer<SavedData['pinStates']>({}, (builder) =>
     })
     .addCase(pinEdited, (state, { payload: { before, after, at } }) => {
       const states = state[after.boardId];
-      const off = offValueOf(after);
-      const mustStartOff = after.failSafe && states?.[after.pinKey]?.value !== off;
+      const start = freshStartOf(after);
+      const mustStartOff = after.failSafe && states?.[after.pinKey]?.value !== start?.value;
       if (!states || !(changesMeaning(before, after) || mustStartOff)) return;
-      // Kept as an unconfirmed request, so that it is written even with restore switched off.
-      if (off === null) delete states[after.pinKey];
-      else states[after.pinKey] = { pinId: after.id, value: off, confirmed: false, updatedAt: at };
+      if (start) states[after.pinKey] = { ...start, pinId: after.id, updatedAt: at };
+      else delete states[after.pinKey];
     })
     .addCase(boardEdited, (state, { payload: { profile, forgotten } }) => {
       for (const pinKey of forgotten) delete state[profile.id]?.[pinKey];

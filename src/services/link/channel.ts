@@ -53,7 +53,7 @@ export class Channel {
     private readonly clock: Clock,
     private readonly checked: boolean,
     /** The board has answered a command with Z: it has restarted, or its fail-safe has tripped. */
-    private readonly onClosed: () => void,
+    private readonly onClosed: (hasRestarted: boolean) => void,
   ) {
     this.lastSentAt = this.lastHeardAt = clock.now();
   }
@@ -71,7 +71,9 @@ export class Channel {
     );
   }
 
-  send(exchanges: Exchange[]): void {
+  /** A probe asks what became of the lines before it, and must not take the room that an off may need. */
+  send(exchanges: Exchange[], isProbe = false): void {
+    const isCounted = !isProbe || this.unanswered.length === 0;
     this.lastSentAt = this.clock.now();
     const lines = exchanges.flatMap((exchange) => {
       const line = encodeCommand(exchange.command);
@@ -79,7 +81,7 @@ export class Channel {
       this.unanswered.push({
         ...exchange,
         tag,
-        bytes: this.sizeOf(exchange.command),
+        bytes: isCounted ? this.sizeOf(exchange.command) : 0,
         sentAt: this.lastSentAt,
       });
       return tag ? [checkLineFor(tag, line), line] : [line];
@@ -102,7 +104,7 @@ export class Channel {
       if (position === index) onAnswer(report);
       else onAnswer({ kind: !this.checked && getsNoPlainReply(command) ? 'passed' : 'lost' });
     });
-    if (report.kind === 'closed') this.onClosed();
+    if (report.kind === 'closed') this.onClosed(report.fresh);
     return null;
   }
 

@@ -52,6 +52,8 @@ export class Link {
   /** The last answer before any sign of a reset. */
   aliveAt: number;
   private isRestoring = false;
+  /** The board has reset, so the next session must start over rather than continue. */
+  private mustStartOver = false;
   /** Held until a heartbeat shows that it was not the remains of a command cut by a reset. */
   private heldError: string | null = null;
   private isUpdating = false;
@@ -62,7 +64,9 @@ export class Link {
   ) {
     const { transport, clock, greeting } = parts;
     this.checked = greeting.abilities.checked;
-    this.channel = new Channel(transport, clock, this.checked, () => this.onSessionClosed());
+    this.channel = new Channel(transport, clock, this.checked, (hasRestarted) =>
+      this.onSessionClosed(hasRestarted),
+    );
     this.scheduler = new Scheduler(this.channel, clock, this.checked, config.pollMs);
     this.alarm = new Alarm(clock);
     this.heartbeatAt = this.aliveAt = clock.now();
@@ -169,7 +173,8 @@ export class Link {
   }
 
   private heartbeat(): Step {
-    const verb = !this.checked ? 'H' : this.phase === 'reopening' ? 'V' : 'B';
+    const reopener = this.mustStartOver ? 'V' : 'C';
+    const verb = !this.checked ? 'H' : this.phase === 'reopening' ? reopener : 'B';
     const exchange: Exchange = { command: { verb }, onAnswer: (answer) => this.takeHeartbeat(answer) };
     return { exchanges: [exchange], begin: () => (this.heartbeatAt = this.parts.clock.now()) };
   }
@@ -177,7 +182,7 @@ export class Link {
   private sendHeartbeat(): void {
     const step = this.heartbeat();
     step.begin();
-    this.channel.send(step.exchanges);
+    this.channel.send(step.exchanges, true);
   }
 
   private takeHeartbeat(answer: Answer): void {
@@ -186,26 +191,36 @@ export class Link {
       if (this.heldError) this.parts.listener.onBoardError(this.heldError);
       this.heldError = null;
     }
-    if (answer.kind === 'opened' && this.phase === 'reopening') this.reopen(answer);
+    if (this.phase !== 'reopening') return;
+    if (answer.kind === 'done' && !this.mustStartOver) this.reopen();
+    if (answer.kind === 'opened') this.startOver(answer);
   }
 
-  private onSessionClosed(): void {
-    if (this.phase !== 'open') return;
+  private onSessionClosed(hasRestarted: boolean): void {
+    const isNews = this.phase === 'open' || (hasRestarted && !this.mustStartOver);
+    this.mustStartOver ||= hasRestarted;
+    if (!isNews || !this.isRunning) return;
     this.phase = 'reopening';
     this.tripFailSafes();
     this.sendHeartbeat();
   }
 
-  private reopen({ board, abilities, fresh }: Greeting): void {
-    const { greeting, listener } = this.parts;
-    if (JSON.stringify([board, abilities]) !== JSON.stringify([greeting.board, greeting.abilities])) {
-      return listener.onLost();
-    }
+  private reopen(): void {
     this.phase = 'open';
     this.heldError = null;
     this.pushes.restart();
-    if (fresh) this.recoverFromReset();
     for (const pin of this.pins) pin.isStale = true;
+  }
+
+  private startOver({ board, abilities }: Greeting): void {
+    const { greeting, listener } = this.parts;
+    // It may have been given another sketch.
+    if (JSON.stringify([board, abilities]) !== JSON.stringify([greeting.board, greeting.abilities])) {
+      return listener.onLost();
+    }
+    this.mustStartOver = false;
+    this.reopen();
+    this.recoverFromReset();
   }
 
   /** Runs after every line, gesture and timer: sends what is due and publishes what has changed. */

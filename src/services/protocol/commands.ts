@@ -1,7 +1,7 @@
 import type { PinMode, PinSetup } from '../../model/types';
 
 export type Command =
-  | { verb: 'H' | 'V' | 'B' | 'X' }
+  | { verb: 'H' | 'V' | 'C' | 'B' | 'X' }
   | { verb: 'R'; pinKey: string }
   | { verb: 'M'; pinKey: string; mode: PinMode }
   | { verb: 'W' | 'O'; pinKey: string; value: number };

@@ -9,7 +9,7 @@ export type Report =
   | { kind: 'done'; options: number }
   | { kind: 'undriven'; pinKey: string }
   | { kind: 'beat'; nextPush: number }
-  | { kind: 'closed' };
+  | { kind: 'closed'; fresh: boolean };
 
 export const FLAG = { fresh: 1, lowVoltage: 2 } as const;
 
@@ -27,7 +27,7 @@ const RULES: Rule[] = [
   [/^K(?:,(\d{1,3}))?$/, (options) => ({ kind: 'done', options: Number(options) })],
   [/^U,(D\d{1,2})$/, (pinKey) => ({ kind: 'undriven', pinKey })],
   [/^B,(\d)$/, (nextPush) => ({ kind: 'beat', nextPush: Number(nextPush) })],
-  [/^Z$/, () => ({ kind: 'closed' })],
+  [/^Z,([01])$/, (fresh) => ({ kind: 'closed', fresh: fresh === '1' })],
   [
     /^V,(\w{1,16}),(\d{1,3})((?:,D\d{1,2})*)$/,
     (board, flags, radioPins) => ({
