@@ -9,6 +9,8 @@ export const Colors = {
   text: '#111111',
   muted: '#5f5f5f',
   control: '#007c8c',
+  /** Dark enough for white text under a ripple. */
+  button: '#006875',
   controlTint: '#e0f1f3',
   action: '#0062cc',
   on: '#34c759',

@@ -29,7 +29,10 @@ export const PROBLEMS: Record<Problem | ScanProblem | 'noSketch', Explanation> =
     advice: 'Switch it on in the phone’s settings. The app then carries on by itself.',
   },
   unsupported: { title: 'No Bluetooth LE', advice: 'This device cannot talk to a Bluetooth LE module.' },
-  denied: { title: 'Bluetooth permission denied', advice: 'Allow it to find and control your board.' },
+  denied: {
+    title: 'Bluetooth permission denied',
+    advice: 'Allow Bluetooth for this app, and it carries on.',
+  },
   deniedForGood: {
     title: 'Bluetooth permission denied',
     advice: 'The phone will not ask again. Allow it in the app’s system settings, then come back.',
@@ -71,7 +74,7 @@ export const PROBLEMS: Record<Problem | ScanProblem | 'noSketch', Explanation> =
 
 /** The address, or where iOS hides it, the start of the id that the phone gave the module. */
 export const moduleIdOf = ({ address, deviceId }: { address: string | null; deviceId: string }) =>
-  address ?? deviceId.slice(0, 13).toUpperCase();
+  address ?? deviceId.toUpperCase().replace(/^(\w{8}-\w{4})-.*/, '$1');
 
 /** How a pin is named to a screen reader: its label may be anything, so the id goes with it. */
 export const spokenNameOf = ({ label, pinKey }: { label: string; pinKey: string }) =>

@@ -23,6 +23,7 @@ export function Navigation() {
         screenOptions={({ navigation }) => ({
           headerStyle: { backgroundColor: Colors.header },
           headerTintColor: Colors.onHeader,
+          headerTitleStyle: { fontWeight: '700' },
           headerTitleAlign: 'center',
           headerShadowVisible: false,
           // A swipe back from anywhere would take drags away from the sliders.

@@ -1,6 +1,6 @@
 import { BoardForm } from '../components/BoardForm';
 import { typeChangeWarning } from '../components/BoardForm/typeChangeWarning';
-import { TextAction } from '../components/Common/Actions';
+import { ActionRow } from '../components/Common/ActionRow';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
 import { selectPins } from '../reducers/selectors';
@@ -23,7 +23,11 @@ export function EditBoardScreen({ navigation, route }: ScreenProps<'EditBoard'>)
       hasOtherChanges={module !== undefined && module.deviceId !== board.deviceId}
       onSave={(edits, commit) => commit(() => save(edits), typeChangeWarning(pins, { ...board, ...edits }))}
     >
-      <TextAction label="Choose another module" onPress={() => navigation.navigate('Scan', { boardId })} />
+      <ActionRow
+        icon="swap-horizontal"
+        label="Choose another module"
+        onPress={() => navigation.navigate('Scan', { boardId })}
+      />
     </BoardForm>
   );
 }

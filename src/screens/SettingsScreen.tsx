@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { TextAction } from '../components/Common/Actions';
+import { ActionRow } from '../components/Common/ActionRow';
 import { Confirm, type Question } from '../components/Common/Prompt';
 import { Section } from '../components/Common/Section';
 import { SettingSwitch } from '../components/Common/SettingSwitch';
 import { Words } from '../components/Common/Words';
 import { FormPage } from '../components/Form/FormPage';
 import { TextField } from '../components/Form/TextField';
-import { Colors } from '../constants/Colors';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { LIMITS, pollForm } from '../model/fields';
 import type { AppSettings } from '../model/types';
@@ -70,11 +69,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
       </Section>
       <Section title="Help">
-        <TextAction label="Get the sketch" onPress={() => navigation.navigate('SketchHelp')} />
+        <ActionRow
+          icon="book-open-outline"
+          label="Get the sketch"
+          onPress={() => navigation.navigate('SketchHelp')}
+        />
       </Section>
       <Section title="Your data">
         <Words kind="note">Boards and settings stay on this phone. The app collects nothing.</Words>
-        <TextAction label="Delete all data" color={Colors.error} onPress={askToDelete} />
+        <ActionRow icon="trash-can-outline" label="Delete all data" destroys onPress={askToDelete} />
       </Section>
       <Confirm question={question} onClose={() => setQuestion(null)} />
     </FormPage>

@@ -37,7 +37,13 @@ export function TextAction({ label, onPress, color = Colors.action }: Action & {
 
 export function MainAction({ label, onPress }: Action) {
   return (
-    <Button mode="contained" onPress={onPress} contentStyle={styles.main} labelStyle={styles.label}>
+    <Button
+      mode="contained"
+      buttonColor={Colors.button}
+      onPress={onPress}
+      contentStyle={styles.main}
+      labelStyle={styles.label}
+    >
       {label}
     </Button>
   );

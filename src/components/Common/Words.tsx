@@ -12,11 +12,12 @@ export function Words({ kind = 'body', color, style, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  base: { color: Colors.text, flexShrink: 1 },
+  base: { color: Colors.text, flexShrink: 1, minWidth: 0 },
   body: { fontSize: 16 },
   strong: { fontSize: 16, fontWeight: '700' },
   title: { fontSize: 19, fontWeight: '700' },
   note: { fontSize: 13, color: Colors.muted },
   code: { fontSize: 13, color: Colors.muted, fontFamily: MONO_FONT },
+  state: { fontSize: 20, fontWeight: '500' },
   reading: { fontSize: 20, fontFamily: MONO_FONT },
 });

@@ -7,7 +7,7 @@ import { selectPhase } from '../../reducers/selectors';
 import { openAppSettings, openLocationSettings } from '../../services/platform/systemSettings';
 import { disconnect, resumeOutputs } from '../../store/controlActions';
 import type { Action } from '../Common/Actions';
-import { Callout } from '../Common/Callout';
+import { DockedCallout } from '../Common/Callout';
 
 /** Says why the board cannot be used, if it cannot, and offers the way out. */
 export function ConnectionAdvice({ board }: { board: BoardProfile }) {
@@ -18,7 +18,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
 
   if (phase.name === 'connected' && isHalted) {
     return (
-      <Callout
+      <DockedCallout
         title="Check the power supply"
         advice="The board restarted three times in a row just after its outputs were restored, so they are left off. Give motors, servos and relays a supply of their own."
         actions={[{ label: 'Restore outputs', onPress: () => dispatch(resumeOutputs()) }]}
@@ -35,7 +35,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     const title = boardType ? BOARDS[boardType].title : phase.reported;
     const correct = () => navigation.navigate('EditBoard', { boardId: board.id, boardType });
     return (
-      <Callout
+      <DockedCallout
         title={`This board says it is: ${title}`}
         advice={`It is saved as ${BOARDS[board.boardType].title}, whose pins differ, so nothing has been sent to it.`}
         actions={boardType ? [stop, { label: `Change to ${title}`, onPress: correct }] : [stop]}
@@ -60,7 +60,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     noSketch: [stop, help],
   };
   return (
-    <Callout
+    <DockedCallout
       {...PROBLEMS[problem]}
       actions={waysOut[problem] ?? (phase.name === 'waiting' ? [stop, help] : [help])}
     />

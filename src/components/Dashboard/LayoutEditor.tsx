@@ -32,7 +32,8 @@ export function LayoutEditor({ boardId, pins, columns }: Props) {
       contentContainerStyle={[styles.content, { paddingBottom: Space.medium + bottom }]}
     >
       <Words kind="note">
-        Drag a pin by its handle to move it. A hidden pin is not read, but keeps its mode and value.
+        Drag a pin by its handle to move it, or tap its eye to hide it. A hidden pin is not read, but keeps
+        its mode and value.
       </Words>
       <Sortable.Grid
         data={pins}

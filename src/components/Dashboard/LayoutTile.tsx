@@ -7,9 +7,13 @@ import { Space, Surfaces, TOUCH_SIZE } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { pinMoved, pinVisibilityToggled } from '../../reducers/pins';
+import { Badge, type BadgeProps } from '../Common/Badge';
 import { Icon } from '../Common/Icon';
-import { Toggle } from '../Common/Toggle';
+import { Touchable } from '../Common/Touchable';
 import { Words } from '../Common/Words';
+
+const SHOWN: BadgeProps = { icon: 'eye', text: 'Shown', color: Colors.control };
+const HIDDEN: BadgeProps = { icon: 'eye-off-outline', text: 'Hidden' };
 
 const MOVES = [
   { name: 'earlier', label: 'Move earlier' },
@@ -46,22 +50,22 @@ export const LayoutTile = memo(function LayoutTile({ boardId, pinKey }: { boardI
           </View>
         </Sortable.Handle>
       </View>
-      <Toggle
-        label={`Show ${name}`}
-        isOn={visible}
+      {/* Not a switch, which would sit just where an output's switch is a moment later. */}
+      <Touchable
+        role="checkbox"
+        aria-label={`Show ${name}`}
+        aria-checked={visible}
         onPress={() => dispatch(pinVisibilityToggled({ boardId, pinKey }))}
-        style={styles.toggle}
       >
-        <Words kind="note">{visible ? 'Shown' : 'Hidden'}</Words>
-      </Toggle>
+        <Badge {...(visible ? SHOWN : HIDDEN)} />
+      </Touchable>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  tile: { paddingLeft: Space.medium, paddingBottom: Space.tiny },
+  tile: { paddingLeft: Space.medium },
   top: { flexDirection: 'row' },
   names: { flex: 1, paddingTop: Space.medium },
   handle: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  toggle: { paddingRight: Space.medium },
 });

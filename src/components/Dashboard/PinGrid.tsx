@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Space } from '../../constants/Layout';
@@ -12,10 +12,9 @@ const GUTTER = Space.medium / 2;
 interface Props {
   pins: PinConfig[];
   columns: number;
-  header: ReactElement;
 }
 
-export function PinGrid({ pins, columns, header }: Props) {
+export function PinGrid({ pins, columns }: Props) {
   const { bottom } = useSafeAreaInsets();
   const visible = useMemo(() => pins.filter((pin) => pin.visible), [pins]);
   return (
@@ -29,8 +28,6 @@ export function PinGrid({ pins, columns, header }: Props) {
           <PinTile pin={item} />
         </View>
       )}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <Message
           icon="eye-off-outline"
@@ -38,13 +35,12 @@ export function PinGrid({ pins, columns, header }: Props) {
           text="Show some again with Edit layout, at the top right."
         />
       }
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER + bottom }}
+      contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottom }}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginHorizontal: -GUTTER, marginBottom: GUTTER },
   cell: { flex: 1, padding: GUTTER },
 });

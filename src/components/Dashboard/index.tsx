@@ -39,8 +39,10 @@ export function Dashboard({ board, isEditing }: { board: BoardProfile; isEditing
       {isEditing ? (
         <LayoutEditor boardId={board.id} pins={pins} columns={columns} />
       ) : (
-        <PinGrid pins={pins} columns={columns} header={<ConnectionAdvice board={board} />} />
+        <PinGrid pins={pins} columns={columns} />
       )}
+      {/* Below the grid: above it, its going would move the switches just as they come alive. */}
+      <ConnectionAdvice board={board} />
     </View>
   );
 }

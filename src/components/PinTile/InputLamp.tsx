@@ -17,7 +17,7 @@ export function InputLamp({ pin, value, isLive }: ControlProps) {
       aria-label={`${spokenNameOf(pin)}: ${meaning}`}
       style={[Surfaces.row, styles.row]}
     >
-      <Words kind="reading" color={isLive ? Colors.text : Colors.muted}>
+      <Words kind="state" color={isLive ? Colors.text : Colors.muted}>
         {level ?? NO_VALUE}
       </Words>
       <View style={[styles.lamp, isLit && (isLive ? styles.lit : styles.litOffline)]} />

@@ -16,7 +16,7 @@ export function OutputSwitch({ pin, value, isLive, isUnknown, onRequest }: Contr
       // When nobody knows whether a motor is running, a tap asks for off.
       onPress={() => onRequest(levelFor(pin, !on && !isUnknown))}
     >
-      <Words kind="reading" color={isLive ? Colors.text : Colors.muted}>
+      <Words kind="state" color={isLive ? Colors.text : Colors.muted}>
         {isUnknown ? '?' : value === null ? NO_VALUE : on ? 'On' : 'Off'}
       </Words>
     </Toggle>

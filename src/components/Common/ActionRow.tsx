@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { Space, Surfaces } from '../../constants/Layout';
+import type { Action } from './Actions';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Words } from './Words';
+
+interface Props extends Action {
+  icon: IconName;
+  destroys?: boolean;
+}
+
+export function ActionRow({ icon, label, destroys, onPress }: Props) {
+  const color = destroys ? Colors.error : Colors.action;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[Surfaces.row, styles.row]}>
+      <Icon name={icon} color={color} />
+      <Words color={color}>{label}</Words>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-start', gap: Space.medium },
+});
