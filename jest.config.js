@@ -14,6 +14,9 @@ const UNTRANSPILED = [
   '@reduxjs',
 ];
 
+// The emulator calls Math on every timer tick, and a global is slow to reach inside Jest's sandbox.
+const SHARED = { moduleNameMapper: BLE_DOUBLE, sandboxInjectedGlobals: ['Math'] };
+
 module.exports = {
   testTimeout: 240_000,
   projects: [
@@ -27,7 +30,7 @@ module.exports = {
           { configFile: false, presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
         ],
       },
-      moduleNameMapper: BLE_DOUBLE,
+      ...SHARED,
     },
     {
       displayName: 'app',
@@ -37,7 +40,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.js'],
       transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
-      moduleNameMapper: BLE_DOUBLE,
+      ...SHARED,
     },
   ],
 };

@@ -31,11 +31,12 @@ const BOARDS = [
 /** Runs in the page. */
 function layoutFaults() {
   const faults = [];
-  const roles = ['button', 'switch', 'radio', 'slider'].map((role) => `[role=${role}]`).join(',');
+  const roles = ['button', 'switch', 'radio', 'checkbox', 'slider'].map((role) => `[role=${role}]`).join(',');
   const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
   for (const control of [...document.querySelectorAll(`${roles},input`)].filter(isShown)) {
     const { width, height } = control.getBoundingClientRect();
-    if (Math.min(width, height) < 43.5) faults.push(`small target: ${control.ariaLabel ?? control.textContent}`);
+    if (Math.min(width, height) < 43.5)
+      faults.push(`small target: ${control.ariaLabel ?? control.textContent}`);
   }
   for (const text of [...document.querySelectorAll('[dir=auto]')].filter(isShown)) {
     const { left, right } = text.getBoundingClientRect();
@@ -63,7 +64,10 @@ describe.each([
       const serious = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-      expect({ name, faults: [...serious, ...(await page.evaluate(layoutFaults))] }).toEqual({ name, faults: [] });
+      expect({ name, faults: [...serious, ...(await page.evaluate(layoutFaults))] }).toEqual({
+        name,
+        faults: [],
+      });
     };
     return { ...demo, look, simulate: (code) => page.evaluate(`void (simulation.${code})`) };
   }
@@ -123,7 +127,7 @@ describe.each([
   test('a board in trouble is whole and accessible', async () => {
     const { press, look, see, simulate } = await open({ saved: savedEntries(BOARDS) });
     await press(/^Greenhouse/);
-    await see('Confirmed');
+    await see('2.50 V');
     await simulate('transport.setPowered(false)');
     await look('connecting', /^Retry 1 of 5/);
     await press('Disconnect');

@@ -5,7 +5,10 @@ import { setUpDemo } from './demo';
 const openDemo = setUpDemo();
 
 const seeBoardPin = (page, pinKey, text) =>
-  page.getByTestId(`simulated-${pinKey}`).filter({ hasText: new RegExp(`^${text}$`) }).waitFor();
+  page
+    .getByTestId(`simulated-${pinKey}`)
+    .filter({ hasText: new RegExp(`^${text}$`) })
+    .waitFor();
 
 const tileOrder = (page) =>
   page.locator('[data-testid^=tile-]').evaluateAll((tiles) =>
@@ -67,7 +70,10 @@ test('a slider follows a drag, and its buttons reach an exact value', async () =
 });
 
 test('a finger that scrolls from a slider or a switch moves neither', async () => {
-  const { page, find } = await openDashboard({ D3: { mode: 'PWM' }, D4: { mode: 'OUTPUT' } }, { width: 390, hasTouch: true });
+  const { page, find } = await openDashboard(
+    { D3: { mode: 'PWM' }, D4: { mode: 'OUTPUT' } },
+    { width: 390, hasTouch: true },
+  );
   const touch = await page.context().newCDPSession(page);
   for (const control of [find('slider', 'D3'), find('switch', 'D4')]) {
     await control.scrollIntoViewIfNeeded();
@@ -82,7 +88,9 @@ test('a finger that scrolls from a slider or a switch moves neither', async () =
     await page.waitForTimeout(300);
     expect((await control.boundingBox()).y).toBeLessThan(y - 30);
   }
-  expect(await page.evaluate('["D3", "D4"].map((key) => simulation.board.pins.get(key).driven)')).toEqual([100, 0]);
+  expect(await page.evaluate('["D3", "D4"].map((key) => simulation.board.pins.get(key).driven)')).toEqual([
+    100, 0,
+  ]);
 });
 
 test('a dragged order and a hidden pin are remembered', async () => {
@@ -98,7 +106,7 @@ test('a dragged order and a hidden pin are remembered', async () => {
   await page.waitForTimeout(400);
   await page.mouse.up();
   await page.waitForTimeout(500);
-  await press('Show D4', 'switch');
+  await press('Show D4', 'checkbox');
   await press('Done');
 
   await page.waitForTimeout(200);

@@ -1,0 +1,33 @@
+// Native modules other than Bluetooth, which the rig replaces.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+jest.mock('expo-keep-awake', () => {
+  const { useEffect } = require('react');
+  const screen = { isAwake: false };
+  const useKeepAwake = () =>
+    useEffect(() => {
+      screen.isAwake = true;
+      return () => void (screen.isAwake = false);
+    }, []);
+  return { screen, useKeepAwake };
+});
+
+// A window tall enough for every row, since nothing is laid out here.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const window = () => ({ x: 0, y: 0, width: 400, height: 9000 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: window,
+    measureFirstChildLayout: window,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 100 }),
+  };
+});

@@ -1,0 +1,131 @@
+// One suite for the sketch and the fake board, so that the two cannot drift apart.
+import { fakeTerminal, sketchTerminal } from '../support/terminal';
+
+describe.each([
+  ['the compiled sketch', sketchTerminal],
+  ['the fake board', fakeTerminal],
+])('%s', (_, open) => {
+  let board;
+  beforeEach(async () => (board = await open()));
+
+  test('names itself at boot and to a hello', async () => {
+    expect(board.bootLines).toEqual(['OK,UNO']);
+    expect(await board.type('H\n')).toEqual(['OK,UNO']);
+  });
+
+  test('obeys bare lines, and answers only reads', async () => {
+    board.apply('A0', 512);
+    board.apply('D2', 1);
+    expect(await board.type('M,D13,O\nW,D13,1\nM,D2,I\nM,A0,A\n')).toEqual([]);
+    expect(board.level('D13')).toBe(1);
+    expect(await board.type('R,A0\nR,D2\nR,D13\n')).toEqual(['A,A0,512', 'D,D2,1', 'D,D13,1']);
+  });
+
+  test('takes CR LF, either letter case and spaces around fields', async () => {
+    expect(await board.type('m,d13,o\r\n w , D13 , 1 \r\n\r\nr,d13\r\nh\r\n')).toEqual(['D,D13,1', 'OK,UNO']);
+  });
+
+  test('reads back the last value of a PWM or servo pin', async () => {
+    await board.type('M,D9,P\nW,D9,128\nM,D3,S\nW,D3,45\n');
+    expect(await board.type('R,D9\nR,D3\n')).toEqual(['A,D9,128', 'A,D3,45']);
+  });
+
+  test.each([
+    ['Q,D13,1', 'unknown command'],
+    ['WRITE,D13,1', 'unknown command'],
+    ['B', 'unknown command'],
+    ['W,D13', 'malformed line'],
+    ['W,D13,', 'malformed line'],
+    ['W,D13,1,1', 'malformed line'],
+    ['W,D13,1x', 'malformed line'],
+    ['W,D1 3,1', 'malformed line'],
+    [`W,D13,${'0'.repeat(40)}1`, 'line too long'],
+    ['W,D14,1', 'unknown pin'],
+    ['W,D269,1', 'unknown pin'],
+    ['R,A6', 'unknown pin'],
+    ['M,D1,O', 'pin reserved for serial'],
+    ['M,D13,X', 'unknown mode'],
+    ['M,D13,P', 'pin lacks that mode'],
+    ['M,D13,A', 'pin lacks that mode'],
+    ['M,A0,O', 'pin lacks that mode'],
+    ['W,D12,1', 'set mode O, P or S first'],
+    ['W,D13,2', 'value out of range'],
+    ['W,D13,-1', 'value out of range'],
+    ['W,D13,257', 'value out of range'],
+    ['W,D13,65537', 'value out of range'],
+    ['W,D3,181', 'value out of range'],
+  ])('refuses %s: %s', async (line, cause) => {
+    await board.type('M,D13,O\nW,D13,0\nM,D3,S\n');
+    expect(await board.type(`${line}\n`)).toEqual([`E,${cause}`]);
+    expect(['D13', 'D12', 'D3'].map(board.level)).toEqual([0, null, null]);
+  });
+
+  test('drives nothing on M, holds on the same M and lets go on another', async () => {
+    await board.type('M,D7,O\n');
+    expect(board.level('D7')).toBe(null);
+    await board.type('W,D7,1\nM,D7,O\n');
+    expect(board.level('D7')).toBe(1);
+    await board.type('M,D7,I\n');
+    expect(board.level('D7')).toBe(null);
+  });
+
+  test('confirms checked commands under their own tags', async () => {
+    const frames = ['V', 'M,D13,O', 'R,D13', 'W,D13,1', 'B'].map(board.frame).join('');
+    expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,1', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
+    expect(board.level('D13')).toBe(1);
+  });
+
+  test('keeps options through the same M and clears them on another', async () => {
+    expect(await board.ask('V', 'M,D2,I', 'O,D2,1', 'R,D2', 'M,D2,I', 'M,D2,O', 'O,D2,1')).toEqual(
+      expect.arrayContaining(['K,1', 'D,D2,1', 'E,mode lacks that option']),
+    );
+    expect(await board.ask('O,D2,4', 'M,D2,O', 'M,D2,I')).toEqual(['K,4', 'K,4', 'K']);
+  });
+
+  test('ignores a repeated or replayed frame', async () => {
+    await board.ask('V', 'M,D13,O');
+    const on = board.frame('W,D13,1');
+    await board.type(on);
+    await board.ask('W,D13,0');
+    expect(await board.type(on)).toEqual([]);
+    expect(board.level('D13')).toBe(0);
+  });
+
+  test('refuses bare M and W from the first good check until a reset', async () => {
+    await board.ask('V', 'M,D13,O');
+    expect(await board.type('W,D13,1\n')).toEqual([]);
+    await board.ask('X');
+    expect(await board.type('W,D13,1\n')).toEqual(['E,checks are on until reset']);
+    expect(board.level('D13')).toBe(null);
+    board.reset();
+    await board.type('');
+    await board.type('M,D13,O\nW,D13,1\n');
+    expect(board.level('D13')).toBe(1);
+  });
+
+  test('pushes numbered edges of an input, unless it is muted', async () => {
+    await board.ask('V', 'M,D2,I', 'M,D4,I', 'O,D4,2');
+    board.apply('D2', 1);
+    board.apply('D4', 1);
+    expect(await board.typeChecked('')).toEqual(['0:D,D2,1']);
+    expect(await board.ask('B')).toEqual(['B,1']);
+  });
+
+  test('after silence puts marked pins to their own off level, and obeys nothing until opened again', async () => {
+    await board.ask('V', 'M,D7,O', 'O,D7,12', 'W,D7,0', 'M,D8,O', 'O,D8,4', 'W,D8,1', 'M,D13,O', 'W,D13,1');
+    await board.ask('M,D12,O', 'O,D12,4');
+    await board.clock.run(800);
+    expect(['D7', 'D8'].map(board.level)).toEqual([0, 1]);
+    await board.clock.run(150);
+    expect(await board.ask('W,D8,1')).toEqual(['Z,0']);
+    expect(['D7', 'D8', 'D12', 'D13'].map(board.level)).toEqual([1, 0, null, 1]);
+    expect(await board.ask('C', 'W,D8,1')).toEqual(['K', 'K']);
+  });
+
+  test('lets no app continue after a reset until it has started over', async () => {
+    await board.ask('V', 'B');
+    board.reset();
+    await board.type('');
+    expect(await board.ask('B', 'C', 'V', 'V', 'B')).toEqual(['Z,1', 'Z,1', 'V,UNO,1', 'V,UNO,0', 'B,0']);
+  });
+});

@@ -1,0 +1,125 @@
+import { setTimeout as realPause } from 'node:timers/promises';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { Rig } from '../../rig/rig';
+import { savedEntries } from '../../rig/savedBoards';
+import { Shell } from '../../src/components/Shell';
+import { createPermissionCheck } from '../../src/services/platform/permissions';
+import { BleTransport } from '../../src/services/transport/ble/bleTransport';
+import { createRuntime } from '../../src/store/runtime';
+import { MemoryStorage } from './memoryStorage';
+
+const STEP_MS = 100;
+
+export const sees = (text) => screen.queryAllByText(text).length > 0;
+export const control = (role, name) => screen.getByRole(role, { name });
+export const tile = (pinKey) => within(screen.getByTestId(`tile-${pinKey}`));
+export const tileKeys = () => screen.getAllByTestId(/^tile-/).map((element) => element.props.testID.slice(5));
+
+/** The whole app, from its screens down to the Bluetooth library, on a rig. */
+export class TestApp {
+  constructor(os = 'ios') {
+    this.rig = new Rig(os);
+    this.storage = new MemoryStorage();
+  }
+
+  /** A board on the rig, and the lines that reach it. */
+  addBoard(build = 'uno', options = {}) {
+    const board = this.rig.addBoard(build, options);
+    let received = '';
+    board.module.traffic.add(({ packet, direction }) => direction === 'toBoard' && (received += packet));
+    return Object.assign(board, { takeLines: () => [received, (received = '')][0].split('\n') });
+  }
+
+  async launch(boards, settings) {
+    if (boards) this.storage = new MemoryStorage(savedEntries(boards, settings));
+    const { clock } = this.rig;
+    this.lifeCycle = new Set();
+    jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+      this.lifeCycle.add(listener);
+      return { remove: () => this.lifeCycle.delete(listener) };
+    });
+    this.transport = new BleTransport(clock, createPermissionCheck());
+    this.runtime = createRuntime({ transport: this.transport, clock, storage: this.storage });
+    render(<Shell runtime={this.runtime} />);
+    await this.run(0);
+    return this;
+  }
+
+  /** Ends the app as a system kill would, and starts it on the same storage. */
+  async restart() {
+    await this.saved();
+    const storage = new MemoryStorage(this.storage.items);
+    screen.unmount();
+    this.runtime.store.dispatch((_dispatch, _getState, { board }) => board.release());
+    this.storage = storage;
+    await this.launch();
+  }
+
+  get state() {
+    return this.runtime.store.getState();
+  }
+
+  run(ms) {
+    return act(() => this.rig.clock.run(ms));
+  }
+
+  /** redux-persist saves from a real timer. */
+  saved() {
+    return act(() => realPause(40));
+  }
+
+  async until(condition, limitMs = 5000) {
+    for (let waited = 0; !condition() && waited < limitMs; waited += STEP_MS) await this.run(STEP_MS);
+    expect(condition()).toBe(true);
+  }
+
+  see(text, limitMs) {
+    return this.until(() => sees(text), limitMs);
+  }
+
+  async press(name, role = 'button') {
+    fireEvent.press(control(role, name));
+    await this.run(0);
+  }
+
+  async type(label, text) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await this.run(0);
+  }
+
+  async moveTo(appState) {
+    act(() => this.lifeCycle.forEach((listener) => listener(appState)));
+    await this.run(0);
+  }
+
+  /** Until it is connected, and every shown pin has been set up and read. */
+  async settle(limitMs) {
+    const isSettled = () => {
+      const { phase, views, boardId } = this.state.connection;
+      const isOpen = ([pinKey, { status }]) =>
+        this.state.pins[boardId][pinKey].visible && ['waiting', 'pending'].includes(status);
+      return phase.name === 'connected' && !Object.entries(views).some(isOpen);
+    };
+    await this.until(isSettled, limitMs);
+  }
+
+  async editPin(name, edit) {
+    await this.press(`Settings for ${name}`);
+    await edit();
+    await this.press('Save');
+  }
+}
+
+/** An app with one saved board, on its Dashboard. */
+export async function onDashboard({ build = 'uno', module, settings, connects = true, ...seed } = {}) {
+  const app = new TestApp();
+  const board = app.addBoard(build, module);
+  await app.launch(
+    [{ name: 'Desk lamp', deviceId: board.module.identity.id, boardType: board.boardType, ...seed }],
+    settings,
+  );
+  await app.press(/^Desk lamp/);
+  if (connects) await app.settle();
+  return { app, board, chip: board.chip };
+}

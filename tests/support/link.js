@@ -1,0 +1,62 @@
+import { HeadlessApp } from '../../rig/headlessApp';
+import { FakePort } from '../../rig/radio/fakePort';
+import { Rig } from '../../rig/rig';
+import { FakeBoard } from '../../src/services/transport/fake/fakeBoard';
+
+function start(rig, module, boardType, options) {
+  const app = new HeadlessApp(rig.clock, module.identity.id, options.boardType ?? boardType, options);
+  const sent = [];
+  let partial = '';
+  module.traffic.add(({ packet, direction }) => {
+    if (direction !== 'toBoard') return;
+    const lines = (partial + packet).split('\n');
+    partial = lines.pop();
+    sent.push(...lines);
+  });
+  const until = async (condition, limitMs = 5000) =>
+    expect(await rig.clock.runUntil(condition, limitMs)).toBe(true);
+  return {
+    ...rig,
+    rig,
+    app,
+    module,
+    /** Every line that has reached the board. */
+    sent,
+    until,
+    run: (ms) => rig.clock.run(ms),
+    settle: (limitMs) => until(() => app.isSettled, limitMs),
+    tap: (pinKey, value) => app.connection.request(pinKey, value),
+    /** Loses every packet in one direction, or none. */
+    block: (blocked) => (module.tamper = (packet, direction) => (direction === blocked ? [] : [packet])),
+  };
+}
+
+/** The link, connecting to a compiled sketch. */
+export function linkToSketch({ build = 'uno', module, os, ...options } = {}) {
+  const rig = new Rig(os);
+  const board = rig.addBoard(build, module);
+  const changes = [];
+  board.chip.changes.add((change) => changes.push(change));
+  const drivesOf = (pinKey) => changes.filter((change) => change.pinKey === pinKey).map(({ drive }) => drive);
+  return {
+    ...start(rig, board.module, board.boardType, options),
+    board,
+    chip: board.chip,
+    changes,
+    drivesOf,
+  };
+}
+
+/** The link, connecting to the fake board behind the same module and library. */
+export function linkToFake({ specLinesOnly = false, module, os, ...options } = {}) {
+  const rig = new Rig(os);
+  const fake = Object.assign(new FakeBoard('UNO', rig.clock.boardSide), { specLinesOnly });
+  return { ...start(rig, rig.addModule(new FakePort(fake), module), 'UNO', options), fake };
+}
+
+export async function settled(link) {
+  await link.settle();
+  return link;
+}
+
+export const writesTo = (pinKey, sent) => sent.filter((line) => line.startsWith(`W,${pinKey},`));
