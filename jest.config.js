@@ -27,7 +27,11 @@ module.exports = {
       transform: {
         '\\.[jt]s$': [
           'babel-jest',
-          { configFile: false, presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
         ],
       },
       ...SHARED,

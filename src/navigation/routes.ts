@@ -18,7 +18,6 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged with the library's own
     interface RootParamList extends Routes {}

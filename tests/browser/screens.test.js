@@ -136,7 +136,7 @@ describe.each([
     await simulate('swapBoard("MEGA", false)');
     await press('Reconnect');
     await look('wrong-board', 'This board says it is');
-    await simulate('transport.isSilent = true');
+    await simulate('setSilent(true)');
     await press('Reconnect');
     await look('no-sketch', 'Sketch not detected');
   });

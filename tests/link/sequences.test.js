@@ -1,5 +1,5 @@
 // Seeded sequences of everything that can happen to a link, with the promises checked after each step.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FaultInjector } from '../../rig/faults';
 import { Random } from '../../rig/random';
 import { offValueOf } from '../../src/model/pins';

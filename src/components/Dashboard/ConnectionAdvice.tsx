@@ -36,7 +36,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     const correct = () => navigation.navigate('EditBoard', { boardId: board.id, boardType });
     return (
       <DockedCallout
-        title={`This board says it is: ${title}`}
+        title={`This board says it is ${boardType === 'UNO' ? 'an' : 'a'} ${title}`}
         advice={`It is saved as ${BOARDS[board.boardType].title}, whose pins differ, so nothing has been sent to it.`}
         actions={boardType ? [stop, { label: `Change to ${title}`, onPress: correct }] : [stop]}
       />
