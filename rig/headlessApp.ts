@@ -27,6 +27,7 @@ export class HeadlessApp {
   readonly transport: Transport;
   readonly connection: Connection;
   config: LinkConfig;
+  private knownToCheck = false;
 
   constructor(clock: Clock, deviceId: string, boardType: BoardType, options: HeadlessOptions = {}) {
     const { pins = {}, remembered = {}, pollMs = 500, restoreOnConnect = true } = options;
@@ -41,10 +42,13 @@ export class HeadlessApp {
     this.connection = new Connection(this.transport, clock, {
       deviceId,
       boardType,
-      knownToCheck: () => false,
+      knownToCheck: () => this.knownToCheck,
       config: () => this.config,
       remembered: () => this.remembered,
-      onPhase: (phase) => (this.phase = phase),
+      onPhase: (phase) => {
+        this.phase = phase;
+        if (phase.name === 'connected') this.knownToCheck = phase.abilities.checked;
+      },
       onView: (pinKey, view) => {
         this.views[pinKey] = view;
         this.viewChanges.emit({ ...view, pinKey });

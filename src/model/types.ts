@@ -56,7 +56,7 @@ export interface PinConfig extends PinSetup {
 /** Values are electrical throughout: an active-low relay that is off holds 1. */
 export interface Remembered {
   value: number;
-  /** False for a request, such as off, that is kept although the board has not confirmed it. */
+  /** False while the board may hold another value, as after a request that it has not confirmed. */
   confirmed: boolean;
 }
 

@@ -1,6 +1,6 @@
 import { createReducer } from '@reduxjs/toolkit';
 import type { SavedData } from '../model/types';
-import { allDataDeleted, boardAdded, boardDeleted, boardEdited, boardGreeted } from './events';
+import { allDataDeleted, boardAdded, boardDeleted, boardEdited, boardGreeted, boardLeft } from './events';
 
 export const boards = createReducer<SavedData['boards']>({}, (builder) =>
   builder
@@ -9,6 +9,10 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
     .addCase(boardGreeted, (state, { payload: { boardId, abilities, at } }) => {
       const profile = state[boardId];
       if (profile) state[boardId] = { ...profile, abilities, lastConnectedAt: at };
+    })
+    .addCase(boardLeft, (state, { payload: { boardId, at } }) => {
+      const profile = state[boardId];
+      if (profile) profile.lastConnectedAt = at;
     })
     .addCase(boardDeleted, (state, { payload }) => void delete state[payload])
     .addCase(allDataDeleted, () => ({})),

@@ -22,6 +22,8 @@ export const boardGreeted = createAction<{
   at: string;
 }>('boardGreeted');
 
+export const boardLeft = createAction<{ boardId: string; at: string }>('boardLeft');
+
 export const pinEdited = createAction<{ before: PinConfig; after: PinConfig; at: string }>('pinEdited');
 
 export const valuesRemembered = createAction<{

@@ -1,7 +1,7 @@
 import { isWritable, pinIdOf } from '../model/pins';
 import type { BoardProfile, Remembered } from '../model/types';
 import { haltChanged, phaseChanged, pinViewChanged } from '../reducers/connection';
-import { boardGreeted, valuesRemembered } from '../reducers/events';
+import { boardGreeted, boardLeft, valuesRemembered } from '../reducers/events';
 import { noticeRaised } from '../reducers/notice';
 import { selectPins } from '../reducers/selectors';
 import { Alarm, type Clock } from '../services/clock';
@@ -62,8 +62,10 @@ export class BoardFeed {
 
   /** Remembers them once more. After this the views grow old, and must not be dated again. */
   stopKeeping(): void {
-    if (this.keeping.isSet) this.keepReadings();
+    if (!this.keeping.isSet) return;
     this.keeping.clear();
+    this.keepReadings();
+    this.store.dispatch(boardLeft({ boardId: this.boardId, at: timestamp() }));
   }
 
   private onPhase(phase: Phase): void {

@@ -56,7 +56,7 @@ test('5. Set a PWM value: the last write is W,D9,128', async () => {
   const { app, board, chip } = await onDashboard();
   await app.editPin('D9', () => app.press('PWM', 'radio'));
   await app.settle();
-  fireEvent(control('slider', 'D9'), 'layout', { nativeEvent: { layout: { width: 275 } } });
+  fireEvent(control('adjustable', 'D9'), 'layout', { nativeEvent: { layout: { width: 275 } } });
   await app.run(0);
   act(() =>
     fireGestureHandler(

@@ -70,10 +70,10 @@ test('Active low saved offline is written at the next connection, even with rest
 test('a screen reader reaches exactly 128', async () => {
   const { app, board } = await onDashboard({ pins: { D9: { mode: 'PWM' } }, values: { D9: 100 } });
   for (let count = 0; count < 2; count++) {
-    act(control('slider', 'D9'), 'increment');
+    act(control('adjustable', 'D9'), 'increment');
     await app.settle();
   }
-  expect(control('slider', 'D9')).toHaveAccessibilityValue({ now: 128 });
+  expect(control('adjustable', 'D9')).toHaveAccessibilityValue({ now: 128 });
   expect(board.takeLines()).toContain('W,D9,128');
 });
 

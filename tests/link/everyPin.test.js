@@ -1,14 +1,8 @@
 import { catalogueOf } from '../../src/model/boards';
+import { SERIAL_BUILDS } from '../support/builds';
 import { linkToSketch, settled } from '../support/link';
 
-describe.each([
-  ['uno', 'UNO'],
-  ['nano', 'NANO'],
-  ['pro16', 'PRO'],
-  ['pro8', 'PRO'],
-  ['mega', 'MEGA'],
-  ['leonardo', 'LEONARDO'],
-])('on %s', (build, boardType) => {
+describe.each(SERIAL_BUILDS)('on %s', (build, boardType) => {
   const keysOf = (kind) =>
     catalogueOf(boardType)
       .filter((pin) => pin.kind === kind)

@@ -9,7 +9,7 @@ test('a switch moves at once, and is remembered only when the board has confirme
   const link = await settled(linkToSketch());
   link.tap('D13', 1);
   expect(link.app.views.D13).toEqual({ value: 1, status: 'pending' });
-  expect(link.app.remembered.D13).toEqual({ value: 0, confirmed: true });
+  expect(link.app.remembered.D13).toEqual({ value: 0, confirmed: false });
   await link.settle();
   expect(link.chip.drive('D13')).toBe('high');
   expect(link.app.remembered.D13).toEqual({ value: 1, confirmed: true });
@@ -76,6 +76,25 @@ test.each([true, false])(
     await link.settle();
     expect(link.chip.drive('D13')).toBe('low');
     expect(writesTo('D9', link.sent).at(-1)).toBe('W,D9,50');
+  },
+);
+
+test.each([
+  ['D13', 1, 0],
+  ['D9', 255, 100],
+])(
+  'with restore off, %s is not left at an unconfirmed %i that the user took back to %i',
+  async (pinKey, up, down) => {
+    const link = await settled(linkToSketch({ ...PWM, restoreOnConnect: false }));
+    link.block('toPhone');
+    link.tap(pinKey, up);
+    await link.until(() => link.chip.drive(pinKey) === 'high');
+    link.tap(pinKey, down);
+    link.module.dropLink();
+    link.block(null);
+    await link.run(100);
+    await link.settle();
+    expect([link.chip.drive(pinKey), link.app.views[pinKey].value]).toEqual(['low', 0]);
   },
 );
 

@@ -1,15 +1,7 @@
 import { Random } from '../../rig/random';
 import { catalogueOf } from '../../src/model/boards';
+import { SERIAL_BUILDS } from '../support/builds';
 import { pulsesOn, sketchTerminal } from '../support/terminal';
-
-const BUILDS = [
-  ['uno', 'UNO'],
-  ['nano', 'NANO'],
-  ['pro16', 'PRO'],
-  ['pro8', 'PRO'],
-  ['mega', 'MEGA'],
-  ['leonardo', 'LEONARDO'],
-];
 
 // The emulator has no model of the ATmega32U4's Timer4, so there the registers are checked.
 const TIMER4 = {
@@ -48,7 +40,7 @@ function expectServo(pinKey, changes, degrees) {
   });
 }
 
-describe.each(BUILDS)('on %s', (build, boardType) => {
+describe.each(SERIAL_BUILDS)('on %s', (build, boardType) => {
   const pinKeys = pwmPinsOf(boardType);
   const isMeasurable = (pinKey) => !(build === 'leonardo' && pinKey in TIMER4);
 

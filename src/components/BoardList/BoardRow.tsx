@@ -30,8 +30,10 @@ export const BoardRow = memo(function BoardRow({ board, onMenu }: Props) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const badge = useAppSelector((state) => BADGES[selectConnectionState(state, board.id)] ?? DISCONNECTED);
-  const age = useAge(board.lastConnectedAt);
-  const detail = `${BOARDS[board.boardType].title} · ${age ? `Last connected ${age}` : 'Never connected'}`;
+  const isConnected = badge === BADGES.CONNECTED;
+  const age = useAge(isConnected ? null : board.lastConnectedAt);
+  const lastUse = isConnected ? 'In use now' : age ? `Last connected ${age}` : 'Never connected';
+  const detail = `${BOARDS[board.boardType].title} · ${lastUse}`;
   const open = () => {
     dispatch(openBoard(board.id));
     navigation.navigate('Dashboard', { boardId: board.id });

@@ -3,8 +3,8 @@ import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ConnectionState } from '../../model/types';
-import { selectPhase } from '../../reducers/selectors';
-import { connectionStateOf, RETRY_DELAYS_MS, type Phase } from '../../services/connection/machine';
+import { selectConnectionState, selectPhase } from '../../reducers/selectors';
+import { RETRY_DELAYS_MS, type Phase } from '../../services/connection/machine';
 import { disconnect, reconnect } from '../../store/controlActions';
 import { TextAction } from '../Common/Actions';
 import { Icon, type IconName } from '../Common/Icon';
@@ -27,10 +27,10 @@ function retryOf(phase: Phase): string | null {
 export function StateStrip({ boardId }: { boardId: string }) {
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => selectPhase(state, boardId));
-  const state = connectionStateOf(phase);
+  const state = useAppSelector((root) => selectConnectionState(root, boardId));
   const [title, icon, color] = LOOKS[state];
   const retry = retryOf(phase);
-  const isAtRest = state === 'DISCONNECTED' || state === 'ERROR';
+  const isAtRest = state === 'DISCONNECTED' || state === 'SCANNING' || state === 'ERROR';
   return (
     <View style={[Surfaces.row, styles.strip]}>
       <Icon name={icon} size={20} color={color} />

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Colors } from '../../constants/Colors';
 import { TOUCH_SIZE } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
-import { clampValue, MAX_VALUE } from '../../model/pins';
+import { MAX_VALUE } from '../../model/pins';
 import { IconAction } from '../Common/Actions';
 import { Words } from '../Common/Words';
 import { NO_VALUE, type ControlProps } from './controlProps';
@@ -24,10 +24,7 @@ export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: Contro
   const position = value ?? (isServo ? max / 2 : 0);
   const text = isUnknown ? '?' : value === null ? NO_VALUE : `${value}${isServo ? '°' : ''}`;
 
-  const request = (wanted: number) => {
-    const next = clampValue(pin.mode, wanted);
-    if (isLive && (next !== value || isUnknown)) onRequest(next);
-  };
+  const request = (wanted: number) => isLive && onRequest(wanted);
   const follow = ({ x }: { x: number }) => request(((x - THUMB_RADIUS) / (width - 2 * THUMB_RADIUS)) * max);
   const swipe = (isUp: boolean) => {
     const step = isServo ? SWIPE_STEPS.SERVO : SWIPE_STEPS.PWM;
@@ -38,6 +35,7 @@ export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: Contro
   const drag = Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
+    .onStart(follow)
     .onUpdate(follow)
     .withTestId(`drag-${pin.pinKey}`);
   const tap = Gesture.Tap()
@@ -69,7 +67,8 @@ export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: Contro
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // Not role="slider", which VoiceOver does not take for adjustable.
+          accessibilityRole="adjustable"
           aria-label={name}
           aria-disabled={!isLive}
           aria-valuemin={0}

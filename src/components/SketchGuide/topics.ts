@@ -58,7 +58,7 @@ export const TOPICS: Topic[] = [
     title: 'Who else can connect',
     points: [
       'As these modules ship, anyone in range can connect to one and switch its pins.',
-      'A genuine HM-10 can demand a PIN. With no phone connected, send it AT+PASS followed by six digits, then AT+TYPE2, from a serial terminal.',
+      'A genuine HM-10 can demand a PIN. With no phone connected, send it AT+PASS followed by six digits, then AT+TYPE2, from a serial terminal with no line ending.',
       'That is reported to lock up some clones. Without a PIN, wire nothing that would be dangerous in a stranger’s hands.',
     ],
   },

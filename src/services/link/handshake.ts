@@ -23,7 +23,7 @@ const REPEAT_MS = 400;
 const ROUND_GAP_MS = 60;
 // A board is taken to lack the checks only after it has answered this many hellos and not one
 // of the questions in front of them.
-const ROUNDS = 5;
+const ROUNDS = 8;
 const ROUNDS_IF_KNOWN_TO_CHECK = 20;
 
 const PLAIN: Abilities = { checked: false, lowVoltage: false, radioPins: [] };

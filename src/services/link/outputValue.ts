@@ -72,9 +72,9 @@ export class OutputValue {
     this.isReadingBack = false;
     this.request = { value, isGesture: true, dueAt: now + CONFIRM_MS };
     this.view = { value, status: 'pending' };
-    if (this.remembered ? isNearerOff(this.setup, value, this.remembered.value) : value === this.off) {
-      this.remembered = { value, confirmed: false };
-    }
+    // Until the board answers it may hold either value, and the one nearer off is kept.
+    const kept = this.remembered?.value ?? this.off;
+    if (kept !== null) this.remembered = { value: this.nearerOff(value, kept), confirmed: false };
   }
 
   /** The board's fail-safe has tripped or is about to: whatever was asked for, the pin stays off. */
@@ -136,9 +136,11 @@ export class OutputValue {
     if (value === this.unmet && !this.request) this.unmet = null;
     // A fail-safe pin is off by the time anyone reads what was remembered.
     const held = this.setup.failSafe ? (this.off ?? value) : value;
-    this.remembered =
-      this.unmet !== null && isNearerOff(this.setup, this.unmet, held)
-        ? { value: this.unmet, confirmed: false }
-        : { value: held, confirmed: true };
+    const kept = this.nearerOff(this.unmet ?? held, held);
+    this.remembered = { value: kept, confirmed: kept === held && !this.request };
+  }
+
+  private nearerOff(value: number, otherwise: number): number {
+    return isNearerOff(this.setup, value, otherwise) ? value : otherwise;
   }
 }

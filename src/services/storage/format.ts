@@ -115,43 +115,15 @@ export function decodeBoard(text: string): SavedBoard {
   const missing = new Map(catalogueOf(profile.boardType).map((spec) => [spec.pinKey, spec]));
   const board: SavedBoard = { profile, pins: {}, states: {} };
   records.forEach((record, order) => {
-    const {
-      pinKey,
-      mode,
-      label = pinKey,
-      last,
-      visible,
-      pullUp,
-      activeLow,
-      failSafe,
-      displayType,
-      vRef,
-      windowSize,
-    } = record;
+    const { last, ...fields } = record;
+    const { pinKey, mode, label = pinKey } = fields;
     const spec = missing.get(pinKey);
     if (!spec || !allowedModes(spec).includes(mode) || (last && last[0] > MAX_VALUE[mode])) {
       throw new Error(`${pinKey} does not fit the board`);
     }
     missing.delete(pinKey);
     const id = pinIdOf(profile.id, pinKey);
-    const { kind, pwmCapable } = spec;
-    board.pins[pinKey] = {
-      id,
-      boardId: profile.id,
-      pinKey,
-      kind,
-      pwmCapable,
-      label,
-      mode,
-      order,
-      visible,
-      pullUp,
-      activeLow,
-      failSafe,
-      displayType,
-      vRef,
-      windowSize,
-    };
+    board.pins[pinKey] = { ...spec, ...fields, id, boardId: profile.id, label, order };
     if (last) board.states[pinKey] = { pinId: id, value: last[0], confirmed: last[1], updatedAt: last[2] };
   });
   if (missing.size > 0) throw new Error('Pins are missing');
