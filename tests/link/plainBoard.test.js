@@ -63,6 +63,18 @@ test.each([
   expect(writesTo('D9', link.sent)).toEqual(['W,D9,200']);
 });
 
+test('the app itself writes a marked pin off as it goes to the background', async () => {
+  const link = await connected({ pins: { D13: { failSafe: true } } });
+  link.tap('D13', 1);
+  await link.run(300);
+  link.app.connection.setInBackground(true);
+  await link.run(100);
+  expect(link.fake.pins.get('D13').driven).toBe(0);
+  link.app.connection.setInBackground(false);
+  await link.settle();
+  expect(link.app.views.D13).toEqual({ value: 0, status: 'confirmed' });
+});
+
 test('field case 7: notifications that cut lines anywhere give whole readings only', async () => {
   const link = await connected({ pollMs: 1e9 });
   link.fake.apply('A0', 100);

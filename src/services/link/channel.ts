@@ -12,6 +12,12 @@ export interface Exchange {
   onAnswer(answer: Answer): void;
 }
 
+/** What can go on the wire next. `begin` is called only if it does. */
+export interface Step {
+  exchanges: Exchange[];
+  begin(): void;
+}
+
 interface Unanswered extends Exchange {
   tag: string | null;
   bytes: number;

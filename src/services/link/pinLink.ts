@@ -2,7 +2,7 @@ import { changesMeaning, isWritable, MAX_VALUE } from '../../model/pins';
 import type { PinMode, PinSetup, PinView, Remembered } from '../../model/types';
 import type { Clock } from '../clock';
 import { optionsOf, type Command } from '../protocol/commands';
-import type { Answer, Exchange } from './channel';
+import type { Answer, Step } from './channel';
 import { InputValue } from './inputValue';
 import { OutputValue, type Request, type Start } from './outputValue';
 
@@ -16,12 +16,6 @@ export interface PinListener {
   onRefusal(pinKey: string, text: string): void;
   /** A board without confirmations no longer holds what it was given. */
   onStateLost(): void;
-}
-
-/** What can go on the wire next. `begin` is called only if it does. */
-export interface Step {
-  exchanges: Exchange[];
-  begin(): void;
 }
 
 /** Brings one pin of the board in line with the app: mode, options, then value, one command at a time. */

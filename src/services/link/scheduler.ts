@@ -1,6 +1,6 @@
 import type { Clock } from '../clock';
-import type { Channel } from './channel';
-import type { PinLink, Step } from './pinLink';
+import type { Channel, Step } from './channel';
+import type { PinLink } from './pinLink';
 import { PollRound } from './pollRound';
 
 // One poll per connection event leaves the event's other packet free for a tap.

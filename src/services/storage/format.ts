@@ -14,7 +14,7 @@ import {
   type PinState,
 } from '../../model/types';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export interface SavedBoard {
   profile: BoardProfile;

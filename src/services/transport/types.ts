@@ -2,13 +2,7 @@ import type { ModuleFamily } from '../../model/types';
 import type { Cancel } from '../clock';
 
 /** Reasons that the phone itself cannot use Bluetooth. */
-export const RADIO_PROBLEMS = [
-  'bluetoothOff',
-  'unsupported',
-  'denied',
-  'deniedForGood',
-  'locationOff',
-] as const;
+const RADIO_PROBLEMS = ['bluetoothOff', 'unsupported', 'denied', 'deniedForGood', 'locationOff'] as const;
 
 export type RadioProblem = (typeof RADIO_PROBLEMS)[number];
 export type ScanProblem = RadioProblem | 'scanningTooOften' | 'scanFailed';
