@@ -17,7 +17,7 @@ export const PORTS: Record<string, avr.AVRPortConfig> = {
 };
 
 /** A chip as its datasheet and the board's schematic give it, independent of the sketch and the app. */
-export interface Layout {
+interface Layout {
   flashBytes: number;
   lastRamAddress: number;
   /** The port bit of D2, D3 and so on. */

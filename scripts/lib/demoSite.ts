@@ -5,7 +5,7 @@ import path from 'node:path';
 import sirv from 'sirv';
 import { expo, ROOT } from './shell';
 
-export const DEMO_DIR = path.join(ROOT, 'build', 'web');
+const DEMO_DIR = path.join(ROOT, 'build', 'web');
 
 export const buildDemo = (folder = DEMO_DIR) => expo(['export', '--platform', 'web', '--output-dir', folder]);
 

@@ -6,7 +6,7 @@ import { avrToolchain } from './tools';
 
 export const SKETCH_NAME = 'PinControl';
 export const SKETCH_DIR = path.join(ROOT, 'firmware', SKETCH_NAME);
-export const HEX_DIR = path.join(ROOT, 'build', 'firmware');
+const HEX_DIR = path.join(ROOT, 'build', 'firmware');
 
 interface Target {
   board: string;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface Notice {
+interface Notice {
   text: string;
   tone: 'success' | 'error';
 }
