@@ -15,5 +15,6 @@ export function useAge(isoTime: string | null | undefined): string | null {
     const timer = setInterval(refresh, REFRESH_MS);
     return () => clearInterval(timer);
   }, [isTicking]);
-  return isoTime ? dayjs(isoTime).fromNow() : null;
+  // Shortened to one line of a tile, which would otherwise change height as the board connects.
+  return isoTime ? dayjs(isoTime).fromNow().replace('a few ', '') : null;
 }

@@ -107,7 +107,7 @@ test('readings are saved every few seconds, at backgrounding and at disconnect, 
   await app.restart();
   await app.press(/^Desk lamp/);
   expect(tile('A0').getByText('777')).toBeVisible();
-  expect(tile('A0').getByText('a few seconds ago')).toBeVisible();
+  expect(tile('A0').getByText('seconds ago')).toBeVisible();
 });
 
 test('Delete all data removes every board for good', async () => {

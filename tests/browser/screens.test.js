@@ -131,7 +131,7 @@ describe.each([
     await simulate('transport.setPowered(false)');
     await look('connecting', /^Retry 1 of 5/);
     await press('Disconnect');
-    await look('offline', 'a few seconds ago');
+    await look('offline', 'seconds ago');
     await simulate('transport.setPowered(true)');
     await simulate('swapBoard("MEGA", false)');
     await press('Reconnect');
