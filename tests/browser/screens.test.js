@@ -87,6 +87,8 @@ describe.each([
     await look('bluetooth-off', 'Bluetooth is off');
     await simulate('transport.setRadioProblem(null)');
     await look('scanning', 'Modules nearby: 1');
+    await press('Scan for modules', 'switch');
+    await look('scan-ended', 'Not sure which is yours?');
     await press(/^Simulated board/);
     await press('Save');
     await look('add', 'Enter a name.');
@@ -97,6 +99,10 @@ describe.each([
     await look('boards', /^Connected$/);
     await press(`Options for ${LONGEST_NAME}`);
     await look('board-menu', 'Rename');
+    await press('Rename');
+    await look('rename', 'Rename board');
+    await press('Back');
+    await press(`Options for ${LONGEST_NAME}`);
     await press('Edit');
     await look('edit-board', 'Choose another module');
     await press('Back');

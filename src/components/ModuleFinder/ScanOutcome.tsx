@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Space } from '../../constants/Layout';
 import { PROBLEMS } from '../../constants/Wording';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -7,15 +8,16 @@ import { openLocationSettings } from '../../services/platform/systemSettings';
 import type { ScanStatus } from '../../services/scanner';
 import { scanIfExplained } from '../../store/controlActions';
 import type { Action } from '../Common/Actions';
-import { Callout } from '../Common/Callout';
+import { DockedCallout } from '../Common/Callout';
 import { Words } from '../Common/Words';
 
 export function ScanOutcome({ status }: { status: Exclude<ScanStatus, 'checking' | 'scanning'> }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
   if (status === 'stopped') {
     return (
-      <Words kind="note" style={styles.tip}>
+      <Words kind="note" style={[styles.tip, { marginBottom: bottom }]}>
         Not sure which is yours? Hold the phone against it and scan again: it has the strongest signal. A
         module that is connected to a phone is not listed.
       </Words>
@@ -27,7 +29,7 @@ export function ScanOutcome({ status }: { status: Exclude<ScanStatus, 'checking'
     actions.unshift({ label: 'Location settings', onPress: openLocationSettings });
   if (status === 'notInRange')
     actions.unshift({ label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') });
-  return <Callout {...PROBLEMS[status]} actions={actions} />;
+  return <DockedCallout {...PROBLEMS[status]} actions={actions} />;
 }
 
 const styles = StyleSheet.create({

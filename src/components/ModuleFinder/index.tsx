@@ -45,16 +45,17 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
         <Words style={styles.pillText}>Scan for modules</Words>
       </Toggle>
       <Band>{`Modules nearby: ${sightings.length}`}</Band>
-      <FlashList
-        data={sightings}
-        keyExtractor={({ deviceId }) => deviceId}
-        renderItem={({ item }) => <ModuleRow sighting={item} onPick={onPick} />}
-        // Below the rows, so that its coming and going moves none of them.
-        ListFooterComponent={
-          isScanning ? <WaitingRows count={sightings.length > 0 ? 1 : 3} /> : <ScanOutcome status={status} />
-        }
-        contentContainerStyle={{ paddingBottom: bottom }}
-      />
+      {(isScanning || sightings.length > 0) && (
+        <FlashList
+          data={sightings}
+          keyExtractor={({ deviceId }) => deviceId}
+          renderItem={({ item }) => <ModuleRow sighting={item} onPick={onPick} />}
+          ListFooterComponent={isScanning ? <WaitingRows count={sightings.length > 0 ? 1 : 3} /> : null}
+          contentContainerStyle={{ paddingBottom: bottom }}
+        />
+      )}
+      {/* Below the rows, so that its coming and going moves none of them. */}
+      {!isScanning && <ScanOutcome status={status} />}
     </View>
   );
 }
