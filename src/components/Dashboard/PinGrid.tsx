@@ -8,6 +8,8 @@ import { Message } from '../Common/Message';
 import { PinTile } from '../PinTile';
 
 const GUTTER = Space.medium / 2;
+// Tiles beyond the screen's edge cost time at opening and with each of their readings.
+const SPARE_ROWS_HEIGHT = 100;
 
 interface Props {
   pins: PinConfig[];
@@ -21,6 +23,7 @@ export function PinGrid({ pins, columns }: Props) {
     <FlashList
       data={visible}
       numColumns={columns}
+      drawDistance={SPARE_ROWS_HEIGHT}
       keyExtractor={({ pinKey }) => pinKey}
       getItemType={({ mode, displayType }) => displayType ?? mode}
       renderItem={({ item }) => (
