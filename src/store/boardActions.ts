@@ -5,6 +5,7 @@ import { SWITCHES_IN_MODE, SWITCHES_OFF } from '../model/pins';
 import type { BoardProfile, PinConfig } from '../model/types';
 import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited } from '../reducers/events';
 import { selectPhase, selectPins } from '../reducers/selectors';
+import { timestamp } from './timestamp';
 import type { Thunk } from './types';
 
 export type ModuleChoice = Pick<BoardProfile, 'deviceId' | 'address' | 'moduleFamily'>;
@@ -20,7 +21,7 @@ export const addBoard =
         id,
         abilities: null,
         lastConnectedAt: null,
-        createdAt: new Date().toISOString(),
+        createdAt: timestamp(),
       }),
     );
     board.connect(id);
@@ -66,5 +67,5 @@ export const editPin =
     if (!before) return;
     const switches = Object.fromEntries(SWITCHES_IN_MODE[edits.mode].map((name) => [name, edits[name]]));
     const after = { ...before, ...edits, ...SWITCHES_OFF, ...switches };
-    dispatch(pinEdited({ before, after, at: new Date().toISOString() }));
+    dispatch(pinEdited({ before, after, at: timestamp() }));
   };

@@ -8,13 +8,12 @@ import { Alarm, type Clock } from '../services/clock';
 import type { BoardSource } from '../services/connection/connection';
 import type { Phase } from '../services/connection/machine';
 import type { Samples } from '../services/samples';
+import { timestamp } from './timestamp';
 import type { StoreAccess } from './types';
 
 const KEEP_READINGS_EVERY_MS = 5000;
 // An error that has been quiet this long is news again.
 const REPEAT_ERROR_MS = 10_000;
-
-const timestamp = () => new Date().toISOString();
 
 /** Feeds one board's connection from the store, and the store from it. */
 export class BoardFeed {

@@ -1,16 +1,10 @@
 import { persistReducer, type PersistConfig } from 'redux-persist';
 import type { SavedData } from '../model/types';
 import { rootReducer, type RootState } from '../reducers';
+import { selectIsLoaded } from '../reducers/selectors';
 import { readProblemChanged, saveEnded } from '../reducers/storage';
 import { Archive, emptyData, type KeyValueStore, type Reading } from '../services/storage/archive';
 import type { StoreAccess } from './types';
-
-const savedPartOf = ({ boards, pins, pinStates, settings }: SavedData): SavedData => ({
-  boards,
-  pins,
-  pinStates,
-  settings,
-});
 
 /**
  * The storage engine under redux-persist. Left alone, that library answers a slow or failed read
@@ -73,8 +67,8 @@ export class Persistence {
 
   async save(): Promise<void> {
     const state = this.store.getState();
-    if (!state._persist?.rehydrated) return;
-    const failed = await this.archive.save(savedPartOf(state)).then(
+    if (!selectIsLoaded(state)) return;
+    const failed = await this.archive.save(state).then(
       () => false,
       () => true,
     );

@@ -46,7 +46,6 @@ export class Connection {
   }
 
   open(): void {
-    this.stopListening();
     this.stopListening = this.transport.onState((event) => this.handle(event));
     this.handle({ type: 'open' });
   }

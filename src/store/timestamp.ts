@@ -1,0 +1,2 @@
+/** The present moment, as saved data holds it. */
+export const timestamp = () => new Date().toISOString();
