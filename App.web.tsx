@@ -1,20 +1,38 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useSyncExternalStore } from 'react';
+import { Obstacle, type ObstacleName } from './src/browser/Obstacle';
+import { becomeOnlyTab } from './src/browser/onlyTab';
+import { startOnBluetooth, startOnSimulator, type Started } from './src/browser/start';
 import { Shell } from './src/components/Shell';
 import { DemoFrame } from './src/demo/DemoFrame';
-import { Simulation } from './src/demo/simulation';
-import { systemClock } from './src/services/clock';
-import { createRuntime } from './src/store/runtime';
+import { Listeners } from './src/services/listeners';
 
-const simulation = new Simulation();
-const runtime = createRuntime({ transport: simulation.transport, clock: systemClock, storage: AsyncStorage });
+const changes = new Listeners<void>();
+let page: Started | ObstacleName | null = null;
 
-// For the browser's console, and for scripts that drive the demo.
-Object.assign(window, { simulation });
+function show(next: Started | ObstacleName): void {
+  page = next;
+  changes.emit();
+}
+
+async function start(): Promise<Started | ObstacleName> {
+  const isReal = new URLSearchParams(window.location.search).get('radio')?.toLowerCase() === 'bluetooth';
+  if (isReal && !navigator.bluetooth) return window.isSecureContext ? 'noWebBluetooth' : 'insecure';
+  await becomeOnlyTab(isReal ? 'bluetooth' : 'simulator', () => show('otherTab'));
+  return isReal ? startOnBluetooth() : startOnSimulator();
+}
+
+void start().then(show);
 
 export default function App() {
-  return (
-    <DemoFrame simulation={simulation}>
-      <Shell runtime={runtime} />
-    </DemoFrame>
+  const shown = useSyncExternalStore(changes.add, () => page);
+  if (shown === null) return null;
+  if (typeof shown === 'string') return <Obstacle name={shown} />;
+  const app = <Shell runtime={shown.runtime} />;
+  return shown.simulation ? (
+    <DemoFrame simulation={shown.simulation}>{app}</DemoFrame>
+  ) : (
+    <main style={FILL}>{app}</main>
   );
 }
+
+const FILL = { display: 'flex', flex: 1, minWidth: 0 };

@@ -3,7 +3,7 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 const REACT = ['react', 'react-*', '!react-native-ble-plx', 'expo*', '@react-navigation/*', '@expo/*'];
-const BLUETOOTH = ['react-native-ble-plx', '**/transport/ble/*'];
+const BLUETOOTH = ['react-native-ble-plx', '**/transport/ble/*', '**/transport/plx/*', '**/transport/web/*'];
 const STORE = ['@reduxjs/*', 'redux-persist', '**/reducers', '**/reducers/*', '**/store/*'];
 const SCREENS = ['**/components/**', '**/screens/*', '**/navigation/*', '**/hooks/*', '**/constants/*'];
 const SIMULATION = ['**/transport/fake/*', '**/demo/*'];
@@ -31,7 +31,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 
-  layer(['App.tsx'], SIMULATION),
+  layer(['App.tsx'], SIMULATION, ['**/browser/*', '**/transport/web/*']),
   layer(['src/{components,screens,navigation,hooks,constants}/**'], BLUETOOTH, SIMULATION, [
     '**/services/link/*',
     '**/services/protocol/*',

@@ -6,6 +6,7 @@ import { IDLE, type Phase } from '../src/services/connection/machine';
 import type { LinkConfig } from '../src/services/link/link';
 import { Listeners } from '../src/services/listeners';
 import { BleTransport } from '../src/services/transport/ble/bleTransport';
+import { PlxAdapter } from '../src/services/transport/plx/plxAdapter';
 import type { Transport } from '../src/services/transport/types';
 
 export interface HeadlessOptions extends Partial<Omit<LinkConfig, 'pins'>> {
@@ -38,13 +39,14 @@ export class HeadlessApp {
     this.config = { pins: setups, pollMs, restoreOnConnect };
     for (const [pinKey, value] of Object.entries(remembered))
       this.remembered[pinKey] = { value, confirmed: true };
-    this.transport = options.transport ?? new BleTransport(clock, async () => null);
+    this.transport = options.transport ?? new BleTransport(new PlxAdapter(async () => null), clock);
     this.connection = new Connection(this.transport, clock, {
       deviceId,
       boardType,
       knownToCheck: () => this.knownToCheck,
       config: () => this.config,
       remembered: () => this.remembered,
+      onModule: () => {},
       onPhase: (phase) => {
         this.phase = phase;
         if (phase.name === 'connected') this.knownToCheck = phase.abilities.checked;

@@ -1,6 +1,6 @@
 import type { DisplayType, ModuleFamily, PinMode } from '../model/types';
-import type { Problem } from '../services/connection/machine';
-import type { ScanProblem } from '../services/transport/types';
+import type { Heard, Problem } from '../services/connection/machine';
+import type { ChooserProblem, ScanProblem } from '../services/transport/types';
 
 export const MODE_TITLES: Record<PinMode, string> = {
   OUTPUT: 'Output',
@@ -12,18 +12,23 @@ export const MODE_TITLES: Record<PinMode, string> = {
 
 export const DISPLAY_TITLES: Record<DisplayType, string> = { CHART: 'Chart', GAUGE: 'Gauge', METER: 'Meter' };
 
-export const FAMILY_TITLES: Record<ModuleFamily, string> = {
+const FAMILY_TITLES: Record<ModuleFamily, string> = {
   HM10: 'HM-10',
   NORDIC_UART: 'Nordic UART',
   REDBEAR: 'RedBear',
 };
+
+export const familyTitleOf = (family: ModuleFamily | null) => (family ? FAMILY_TITLES[family] : 'Bluetooth');
+
+const NOT_LISTED =
+  'Check that the module has power, is nearby and is not connected to another phone. An HC-05 or HC-06 cannot work: it is not Bluetooth LE. The sketch is for the Uno R3 and the classic Nano, not the Uno R4 or Nano 33.';
 
 export interface Explanation {
   title: string;
   advice: string;
 }
 
-export const PROBLEMS: Record<Problem | ScanProblem | 'noSketch', Explanation> = {
+export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFound', Explanation> = {
   bluetoothOff: {
     title: 'Bluetooth is off',
     advice: 'Switch it on in the phone’s settings. The app then carries on by itself.',
@@ -51,6 +56,18 @@ export const PROBLEMS: Record<Problem | ScanProblem | 'noSketch', Explanation> =
     title: 'Board not in range',
     advice: 'Check that it has power, is nearby and is not connected to another phone.',
   },
+  noneFound: { title: 'Board not in range', advice: NOT_LISTED },
+  noneChosen: { title: 'No module was chosen', advice: `Not in the list? ${NOT_LISTED}` },
+  mustChoose: {
+    title: 'Choose the module again',
+    advice:
+      'A browser forgets it at a reload. Tap Reconnect and pick it. Its outputs are then read, not restored.',
+  },
+  browserRefuses: {
+    title: 'The browser refused Bluetooth',
+    advice:
+      'Allow Bluetooth devices in its settings for this site, and allow the browser in the system’s own.',
+  },
   refused: {
     title: 'The module refused the connection',
     advice:
@@ -65,16 +82,29 @@ export const PROBLEMS: Record<Problem | ScanProblem | 'noSketch', Explanation> =
     advice: 'It offers no serial service that the app can use. Edit the board and choose another module.',
   },
   linkLost: { title: 'Connection lost', advice: 'Check that the board has power and is nearby.' },
-  noSketch: {
-    title: 'Sketch not detected',
-    advice:
-      'The module answers, but the board does not. Check that the sketch is uploaded, that TX and RX are crossed, and that the sketch’s baud rate is the module’s.',
-  },
 };
 
-/** The address, or where iOS hides it, the start of the id that the phone gave the module. */
+const noSketch = (advice: string): Explanation => ({ title: 'Sketch not detected', advice });
+
+export const NO_SKETCH: Record<Heard, Explanation> = {
+  nothing: noSketch(
+    'Nothing came from the board. Check that the sketch is uploaded, and that TX and RX are crossed. Then press the board’s reset button, and watch this message.',
+  ),
+  garbage: noSketch(
+    'Only garbage came from the board, so the baud rate is wrong. Set BAUD_RATE in the sketch to the module’s, often 9600 or 115200, and upload it again.',
+  ),
+  text: noSketch(
+    'The board sends text, but not this app’s. Another sketch is running: upload the app’s own.',
+  ),
+};
+
+/** The address, or where iOS or a browser hides it, the start of the id that it gave the module. */
 export const moduleIdOf = ({ address, deviceId }: { address: string | null; deviceId: string }) =>
-  address ?? deviceId.toUpperCase().replace(/^(\w{8}-\w{4})-.*/, '$1');
+  address ??
+  deviceId
+    .toUpperCase()
+    .replace(/^(\w{8}-\w{4})-.*/, '$1')
+    .replace(/^(.{8}).*==$/, '$1');
 
 /** How a pin is named to a screen reader: its label may be anything, so the id goes with it. */
 export const spokenNameOf = ({ label, pinKey }: { label: string; pinKey: string }) =>

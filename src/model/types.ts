@@ -23,7 +23,8 @@ export interface BoardProfile {
   deviceId: string;
   /** The module's address where it is known: on iOS `deviceId` differs from phone to phone. */
   address: string | null;
-  moduleFamily: ModuleFamily;
+  /** Null until a connection has shown it, where the module was picked without that being known. */
+  moduleFamily: ModuleFamily | null;
   autoConnect: boolean;
   /** As of the last connection. */
   abilities: Abilities | null;

@@ -1,11 +1,28 @@
 import { createReducer } from '@reduxjs/toolkit';
 import type { SavedData } from '../model/types';
-import { allDataDeleted, boardAdded, boardDeleted, boardEdited, boardGreeted, boardLeft } from './events';
+import {
+  allDataDeleted,
+  boardAdded,
+  boardDeleted,
+  boardEdited,
+  boardGreeted,
+  boardLeft,
+  moduleChosenAgain,
+  moduleReached,
+} from './events';
 
 export const boards = createReducer<SavedData['boards']>({}, (builder) =>
   builder
     .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = payload))
     .addCase(boardEdited, (state, { payload: { profile } }) => void (state[profile.id] = profile))
+    .addCase(moduleChosenAgain, (state, { payload: { boardId, deviceId } }) => {
+      const profile = state[boardId];
+      if (profile) profile.deviceId = deviceId;
+    })
+    .addCase(moduleReached, (state, { payload: { boardId, moduleFamily } }) => {
+      const profile = state[boardId];
+      if (profile) profile.moduleFamily = moduleFamily;
+    })
     .addCase(boardGreeted, (state, { payload: { boardId, abilities, at } }) => {
       const profile = state[boardId];
       if (profile) state[boardId] = { ...profile, abilities, lastConnectedAt: at };

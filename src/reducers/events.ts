@@ -1,6 +1,6 @@
 // Actions that more than one slice, or a slice and a service, respond to.
 import { createAction } from '@reduxjs/toolkit';
-import type { Abilities, BoardProfile, PinConfig, Remembered } from '../model/types';
+import type { Abilities, BoardProfile, ModuleFamily, PinConfig, Remembered } from '../model/types';
 
 export const boardAdded = createAction<BoardProfile>('boardAdded');
 
@@ -14,6 +14,10 @@ export const boardEdited = createAction<{
 export const boardDeleted = createAction<string>('boardDeleted');
 
 export const allDataDeleted = createAction('allDataDeleted');
+
+export const moduleChosenAgain = createAction<{ boardId: string; deviceId: string }>('moduleChosenAgain');
+
+export const moduleReached = createAction<{ boardId: string; moduleFamily: ModuleFamily }>('moduleReached');
 
 export const boardGreeted = createAction<{
   boardId: string;

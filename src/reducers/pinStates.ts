@@ -1,11 +1,20 @@
 import { createReducer } from '@reduxjs/toolkit';
 import { changesMeaning, freshStartOf, pinIdOf } from '../model/pins';
 import type { SavedData } from '../model/types';
-import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited, valuesRemembered } from './events';
+import {
+  allDataDeleted,
+  boardAdded,
+  boardDeleted,
+  boardEdited,
+  moduleChosenAgain,
+  pinEdited,
+  valuesRemembered,
+} from './events';
 
 export const pinStates = createReducer<SavedData['pinStates']>({}, (builder) =>
   builder
     .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = {}))
+    .addCase(moduleChosenAgain, (state, { payload }) => void (state[payload.boardId] = {}))
     .addCase(valuesRemembered, (state, { payload: { boardId, values, at } }) => {
       const states = state[boardId];
       if (!states) return;

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { ModuleFinder } from '../components/ModuleFinder';
+import { ModulePicker } from '../components/ModulePicker';
 import type { ScreenProps } from '../navigation/routes';
 import type { ModuleChoice } from '../store/boardActions';
 
@@ -12,5 +12,5 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         : navigation.navigate('AddBoard', { module }),
     [navigation, boardId],
   );
-  return <ModuleFinder onPick={pick} />;
+  return <ModulePicker onPick={pick} />;
 }

@@ -5,7 +5,7 @@ const SCAN_MS = 10_000;
 // Signal strength changes with every advertisement; more often than this it cannot be read.
 const REFRESH_MS = 1000;
 
-export type ScanStatus = 'checking' | 'scanning' | 'stopped' | 'notInRange' | ScanProblem;
+export type ScanStatus = 'checking' | 'scanning' | 'stopped' | 'noneFound' | ScanProblem;
 
 interface ScanListener {
   onStatus(status: ScanStatus): void;
@@ -44,7 +44,7 @@ export function startScan(transport: Transport, clock: Clock, ask: boolean, list
       if (problem) end(problem);
       if (isStopped) return;
       listener.onStatus('scanning');
-      alarm.set(SCAN_MS, () => end(toldAt.size > 0 ? 'stopped' : 'notInRange'));
+      alarm.set(SCAN_MS, () => end(toldAt.size > 0 ? 'stopped' : 'noneFound'));
       stopRadio = transport.scan(onSighting, end);
     })
     .catch(() => end('scanFailed'));

@@ -1,5 +1,6 @@
 import type { BoardProfile } from '../model/types';
-import { haltChanged } from '../reducers/connection';
+import { haltChanged, phaseChanged } from '../reducers/connection';
+import { moduleChosenAgain } from '../reducers/events';
 import { selectIsLoaded } from '../reducers/selectors';
 import { Connection } from '../services/connection/connection';
 import type { Samples } from '../services/samples';
@@ -26,13 +27,28 @@ export class BoardControl {
     private readonly samples: Samples,
   ) {}
 
-  connect(boardId: string): void {
+  /** Connects at the user's tap, which is the only moment at which a browser shows its chooser. */
+  async open(boardId: string): Promise<void> {
+    const { chooser } = this.environment;
+    this.connect(boardId);
+    if (!chooser || chooser.hasChosen(this.store.getState().boards[boardId]?.deviceId ?? '')) return;
+    const { current } = this;
+    const outcome = await chooser.choose();
+    if (this.current !== current || outcome === 'noneChosen') return;
+    if (typeof outcome === 'string') {
+      return this.store.dispatch(phaseChanged({ boardId, phase: { name: 'idle', problem: outcome } }));
+    }
+    this.store.dispatch(moduleChosenAgain({ boardId, deviceId: outcome.deviceId }));
+    this.connect(boardId, true);
+  }
+
+  connect(boardId: string, isChosenAgain = false): void {
     const { transport, clock } = this.environment;
     const profile = this.store.getState().boards[boardId];
     if (!profile) return;
     this.release();
     this.samples.keepOnly((pinId) => pinId.startsWith(boardId));
-    const feed = new BoardFeed(profile, this.store, clock, this.samples);
+    const feed = new BoardFeed(profile, this.store, clock, this.samples, isChosenAgain);
     const connection = new Connection(transport, clock, feed.source, this.inBackground);
     this.current = { boardId, connection, feed, told: [] };
     connection.open();

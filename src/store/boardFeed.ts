@@ -1,7 +1,7 @@
 import { isWritable, pinIdOf } from '../model/pins';
 import type { BoardProfile, Remembered } from '../model/types';
 import { haltChanged, phaseChanged, pinViewChanged } from '../reducers/connection';
-import { boardGreeted, boardLeft, valuesRemembered } from '../reducers/events';
+import { boardGreeted, boardLeft, moduleReached, valuesRemembered } from '../reducers/events';
 import { noticeRaised } from '../reducers/notice';
 import { selectPins } from '../reducers/selectors';
 import { Alarm, type Clock } from '../services/clock';
@@ -27,6 +27,7 @@ export class BoardFeed {
     private readonly store: StoreAccess,
     private readonly clock: Clock,
     samples: Samples,
+    isChosenAgain: boolean,
   ) {
     this.boardId = boardId;
     this.keeping = new Alarm(clock);
@@ -34,8 +35,13 @@ export class BoardFeed {
       deviceId,
       boardType,
       knownToCheck: () => store.getState().boards[boardId]?.abilities?.checked ?? false,
-      config: () => ({ ...store.getState().settings, pins: selectPins(store.getState(), boardId) }),
+      config: () => ({
+        ...store.getState().settings,
+        isChosenAgain,
+        pins: selectPins(store.getState(), boardId),
+      }),
       remembered: () => store.getState().pinStates[boardId] ?? {},
+      onModule: (moduleFamily) => store.dispatch(moduleReached({ boardId, moduleFamily })),
       onPhase: (phase) => this.onPhase(phase),
       onView: (pinKey, view) => store.dispatch(pinViewChanged({ pinKey, view })),
       onSample: (pinKey, value) => {

@@ -3,6 +3,7 @@ import type { PinConfig } from '../model/types';
 import { selectPhase } from '../reducers/selectors';
 import { settingsChanged } from '../reducers/settings';
 import { holdsLink } from '../services/connection/machine';
+import type { Chooser } from '../services/transport/types';
 import type { Controls, Thunk } from './types';
 
 const using =
@@ -14,10 +15,10 @@ const using =
 export const openBoard =
   (boardId: string): Thunk =>
   (_, getState, { board }) => {
-    if (!holdsLink(selectPhase(getState(), boardId))) board.connect(boardId);
+    if (!holdsLink(selectPhase(getState(), boardId))) void board.open(boardId);
   };
 
-export const reconnect = (boardId: string) => using(({ board }) => board.connect(boardId));
+export const reconnect = (boardId: string) => using(({ board }) => board.open(boardId));
 
 export const disconnect = () => using(({ board }) => board.disconnect());
 
@@ -39,6 +40,11 @@ export const scanIfExplained =
   (_, getState, { scan }) => {
     if (getState().settings.bluetoothExplained) scan.start(false);
   };
+
+export const getChooser =
+  (): Thunk<Chooser | undefined> =>
+  (_dispatch, _getState, { chooser }) =>
+    chooser;
 
 export const stopScan = () => using(({ scan }) => scan.stop());
 

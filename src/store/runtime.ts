@@ -14,6 +14,7 @@ export function createRuntime(environment: Environment) {
   };
   const samples = new Samples();
   const controls: Controls = {
+    chooser: environment.chooser,
     board: new BoardControl(environment, access, samples),
     scan: new ScanControl(environment, access),
     persistence: new Persistence(environment.storage, access),

@@ -2,7 +2,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { RootState } from '../reducers';
 import type { Clock } from '../services/clock';
 import type { KeyValueStore } from '../services/storage/archive';
-import type { Transport } from '../services/transport/types';
+import type { Chooser, Transport } from '../services/transport/types';
 import type { BoardControl } from './boardControl';
 import type { Persistence } from './persistence';
 import type { ScanControl } from './scanControl';
@@ -10,6 +10,7 @@ import type { ScanControl } from './scanControl';
 /** What differs between a phone, the demo and a test. */
 export interface Environment {
   transport: Transport;
+  chooser?: Chooser;
   clock: Clock;
   storage: KeyValueStore;
 }
@@ -20,6 +21,7 @@ export interface StoreAccess {
 }
 
 export interface Controls {
+  chooser?: Chooser;
   board: BoardControl;
   scan: ScanControl;
   persistence: Persistence;

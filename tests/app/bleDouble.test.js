@@ -8,7 +8,7 @@ test.each(['BleErrorCode', 'State', 'ScanMode'])('the double’s %s agrees with 
 });
 
 test('every manager call that the adapter makes exists in the library and in the double', () => {
-  const folder = 'src/services/transport/ble';
+  const folder = 'src/services/transport/plx';
   const source = readdirSync(folder)
     .map((file) => readFileSync(`${folder}/${file}`, 'utf8'))
     .join('');

@@ -6,6 +6,7 @@ import { savedEntries } from '../../rig/savedBoards';
 import { Shell } from '../../src/components/Shell';
 import { createPermissionCheck } from '../../src/services/platform/permissions';
 import { BleTransport } from '../../src/services/transport/ble/bleTransport';
+import { PlxAdapter } from '../../src/services/transport/plx/plxAdapter';
 import { createRuntime } from '../../src/store/runtime';
 import { MemoryStorage } from './memoryStorage';
 
@@ -39,7 +40,7 @@ export class TestApp {
       this.lifeCycle.add(listener);
       return { remove: () => this.lifeCycle.delete(listener) };
     });
-    this.transport = new BleTransport(clock, createPermissionCheck());
+    this.transport = new BleTransport(new PlxAdapter(createPermissionCheck()), clock);
     this.runtime = createRuntime({ transport: this.transport, clock, storage: this.storage });
     render(<Shell runtime={this.runtime} />);
     await this.run(0);

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { FAMILY_TITLES, moduleIdOf } from '../../constants/Wording';
+import { familyTitleOf, moduleIdOf } from '../../constants/Wording';
 import { BOARDS } from '../../model/boards';
 import { boardForm } from '../../model/fields';
 import { BOARD_TYPES, type BoardType } from '../../model/types';
@@ -38,7 +38,7 @@ export function BoardForm({
       top={
         <Identity
           icon="bluetooth"
-          title={`${FAMILY_TITLES[moduleFamily]} module`}
+          title={`${familyTitleOf(moduleFamily)} module`}
           detail={moduleIdOf(module)}
         />
       }

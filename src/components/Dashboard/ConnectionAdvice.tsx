@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { PROBLEMS } from '../../constants/Wording';
+import { NO_SKETCH, PROBLEMS } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { BOARDS, boardTypeNamed } from '../../model/boards';
 import type { BoardProfile } from '../../model/types';
 import { selectPhase } from '../../reducers/selectors';
-import { openAppSettings, openLocationSettings } from '../../services/platform/systemSettings';
 import { disconnect, resumeOutputs } from '../../store/controlActions';
 import type { Action } from '../Common/Actions';
 import { DockedCallout } from '../Common/Callout';
+import { OPEN_LOCATION_SETTINGS, OPEN_SETTINGS } from '../Common/settingsActions';
 
 /** Says why the board cannot be used, if it cannot, and offers the way out. */
 export function ConnectionAdvice({ board }: { board: BoardProfile }) {
@@ -43,21 +43,22 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     );
   }
 
-  const problem = phase.name === 'noSketch' ? 'noSketch' : 'problem' in phase ? phase.problem : null;
+  const help = { label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') };
+  if (phase.name === 'noSketch') return <DockedCallout {...NO_SKETCH[phase.heard]} actions={[stop, help]} />;
+
+  const problem = 'problem' in phase ? phase.problem : null;
   if (!problem) return null;
-  const settings = { label: 'Open settings', onPress: openAppSettings };
   const edit = {
     label: 'Edit board',
     onPress: () => navigation.navigate('EditBoard', { boardId: board.id }),
   };
-  const help = { label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') };
   const waysOut: Partial<Record<typeof problem, Action[]>> = {
-    denied: [settings],
-    deniedForGood: [settings],
-    locationOff: [{ label: 'Location settings', onPress: openLocationSettings }],
+    denied: OPEN_SETTINGS,
+    deniedForGood: OPEN_SETTINGS,
+    locationOff: OPEN_LOCATION_SETTINGS,
     forgotten: [edit],
     noSerialService: [edit],
-    noSketch: [stop, help],
+    mustChoose: [],
   };
   return (
     <DockedCallout

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { FAMILY_TITLES } from '../../constants/Wording';
+import { familyTitleOf } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { BOARDS } from '../../model/boards';
 import type { BoardProfile } from '../../model/types';
@@ -33,7 +33,7 @@ export function Dashboard({ board, isEditing }: { board: BoardProfile; isEditing
       <Identity
         icon="chip"
         title={board.name}
-        detail={`${BOARDS[board.boardType].title} · ${FAMILY_TITLES[board.moduleFamily]}`}
+        detail={`${BOARDS[board.boardType].title} · ${familyTitleOf(board.moduleFamily)}`}
       />
       <StateStrip boardId={board.id} />
       {isEditing ? (

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { FAMILY_TITLES, moduleIdOf } from '../../constants/Wording';
+import { familyTitleOf, moduleIdOf } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectBoards } from '../../reducers/selectors';
 import type { Sighting } from '../../services/transport/types';
@@ -41,14 +41,14 @@ export const ModuleRow = memo(function ModuleRow({ sighting, onPick }: Props) {
     <ListRow
       icon="bluetooth"
       title={name}
-      label={[name, moduleIdOf(sighting), FAMILY_TITLES[moduleFamily], strength, saved]
+      label={[name, moduleIdOf(sighting), familyTitleOf(moduleFamily), strength, saved]
         .filter(Boolean)
         .join(', ')}
       aside={signal}
       onPress={() => onPick(sighting)}
     >
       <Words kind="code">{moduleIdOf(sighting)}</Words>
-      <Words kind="note">{FAMILY_TITLES[moduleFamily]}</Words>
+      <Words kind="note">{familyTitleOf(moduleFamily)}</Words>
       {saved && <Badge icon="bookmark-check" color={Colors.onText} text={saved} />}
     </ListRow>
   );

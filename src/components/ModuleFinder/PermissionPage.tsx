@@ -1,11 +1,11 @@
 import { PROBLEMS } from '../../constants/Wording';
 import { useAppDispatch } from '../../hooks/useStore';
 import { scanNeedsLocation } from '../../services/platform/permissions';
-import { openAppSettings } from '../../services/platform/systemSettings';
 import { askForBluetoothAndScan } from '../../store/controlActions';
 import { MainAction, TextAction } from '../Common/Actions';
 import { Message } from '../Common/Message';
 import { Page } from '../Common/Page';
+import { OPEN_SETTINGS } from '../Common/settingsActions';
 
 const WHY =
   'The app needs Bluetooth to find your board’s module and talk to it. Nothing else leaves this phone.';
@@ -24,7 +24,9 @@ export function PermissionPage({ denial }: { denial?: 'denied' | 'deniedForGood'
           title={PROBLEMS[denial].title}
           text={`${why}\n\n${PROBLEMS[denial].advice}`}
         >
-          <MainAction label="Open settings" onPress={openAppSettings} />
+          {OPEN_SETTINGS.map((action) => (
+            <MainAction key={action.label} {...action} />
+          ))}
           {denial === 'denied' && <TextAction label="Ask again" onPress={ask} />}
         </Message>
       ) : (

@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Space } from '../../constants/Layout';
 import { PROBLEMS } from '../../constants/Wording';
 import { useAppDispatch } from '../../hooks/useStore';
-import { openLocationSettings } from '../../services/platform/systemSettings';
 import type { ScanStatus } from '../../services/scanner';
 import { scanIfExplained } from '../../store/controlActions';
 import type { Action } from '../Common/Actions';
 import { DockedCallout } from '../Common/Callout';
+import { OPEN_LOCATION_SETTINGS } from '../Common/settingsActions';
 import { Words } from '../Common/Words';
 
 export function ScanOutcome({ status }: { status: Exclude<ScanStatus, 'checking' | 'scanning'> }) {
@@ -25,9 +25,8 @@ export function ScanOutcome({ status }: { status: Exclude<ScanStatus, 'checking'
   }
   const actions: Action[] =
     status === 'unsupported' ? [] : [{ label: 'Retry', onPress: () => dispatch(scanIfExplained()) }];
-  if (status === 'locationOff')
-    actions.unshift({ label: 'Location settings', onPress: openLocationSettings });
-  if (status === 'notInRange')
+  if (status === 'locationOff') actions.unshift(...OPEN_LOCATION_SETTINGS);
+  if (status === 'noneFound')
     actions.unshift({ label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') });
   return <DockedCallout {...PROBLEMS[status]} actions={actions} />;
 }

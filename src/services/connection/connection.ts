@@ -1,5 +1,5 @@
 import { isSameChip } from '../../model/boards';
-import type { BoardType, Remembered } from '../../model/types';
+import type { BoardType, ModuleFamily, Remembered } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { startHandshake, type Greeting } from '../link/handshake';
 import { Link, type LinkConfig, type LinkListener } from '../link/link';
@@ -22,6 +22,7 @@ export interface BoardSource extends Omit<LinkListener, 'onLost'> {
   knownToCheck(): boolean;
   config(): LinkConfig;
   remembered(): Record<string, Remembered | undefined>;
+  onModule(moduleFamily: ModuleFamily): void;
   onPhase(phase: Phase): void;
 }
 
@@ -46,7 +47,10 @@ export class Connection {
   }
 
   open(): void {
-    this.stopListening = this.transport.onState((event) => this.handle(event));
+    this.stopListening = this.transport.onState((event) => {
+      if (event.type === 'connected') this.board.onModule(event.moduleFamily);
+      this.handle(event);
+    });
     this.handle({ type: 'open' });
   }
 
@@ -106,7 +110,7 @@ export class Connection {
 
   private greet(): void {
     this.stopHandshake = startHandshake(this.transport, this.clock, this.board.knownToCheck(), {
-      onSilence: () => this.handle({ type: 'silence' }),
+      onSilence: (heard) => this.handle({ type: 'silence', heard }),
       onGreeting: (greeting) => {
         this.greeting = greeting;
         this.handle(

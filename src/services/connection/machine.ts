@@ -5,13 +5,16 @@ export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 
 export type Problem = ConnectProblem | 'linkLost';
 
+/** What has come from a board that does not answer the hello. */
+export type Heard = 'nothing' | 'garbage' | 'text';
+
 /** `retry` counts from 1; 0 is an attempt that the user or auto-connect started. */
 export type Phase =
   | { name: 'idle'; problem: Problem | null }
   | { name: 'connecting'; retry: number; problem: Problem | null }
   | { name: 'greeting'; retry: number }
   /** The link stays open and the hellos go on. */
-  | { name: 'noSketch'; retry: number }
+  | { name: 'noSketch'; retry: number; heard: Heard }
   | { name: 'wrongBoard'; reported: string }
   | { name: 'connected'; abilities: Abilities }
   | { name: 'waiting'; retry: number; problem: Problem }
@@ -21,20 +24,22 @@ export type Phase =
   | { name: 'parked' };
 
 export type ConnectionEvent =
-  | { type: 'open' | 'close' | 'connected' | 'silence' | 'retryDue' | 'dropped' }
+  | { type: 'open' | 'close' | 'connected' | 'retryDue' | 'dropped' }
   | { type: 'radioOn' | 'radioOff' | 'background' | 'foreground' }
+  | { type: 'silence'; heard: Heard }
   | { type: 'failed'; problem: ConnectProblem }
   | { type: 'greeted'; abilities: Abilities }
   | { type: 'wrongBoard'; reported: string };
 
 export const IDLE: Phase = { name: 'idle', problem: null };
 
+const NEEDS_THE_USER: Problem[] = ['forgotten', 'noSerialService', 'mustChoose'];
+
 function afterFailure(phase: Phase, problem: Problem, inBackground: boolean): Phase {
   if (isRadioProblem(problem)) return { name: 'blocked', problem };
   if (inBackground) return { name: 'parked' };
   const retry = ('retry' in phase ? phase.retry : 0) + 1;
-  const isHopeless = problem === 'forgotten' || problem === 'noSerialService';
-  return isHopeless || retry > RETRY_DELAYS_MS.length
+  return NEEDS_THE_USER.includes(problem) || retry > RETRY_DELAYS_MS.length
     ? { name: 'idle', problem }
     : { name: 'waiting', retry, problem };
 }
@@ -58,7 +63,7 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
     case 'connected':
       return phase.name === 'connecting' ? { name: 'greeting', retry: phase.retry } : phase;
     case 'silence':
-      return phase.name === 'greeting' ? { name: 'noSketch', retry: phase.retry } : phase;
+      return isGreeting(phase) ? { name: 'noSketch', retry: phase.retry, heard: event.heard } : phase;
     case 'greeted':
       return isGreeting(phase) ? { name: 'connected', abilities: event.abilities } : phase;
     case 'wrongBoard':

@@ -1,8 +1,10 @@
 import type { Abilities } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
+import type { Heard } from '../connection/machine';
 import { checkLineFor, COMMAND_TAGS, FrameReader, isCheckLine } from '../protocol/checks';
 import { parseReport } from '../protocol/reports';
 import type { Transport } from '../transport/types';
+import { judgeStrayBytes, STRAY_BYTES_KEPT } from './strayBytes';
 
 export interface Greeting {
   board: string;
@@ -13,8 +15,8 @@ export interface Greeting {
 
 interface HandshakeListener {
   onGreeting(greeting: Greeting): void;
-  /** Three seconds without an OK. The hellos go on. */
-  onSilence(): void;
+  /** Three seconds without an OK. The hellos go on, and it is told again if what is heard changes. */
+  onSilence(heard: Heard): void;
 }
 
 const SILENCE_MS = 3000;
@@ -30,7 +32,7 @@ const PLAIN: Abilities = { checked: false, lowVoltage: false, radioPins: [] };
 
 /** Says hello until the sketch answers, then finds out whether it knows the checked protocol. */
 export function startHandshake(
-  transport: Pick<Transport, 'write' | 'onLine'>,
+  transport: Pick<Transport, 'write' | 'onLine' | 'onTraffic'>,
   clock: Clock,
   knownToCheck: boolean,
   listener: HandshakeListener,
@@ -41,6 +43,9 @@ export function startHandshake(
   let roundsLeft = knownToCheck ? ROUNDS_IF_KNOWN_TO_CHECK : ROUNDS;
   let heardHello = false;
   let awaitsRound = false;
+  let received = '';
+
+  const awaitHello = () => silence.set(SILENCE_MS, () => listener.onSilence(judgeStrayBytes(received)));
 
   function ask() {
     awaitsRound = heardHello;
@@ -50,7 +55,8 @@ export function startHandshake(
   }
 
   function onHello(board: string) {
-    silence.set(SILENCE_MS, listener.onSilence);
+    received = '';
+    awaitHello();
     if (!heardHello) {
       heardHello = true;
       ask();
@@ -69,7 +75,16 @@ export function startHandshake(
     else if (report?.kind === 'opened' && frame?.tag && heardHello) finish(report);
   });
 
+  const stopWatching = transport.onTraffic(({ direction, bytes }) => {
+    if (direction !== 'received') return;
+    const before = judgeStrayBytes(received);
+    received = (received + bytes).slice(-STRAY_BYTES_KEPT);
+    const heard = judgeStrayBytes(received);
+    if (!silence.isSet && heard !== before) listener.onSilence(heard);
+  });
+
   function stop() {
+    stopWatching();
     stopListening();
     repeat.clear();
     silence.clear();
@@ -80,7 +95,7 @@ export function startHandshake(
     listener.onGreeting({ board, abilities, fresh });
   }
 
-  silence.set(SILENCE_MS, listener.onSilence);
+  awaitHello();
   ask();
   return stop;
 }

@@ -11,6 +11,8 @@ export interface LinkConfig {
   pins: PinSetup[];
   pollMs: number;
   restoreOnConnect: boolean;
+  /** The module may be on another machine, so a pin with nothing remembered is read rather than set to off. */
+  isChosenAgain?: boolean;
 }
 
 export interface LinkListener extends Omit<PinListener, 'onStateLost'> {
@@ -73,9 +75,12 @@ export class Link {
 
   /** Sets every pin up again. */
   restore(): void {
-    const how = this.config.restoreOnConnect ? 'restore' : 'readBack';
+    const { restoreOnConnect, isChosenAgain } = this.config;
     this.isRestoring = true;
-    for (const pin of this.pins) pin.start(this.parts.resets.isHalted ? 'leaveUndriven' : how);
+    for (const pin of this.pins) {
+      const how = restoreOnConnect && (pin.output?.remembered || !isChosenAgain) ? 'restore' : 'readBack';
+      pin.start(this.parts.resets.isHalted ? 'leaveUndriven' : how);
+    }
     this.update();
   }
 

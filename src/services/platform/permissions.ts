@@ -1,5 +1,5 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
-import type { PermissionCheck } from '../transport/ble/bleTransport';
+import type { PermissionCheck } from '../transport/plx/plxAdapter';
 
 const ANDROID_12 = 31;
 

@@ -59,7 +59,7 @@ const boardRecord = z.object({
     boardType: z.enum(BOARD_TYPES),
     deviceId: z.string(),
     address: z.string().nullable(),
-    moduleFamily: z.enum(MODULE_FAMILIES),
+    moduleFamily: z.enum(MODULE_FAMILIES).nullable(),
     autoConnect: z.boolean(),
     abilities: z
       .object({ checked: z.boolean(), lowVoltage: z.boolean(), radioPins: z.array(z.string()) })

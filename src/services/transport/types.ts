@@ -6,7 +6,9 @@ const RADIO_PROBLEMS = ['bluetoothOff', 'unsupported', 'denied', 'deniedForGood'
 
 export type RadioProblem = (typeof RADIO_PROBLEMS)[number];
 export type ScanProblem = RadioProblem | 'scanningTooOften' | 'scanFailed';
-export type ConnectProblem = RadioProblem | 'notInRange' | 'refused' | 'forgotten' | 'noSerialService';
+export type ChooserProblem = 'noneChosen' | 'browserRefuses' | 'unsupported';
+export type ConnectProblem =
+  RadioProblem | 'notInRange' | 'refused' | 'forgotten' | 'noSerialService' | 'mustChoose' | 'browserRefuses';
 
 export const isRadioProblem = (problem: string): problem is RadioProblem =>
   RADIO_PROBLEMS.some((known) => known === problem);
@@ -16,11 +18,18 @@ export interface Sighting {
   name: string | null;
   address: string | null;
   rssi: number | null;
-  moduleFamily: ModuleFamily;
+  /** Null where only connecting can tell. */
+  moduleFamily: ModuleFamily | null;
+}
+
+/** Bytes as they cross the radio, one character each. */
+export interface Traffic {
+  direction: 'sent' | 'received';
+  bytes: string;
 }
 
 export type TransportEvent =
-  | { type: 'connected' }
+  | { type: 'connected'; moduleFamily: ModuleFamily }
   | { type: 'failed'; problem: ConnectProblem }
   | { type: 'dropped' }
   | { type: 'radioOn' }
@@ -35,9 +44,17 @@ export interface Transport {
   /** Lines given together share a packet where they fit. Without a link they are dropped. */
   write(...lines: string[]): void;
   onLine(listener: (line: string) => void): Cancel;
+  onTraffic(listener: (traffic: Traffic) => void): Cancel;
   onState(listener: (event: TransportEvent) => void): Cancel;
   /** Also abandons an attempt under way, and empties the write queue. Raises no event. */
   disconnect(): void;
+}
+
+/** The system's own list of modules, where the app may not scan. */
+export interface Chooser {
+  /** Works only from a tap. */
+  choose(): Promise<Sighting | ChooserProblem>;
+  hasChosen(deviceId: string): boolean;
 }
 
 export const CONNECT_TIMEOUT_MS = 10_000;
