@@ -46,6 +46,8 @@ export class HeadlessApp {
       knownToCheck: () => this.knownToCheck,
       config: () => this.config,
       remembered: () => this.remembered,
+      onRoundTrip: () => {},
+      onRetry: () => {},
       onModule: () => {},
       onPhase: (phase) => {
         this.phase = phase;

@@ -7,6 +7,7 @@ import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
 import { AddBoardScreen } from '../screens/AddBoardScreen';
 import { DashboardScreen } from '../screens/DashboardScreen';
+import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { EditBoardScreen } from '../screens/EditBoardScreen';
 import { PinSettingsScreen } from '../screens/PinSettingsScreen';
 import { RenameBoardScreen } from '../screens/RenameBoardScreen';
@@ -58,6 +59,7 @@ export function Navigation() {
         <Stack.Screen name="RenameBoard" component={RenameBoardScreen} options={{ title: 'Rename board' }} />
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
         <Stack.Screen name="PinSettings" component={PinSettingsScreen} options={{ title: 'Pin Settings' }} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="SketchHelp" component={SketchGuide} options={{ title: 'Sketch Help' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -11,6 +11,7 @@ export type Routes = {
   RenameBoard: { boardId: string };
   Dashboard: { boardId: string };
   PinSettings: { boardId: string; pinKey: string };
+  Diagnostics: { boardId: string };
   SketchHelp: undefined;
   Settings: undefined;
 };

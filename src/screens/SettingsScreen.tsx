@@ -8,6 +8,7 @@ import { SettingSwitch } from '../components/Common/SettingSwitch';
 import { Words } from '../components/Common/Words';
 import { FormPage } from '../components/Form/FormPage';
 import { TextField } from '../components/Form/TextField';
+import { APP_VERSION } from '../constants/App';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { LIMITS, pollForm } from '../model/fields';
 import type { AppSettings } from '../model/types';
@@ -76,8 +77,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
       </Section>
       <Section title="Your data">
-        <Words kind="note">Boards and settings stay on this phone. The app collects nothing.</Words>
+        <Words kind="note">Boards and settings stay on this device. The app collects nothing.</Words>
         <ActionRow icon="trash-can-outline" label="Delete all data" destroys onPress={askToDelete} />
+      </Section>
+      <Section title="About">
+        <Words>{`Arduino Pin Control ${APP_VERSION}`}</Words>
       </Section>
       <Confirm question={question} onClose={() => setQuestion(null)} />
     </FormPage>

@@ -3,6 +3,7 @@ import { haltChanged, phaseChanged } from '../reducers/connection';
 import { moduleChosenAgain } from '../reducers/events';
 import { selectIsLoaded } from '../reducers/selectors';
 import { Connection } from '../services/connection/connection';
+import { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Samples } from '../services/samples';
 import { BoardFeed } from './boardFeed';
 import type { Environment, StoreAccess } from './types';
@@ -18,6 +19,7 @@ interface Current {
 /** Decides which board is connected, one at a time. */
 export class BoardControl {
   private current: Current | null = null;
+  private diagnostics: Diagnostics | null = null;
   private userDisconnected = false;
   private inBackground = false;
 
@@ -25,7 +27,14 @@ export class BoardControl {
     private readonly environment: Environment,
     private readonly store: StoreAccess,
     private readonly samples: Samples,
-  ) {}
+  ) {
+    environment.transport.onTraffic((traffic) => this.diagnostics?.log.add(traffic, Date.now()));
+  }
+
+  /** Kept for the board used last, through its reconnections. */
+  diagnosticsOf(boardId: string): Diagnostics {
+    return this.diagnostics?.boardId === boardId ? this.diagnostics : new Diagnostics(boardId);
+  }
 
   /** Connects at the user's tap, which is the only moment at which a browser shows its chooser. */
   async open(boardId: string): Promise<void> {
@@ -48,7 +57,8 @@ export class BoardControl {
     if (!profile) return;
     this.release();
     this.samples.keepOnly((pinId) => pinId.startsWith(boardId));
-    const feed = new BoardFeed(profile, this.store, clock, this.samples, isChosenAgain);
+    this.diagnostics = this.diagnosticsOf(boardId);
+    const feed = new BoardFeed(profile, this.store, clock, this.samples, this.diagnostics, isChosenAgain);
     const connection = new Connection(transport, clock, feed.source, this.inBackground);
     this.current = { boardId, connection, feed, told: [] };
     connection.open();

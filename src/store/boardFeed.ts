@@ -7,6 +7,7 @@ import { selectPins } from '../reducers/selectors';
 import { Alarm, type Clock } from '../services/clock';
 import type { BoardSource } from '../services/connection/connection';
 import type { Phase } from '../services/connection/machine';
+import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Samples } from '../services/samples';
 import { timestamp } from './timestamp';
 import type { StoreAccess } from './types';
@@ -27,6 +28,7 @@ export class BoardFeed {
     private readonly store: StoreAccess,
     private readonly clock: Clock,
     samples: Samples,
+    private readonly diagnostics: Diagnostics,
     isChosenAgain: boolean,
   ) {
     this.boardId = boardId;
@@ -51,8 +53,13 @@ export class BoardFeed {
       onRemember: (pinKey, remembered) => this.remember({ [pinKey]: remembered }),
       onRefusal: (pinKey, text) => this.raise(`${pinKey}: ${text}`),
       onBoardError: (text) => this.raise(text),
-      onReset: (isHalted) =>
-        isHalted ? store.dispatch(haltChanged(true)) : this.raise('The board restarted.'),
+      onRoundTrip: (ms) => diagnostics.addRoundTrip(ms),
+      onRetry: () => diagnostics.retries++,
+      onReset: (isHalted) => {
+        diagnostics.resets++;
+        if (isHalted) store.dispatch(haltChanged(true));
+        else this.raise('The board restarted.');
+      },
     };
   }
 
@@ -75,6 +82,7 @@ export class BoardFeed {
 
   private onPhase(phase: Phase): void {
     const { boardId, store } = this;
+    this.diagnostics.log.isConnected = phase.name === 'connected';
     this.stopKeeping();
     store.dispatch(phaseChanged({ boardId, phase }));
     if (phase.name !== 'connected') return;

@@ -3,6 +3,7 @@ import type { PinConfig } from '../model/types';
 import { selectPhase } from '../reducers/selectors';
 import { settingsChanged } from '../reducers/settings';
 import { holdsLink } from '../services/connection/machine';
+import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Chooser } from '../services/transport/types';
 import type { Controls, Thunk } from './types';
 
@@ -45,6 +46,11 @@ export const getChooser =
   (): Thunk<Chooser | undefined> =>
   (_dispatch, _getState, { chooser }) =>
     chooser;
+
+export const getDiagnostics =
+  (boardId: string): Thunk<Diagnostics> =>
+  (_dispatch, _getState, { board }) =>
+    board.diagnosticsOf(boardId);
 
 export const stopScan = () => using(({ scan }) => scan.stop());
 

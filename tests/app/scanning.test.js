@@ -110,6 +110,7 @@ test.each([
   expect(control('switch', 'Scan for modules')).toBeChecked();
   await app.run(300);
   expect(control('switch', 'Scan for modules')).not.toBeChecked();
+  expect(sees(/HC-05 or HC-06 cannot work.*Uno R3 and the classic Nano/)).toBe(complains);
   expect([sees('Board not in range'), app.rig.phone.openSubscriptions]).toEqual([complains, 0]);
 });
 

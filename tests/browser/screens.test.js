@@ -122,6 +122,9 @@ describe.each([
     await press('Settings for Porch lamp, D7');
     await look('pin-output', 'Active low');
     await press('Back');
+    await press('Diagnostics');
+    await look('diagnostics', 'Round trip');
+    await press('Back');
     await press('Edit layout');
     await look('layout', 'Drag a pin');
     await press('Done');

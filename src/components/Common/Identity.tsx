@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
@@ -8,10 +9,11 @@ interface Props {
   icon: IconName;
   title: string;
   detail: string;
+  action?: ReactNode;
 }
 
 /** The grey block that says what a screen is about. */
-export function Identity({ icon, title, detail }: Props) {
+export function Identity({ icon, title, detail, action }: Props) {
   return (
     <View style={[Surfaces.row, styles.block]}>
       <View style={styles.disc}>
@@ -21,6 +23,7 @@ export function Identity({ icon, title, detail }: Props) {
         <Words kind="title">{title}</Words>
         <Words kind="note">{detail}</Words>
       </View>
+      {action}
     </View>
   );
 }

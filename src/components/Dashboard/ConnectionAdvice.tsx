@@ -15,13 +15,17 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => selectPhase(state, board.id));
   const isHalted = useAppSelector(({ connection }) => connection.outputsHalted);
+  const traffic = {
+    label: 'See traffic',
+    onPress: () => navigation.navigate('Diagnostics', { boardId: board.id }),
+  };
 
   if (phase.name === 'connected' && isHalted) {
     return (
       <DockedCallout
         title="Check the power supply"
         advice="The board restarted three times in a row just after its outputs were restored, so they are left off. Give motors, servos and relays a supply of their own."
-        actions={[{ label: 'Restore outputs', onPress: () => dispatch(resumeOutputs()) }]}
+        actions={[traffic, { label: 'Restore outputs', onPress: () => dispatch(resumeOutputs()) }]}
       />
     );
   }
@@ -38,13 +42,14 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
       <DockedCallout
         title={`This board says it is ${boardType === 'UNO' ? 'an' : 'a'} ${title}`}
         advice={`It is saved as ${BOARDS[board.boardType].title}, whose pins differ, so nothing has been sent to it.`}
-        actions={boardType ? [stop, { label: `Change to ${title}`, onPress: correct }] : [stop]}
+        actions={boardType ? [stop, { label: `Change to ${title}`, onPress: correct }] : [stop, traffic]}
       />
     );
   }
 
   const help = { label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') };
-  if (phase.name === 'noSketch') return <DockedCallout {...NO_SKETCH[phase.heard]} actions={[stop, help]} />;
+  if (phase.name === 'noSketch')
+    return <DockedCallout {...NO_SKETCH[phase.heard]} actions={[stop, traffic, help]} />;
 
   const problem = 'problem' in phase ? phase.problem : null;
   if (!problem) return null;
@@ -59,6 +64,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     forgotten: [edit],
     noSerialService: [edit],
     mustChoose: [],
+    linkLost: phase.name === 'waiting' ? [stop, traffic] : [traffic],
   };
   return (
     <DockedCallout

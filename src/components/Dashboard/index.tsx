@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
@@ -6,6 +7,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { BOARDS } from '../../model/boards';
 import type { BoardProfile } from '../../model/types';
 import { selectPins } from '../../reducers/selectors';
+import { IconAction } from '../Common/Actions';
 import { Identity } from '../Common/Identity';
 import { ConnectionAdvice } from './ConnectionAdvice';
 import { LayoutEditor } from './LayoutEditor';
@@ -20,6 +22,7 @@ function columnsIn(width: number): number {
 }
 
 export function Dashboard({ board, isEditing }: { board: BoardProfile; isEditing: boolean }) {
+  const navigation = useNavigation();
   const pins = useAppSelector((state) => selectPins(state, board.id));
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
@@ -34,6 +37,13 @@ export function Dashboard({ board, isEditing }: { board: BoardProfile; isEditing
         icon="chip"
         title={board.name}
         detail={`${BOARDS[board.boardType].title} · ${familyTitleOf(board.moduleFamily)}`}
+        action={
+          <IconAction
+            icon="console"
+            label="Diagnostics"
+            onPress={() => navigation.navigate('Diagnostics', { boardId: board.id })}
+          />
+        }
       />
       <StateStrip boardId={board.id} />
       {isEditing ? (

@@ -29,6 +29,12 @@ export interface Unasked {
   tag: string | null;
 }
 
+export interface ChannelListener {
+  onRoundTrip(ms: number): void;
+  /** A command or its reply was lost, so what it was for goes out again. */
+  onRetry(): void;
+}
+
 // The board's receive buffer holds 63 bytes.
 const WINDOW_BYTES = 63;
 const CHECK_BYTES = 6;
@@ -58,6 +64,7 @@ export class Channel {
     private readonly transport: Pick<Transport, 'write'>,
     private readonly clock: Clock,
     private readonly checked: boolean,
+    private readonly listener: ChannelListener,
     /** The board has answered a command with Z: it has restarted, or its fail-safe has tripped. */
     private readonly onClosed: (hasRestarted: boolean) => void,
   ) {
@@ -106,9 +113,12 @@ export class Channel {
     if (index >= 0 || !this.checked) this.lastHeardAt = this.clock.now();
     if (index < 0) return { report, tag: frame.tag };
 
-    this.unanswered.splice(0, index + 1).forEach(({ command, onAnswer }, position) => {
-      if (position === index) onAnswer(report);
-      else onAnswer({ kind: !this.checked && getsNoPlainReply(command) ? 'passed' : 'lost' });
+    this.unanswered.splice(0, index + 1).forEach((exchange, position) => {
+      if (position === index) {
+        this.listener.onRoundTrip(this.clock.now() - exchange.sentAt);
+        exchange.onAnswer(report);
+      } else if (!this.checked && getsNoPlainReply(exchange.command)) exchange.onAnswer({ kind: 'passed' });
+      else this.lose(exchange);
     });
     if (report.kind === 'closed') this.onClosed(report.fresh);
     return null;
@@ -123,9 +133,13 @@ export class Channel {
   }
 
   private giveUpOn(sentBefore: number): void {
-    while (this.unanswered[0] && this.unanswered[0].sentAt <= sentBefore) {
-      this.unanswered.shift()?.onAnswer({ kind: 'lost' });
-    }
+    const count = this.unanswered.filter(({ sentAt }) => sentAt <= sentBefore).length;
+    this.unanswered.splice(0, count).forEach((exchange) => this.lose(exchange));
+  }
+
+  private lose({ onAnswer }: Exchange): void {
+    this.listener.onRetry();
+    onAnswer({ kind: 'lost' });
   }
 
   private sizeOf(command: Command): number {

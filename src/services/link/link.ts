@@ -1,6 +1,7 @@
 import type { PinSetup, Remembered } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Transport } from '../transport/types';
+import type { ChannelListener } from './channel';
 import type { Greeting } from './handshake';
 import { PinLink, type PinListener } from './pinLink';
 import type { ResetWatch } from './resetWatch';
@@ -15,7 +16,7 @@ export interface LinkConfig {
   isChosenAgain?: boolean;
 }
 
-export interface LinkListener extends Omit<PinListener, 'onStateLost'> {
+export interface LinkListener extends Omit<PinListener, 'onStateLost'>, ChannelListener {
   onBoardError(text: string): void;
   onReset(isHalted: boolean): void;
   onLost(): void;
@@ -52,6 +53,8 @@ export class Link {
       onMissedNews: () => this.pins.forEach((pin) => (pin.isStale = true)),
       onReset: () => this.recoverFromReset(),
       onBoardError: listener.onBoardError,
+      onRoundTrip: listener.onRoundTrip,
+      onRetry: listener.onRetry,
       onLost: listener.onLost,
     });
     this.scheduler = new Scheduler(this.session.channel, clock, greeting.abilities.checked, config.pollMs);

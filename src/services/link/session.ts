@@ -2,7 +2,7 @@ import type { Clock } from '../clock';
 import { isCheckLine, PUSH_TAGS } from '../protocol/checks';
 import type { Report } from '../protocol/reports';
 import type { Transport } from '../transport/types';
-import { Channel, type Answer, type Step } from './channel';
+import { Channel, type Answer, type ChannelListener, type Step } from './channel';
 import type { Greeting } from './handshake';
 import { PushCounter } from './pushCounter';
 
@@ -13,7 +13,7 @@ const FALTERING_MS = 500;
 const FAIL_SAFE_MS = 900;
 const DROP_MS = 3000;
 
-interface SessionListener {
+interface SessionListener extends ChannelListener {
   /** A reading that nobody asked for. */
   onReading(report: Report & { pinKey: string }): void;
   onBoardError(text: string): void;
@@ -46,7 +46,9 @@ export class Session {
     private readonly listener: SessionListener,
   ) {
     this.checked = greeting.abilities.checked;
-    this.channel = new Channel(transport, clock, this.checked, (hasRestarted) => this.onClosed(hasRestarted));
+    this.channel = new Channel(transport, clock, this.checked, listener, (hasRestarted) =>
+      this.onClosed(hasRestarted),
+    );
     this.pushes = new PushCounter(listener.onMissedNews);
     this.heartbeatAt = clock.now();
   }

@@ -1,0 +1,61 @@
+import dayjs from 'dayjs';
+import { Platform } from 'react-native';
+import { APP_VERSION } from '../../constants/App';
+import { familyTitleOf } from '../../constants/Wording';
+import { BOARDS } from '../../model/boards';
+import type { Abilities, BoardProfile } from '../../model/types';
+import { connectionStateOf, type Phase } from '../../services/connection/machine';
+import type { Diagnostics } from '../../services/diagnostics/diagnostics';
+import type { LoggedLine } from '../../services/diagnostics/trafficLog';
+
+export type Fact = [name: string, value: string];
+
+function sketchOf(abilities: Abilities | null): string {
+  if (!abilities) return 'Has not answered yet';
+  if (!abilities.checked) return 'Basic commands only';
+  const { lowVoltage, radioPins } = abilities;
+  return [
+    'Checks, pushed inputs, pull-ups, fail-safe',
+    lowVoltage && '3.3 V',
+    radioPins.length > 0 && `radio on ${radioPins.join(' ')}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function stateOf(phase: Phase): string {
+  const cause = 'heard' in phase ? `heard ${phase.heard}` : 'problem' in phase ? phase.problem : null;
+  return connectionStateOf(phase) + (cause ? ` (${cause})` : '');
+}
+
+/** No name, label or address, since people paste this in public. */
+export function factsOf(board: BoardProfile, phase: Phase, diagnostics: Diagnostics): Fact[] {
+  const { roundTripMs, retries, resets, log } = diagnostics;
+  return [
+    ['App', `${APP_VERSION} on ${Platform.OS}`],
+    ['Board', `${BOARDS[board.boardType].title}, ${familyTitleOf(board.moduleFamily)} module`],
+    ['State', stateOf(phase)],
+    ['Sketch', sketchOf(board.abilities)],
+    ['Round trip', roundTripMs === undefined ? 'Not measured yet' : `${Math.round(roundTripMs)} ms`],
+    ['Retries', String(retries)],
+    ['Failed checks', String(log.failedChecks)],
+    ['Resets', String(resets)],
+  ];
+}
+
+const asText = (bytes: string) =>
+  bytes.replace(/[^ -~]/g, (byte) => `\\x${byte.charCodeAt(0).toString(16).toUpperCase().padStart(2, '0')}`);
+
+export const textOfLine = ({ at, direction, check, bytes, isDamaged }: LoggedLine) =>
+  [
+    dayjs(at).format('HH:mm:ss.SSS'),
+    direction === 'sent' ? '>' : '<',
+    check,
+    asText(bytes),
+    isDamaged && '(bad check)',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+export const bugReport = (facts: Fact[], lines: LoggedLine[]) =>
+  [...facts.map((fact) => fact.join(': ')), '', ...lines.map(textOfLine)].join('\n');

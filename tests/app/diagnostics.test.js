@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { version } from '../../package.json';
+import { onDashboard, sees } from '../support/app';
+
+async function copied(app) {
+  await app.press('Copy');
+  return setStringAsync.mock.lastCall[0];
+}
+
+test('Diagnostics counts what went wrong, keeps a tap behind any number of polls, and copies it all', async () => {
+  const { app, board, chip } = await onDashboard({ build: 'pro8', settings: { pollMs: 100 } });
+  let damaged = 0;
+  board.module.tamper = (packet) => [packet.replace(/\nK\n/, (reply) => (damaged++ ? reply : '\nJ\n'))];
+  await app.press('D13', 'switch');
+  await app.settle();
+  chip.reset();
+  await app.run(9000);
+  await app.press('Diagnostics');
+  expect(screen.getByTestId('traffic')).toHaveTextContent(/> \w{5} W,D13,1/);
+  const report = await copied(app);
+  expect(report).toContain(`App: ${version}`);
+  expect(report).toMatch(
+    /Sketch: Checks.*3\.3 V\nRound trip: \d\d ms\nRetries: [1-9]\nFailed checks: [12]\nResets: 1/,
+  );
+  expect(report).toMatch(/< \w{5} J \(bad check\)/);
+  expect(report).not.toMatch(/R,A0|> \w{5} B$|Desk lamp|A8:10/m);
+
+  await app.press('Show polls and heartbeats', 'switch');
+  const all = await copied(app);
+  expect([all.match(/ > /g).length, all.match(/ < /g).length, /R,A0/.test(all)]).toEqual([200, 200, true]);
+});
+
+test('"Sketch not detected" tells nothing from garbage, and Diagnostics shows the stray bytes', async () => {
+  const { app, board, chip } = await onDashboard({ module: { baud: 115_200 }, connects: false });
+  await app.see('State: Handshaking');
+  await app.run(100);
+  board.module.notify('OK+CONN');
+  await app.see('Sketch not detected');
+  expect([sees(/Nothing came.*TX and RX/), sees(/baud rate/)]).toEqual([true, false]);
+  chip.reset();
+  await app.see(/Only garbage.*baud rate/);
+  await app.press('See traffic');
+  expect(screen.getByTestId('traffic')).toHaveTextContent(/< OK\+CONN.*\\xFF\\x00\\xF8\\x80.*> H/s);
+});
+
+test('another sketch’s text is not taken for a wrong baud rate', async () => {
+  const { app, board, chip } = await onDashboard({ connects: false });
+  chip.powerOff();
+  await app.see('State: Handshaking');
+  await app.run(100);
+  board.module.notify('Temp: 21.5\r\n');
+  await app.see(/Another sketch is running/);
+});
