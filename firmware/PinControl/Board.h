@@ -1,4 +1,5 @@
-// What the chip being compiled for offers.
+// What the chip being compiled for offers. Include it before any AVR header, so that another
+// board meets the message below and not a missing file.
 #pragma once
 #include <Arduino.h>
 
@@ -7,7 +8,7 @@
 #elif defined(__AVR_ATmega32U4__)
 #define BOARD_NAME "LEONARDO"
 #elif !defined(__AVR_ATmega328P__)
-#error "Choose an Uno, Nano, Pro (ATmega328P), Mega 2560, Leonardo or Feather 32u4"
+#error "Pin Control needs an Uno R3, classic Nano or Pro (ATmega328P), Mega 2560, Leonardo or Feather 32u4. It cannot run on an Uno R4, Nano 33, Nano Every or ESP32."
 #elif defined(ARDUINO_AVR_NANO)
 #define BOARD_NAME "NANO"
 #elif defined(ARDUINO_AVR_PRO)

@@ -1,6 +1,6 @@
 // The check line in front of a line: a tag, then the CRC of the tag and that line in hex.
 #pragma once
-#include <Arduino.h>
+#include "Board.h"
 
 constexpr char NO_TAG = 0;
 // Without its line end.

@@ -11,6 +11,9 @@
 #define SERIAL_MODULE 1
 #define BLUEFRUIT_SPI 2
 
+#include "Board.h"
+#include "Radio.h"
+
 #if MODULE == SERIAL_MODULE
 #include "SerialRadio.h"
 #elif MODULE == BLUEFRUIT_SPI

@@ -2,8 +2,6 @@
 
 #include <util/atomic.h>
 
-#include "Board.h"
-
 // Each period of Timer1 is one servo's pulse, or padding up to the 20 ms frame. The overflow
 // interrupt switches the servo pins, and scales the compare values to each period's length.
 namespace pulses {

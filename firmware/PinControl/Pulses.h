@@ -1,7 +1,7 @@
 // PWM and servo signals. Timer1 times the servos and still drives its own two PWM pins, so any
 // mix of the two works.
 #pragma once
-#include <Arduino.h>
+#include "Board.h"
 
 namespace pulses {
 void begin();
