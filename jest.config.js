@@ -1,3 +1,5 @@
+require('tsx/cjs/api').require('./scripts/lib/carried.ts', __filename).writeCarried();
+
 const BLE_DOUBLE = { '^react-native-ble-plx$': '<rootDir>/rig/phone/blePlx.ts' };
 
 const UNTRANSPILED = [

@@ -1,11 +1,11 @@
-import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { SKETCH_FILE, SKETCH_NAME } from '../../src/constants/Sketch';
 import { capture, ROOT } from './shell';
+import { joinSketch, type SketchFiles } from './sketchSource';
 import { avrToolchain } from './tools';
 
-export const SKETCH_NAME = 'PinControl';
-export const SKETCH_DIR = path.join(ROOT, 'firmware', SKETCH_NAME);
 const HEX_DIR = path.join(ROOT, 'build', 'firmware');
 
 interface Target {
@@ -76,12 +76,20 @@ function runCompiler(
   ]);
 }
 
-export async function compile(target: Target, sketchDir = SKETCH_DIR): Promise<Sizes & { hex: string }> {
+/** Compiles the one file that the app carries, unless it is given others. */
+export async function compile(
+  target: Target,
+  files: SketchFiles = { [SKETCH_FILE]: joinSketch() },
+): Promise<Sizes & { hex: string }> {
   const scratch = await mkdtemp(path.join(tmpdir(), 'pin-control-'));
   try {
-    const sketchFile = path.join(scratch, SKETCH_NAME, `${SKETCH_NAME}.ino`);
+    const sketchFile = path.join(scratch, SKETCH_NAME, SKETCH_FILE);
     const output = path.join(scratch, 'out');
-    await cp(sketchDir, path.dirname(sketchFile), { recursive: true });
+    for (const [name, text] of Object.entries(files)) {
+      const file = path.join(scratch, SKETCH_NAME, name);
+      await mkdir(path.dirname(file), { recursive: true });
+      await writeFile(file, text);
+    }
     await mkdir(output);
     const source = Object.entries(target.settings ?? {}).reduce(
       (text, [name, value]) =>
@@ -95,7 +103,7 @@ export async function compile(target: Target, sketchDir = SKETCH_DIR): Promise<S
       throw new Error(`The sketch has warnings for ${target.board}:\n${log}`);
     }
     return {
-      hex: await readFile(path.join(output, `${SKETCH_NAME}.ino.hex`), 'utf8'),
+      hex: await readFile(path.join(output, `${SKETCH_FILE}.hex`), 'utf8'),
       flashBytes: Number(/Sketch uses (\d+)/.exec(log)?.[1]),
       ramBytes: Number(/Global variables use (\d+)/.exec(log)?.[1]),
     };

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { joinSketch } from '../../scripts/lib/sketchSource';
 import { control, onDashboard, sees, TestApp, tile, tileKeys } from '../support/app';
 
 const act = (element, actionName) =>
@@ -150,4 +151,12 @@ test('without a configured address, Sketch Help offers the folder to copy and no
   await app.press('Copy');
   expect(setStringAsync).toHaveBeenCalledWith('firmware/PinControl');
   expect([sees('Copied.'), sees('Open')]).toEqual([true, false]);
+});
+
+test('Sketch Help copies the whole sketch as it is in firmware/', async () => {
+  const app = await new TestApp().launch();
+  await app.press('Get the sketch');
+  await app.press('Copy the sketch');
+  expect(setStringAsync).toHaveBeenLastCalledWith(joinSketch());
+  expect([sees('Copied.'), sees(/HC-05 and HC-06 cannot work/)]).toEqual([true, true]);
 });

@@ -1,32 +1,33 @@
-import { StyleSheet, View } from 'react-native';
-import { Colors } from '../../constants/Colors';
-import { Space, Surfaces } from '../../constants/Layout';
 import { Page } from '../Common/Page';
 import { Section } from '../Common/Section';
-import { Words } from '../Common/Words';
+import { FoldedTopic } from './FoldedTopic';
+import { Points } from './Points';
 import { SketchLocation } from './SketchLocation';
-import { TOPICS } from './topics';
+import { TakeSketch } from './TakeSketch';
+import { ADVICE, NEEDS, OTHER_MODULES, STEPS, type Topic } from './topics';
+import { WiringDrawing } from './WiringDrawing';
+
+const sectionOf = (topic: Topic) => (
+  <Section key={topic.title} title={topic.title}>
+    <Points topic={topic} />
+  </Section>
+);
 
 export function SketchGuide() {
   return (
-    <Page>
-      <SketchLocation />
-      {TOPICS.map(({ title, isOrdered, points }) => (
-        <Section key={title} title={title}>
-          {points.map((point, index) => (
-            <View key={point} style={styles.point}>
-              <Words kind="strong" color={Colors.control}>
-                {isOrdered ? index + 1 : '•'}
-              </Words>
-              <Words style={Surfaces.fill}>{point}</Words>
-            </View>
-          ))}
-        </Section>
-      ))}
+    <Page top={<WiringDrawing />}>
+      {sectionOf(NEEDS)}
+      <Section title="Get the sketch">
+        <TakeSketch />
+        <SketchLocation />
+      </Section>
+      {STEPS.map(sectionOf)}
+      <Section title="Other modules">
+        {OTHER_MODULES.map((topic) => (
+          <FoldedTopic key={topic.title} topic={topic} />
+        ))}
+      </Section>
+      {ADVICE.map(sectionOf)}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  point: { flexDirection: 'row', gap: Space.medium },
-});
