@@ -45,3 +45,11 @@ export function browserPath(): string {
   if (!found) throw new Error(advice);
   return found;
 }
+
+export function dbusDaemonPath(): string {
+  const advice = "Install your system's D-Bus package.";
+  if (!onPath('dbus-daemon')) install('dbus-daemon', ['dbus-daemon'], advice);
+  const found = onPath('dbus-daemon');
+  if (!found) throw new Error(advice);
+  return found;
+}
