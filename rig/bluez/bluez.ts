@@ -47,7 +47,7 @@ export async function startBluez(rig: Rig): Promise<{ address: string; stop(): P
   const daemon = await startPrivateBus();
   const bus = sessionBus({ busAddress: daemon.address });
   const tree = new ObjectTree(bus);
-  // Chromium reports no adapter until it has seen an agent manager.
+  // Chromium registers its pairing agent at start-up.
   tree.add(
     '/org/bluez',
     'org.bluez.AgentManager1',
