@@ -18,7 +18,10 @@ const flagsOf = (characteristic: GattCharacteristic) => [
   ...(characteristic.isWritableWithoutResponse ? ['write-without-response'] : []),
 ];
 
-/** One module as BlueZ shows it: a device, with its service while it is connected. */
+/**
+ * One module as BlueZ shows it. Its service and subscription outlast a link, as with BlueZ's default cache.
+ * If a characteristic vanishes under a write, Chromium answers none of that page's Bluetooth calls again.
+ */
 export class Device {
   private readonly path: string;
   private notifyingPath: string | null = null;
@@ -83,23 +86,25 @@ export class Device {
   private disconnect(): void {
     this.cancelStep();
     this.module.disconnect();
-    this.notifyingPath = null;
     this.waiting.forEach((fail) => fail());
     this.tree.change(this.path, { ServicesResolved: flag(false) });
     this.tree.change(this.path, { Connected: flag(false) });
-    this.tree.removeBelow(this.path);
   }
 
   private resolveServices(): void {
-    const { service, characteristics } = this.module.identity.gatt;
     const path = `${this.path}/service0010`;
+    if (!this.tree.has(path)) this.addService(path);
+    this.tree.change(this.path, { ServicesResolved: flag(true) });
+  }
+
+  private addService(path: string): void {
+    const { service, characteristics } = this.module.identity.gatt;
     this.tree.add(path, 'org.bluez.GattService1', {
       UUID: text(service),
       Device: pathTo(this.path),
       Primary: flag(true),
     });
     characteristics.forEach((each, index) => this.addCharacteristic(path, `${path}/char002${index}`, each));
-    this.tree.change(this.path, { ServicesResolved: flag(true) });
   }
 
   private addCharacteristic(servicePath: string, path: string, characteristic: GattCharacteristic): void {
@@ -134,6 +139,7 @@ export class Device {
 
   private async write(characteristic: GattCharacteristic, packet: string, type?: string): Promise<void> {
     const { uuid, isWritableWithResponse, isWritableWithoutResponse } = characteristic;
+    if (!this.module.isConnected) throw refusal('Failed', 'Not connected');
     const wantsResponse = type ? type === 'request' : isWritableWithResponse;
     if (!(wantsResponse ? isWritableWithResponse : isWritableWithoutResponse))
       throw refusal('NotSupported', 'Operation is not supported');

@@ -50,15 +50,6 @@ export class ObjectTree {
     );
   }
 
-  /** Children go before their parents. */
-  removeBelow(parent: string): void {
-    for (const [path, { name }] of [...this.objects].reverse()) {
-      if (!path.startsWith(`${parent}/`)) continue;
-      this.objects.delete(path);
-      this.send(Message.newSignal('/', MANAGER, 'InterfacesRemoved', 'oas', [path, [name]]));
-    }
-  }
-
   close(): void {
     this.isClosed = true;
     this.bus.disconnect();
