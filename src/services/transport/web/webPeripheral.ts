@@ -49,6 +49,8 @@ export class WebPeripheral implements Peripheral {
   async listen({ notify }: Route, onPacket: (packet: string) => void): Promise<void> {
     const source = this.characteristic(notify);
     this.on(source, 'characteristicvaluechanged', () => source.value && onPacket(textOf(source.value)));
+    // On Linux the last link's subscription survives a drop, and the new link would hear nothing.
+    await source.stopNotifications();
     await source.startNotifications();
   }
 
