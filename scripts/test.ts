@@ -3,7 +3,7 @@ import { buildDemo } from './lib/demoSite';
 import { buildFirmware, TARGETS, TEST_TARGETS } from './lib/firmware';
 import { buildPhoneBundles } from './lib/phoneBundles';
 import { capture, main, run } from './lib/shell';
-import { avrToolchain, browserPath } from './lib/tools';
+import { avrToolchain, browserPath, dbusDaemonPath } from './lib/tools';
 
 const tool = (script: string, ...args: string[]) =>
   capture(process.execPath, [`node_modules/${script}`, ...args]);
@@ -29,6 +29,7 @@ async function bundle(): Promise<void> {
 main(async () => {
   avrToolchain();
   browserPath();
+  if (process.platform === 'linux') dbusDaemonPath();
   await Promise.all([checkCode(), bundle()]);
   const workers = String(Math.min(4, availableParallelism()));
   run(process.execPath, ['node_modules/jest/bin/jest.js', '--maxWorkers', workers, ...process.argv.slice(2)]);

@@ -14,7 +14,7 @@ const OBSTACLES = {
   noWebBluetooth: {
     title: 'This browser has no Web Bluetooth',
     advice:
-      'Use Chrome or Edge, on a computer or on Android. On Linux, start it with --enable-features=WebBluetooth. On an iPhone or iPad, use the phone app.',
+      'Use Chrome or Edge, on a computer or on Android. On an iPhone or iPad, use the phone app. On Linux, start the browser with:',
   },
 };
 
@@ -29,6 +29,7 @@ export function Obstacle({ name }: { name: ObstacleName }) {
       <div role="alert" style={styles.message}>
         <h1 style={styles.title}>{title}</h1>
         <p>{advice}</p>
+        {name === 'noWebBluetooth' && <pre>--enable-features=WebBluetooth</pre>}
         {name !== 'otherTab' && (
           <a href="?" style={styles.link}>
             Use the simulated board

@@ -21,7 +21,7 @@ const FAMILY_TITLES: Record<ModuleFamily, string> = {
 export const familyTitleOf = (family: ModuleFamily | null) => (family ? FAMILY_TITLES[family] : 'Bluetooth');
 
 const NOT_LISTED =
-  'Check that the module has power, is nearby and is not connected to another phone. An HC-05 or HC-06 cannot work: it is not Bluetooth LE. The sketch is for the Uno R3 and the classic Nano, not the Uno R4 or Nano 33.';
+  'Check that the module has power, is nearby and is not in use elsewhere. An HC-05 or HC-06 cannot work: it is not Bluetooth LE. Uno and Nano mean the Uno R3 and the classic Nano.';
 
 export interface Explanation {
   title: string;
@@ -61,7 +61,12 @@ export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFoun
   mustChoose: {
     title: 'Choose the module again',
     advice:
-      'A browser forgets it at a reload. Tap Reconnect and pick it. Its outputs are then read, not restored.',
+      'A browser forgets it at a reload. Pick it in the browser’s list, which Reconnect opens. Its outputs are then read, not restored.',
+  },
+  anotherBoards: {
+    title: 'That is another board’s module',
+    advice:
+      'It is saved under another name, so nothing was sent to it. Tap Reconnect and pick this board’s own.',
   },
   browserRefuses: {
     title: 'The browser refused Bluetooth',

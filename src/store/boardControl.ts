@@ -1,8 +1,9 @@
 import type { BoardProfile } from '../model/types';
 import { haltChanged, phaseChanged } from '../reducers/connection';
 import { moduleChosenAgain } from '../reducers/events';
-import { selectIsLoaded } from '../reducers/selectors';
+import { selectBoards, selectIsLoaded } from '../reducers/selectors';
 import { Connection } from '../services/connection/connection';
+import type { Problem } from '../services/connection/machine';
 import { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Samples } from '../services/samples';
 import { BoardFeed } from './boardFeed';
@@ -20,6 +21,8 @@ interface Current {
 export class BoardControl {
   private current: Current | null = null;
   private diagnostics: Diagnostics | null = null;
+  /** Boards whose module has been chosen since the page loaded. */
+  private readonly chosen = new Set<string>();
   private userDisconnected = false;
   private inBackground = false;
 
@@ -39,24 +42,29 @@ export class BoardControl {
   /** Connects at the user's tap, which is the only moment at which a browser shows its chooser. */
   async open(boardId: string): Promise<void> {
     const { chooser } = this.environment;
+    const ownId = this.store.getState().boards[boardId]?.deviceId ?? '';
     this.connect(boardId);
-    if (!chooser || chooser.hasChosen(this.store.getState().boards[boardId]?.deviceId ?? '')) return;
+    if (!chooser || chooser.hasChosen(ownId)) return;
     const { current } = this;
     const outcome = await chooser.choose();
     if (this.current !== current || outcome === 'noneChosen') return;
-    if (typeof outcome === 'string') {
-      return this.store.dispatch(phaseChanged({ boardId, phase: { name: 'idle', problem: outcome } }));
-    }
-    this.store.dispatch(moduleChosenAgain({ boardId, deviceId: outcome.deviceId }));
-    this.connect(boardId, true);
+    const refuse = (problem: Problem) =>
+      this.store.dispatch(phaseChanged({ boardId, phase: { name: 'idle', problem } }));
+    if (typeof outcome === 'string') return refuse(outcome);
+    const { deviceId } = outcome;
+    const isTaken = selectBoards(this.store.getState()).some((board) => board.deviceId === deviceId);
+    if (isTaken && deviceId !== ownId) return refuse('anotherBoards');
+    this.store.dispatch(moduleChosenAgain({ boardId, deviceId }));
+    this.connect(boardId);
   }
 
-  connect(boardId: string, isChosenAgain = false): void {
+  connect(boardId: string): void {
     const { transport, clock } = this.environment;
     const profile = this.store.getState().boards[boardId];
     if (!profile) return;
     this.release();
     this.samples.keepOnly((pinId) => pinId.startsWith(boardId));
+    const isChosenAgain = this.noteChoice(profile);
     this.diagnostics = this.diagnosticsOf(boardId);
     const feed = new BoardFeed(profile, this.store, clock, this.samples, this.diagnostics, isChosenAgain);
     const connection = new Connection(transport, clock, feed.source, this.inBackground);
@@ -118,5 +126,14 @@ export class BoardControl {
     if (parts.every((part, index) => part === current.told[index])) return;
     current.told = parts;
     current.connection.refreshConfig();
+  }
+
+  /** True the first time that a board from an earlier page has its module again, whichever screen chose it. */
+  private noteChoice({ id, deviceId, lastConnectedAt }: BoardProfile): boolean {
+    if (!this.environment.chooser?.hasChosen(deviceId) || this.chosen.has(id)) return false;
+    this.chosen.add(id);
+    if (lastConnectedAt === null) return false;
+    this.store.dispatch(moduleChosenAgain({ boardId: id, deviceId }));
+    return true;
   }
 }

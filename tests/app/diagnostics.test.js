@@ -44,6 +44,14 @@ test('"Sketch not detected" tells nothing from garbage, and Diagnostics shows th
   expect(screen.getByTestId('traffic')).toHaveTextContent(/< OK\+CONN.*\\xFF\\x00\\xF8\\x80.*> H/s);
 });
 
+test('a damaged check line counts as a failed check', async () => {
+  const { app, board } = await onDashboard();
+  board.module.notify('\xff\xfe');
+  await app.run(500);
+  await app.press('Diagnostics');
+  expect(await copied(app)).toContain('Failed checks: 1');
+});
+
 test('another sketch’s text is not taken for a wrong baud rate', async () => {
   const { app, board, chip } = await onDashboard({ connects: false });
   chip.powerOff();

@@ -41,7 +41,12 @@ export class TestApp {
       return { remove: () => this.lifeCycle.delete(listener) };
     });
     this.transport = new BleTransport(new PlxAdapter(createPermissionCheck()), clock);
-    this.runtime = createRuntime({ transport: this.transport, clock, storage: this.storage });
+    this.runtime = createRuntime({
+      transport: this.transport,
+      chooser: this.chooser,
+      clock,
+      storage: this.storage,
+    });
     render(<Shell runtime={this.runtime} />);
     await this.run(0);
     return this;

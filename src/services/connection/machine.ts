@@ -3,7 +3,7 @@ import { isRadioProblem, type ConnectProblem, type RadioProblem } from '../trans
 
 export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 
-export type Problem = ConnectProblem | 'linkLost';
+export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards';
 
 /** What has come from a board that does not answer the hello. */
 export type Heard = 'nothing' | 'garbage' | 'text';

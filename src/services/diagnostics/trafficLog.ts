@@ -8,6 +8,7 @@ const LONGEST_LINE = 60;
 
 const POLL_OR_HEARTBEAT = /^(R,|B$|H$)/;
 const THEIR_REPLY = /^([ADUB]|OK),[!-~]+$/;
+const NEVER_BARE = /^[ABDKUVZ](,|$)/;
 
 export interface LoggedLine {
   direction: Traffic['direction'];
@@ -30,6 +31,7 @@ export class TrafficLog {
   /** Until then a hello is the news, not a heartbeat. */
   isConnected = false;
   private readonly ways = { sent: oneWay(), received: oneWay() };
+  private expectsChecks = false;
   private count = 0;
   private lastAt = 0;
 
@@ -73,6 +75,11 @@ export class TrafficLog {
     way.check = isCheckLine(line) ? line : null;
     if (check === null && (way.check || line === '')) return;
     const entry = this.entry(direction, check, way.check ? '' : line);
+    if (direction === 'sent') this.expectsChecks = this.isConnected && check !== null;
+    // A line whose check line was itself damaged arrives bare.
+    const isOrphan =
+      direction === 'received' && this.expectsChecks && check === null && NEVER_BARE.test(line);
+    entry.isDamaged ||= isOrphan;
     if (entry.isDamaged) this.failedChecks++;
     way[this.isRoutine(entry) ? 'routine' : 'notable'].push(entry);
   }

@@ -11,6 +11,7 @@ const chooserProblemOf = ({ name, message }: Error): ChooserProblem =>
 /** A browser's Bluetooth. A page reaches only the modules that the user has chosen since it loaded. */
 export class WebAdapter implements Adapter, Chooser {
   private readonly chosen = new Map<string, BluetoothDevice>();
+  private choosing: Promise<Sighting | ChooserProblem> | null = null;
 
   constructor(private readonly bluetooth: Bluetooth) {}
 
@@ -18,7 +19,12 @@ export class WebAdapter implements Adapter, Chooser {
     return (await this.bluetooth.getAvailability()) ? null : 'unsupported';
   }
 
-  async choose(): Promise<Sighting | ChooserProblem> {
+  /** A second request would cancel the first, so a double tap shares it. */
+  choose(): Promise<Sighting | ChooserProblem> {
+    return (this.choosing ??= this.request().finally(() => (this.choosing = null)));
+  }
+
+  private async request(): Promise<Sighting | ChooserProblem> {
     try {
       const filters = SERVICE_UUIDS.map((service) => ({ services: [service] }));
       const device = await this.bluetooth.requestDevice({ filters });
