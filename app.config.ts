@@ -41,6 +41,8 @@ const config: ExpoConfig = {
         bluetoothAlwaysPermission: 'Bluetooth is used to find your Arduino’s module and control its pins.',
       },
     ],
+    // iOS 27 ends an app at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './src/assets/mark.png', imageWidth: 220, backgroundColor: BRAND_RED }],
   ],
 };

@@ -16,6 +16,8 @@ export interface Clocked {
 /** Time that passes only when told to, in step with any emulated chips. */
 export class EmulatedClock implements Clock {
   readonly chips = new Set<Clocked>();
+  /** While set, the app's timers wait, and fire late. */
+  holdsAppTimers = false;
   private time = 0;
   /** Soonest last. */
   private readonly agenda: Appointment[] = [];
@@ -53,13 +55,14 @@ export class EmulatedClock implements Clock {
     const end = this.time + limitMs;
     await setImmediate();
     while (!condition()) {
-      const next = this.agenda[this.agenda.length - 1];
+      const index = this.agenda.findLastIndex(({ isAppTimer }) => !(isAppTimer && this.holdsAppTimers));
+      const next = this.agenda[index];
       if (!next || next.at > end) {
         this.moveTo(end);
         return condition();
       }
-      this.agenda.pop();
-      this.moveTo(next.at);
+      this.agenda.splice(index, 1);
+      this.moveTo(Math.max(this.time, next.at));
       next.action();
       if (next.reachesApp) await setImmediate();
     }

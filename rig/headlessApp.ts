@@ -8,6 +8,7 @@ import { Listeners } from '../src/services/listeners';
 import { BleTransport } from '../src/services/transport/ble/bleTransport';
 import { PlxAdapter } from '../src/services/transport/plx/plxAdapter';
 import type { Transport } from '../src/services/transport/types';
+import { Phone } from './phone/phone';
 
 export interface HeadlessOptions extends Partial<Omit<LinkConfig, 'pins'>> {
   pins?: Record<string, Partial<PinSetup>>;
@@ -39,7 +40,8 @@ export class HeadlessApp {
     this.config = { pins: setups, pollMs, restoreOnConnect };
     for (const [pinKey, value] of Object.entries(remembered))
       this.remembered[pinKey] = { value, confirmed: true };
-    this.transport = options.transport ?? new BleTransport(new PlxAdapter(async () => null), clock);
+    this.transport =
+      options.transport ?? new BleTransport(new PlxAdapter(Phone.current.os, async () => null, clock), clock);
     this.connection = new Connection(this.transport, clock, {
       deviceId,
       boardType,

@@ -4,51 +4,20 @@ import { Listeners } from '../../src/services/listeners';
 import type { GattCharacteristic } from '../radio/gatt';
 import { PACKET_BYTES, type RadioModule } from '../radio/radioModule';
 import { Phone, type AdapterState } from './phone';
+import { showPairingDialog } from './pairing';
+import {
+  BleAndroidErrorCode,
+  BleATTErrorCode,
+  bleError,
+  ConnectionPriority,
+  ERROR_IN_STATE,
+  GATT_ERROR,
+  type ErrorName,
+} from './plxCodes';
 
-export const State = {
-  Unknown: 'Unknown',
-  Resetting: 'Resetting',
-  Unsupported: 'Unsupported',
-  Unauthorized: 'Unauthorized',
-  PoweredOff: 'PoweredOff',
-  PoweredOn: 'PoweredOn',
-};
+export * from './plxCodes';
 
-export const ScanMode = { LowLatency: 2 };
-
-export const BleErrorCode = {
-  UnknownError: 0,
-  OperationCancelled: 2,
-  OperationTimedOut: 3,
-  InvalidIdentifiers: 5,
-  BluetoothUnsupported: 100,
-  BluetoothUnauthorized: 101,
-  BluetoothPoweredOff: 102,
-  BluetoothInUnknownState: 103,
-  BluetoothResetting: 104,
-  DeviceDisconnected: 201,
-  DeviceNotFound: 204,
-  DeviceNotConnected: 205,
-  ServiceNotFound: 302,
-  ServicesNotDiscovered: 303,
-  CharacteristicWriteFailed: 401,
-  CharacteristicNotifyChangeFailed: 403,
-  ScanStartFailed: 600,
-  LocationServicesDisabled: 601,
-};
-
-type ErrorName = keyof typeof BleErrorCode;
 type Listener<T> = (error: Error | null, value: T | null) => void;
-
-const bleError = (name: ErrorName) => Object.assign(new Error(name), { errorCode: BleErrorCode[name] });
-
-const ERROR_IN_STATE: Partial<Record<AdapterState, ErrorName>> = {
-  Unknown: 'BluetoothInUnknownState',
-  Resetting: 'BluetoothResetting',
-  Unsupported: 'BluetoothUnsupported',
-  Unauthorized: 'BluetoothUnauthorized',
-  PoweredOff: 'BluetoothPoweredOff',
-};
 
 const STEP_MS = 100;
 // A monitor gives no sign that it is ready, and what arrives before then is lost.
@@ -84,8 +53,8 @@ export class BleManager {
     return { remove: this.phone.stateChanges.add(listener) };
   }
 
-  async startDeviceScan(uuids: string[], _options: object, listener: Listener<object>) {
-    const { clock, os, scanStarts, modules } = this.phone;
+  async startDeviceScan(uuids: string[] | null, _options: object, listener: Listener<object>) {
+    const { clock, os, scanStarts, modules, met } = this.phone;
     const isThrottled = os === 'android' && scanStarts.filter((at) => clock.now() - at < 30_000).length >= 5;
     const refusal =
       ERROR_IN_STATE[this.currentState] ??
@@ -95,15 +64,17 @@ export class BleManager {
       if (refusal) return listener(bleError(refusal), null);
       cancel = clock.radioAfter(STEP_MS, advertise);
       for (const { identity, isReachable, isConnected } of modules) {
-        if (!isReachable || isConnected || !uuids.includes(identity.gatt.service)) continue;
-        const { id, name, rssi, gatt, manufacturerData } = identity;
+        const advertised = identity.hidesService ? null : identity.gatt.service;
+        if (!isReachable || isConnected || (uuids && !uuids.includes(advertised ?? ''))) continue;
+        met.add(identity.id);
+        const { id, name, rssi, manufacturerData } = identity;
         const data = manufacturerData && encode(manufacturerData);
         listener(null, {
           id,
           name,
           localName: name,
           rssi,
-          serviceUUIDs: [gatt.service],
+          serviceUUIDs: advertised && [advertised],
           manufacturerData: data,
         });
       }
@@ -124,16 +95,18 @@ export class BleManager {
     const refusal = ERROR_IN_STATE[this.currentState] ?? (!module && os === 'ios' ? 'DeviceNotFound' : null);
     if (refusal) throw bleError(refusal);
 
+    const isUnknown = os === 'android' && module?.identity.hasRandomAddress && !this.phone.met.has(id);
     const deadline = clock.now() + timeout;
     await new Promise<void>((resolve, reject) => {
-      const fail = (name: ErrorName) => {
+      const fail = (name: ErrorName, status?: number) => {
         cancel();
         this.attempts.delete(id);
-        reject(bleError(name));
+        reject(bleError(name, status));
         this.announceDisconnection(id);
       };
       const search = () => {
-        if (module?.isReachable && !module.isConnected) {
+        if (this.phone.meets('gatt133')) return fail('DeviceDisconnected', GATT_ERROR);
+        if (module?.isReachable && !module.isConnected && !isUnknown) {
           this.attempts.delete(id);
           return resolve(this.attach(module));
         }
@@ -154,14 +127,22 @@ export class BleManager {
     this.detach(id);
   }
 
+  async requestConnectionPriorityForDevice(id: string, priority: number) {
+    const { os, shortIntervalMs } = this.phone;
+    if (os === 'android' && priority === ConnectionPriority.High && shortIntervalMs)
+      this.peer(id).module.intervalMs = shortIntervalMs;
+  }
+
   onDeviceDisconnected(id: string, listener: Listener<object>) {
     return this.subscription(this.disconnections.add((gone) => gone === id && listener(null, { id })));
   }
 
   async discoverAllServicesAndCharacteristicsForDevice(id: string) {
     const peer = this.peer(id);
+    if (this.phone.meets('dropInDiscovery')) this.phone.clock.radioAfter(20, () => peer.module.dropLink());
     await this.whileConnected(peer, (done) => this.phone.clock.radioAfter(STEP_MS, done));
     peer.isDiscovered = true;
+    if (this.phone.meets('noServices')) return { id, serviceUUIDs: [] };
     return { id, serviceUUIDs: ['00001800-0000-1000-8000-00805f9b34fb', peer.module.identity.gatt.service] };
   }
 
@@ -212,12 +193,29 @@ export class BleManager {
     const target = this.characteristics(id, service).find((candidate) => candidate.uuid === uuid);
     const isAllowed = withResponse ? target?.isWritableWithResponse : target?.isWritableWithoutResponse;
     if (!isAllowed || packet.length > PACKET_BYTES) throw bleError('CharacteristicWriteFailed');
+    if (peer.module.identity.demandsPin && !this.phone.paired.has(id)) await this.pair(id, peer);
+    if (this.phone.meets('busyWrite')) throw bleError('CharacteristicWriteFailed', BleAndroidErrorCode.Busy);
+    if (uuid === peer.module.identity.gatt.rejects)
+      throw bleError('CharacteristicWriteFailed', BleATTErrorCode.WriteNotPermitted);
     this.phone.writes.push({ deviceId: id, characteristic: uuid, withResponse, packet });
     this.phone.mostWritesAtOnce = Math.max(this.phone.mostWritesAtOnce, ++this.writesUnderWay);
     await this.whileConnected(peer, (done) => {
       if (uuid === peer.module.identity.gatt.toBoard) peer.module.write(packet, done);
       if (!withResponse) done();
     }).finally(() => this.writesUnderWay--);
+  }
+
+  private async pair(id: string, peer: Peer): Promise<void> {
+    await this.whileConnected(peer, (done) =>
+      peer.ends.add(
+        showPairingDialog(this.phone, (isPaired) => {
+          if (isPaired) this.phone.paired.add(id);
+          done();
+        }),
+      ),
+    );
+    if (!this.phone.paired.has(id))
+      throw bleError('CharacteristicWriteFailed', BleATTErrorCode.InsufficientAuthentication);
   }
 
   private whileConnected(peer: Peer, start: (done: () => void) => void): Promise<void> {

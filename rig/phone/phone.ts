@@ -1,6 +1,9 @@
 import { Listeners } from '../../src/services/listeners';
 import type { EmulatedClock } from '../emulatedClock';
 import type { RadioModule } from '../radio/radioModule';
+import type { PinEntry } from './pairing';
+
+export type AppState = 'active' | 'inactive' | 'background';
 
 export type AdapterState =
   'Unknown' | 'Resetting' | 'Unsupported' | 'Unauthorized' | 'PoweredOff' | 'PoweredOn';
@@ -22,6 +25,16 @@ export class Phone {
   readonly writes: Write[] = [];
   readonly scanStarts: number[] = [];
   readonly connectStarts: number[] = [];
+  readonly appStates = new Listeners<AppState>();
+  /** Modules that a scan has met since Bluetooth came on. */
+  readonly met = new Set<string>();
+  readonly paired = new Set<string>();
+  /** Faults that the next attempts meet, one each. */
+  readonly mishaps: ('gatt133' | 'noServices' | 'dropInDiscovery' | 'busyWrite')[] = [];
+  pinEntry: PinEntry = { afterMs: 5000 };
+  pairingDialogs = 0;
+  /** What Android grants an app that asks. Null keeps the module's own, as the reference radio does. */
+  shortIntervalMs: number | null = null;
   state: AdapterState = 'PoweredOn';
   isLocationOn = true;
   /** False for a stack that lets an attempt run past its timeout and its cancel. */
@@ -38,8 +51,20 @@ export class Phone {
     Phone.current = this;
   }
 
+  moveTo(state: AppState): void {
+    // Android holds JavaScript's timers while the app is paused, and iOS once it is suspended.
+    this.clock.holdsAppTimers = state === 'background';
+    this.appStates.emit(state);
+  }
+
+  /** True, once, if that is the next mishap. */
+  meets(mishap: Phone['mishaps'][number]): boolean {
+    return this.mishaps[0] === mishap && this.mishaps.shift() !== undefined;
+  }
+
   setState(state: AdapterState): void {
     this.state = state;
+    this.met.clear();
     if (state !== 'PoweredOn') for (const module of this.modules) module.dropLink();
     this.stateChanges.emit(state);
   }

@@ -12,6 +12,8 @@ export interface Gatt {
   /** The characteristics that lead to and from the board. */
   toBoard: string;
   fromBoard: string;
+  /** One that claims to be writable, and answers a write with an error. */
+  rejects?: string;
 }
 
 type Property = 'notify' | 'write' | 'writeWithoutResponse';

@@ -20,6 +20,9 @@ export interface Identity {
   gatt: Gatt;
   rssi: number;
   manufacturerData: string | null;
+  hidesService?: boolean;
+  hasRandomAddress?: boolean;
+  demandsPin?: boolean;
 }
 
 interface Central {
@@ -35,6 +38,7 @@ export class RadioModule {
   tamper: Tamper = (packet) => [packet];
   /** False when it is switched off or out of range. Packets wait, and the link times out. */
   isReachable = true;
+  intervalMs = EVENT_MS;
   private central: Central | null = null;
   private fromPhone: { packet: string; onSent: () => void }[] = [];
   private cancelEvent: Cancel = () => {};
@@ -93,7 +97,7 @@ export class RadioModule {
   }
 
   private scheduleEvent(): void {
-    this.cancelEvent = this.clock.radioAfter(EVENT_MS, () => {
+    this.cancelEvent = this.clock.radioAfter(this.intervalMs, () => {
       this.scheduleEvent();
       if (this.isReachable) this.exchange();
       else if (this.clock.now() - this.lastContactAt >= SUPERVISION_MS) this.dropLink();

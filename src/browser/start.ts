@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Simulation } from '../demo/simulation';
 import { systemClock as clock } from '../services/clock';
+import { watchPresence } from '../services/platform/presence';
 import type { KeyValueStore } from '../services/storage/archive';
 import { BleTransport } from '../services/transport/ble/bleTransport';
 import { WebAdapter } from '../services/transport/web/webAdapter';
@@ -29,7 +30,13 @@ export function startOnBluetooth(): Started {
   const adapter = new WebAdapter(navigator.bluetooth);
   const transport = new BleTransport(adapter, clock);
   return {
-    runtime: createRuntime({ transport, chooser: adapter, clock, storage: storageUnder('bluetooth/') }),
+    runtime: createRuntime({
+      transport,
+      chooser: adapter,
+      clock,
+      watchPresence,
+      storage: storageUnder('bluetooth/'),
+    }),
   };
 }
 
@@ -39,6 +46,6 @@ export function startOnSimulator(): Started {
   Object.assign(window, { simulation });
   return {
     simulation,
-    runtime: createRuntime({ transport: simulation.transport, clock, storage: AsyncStorage }),
+    runtime: createRuntime({ transport: simulation.transport, clock, watchPresence, storage: AsyncStorage }),
   };
 }

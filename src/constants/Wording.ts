@@ -21,7 +21,7 @@ const FAMILY_TITLES: Record<ModuleFamily, string> = {
 export const familyTitleOf = (family: ModuleFamily | null) => (family ? FAMILY_TITLES[family] : 'Bluetooth');
 
 const NOT_LISTED =
-  'Check that the module has power, is nearby and is not in use elsewhere. An HC-05 or HC-06 cannot work: it is not Bluetooth LE. Uno and Nano mean the Uno R3 and the classic Nano.';
+  'Check that the module has power, is nearby and is not in use elsewhere, or try Show all devices. An HC-05 or HC-06 cannot work: it is not Bluetooth LE. Uno and Nano mean the Uno R3 and the classic Nano.';
 
 export interface Explanation {
   title: string;
@@ -77,6 +77,11 @@ export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFoun
     title: 'The module refused the connection',
     advice:
       'Another phone may be using it. If it is paired in the phone’s Bluetooth settings, remove it there.',
+  },
+  notPaired: {
+    title: 'The module wants its PIN',
+    advice:
+      'Tap Reconnect and type it. If nothing asks, remove the module in the system’s Bluetooth settings first.',
   },
   forgotten: {
     title: 'The phone no longer knows this module',

@@ -16,6 +16,10 @@ export const selectPins = createSelector(
   (pins) => inOrder(pins),
 );
 
+export const selectSightings = createSelector([({ scan }: RootState) => scan], ({ sightings, findsAll }) =>
+  sightings.filter(({ moduleFamily }) => findsAll || moduleFamily),
+);
+
 export const selectPhase = ({ connection }: RootState, boardId: string) =>
   connection.boardId === boardId ? connection.phase : IDLE;
 

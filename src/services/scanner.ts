@@ -7,13 +7,24 @@ const REFRESH_MS = 1000;
 
 export type ScanStatus = 'checking' | 'scanning' | 'stopped' | 'noneFound' | ScanProblem;
 
+interface ScanOptions {
+  /** The system may prompt for permission. */
+  ask: boolean;
+  findsAll: boolean;
+}
+
 interface ScanListener {
   onStatus(status: ScanStatus): void;
   onSighting(sighting: Sighting): void;
 }
 
 /** Gets access to Bluetooth, then scans for ten seconds. */
-export function startScan(transport: Transport, clock: Clock, ask: boolean, listener: ScanListener): Cancel {
+export function startScan(
+  transport: Transport,
+  clock: Clock,
+  { ask, findsAll }: ScanOptions,
+  listener: ScanListener,
+): Cancel {
   const alarm = new Alarm(clock);
   const toldAt = new Map<string, number>();
   let isStopped = false;
@@ -45,7 +56,7 @@ export function startScan(transport: Transport, clock: Clock, ask: boolean, list
       if (isStopped) return;
       listener.onStatus('scanning');
       alarm.set(SCAN_MS, () => end(toldAt.size > 0 ? 'stopped' : 'noneFound'));
-      stopRadio = transport.scan(onSighting, end);
+      stopRadio = transport.scan(onSighting, end, findsAll);
     })
     .catch(() => end('scanFailed'));
   return stop;

@@ -3,11 +3,14 @@ import { haltChanged, phaseChanged } from '../reducers/connection';
 import { moduleChosenAgain } from '../reducers/events';
 import { selectBoards, selectIsLoaded } from '../reducers/selectors';
 import { Connection } from '../services/connection/connection';
-import type { Problem } from '../services/connection/machine';
+import { isAttempt, type Presence, type Problem } from '../services/connection/machine';
 import { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Samples } from '../services/samples';
 import { BoardFeed } from './boardFeed';
 import type { Environment, StoreAccess } from './types';
+
+// Pairing times out after 30 s.
+const LONGEST_PROMPT_MS = 35_000;
 
 interface Current {
   boardId: string;
@@ -23,8 +26,12 @@ export class BoardControl {
   private diagnostics: Diagnostics | null = null;
   /** Boards whose module has been chosen since the page loaded. */
   private readonly chosen = new Set<string>();
+  /** Its module may not advertise its service, so the next chooser lists every device. */
+  private lastCancelled: string | null = null;
   private userDisconnected = false;
-  private inBackground = false;
+  private presence: Presence = 'active';
+  /** When the app last lost the screen during an attempt, which is how a PIN dialog looks on Android. */
+  private promptedAt = -Infinity;
 
   constructor(
     private readonly environment: Environment,
@@ -46,7 +53,8 @@ export class BoardControl {
     this.connect(boardId);
     if (!chooser || chooser.hasChosen(ownId)) return;
     const { current } = this;
-    const outcome = await chooser.choose();
+    const outcome = await chooser.choose(this.lastCancelled === boardId);
+    this.lastCancelled = outcome === 'noneChosen' ? boardId : null;
     if (this.current !== current || outcome === 'noneChosen') return;
     const refuse = (problem: Problem) =>
       this.store.dispatch(phaseChanged({ boardId, phase: { name: 'idle', problem } }));
@@ -63,11 +71,12 @@ export class BoardControl {
     const profile = this.store.getState().boards[boardId];
     if (!profile) return;
     this.release();
+    this.userDisconnected = false;
     this.samples.keepOnly((pinId) => pinId.startsWith(boardId));
     const isChosenAgain = this.noteChoice(profile);
     this.diagnostics = this.diagnosticsOf(boardId);
     const feed = new BoardFeed(profile, this.store, clock, this.samples, this.diagnostics, isChosenAgain);
-    const connection = new Connection(transport, clock, feed.source, this.inBackground);
+    const connection = new Connection(transport, clock, feed.source, this.presence);
     this.current = { boardId, connection, feed, told: [] };
     connection.open();
   }
@@ -108,13 +117,19 @@ export class BoardControl {
     this.current?.connection.resumeOutputs();
   }
 
-  setInBackground(inBackground: boolean): void {
-    if (inBackground === this.inBackground) return;
-    this.inBackground = inBackground;
-    if (inBackground) this.current?.feed.stopKeeping();
-    else this.current?.feed.startKeeping();
-    this.current?.connection.setInBackground(inBackground);
-    if (!inBackground) this.autoConnect();
+  setPresence(presence: Presence): void {
+    const { current } = this;
+    if (presence === this.presence) return;
+    const isReturn = this.presence === 'background';
+    this.presence = presence;
+    const now = this.environment.clock.now();
+    if (presence === 'background') {
+      this.promptedAt = isAttempt(this.store.getState().connection.phase) ? now : -Infinity;
+      current?.feed.stopKeeping();
+    }
+    if (isReturn) current?.feed.startKeeping();
+    current?.connection.setPresence(presence);
+    if (isReturn && now - this.promptedAt > LONGEST_PROMPT_MS) this.autoConnect();
   }
 
   /** Passes edits of pins and settings on to the link. */

@@ -52,6 +52,8 @@ export const getDiagnostics =
   (_dispatch, _getState, { board }) =>
     board.diagnosticsOf(boardId);
 
+export const findAllDevices = (findsAll: boolean) => using(({ scan }) => scan.setFindsAll(findsAll));
+
 export const stopScan = () => using(({ scan }) => scan.stop());
 
 export const leaveScan = () => using(({ scan }) => scan.leave());
@@ -61,16 +63,3 @@ export const retryLoad = () => using(({ persistence }) => persistence.load());
 export const startAfresh = () => using(({ persistence }) => persistence.startAfresh());
 
 export const retrySave = () => using(({ persistence }) => persistence.save());
-
-export const enterBackground = () =>
-  using(({ board, persistence }) => {
-    board.setInBackground(true);
-    // Timers stop in the background, and redux-persist saves from one.
-    return persistence.save();
-  });
-
-export const enterForeground = () =>
-  using(({ board, scan }) => {
-    board.setInBackground(false);
-    scan.recover();
-  });

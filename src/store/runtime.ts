@@ -26,6 +26,14 @@ export function createRuntime(environment: Environment) {
       defaults({ thunk: { extraArgument: controls }, immutableCheck: false, serializableCheck: false }),
   });
   store.subscribe(() => controls.board.followStore());
+  environment.watchPresence((presence) => {
+    controls.board.setPresence(presence);
+    if (presence === 'active') controls.scan.recover();
+    if (presence !== 'background') return;
+    // Timers stop in the background: none would end a scan, and redux-persist saves from one.
+    controls.scan.stopIfRunning();
+    void controls.persistence.save();
+  });
   persistStore(store, null, () => controls.board.autoConnect());
   void controls.persistence.load();
   return { store, samples };

@@ -1,4 +1,4 @@
-import { moduleSighted, scanCleared, scanStatusChanged } from '../reducers/scan';
+import { findsAllChanged, moduleSighted, scanCleared, scanStatusChanged } from '../reducers/scan';
 import type { Cancel } from '../services/clock';
 import { startScan } from '../services/scanner';
 import { isRadioProblem } from '../services/transport/types';
@@ -23,10 +23,15 @@ export class ScanControl {
       this.stopScan();
       this.store.dispatch(scanStatusChanged('bluetoothOff'));
     });
-    this.stopScan = startScan(transport, clock, ask, {
-      onStatus: (status) => this.store.dispatch(scanStatusChanged(status)),
-      onSighting: (sighting) => this.store.dispatch(moduleSighted(sighting)),
-    });
+    this.stopScan = startScan(
+      transport,
+      clock,
+      { ask, findsAll: this.store.getState().scan.findsAll },
+      {
+        onStatus: (status) => this.store.dispatch(scanStatusChanged(status)),
+        onSighting: (sighting) => this.store.dispatch(moduleSighted(sighting)),
+      },
+    );
   }
 
   /** The user may have been to the system's settings. */
@@ -38,6 +43,16 @@ export class ScanControl {
   stop(): void {
     this.cancel();
     if (this.store.getState().scan.status) this.store.dispatch(scanStatusChanged('stopped'));
+  }
+
+  stopIfRunning(): void {
+    if (this.store.getState().scan.status === 'scanning') this.stop();
+  }
+
+  setFindsAll(findsAll: boolean): void {
+    this.store.dispatch(findsAllChanged(findsAll));
+    // The rows of a wider scan hold those of a narrower one.
+    if (findsAll) this.start(false);
   }
 
   leave(): void {

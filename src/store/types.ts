@@ -1,6 +1,7 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { RootState } from '../reducers';
 import type { Clock } from '../services/clock';
+import type { Presence } from '../services/connection/machine';
 import type { KeyValueStore } from '../services/storage/archive';
 import type { Chooser, Transport } from '../services/transport/types';
 import type { BoardControl } from './boardControl';
@@ -12,6 +13,8 @@ export interface Environment {
   transport: Transport;
   chooser?: Chooser;
   clock: Clock;
+  /** Tells at once, and at each change. */
+  watchPresence(listener: (presence: Presence) => void): void;
   storage: KeyValueStore;
 }
 

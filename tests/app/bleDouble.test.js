@@ -3,7 +3,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 const double = require('../../rig/phone/blePlx');
 const library = jest.requireActual('../../node_modules/react-native-ble-plx/src');
 
-test.each(['BleErrorCode', 'State', 'ScanMode'])('the double’s %s agrees with the library’s', (name) => {
+test.each([
+  'BleErrorCode',
+  'State',
+  'ScanMode',
+  'ConnectionPriority',
+  'BleATTErrorCode',
+  'BleAndroidErrorCode',
+])('the double’s %s agrees with the library’s', (name) => {
   expect(library[name]).toMatchObject(double[name]);
 });
 

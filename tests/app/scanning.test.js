@@ -149,6 +149,57 @@ test('field case 16: modules of one name can be told apart, stay in place, and s
   ]);
 });
 
+test('a module that does not advertise its service is found with Show all devices, and connects', async () => {
+  const app = new TestApp();
+  app.addBoard('pro8', { name: 'Shy', hidesService: true });
+  await app.launch([]);
+  await app.press('Add board');
+  await app.run(1000);
+  expect(rowLabels()).toEqual([]);
+  await app.press('Show all devices', 'switch');
+  await app.see('May not be a serial module');
+  await app.press(/^Shy/);
+  await app.type('Name', 'Shy');
+  await app.press('Save');
+  await app.see('State: Connected');
+  expect(sees('Uno · HM-10')).toBe(true);
+});
+
+test('one tap sorts fifteen modules by signal, and rows move only then', async () => {
+  const app = await onScan('ios', (phone) => (phone.modules.length = 0));
+  const modules = Array.from({ length: 15 }, (_, at) =>
+    app.rig.addModule(NO_BOARD, { id: `m${at}`, rssi: at - 90 }),
+  );
+  await app.press('Continue');
+  await app.see('Modules nearby: 15');
+  await app.press('Sort by signal');
+  modules[0].identity.rssi = -20;
+  await app.run(1200);
+  const order = app.state.scan.sightings.map(({ deviceId }) => deviceId);
+  expect(order).toEqual(modules.map(({ identity }) => identity.id).reverse());
+  expect(rowLabels()).toContain('HMSoft, M0, HM-10, -20 dBm');
+});
+
+test('looking at several modules’ forms costs no scan, and keeps the list', async () => {
+  android(33, 'granted');
+  const app = await onScan('android');
+  await app.press('Continue');
+  await app.see('HMSoft');
+  for (let count = 0; count < 6; count++) {
+    await app.press(/^HMSoft/);
+    await app.press('Back');
+  }
+  expect([rowLabels().length, app.rig.phone.scanStarts.length]).toEqual([1, 1]);
+});
+
+test('leaving the app ends a scan, which no timer would do there', async () => {
+  const app = await onScan('ios');
+  await app.press('Continue');
+  await app.see('HMSoft');
+  await app.moveTo('background');
+  expect(app.rig.phone.openSubscriptions).toBe(0);
+});
+
 test('a profile pointed at another module keeps its pins, and starts that board’s outputs off', async () => {
   const { app, board } = await onDashboard({ pins: { D13: { label: 'Porch' } }, values: { D13: 1 } });
   const spare = app.addBoard('uno', { id: 'A8:10:87:1C:3F:02', name: 'Spare' });

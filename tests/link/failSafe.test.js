@@ -60,13 +60,13 @@ test('a board reset does not restart a marked pin', async () => {
 
 test('the background trips it at once, is not taken for silence, and the return brings the screen up to date', async () => {
   const link = await running();
-  link.app.connection.setInBackground(true);
+  link.app.connection.setPresence('background');
   await link.run(100);
   expect(drives(link)).toEqual(TRIPPED);
   expect(link.clock.appTimerCount).toBe(0);
   link.chip.apply('D2', 1);
   await link.run(4000);
-  link.app.connection.setInBackground(false);
+  link.app.connection.setPresence('active');
   await expectToStayTripped(link);
   expect(link.app.views.D2.value).toBe(1);
   expect(link.phone.connectStarts).toHaveLength(1);

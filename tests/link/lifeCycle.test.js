@@ -158,11 +158,11 @@ describe.each(Object.keys(INTO_PHASE))('while %s', (name) => {
 
 test('a link that drops in the background waits for the foreground', async () => {
   const link = await settled(linkToFake());
-  link.app.connection.setInBackground(true);
+  link.app.connection.setPresence('background');
   link.module.dropLink();
   await link.run(60_000);
   expect([link.app.phase.name, link.phone.connectStarts.length]).toEqual(['parked', 1]);
-  link.app.connection.setInBackground(false);
+  link.app.connection.setPresence('active');
   await link.settle();
 });
 

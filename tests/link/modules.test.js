@@ -33,6 +33,25 @@ test.each([
   for (const write of link.phone.writes) expect(write).toMatchObject({ characteristic, withResponse });
 });
 
+const bothWritable = hm10Gatt(['write'], ['write']);
+const writtenTo = ({ phone }) => [...new Set(phone.writes.map(({ characteristic }) => characteristic))];
+
+test('FFE1 claims to be writable but rejects the write, and FFE2 carries the data', async () => {
+  const link = linkToSketch({ module: { gatt: { ...bothWritable, rejects: FFE1, toBoard: FFE2 } }, pins });
+  await switchAndRead(link);
+  expect([writtenTo(link), link.phone.connectStarts.length]).toEqual([[FFE2], 1]);
+});
+
+test.each([
+  ['silence', (link) => link.block('toPhone')],
+  ['a busy stack', (link) => link.phone.mishaps.push('busyWrite')],
+])('%s never moves the writes to FFE2', async (_, spoil) => {
+  const link = linkToFake({ module: { gatt: bothWritable } });
+  spoil(link);
+  await link.run(30_000);
+  expect(writtenTo(link)).toEqual([FFE1]);
+});
+
 test('a module with nothing to write to is named as unsupported and let go', async () => {
   const link = linkToFake({ module: { gatt: hm10Gatt([], []) } });
   await link.run(1000);

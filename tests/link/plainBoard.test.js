@@ -67,10 +67,10 @@ test('the app itself writes a marked pin off as it goes to the background', asyn
   const link = await connected({ pins: { D13: { failSafe: true } } });
   link.tap('D13', 1);
   await link.run(300);
-  link.app.connection.setInBackground(true);
+  link.app.connection.setPresence('background');
   await link.run(100);
   expect(link.fake.pins.get('D13').driven).toBe(0);
-  link.app.connection.setInBackground(false);
+  link.app.connection.setPresence('active');
   await link.settle();
   expect(link.app.views.D13).toEqual({ value: 0, status: 'confirmed' });
 });

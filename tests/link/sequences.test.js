@@ -119,7 +119,7 @@ async function play({ link, level, changes, apply, reset }, steps) {
     reset,
     drop: () => module.dropLink(),
     async background({ ms }) {
-      app.connection.setInBackground(true);
+      app.connection.setPresence('background');
       await link.run(ms);
       if (ms > 1000) {
         const marked = PINS.filter(
@@ -127,7 +127,7 @@ async function play({ link, level, changes, apply, reset }, steps) {
         );
         expect(marked.filter((pinKey) => level(pinKey) === 1 - offValueOf(setupOf(pinKey)))).toEqual([]);
       }
-      app.connection.setInBackground(false);
+      app.connection.setPresence('active');
     },
   };
 

@@ -22,6 +22,9 @@ async function prebuild(NODE_ENV) {
   }
 }
 
+let released;
+const release = () => (released ??= prebuild('production'));
+
 function permissionsIn(manifest) {
   const entries = manifest.match(/<uses-permission[^>]*>/g) ?? [];
   const names = (isBlocked) =>
@@ -55,7 +58,7 @@ const FOR_BLUETOOTH = [
 ];
 
 test('a release asks only for what Bluetooth needs, blocks the rest, and stays out of cloud backups', async () => {
-  const { android, ios } = await prebuild('production');
+  const { android, ios } = await release();
   const { granted, blocked } = permissionsIn(android);
   expect(granted).toEqual(FOR_BLUETOOTH);
   expect(blocked).toContain('INTERNET');
@@ -68,6 +71,10 @@ test('a release asks only for what Bluetooth needs, blocks the rest, and stays o
   expect(android).toMatch(/ACCESS_FINE_LOCATION"[^>]*maxSdkVersion="30"/);
   expect(ios).toMatch(/NSBluetoothAlwaysUsageDescription<\/key>\s*<string>Bluetooth is used/);
   expect(ios).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
+});
+
+test('the iOS project has the scene manifest without which iOS 27 ends it at launch', async () => {
+  expect((await release()).ios).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
 });
 
 test('a development build keeps the network, which Metro needs', async () => {

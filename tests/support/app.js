@@ -5,6 +5,7 @@ import { Rig } from '../../rig/rig';
 import { savedEntries } from '../../rig/savedBoards';
 import { Shell } from '../../src/components/Shell';
 import { createPermissionCheck } from '../../src/services/platform/permissions';
+import { watchPresence } from '../../src/services/platform/presence';
 import { BleTransport } from '../../src/services/transport/ble/bleTransport';
 import { PlxAdapter } from '../../src/services/transport/plx/plxAdapter';
 import { createRuntime } from '../../src/store/runtime';
@@ -34,19 +35,16 @@ export class TestApp {
 
   async launch(boards, settings) {
     if (boards) this.storage = new MemoryStorage(savedEntries(boards, settings));
-    const { clock } = this.rig;
-    this.lifeCycle = new Set();
+    const { clock, phone } = this.rig;
+    this.stopLifeCycle?.();
+    clock.holdsAppTimers = false;
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-      this.lifeCycle.add(listener);
-      return { remove: () => this.lifeCycle.delete(listener) };
+      this.stopLifeCycle = phone.appStates.add(listener);
+      return { remove: this.stopLifeCycle };
     });
-    this.transport = new BleTransport(new PlxAdapter(createPermissionCheck()), clock);
-    this.runtime = createRuntime({
-      transport: this.transport,
-      chooser: this.chooser,
-      clock,
-      storage: this.storage,
-    });
+    this.transport = new BleTransport(new PlxAdapter(phone.os, createPermissionCheck(), clock), clock);
+    const { transport, chooser, storage } = this;
+    this.runtime = createRuntime({ transport, chooser, clock, storage, watchPresence });
     render(<Shell runtime={this.runtime} />);
     await this.run(0);
     return this;
@@ -60,6 +58,14 @@ export class TestApp {
     this.runtime.store.dispatch((_dispatch, _getState, { board }) => board.release());
     this.storage = storage;
     await this.launch();
+  }
+
+  /** As Android does at a change of text size: new screens, on the JavaScript that was running. */
+  async remount(between) {
+    screen.unmount();
+    between();
+    render(<Shell runtime={this.runtime} />);
+    await this.run(0);
   }
 
   get state() {
@@ -95,7 +101,7 @@ export class TestApp {
   }
 
   async moveTo(appState) {
-    act(() => this.lifeCycle.forEach((listener) => listener(appState)));
+    act(() => this.rig.phone.moveTo(appState));
     await this.run(0);
   }
 
@@ -118,9 +124,18 @@ export class TestApp {
 }
 
 /** An app with one saved board, on its Dashboard. */
-export async function onDashboard({ build = 'uno', module, settings, connects = true, ...seed } = {}) {
-  const app = new TestApp();
+export async function onDashboard({
+  build = 'uno',
+  os,
+  module,
+  settings,
+  connects = true,
+  prepare,
+  ...seed
+} = {}) {
+  const app = new TestApp(os);
   const board = app.addBoard(build, module);
+  prepare?.(app.rig.phone, board);
   await app.launch(
     [{ name: 'Desk lamp', deviceId: board.module.identity.id, boardType: board.boardType, ...seed }],
     settings,

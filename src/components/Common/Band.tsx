@@ -1,20 +1,22 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Space } from '../../constants/Layout';
+import { Space, Surfaces } from '../../constants/Layout';
 import { Words } from './Words';
 
 /** The grey heading above a list. */
-export function Band({ children }: { children: string }) {
+export function Band({ action, children }: { action?: ReactNode; children: string }) {
   return (
-    <View style={styles.band}>
+    <View style={[Surfaces.row, styles.band]}>
       <Words kind="strong" role="heading" aria-level={2} style={styles.title}>
         {children}
       </Words>
+      {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  band: { backgroundColor: Colors.ground, paddingHorizontal: Space.large, paddingVertical: Space.medium },
-  title: { fontSize: 14 },
+  band: { backgroundColor: Colors.ground, paddingLeft: Space.large, paddingRight: Space.small },
+  title: { flex: 1, fontSize: 14, paddingVertical: Space.medium },
 });

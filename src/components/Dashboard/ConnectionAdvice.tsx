@@ -64,6 +64,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     forgotten: [edit],
     noSerialService: [edit],
     mustChoose: [],
+    notPaired: [],
     anotherBoards: [edit],
     linkLost: phase.name === 'waiting' ? [stop, traffic] : [traffic],
   };

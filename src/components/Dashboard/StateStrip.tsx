@@ -20,7 +20,7 @@ const LOOKS: Record<ConnectionState, [string, IconName, string]> = {
 };
 
 function retryOf(phase: Phase): string | null {
-  if (!('retry' in phase) || phase.retry === 0 || phase.name === 'noSketch') return null;
+  if (!('retry' in phase) || phase.retry === 0) return null;
   return `${phase.name === 'waiting' ? 'Waiting for retry' : 'Retry'} ${phase.retry} of ${RETRY_DELAYS_MS.length}`;
 }
 

@@ -21,7 +21,8 @@ export const ModuleRow = memo(function ModuleRow({ sighting, onPick }: Props) {
   const savedAs = useAppSelector(
     (state) => selectBoards(state).find((board) => board.deviceId === deviceId)?.name,
   );
-  const name = sighting.name?.trim() || 'Unnamed module';
+  const name = sighting.name?.trim() || `Unnamed ${moduleFamily ? 'module' : 'device'}`;
+  const family = moduleFamily ? familyTitleOf(moduleFamily) : 'May not be a serial module';
   const strength = rssi === null ? 'no signal' : `${rssi} dBm`;
   const saved = savedAs && `Saved as ${savedAs}`;
   const signal = (
@@ -41,14 +42,12 @@ export const ModuleRow = memo(function ModuleRow({ sighting, onPick }: Props) {
     <ListRow
       icon="bluetooth"
       title={name}
-      label={[name, moduleIdOf(sighting), familyTitleOf(moduleFamily), strength, saved]
-        .filter(Boolean)
-        .join(', ')}
+      label={[name, moduleIdOf(sighting), family, strength, saved].filter(Boolean).join(', ')}
       aside={signal}
       onPress={() => onPick(sighting)}
     >
       <Words kind="code">{moduleIdOf(sighting)}</Words>
-      <Words kind="note">{familyTitleOf(moduleFamily)}</Words>
+      <Words kind="note">{family}</Words>
       {saved && <Badge icon="bookmark-check" color={Colors.onText} text={saved} />}
     </ListRow>
   );

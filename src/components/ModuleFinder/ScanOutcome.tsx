@@ -18,7 +18,7 @@ export function ScanOutcome({ status }: { status: Exclude<ScanStatus, 'checking'
   if (status === 'stopped') {
     return (
       <Words kind="note" style={[styles.tip, { marginBottom: bottom }]}>
-        Not sure which is yours? Hold the phone against it and scan again: it has the strongest signal. A
+        Not sure which is yours? Hold the phone against it, scan again and sort by signal: it comes first. A
         module that is connected to a phone is not listed.
       </Words>
     );

@@ -1,13 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { sortedBySignal } from '../../reducers/scan';
+import { selectSightings } from '../../reducers/selectors';
 import type { Sighting } from '../../services/transport/types';
-import { leaveScan, scanIfExplained, stopScan } from '../../store/controlActions';
+import { findAllDevices, leaveScan, scanIfExplained, stopScan } from '../../store/controlActions';
+import { TextAction } from '../Common/Actions';
 import { Band } from '../Common/Band';
 import { Toggle } from '../Common/Toggle';
 import { Words } from '../Common/Words';
@@ -19,16 +21,21 @@ import { WaitingRows } from './WaitingRows';
 export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
-  const { status, sightings } = useAppSelector((state) => state.scan);
+  const list = useRef<FlashListRef<Sighting>>(null);
+  const { status, findsAll } = useAppSelector((state) => state.scan);
+  const sightings = useAppSelector(selectSightings);
   const isExplained = useAppSelector((state) => state.settings.bluetoothExplained);
 
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(scanIfExplained());
-      return () => dispatch(stopScan());
-    }, [dispatch]),
-  );
-  useEffect(() => () => dispatch(leaveScan()), [dispatch]);
+  // Not on each focus: Android allows few scans, and a look at a module's form must not cost one.
+  useEffect(() => {
+    dispatch(scanIfExplained());
+    return () => dispatch(leaveScan());
+  }, [dispatch]);
+
+  const sort = () => {
+    dispatch(sortedBySignal());
+    list.current?.scrollToOffset({ offset: 0 });
+  };
 
   if (status === 'denied' || status === 'deniedForGood') return <PermissionPage denial={status} />;
   if (!isExplained) return <PermissionPage />;
@@ -44,9 +51,21 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
       >
         <Words style={styles.pillText}>Scan for modules</Words>
       </Toggle>
-      <Band>{`Modules nearby: ${sightings.length}`}</Band>
+      <Toggle
+        label="Show all devices"
+        isOn={findsAll}
+        onPress={() => dispatch(findAllDevices(!findsAll))}
+        style={styles.filter}
+      >
+        <Words>Show all devices</Words>
+      </Toggle>
+      <Band
+        action={<TextAction label="Sort by signal" onPress={sort} />}
+      >{`${findsAll ? 'Devices' : 'Modules'} nearby: ${sightings.length}`}</Band>
       {(isScanning || sightings.length > 0) && (
         <FlashList
+          ref={list}
+          maintainVisibleContentPosition={{ disabled: true }}
           data={sightings}
           keyExtractor={({ deviceId }) => deviceId}
           renderItem={({ item }) => <ModuleRow sighting={item} onPick={onPick} />}
@@ -63,10 +82,12 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
 const styles = StyleSheet.create({
   pill: {
     margin: Space.medium,
+    marginBottom: Space.tiny,
     paddingHorizontal: Space.huge,
     paddingVertical: Space.medium,
     borderRadius: 30,
     backgroundColor: Colors.ground,
   },
+  filter: { marginHorizontal: Space.medium + Space.huge, marginBottom: Space.tiny },
   pillText: { fontSize: 18 },
 });

@@ -7,7 +7,6 @@ import { Provider } from 'react-redux';
 import { Surfaces } from '../../constants/Layout';
 import { paperTheme } from '../../constants/Theme';
 import { useBundledFonts } from '../../hooks/useBundledFonts';
-import { useLifeCycle } from '../../hooks/useLifeCycle';
 import { SamplesContext } from '../../hooks/useSamples';
 import { useAppSelector } from '../../hooks/useStore';
 import { Navigation } from '../../navigation';
@@ -25,7 +24,6 @@ function KeepAwake() {
 function Content() {
   const isLoaded = useAppSelector(selectIsLoaded);
   const isConnected = useAppSelector(({ connection }) => connection.phase.name === 'connected');
-  useLifeCycle();
   return (
     <>
       <StatusBar style="light" />

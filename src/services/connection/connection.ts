@@ -6,6 +6,7 @@ import { Link, type LinkConfig, type LinkListener } from '../link/link';
 import { ResetWatch } from '../link/resetWatch';
 import type { Transport } from '../transport/types';
 import {
+  ATTEMPT_MS,
   holdsLink,
   IDLE,
   isGreeting,
@@ -13,6 +14,7 @@ import {
   RETRY_DELAYS_MS,
   type ConnectionEvent,
   type Phase,
+  type Presence,
 } from './machine';
 
 /** One saved board, as the connection needs it. The functions give its present state. */
@@ -34,16 +36,16 @@ export class Connection {
   private stopHandshake: Cancel = () => {};
   private stopListening: Cancel = () => {};
   private lastAliveAt: number | null = null;
-  private readonly retry: Alarm;
+  private readonly deadline: Alarm;
   private readonly resets = new ResetWatch();
 
   constructor(
     private readonly transport: Transport,
     private readonly clock: Clock,
     private readonly board: BoardSource,
-    private inBackground = false,
+    private presence: Presence = 'active',
   ) {
-    this.retry = new Alarm(clock);
+    this.deadline = new Alarm(clock);
   }
 
   open(): void {
@@ -58,11 +60,16 @@ export class Connection {
     this.handle({ type: 'close' });
   }
 
-  setInBackground(inBackground: boolean): void {
-    this.inBackground = inBackground;
-    if (inBackground) this.link?.suspend();
+  setPresence(presence: Presence): void {
+    const [wasAway, isAway] = [this.presence === 'background', presence === 'background'];
+    this.presence = presence;
+    // Time under a prompt or away counts toward no limit, and no output is restored meanwhile.
+    this.stopWaiting();
+    this.startWaiting();
+    if (isAway === wasAway) return;
+    if (isAway) this.link?.suspend();
     else this.link?.resume();
-    this.handle({ type: inBackground ? 'background' : 'foreground' });
+    this.handle({ type: isAway ? 'background' : 'foreground' });
   }
 
   request(pinKey: string, value: number): void {
@@ -81,7 +88,7 @@ export class Connection {
 
   private handle(event: ConnectionEvent): void {
     const before = this.phase;
-    const phase = nextPhase(before, event, this.inBackground);
+    const phase = nextPhase(before, event, this.presence === 'background');
     if (phase === before) return;
     this.phase = phase;
     this.leave(before, phase);
@@ -90,8 +97,7 @@ export class Connection {
   }
 
   private leave(before: Phase, next: Phase): void {
-    this.retry.clear();
-    if (!isGreeting(next)) this.stopHandshake();
+    if (next.name !== 'noSketch') this.stopWaiting();
     if (this.link) this.lastAliveAt = this.link.aliveAt;
     this.link?.stop();
     this.link = null;
@@ -101,11 +107,24 @@ export class Connection {
 
   private enter(phase: Phase): void {
     if (phase.name === 'connecting') this.transport.connect(this.board.deviceId);
-    if (phase.name === 'greeting') this.greet();
     if (phase.name === 'connected' && this.greeting) this.startLink(this.greeting);
-    if (phase.name === 'waiting') {
-      this.retry.set(RETRY_DELAYS_MS[phase.retry - 1] ?? 0, () => this.handle({ type: 'retryDue' }));
-    }
+    if (phase.name !== 'noSketch') this.startWaiting();
+  }
+
+  /** For whatever ends the present phase: the module, the sketch's answer, or the next retry. */
+  private startWaiting(): void {
+    const { phase, deadline } = this;
+    if (this.presence !== 'active') return;
+    if (isGreeting(phase)) this.greet();
+    if (phase.name === 'connecting')
+      deadline.set(ATTEMPT_MS, () => this.handle({ type: 'failed', problem: 'notInRange' }));
+    if (phase.name === 'waiting')
+      deadline.set(RETRY_DELAYS_MS[phase.retry - 1] ?? 0, () => this.handle({ type: 'retryDue' }));
+  }
+
+  private stopWaiting(): void {
+    this.deadline.clear();
+    this.stopHandshake();
   }
 
   private greet(): void {

@@ -1,9 +1,13 @@
 import type { Abilities, ConnectionState } from '../../model/types';
 import { isRadioProblem, type ConnectProblem, type RadioProblem } from '../transport/types';
 
+export const ATTEMPT_MS = 10_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 
 export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards';
+
+/** iOS tells a prompt over the app from leaving it. Android reports both as the background. */
+export type Presence = 'active' | 'covered' | 'background';
 
 /** What has come from a board that does not answer the hello. */
 export type Heard = 'nothing' | 'garbage' | 'text';
@@ -14,7 +18,7 @@ export type Phase =
   | { name: 'connecting'; retry: number; problem: Problem | null }
   | { name: 'greeting'; retry: number }
   /** The link stays open and the hellos go on. */
-  | { name: 'noSketch'; retry: number; heard: Heard }
+  | { name: 'noSketch'; heard: Heard }
   | { name: 'wrongBoard'; reported: string }
   | { name: 'connected'; abilities: Abilities }
   | { name: 'waiting'; retry: number; problem: Problem }
@@ -33,16 +37,20 @@ export type ConnectionEvent =
 
 export const IDLE: Phase = { name: 'idle', problem: null };
 
-const NEEDS_THE_USER: Problem[] = ['forgotten', 'noSerialService', 'mustChoose'];
+const NEEDS_THE_USER: Problem[] = ['forgotten', 'noSerialService', 'mustChoose', 'notPaired'];
 
 function afterFailure(phase: Phase, problem: Problem, inBackground: boolean): Phase {
   if (isRadioProblem(problem)) return { name: 'blocked', problem };
-  if (inBackground) return { name: 'parked' };
-  const retry = ('retry' in phase ? phase.retry : 0) + 1;
-  return NEEDS_THE_USER.includes(problem) || retry > RETRY_DELAYS_MS.length
-    ? { name: 'idle', problem }
-    : { name: 'waiting', retry, problem };
+  // An attempt keeps its count, or each return from a cancelled PIN dialog would raise the next.
+  if (inBackground && !isAttempt(phase)) return { name: 'parked' };
+  const retry = (isAttempt(phase) ? phase.retry : 0) + 1;
+  if (retry > RETRY_DELAYS_MS.length) return { name: 'idle', problem };
+  // A module that has just been in use is blamed only once the retries have run out.
+  if (problem === 'noSerialService' && retry > 1) return { name: 'waiting', retry, problem: 'linkLost' };
+  return NEEDS_THE_USER.includes(problem) ? { name: 'idle', problem } : { name: 'waiting', retry, problem };
 }
+
+export const isAttempt = (phase: Phase) => phase.name === 'connecting' || phase.name === 'greeting';
 
 export const isGreeting = (phase: Phase) => phase.name === 'greeting' || phase.name === 'noSketch';
 
@@ -63,13 +71,13 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
     case 'connected':
       return phase.name === 'connecting' ? { name: 'greeting', retry: phase.retry } : phase;
     case 'silence':
-      return isGreeting(phase) ? { name: 'noSketch', retry: phase.retry, heard: event.heard } : phase;
+      return isGreeting(phase) ? { name: 'noSketch', heard: event.heard } : phase;
     case 'greeted':
       return isGreeting(phase) ? { name: 'connected', abilities: event.abilities } : phase;
     case 'wrongBoard':
       return isGreeting(phase) ? { name: 'wrongBoard', reported: event.reported } : phase;
     case 'failed':
-      return phase.name === 'connecting' ? afterFailure(phase, event.problem, inBackground) : phase;
+      return holdsLink(phase) ? afterFailure(phase, event.problem, inBackground) : phase;
     case 'dropped':
       return holdsLink(phase) ? afterFailure(phase, 'linkLost', inBackground) : phase;
     case 'retryDue':
@@ -79,10 +87,10 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
     case 'radioOn':
       return phase.name === 'blocked' ? attempt : phase;
     case 'background':
-      return isGreeting(phase) || phase.name === 'connecting' || phase.name === 'waiting'
-        ? { name: 'parked' }
-        : phase;
+      // An attempt goes on, since this may be the system asking for the module's PIN.
+      return phase.name === 'waiting' ? { name: 'parked' } : phase;
     case 'foreground':
+      if (phase.name === 'waiting') return { ...phase, name: 'connecting' };
       return phase.name === 'parked' || phase.name === 'blocked' ? attempt : phase;
   }
 }

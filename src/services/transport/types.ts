@@ -8,7 +8,14 @@ export type RadioProblem = (typeof RADIO_PROBLEMS)[number];
 export type ScanProblem = RadioProblem | 'scanningTooOften' | 'scanFailed';
 export type ChooserProblem = 'noneChosen' | 'browserRefuses' | 'unsupported';
 export type ConnectProblem =
-  RadioProblem | 'notInRange' | 'refused' | 'forgotten' | 'noSerialService' | 'mustChoose' | 'browserRefuses';
+  | RadioProblem
+  | 'notInRange'
+  | 'refused'
+  | 'forgotten'
+  | 'notPaired'
+  | 'noSerialService'
+  | 'mustChoose'
+  | 'browserRefuses';
 
 export const isRadioProblem = (problem: string): problem is RadioProblem =>
   RADIO_PROBLEMS.some((known) => known === problem);
@@ -38,8 +45,13 @@ export type TransportEvent =
 export interface Transport {
   /** What stands in the way of Bluetooth, if anything. Shows the system's prompt only if `ask`. */
   access(ask: boolean): Promise<RadioProblem | null>;
-  scan(onSighting: (sighting: Sighting) => void, onProblem: (problem: ScanProblem) => void): Cancel;
-  /** Ends any other link first. The outcome arrives through `onState`. */
+  /** Finds modules that advertise a serial service, or with `findsAll` every device. */
+  scan(
+    onSighting: (sighting: Sighting) => void,
+    onProblem: (problem: ScanProblem) => void,
+    findsAll: boolean,
+  ): Cancel;
+  /** Ends any other link first. The outcome arrives through `onState`, or never if the module is not there. */
   connect(deviceId: string): void;
   /** Lines given together share a packet where they fit. Without a link they are dropped. */
   write(...lines: string[]): void;
@@ -53,8 +65,6 @@ export interface Transport {
 /** The system's own list of modules, where the app may not scan. */
 export interface Chooser {
   /** Works only from a tap. */
-  choose(): Promise<Sighting | ChooserProblem>;
+  choose(findsAll: boolean): Promise<Sighting | ChooserProblem>;
   hasChosen(deviceId: string): boolean;
 }
-
-export const CONNECT_TIMEOUT_MS = 10_000;

@@ -7,7 +7,7 @@ export class WriteQueue {
 
   constructor(
     private readonly send: (packet: string) => Promise<unknown>,
-    private readonly onFailure: () => void,
+    private readonly onFailure: (error: unknown) => void,
   ) {}
 
   add(lines: string[]): void {
@@ -27,9 +27,9 @@ export class WriteQueue {
     this.isWriting = true;
     try {
       for (let packet = this.waiting.shift(); packet; packet = this.waiting.shift()) await this.send(packet);
-    } catch {
+    } catch (error) {
       this.clear();
-      this.onFailure();
+      this.onFailure(error);
     }
     this.isWriting = false;
   }

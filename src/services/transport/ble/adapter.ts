@@ -18,7 +18,8 @@ export interface Route {
 
 /** One attempt to connect to one module. Its promises reject with the library's own errors. */
 export interface Peripheral {
-  connect(): Promise<void>;
+  /** `isAfresh` drops what the system has cached of the module's services, where it can. */
+  connect(isAfresh: boolean): Promise<void>;
   discoverServices(): Promise<string[]>;
   characteristicsOf(service: string): Promise<Characteristic[]>;
   listen(route: Route, onPacket: (packet: string) => void): Promise<void>;
@@ -30,6 +31,8 @@ export interface Peripheral {
 export interface Adapter extends Pick<Transport, 'access' | 'scan'> {
   onPower(listener: (isOn: boolean) => void): Cancel;
   /** One drop may be reported more than once. */
-  peripheral(deviceId: string, onDropped: () => void): Peripheral;
-  problemOf(connectError: unknown): ConnectProblem;
+  peripheral(deviceId: string, onDropped: (error?: unknown) => void): Peripheral;
+  problemOf(error: unknown): ConnectProblem;
+  /** The module itself has said that it takes no such write, as opposed to a fault on the way. */
+  isRejectedWrite(error: unknown): boolean;
 }

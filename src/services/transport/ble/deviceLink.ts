@@ -3,12 +3,12 @@ import { LineSplitter } from '../lineSplitter';
 import type { Traffic } from '../types';
 import { WriteQueue } from '../writeQueue';
 import type { Adapter, Peripheral, Route } from './adapter';
-import { familyOffering, routeThrough, SERIAL_SERVICES } from './modules';
+import { familyOffering, routesThrough, SERIAL_SERVICES } from './modules';
 
 interface DeviceListener {
   onTraffic(traffic: Traffic): void;
   onLine(line: string): void;
-  onDropped(): void;
+  onDropped(error?: unknown): void;
 }
 
 /** One attempt to connect to one module, and the link if it succeeds. Silent once closed. */
@@ -17,26 +17,32 @@ export class DeviceLink {
   private readonly peripheral: Peripheral;
   private readonly splitter = new LineSplitter();
   private queue: WriteQueue | null = null;
+  /** The first is in use. The others are given up once a write has been taken. */
+  private routes: Route[] = [];
 
   constructor(
     readonly deviceId: string,
-    adapter: Adapter,
+    private readonly adapter: Adapter,
     private readonly listener: DeviceListener,
   ) {
     this.peripheral = adapter.peripheral(deviceId, this.drop);
   }
 
+  get isOpen(): boolean {
+    return this.queue !== null;
+  }
+
   /** Resolves to null if there is no route, or if closed meanwhile. Rejects with the library's errors. */
-  async open(): Promise<ModuleFamily | null> {
+  async open(isAfresh: boolean): Promise<ModuleFamily | null> {
     const { peripheral } = this;
-    await peripheral.connect();
+    await peripheral.connect(isAfresh);
     if (this.isClosed) return null;
     const family = familyOffering(await peripheral.discoverServices());
     if (!family) return null;
-    const route = routeThrough(family, await peripheral.characteristicsOf(SERIAL_SERVICES[family].service));
-    if (!route || this.isClosed) return null;
-    await peripheral.listen(route, (packet) => this.receive(packet));
-    this.queue = new WriteQueue((packet) => this.send(route, packet), this.drop);
+    this.routes = routesThrough(family, await peripheral.characteristicsOf(SERIAL_SERVICES[family].service));
+    if (!this.routes[0] || this.isClosed) return null;
+    await peripheral.listen(this.routes[0], (packet) => this.receive(packet));
+    this.queue = new WriteQueue((packet) => this.send(packet), this.drop);
     return family;
   }
 
@@ -52,13 +58,22 @@ export class DeviceLink {
   }
 
   // One drop can arrive three ways: a monitor error, a rejected write and a disconnect event.
-  private readonly drop = () => {
-    if (!this.isClosed) this.listener.onDropped();
+  private readonly drop = (error?: unknown) => {
+    if (!this.isClosed) this.listener.onDropped(error);
   };
 
-  private send(route: Route, bytes: string): Promise<unknown> {
+  private async send(bytes: string): Promise<void> {
     this.listener.onTraffic({ direction: 'sent', bytes });
-    return this.peripheral.write(route, bytes);
+    for (const route of this.routes) {
+      try {
+        await this.peripheral.write(route, bytes);
+        this.routes = [route];
+        return;
+      } catch (error) {
+        // Only the module's own no moves us on, since the last route may configure it.
+        if (route === this.routes.at(-1) || !this.adapter.isRejectedWrite(error)) throw error;
+      }
+    }
   }
 
   private receive(bytes: string): void {

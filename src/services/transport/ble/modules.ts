@@ -24,11 +24,17 @@ export const SERVICE_UUIDS = Object.values(SERIAL_SERVICES).map(({ service }) =>
 export const familyOffering = (services: string[]) =>
   MODULE_FAMILIES.find((family) => services.includes(SERIAL_SERVICES[family].service));
 
-export function routeThrough(family: ModuleFamily, characteristics: Characteristic[]): Route | null {
+/** The ways in that the module claims to offer, best first. */
+export function routesThrough(family: ModuleFamily, characteristics: Characteristic[]): Route[] {
   const { service, write, notify } = SERIAL_SERVICES[family];
   const find = (uuid: string) => characteristics.find((candidate) => candidate.uuid === uuid);
-  const sink = write.map(find).find((found) => found?.canWriteWithoutResponse || found?.canWriteWithResponse);
-  if (!sink || !find(notify)?.canNotify) return null;
+  if (!find(notify)?.canNotify) return [];
   // A response costs a connection event and proves nothing about the Arduino.
-  return { service, notify, write: sink.uuid, withResponse: !sink.canWriteWithoutResponse };
+  return write.flatMap((uuid) =>
+    [false, true]
+      .filter(
+        (withResponse) => find(uuid)?.[withResponse ? 'canWriteWithResponse' : 'canWriteWithoutResponse'],
+      )
+      .map((withResponse) => ({ service, notify, write: uuid, withResponse })),
+  );
 }

@@ -1,11 +1,12 @@
-import { BleManager, ScanMode, State } from 'react-native-ble-plx';
-import type { Cancel } from '../../clock';
+import { BleManager, State } from 'react-native-ble-plx';
+import type { Clock } from '../../clock';
 import { Listeners } from '../../listeners';
 import type { Adapter, Peripheral } from '../ble/adapter';
 import { SERVICE_UUIDS } from '../ble/modules';
-import type { RadioProblem, ScanProblem, Sighting } from '../types';
+import type { RadioProblem } from '../types';
 import { PlxPeripheral } from './plxPeripheral';
-import { connectProblemOf, PROBLEM_IN_STATE, scanProblemOf } from './problems';
+import { PlxScanner } from './plxScanner';
+import { connectProblemOf, isRejectedWrite, PROBLEM_IN_STATE, scanProblemOf } from './problems';
 import { sightingOf } from './sighting';
 
 export type PermissionCheck = (ask: boolean) => Promise<'denied' | 'deniedForGood' | null>;
@@ -16,47 +17,38 @@ const isSettled = (state: State) => state !== State.Unknown && state !== State.R
 export class PlxAdapter implements Adapter {
   private readonly power = new Listeners<boolean>();
   private createdManager: BleManager | null = null;
-  private stopScan: Cancel = () => {};
+  private readonly scanner: PlxScanner;
 
   readonly onPower = this.power.add;
   readonly problemOf = connectProblemOf;
+  readonly isRejectedWrite = isRejectedWrite;
 
-  constructor(private readonly checkPermission: PermissionCheck) {}
+  constructor(
+    private readonly os: string,
+    private readonly checkPermission: PermissionCheck,
+    clock: Clock,
+  ) {
+    this.scanner = new PlxScanner(() => this.manager, clock);
+  }
 
   async access(ask: boolean): Promise<RadioProblem | null> {
     return (await this.checkPermission(ask)) ?? PROBLEM_IN_STATE[await this.settledState()] ?? null;
   }
 
-  scan(onSighting: (sighting: Sighting) => void, onProblem: (problem: ScanProblem) => void): Cancel {
-    // Starting a second scan would leak the first.
-    this.stopScan();
-    let isScanning = true;
-    const stop = () => {
-      if (isScanning) this.manager.stopDeviceScan().catch(() => {});
-      isScanning = false;
-    };
-    const fail = (error: unknown) => {
-      if (!isScanning) return;
-      stop();
-      onProblem(scanProblemOf(error));
-    };
-    this.manager
-      .startDeviceScan(
-        SERVICE_UUIDS,
-        { scanMode: ScanMode.LowLatency, allowDuplicates: true },
-        (error, device) => {
-          if (error) return fail(error);
-          const sighting = device && sightingOf(device);
-          if (sighting && isScanning) onSighting(sighting);
-        },
-      )
-      .catch(fail);
-    this.stopScan = stop;
-    return stop;
-  }
+  readonly scan: Adapter['scan'] = (onSighting, onProblem, findsAll) =>
+    this.scanner.start(
+      findsAll ? null : SERVICE_UUIDS,
+      (device) => onSighting(sightingOf(device)),
+      (error) => onProblem(scanProblemOf(error)),
+    );
 
-  peripheral(deviceId: string, onDropped: () => void): Peripheral {
-    return new PlxPeripheral(() => this.manager, deviceId, onDropped);
+  peripheral(deviceId: string, onDropped: (error?: unknown) => void): Peripheral {
+    return new PlxPeripheral(
+      () => this.manager,
+      this.os === 'android' ? this.scanner : null,
+      deviceId,
+      onDropped,
+    );
   }
 
   /** Created on first use, because creating it raises the iOS permission prompt. */
@@ -64,6 +56,7 @@ export class PlxAdapter implements Adapter {
     if (!this.createdManager) {
       this.createdManager = new BleManager();
       this.createdManager.onStateChange((state) => {
+        if (state !== State.PoweredOn) this.scanner.met.clear();
         if (state === State.PoweredOn || state === State.PoweredOff)
           this.power.emit(state === State.PoweredOn);
       });

@@ -1,30 +1,46 @@
 import { decode, encode } from 'base-64';
-import type { BleManager, Subscription } from 'react-native-ble-plx';
+import { ConnectionPriority, type BleManager, type Subscription } from 'react-native-ble-plx';
 import type { Characteristic, Peripheral, Route } from '../ble/adapter';
-import { CONNECT_TIMEOUT_MS } from '../types';
+import type { PlxScanner } from './plxScanner';
+
+// Only a backstop, past the app's own limit: a native attempt would otherwise go on for ever.
+const NATIVE_TIMEOUT_MS = 12_000;
 
 export class PlxPeripheral implements Peripheral {
   private readonly subscriptions: Subscription[] = [];
   private hasTried = false;
+  private isClosed = false;
 
   constructor(
     private readonly getManager: () => BleManager,
+    /** Null where the system needs no scan before it connects. */
+    private readonly scanner: PlxScanner | null,
     private readonly deviceId: string,
-    private readonly onDropped: () => void,
+    private readonly onDropped: (error?: unknown) => void,
   ) {}
 
   private get manager(): BleManager {
     return this.getManager();
   }
 
-  async connect(): Promise<void> {
+  async connect(isAfresh: boolean): Promise<void> {
+    const { scanner, deviceId } = this;
+    if (scanner)
+      await new Promise<void>((done) => this.subscriptions.push({ remove: scanner.lookFor(deviceId, done) }));
+    if (this.isClosed) return;
     this.hasTried = true;
-    await this.manager.connectToDevice(this.deviceId, { timeout: CONNECT_TIMEOUT_MS });
+    await this.manager.connectToDevice(deviceId, {
+      timeout: NATIVE_TIMEOUT_MS,
+      ...(isAfresh && { refreshGatt: 'OnConnected' }),
+    });
+    scanner?.met.add(deviceId);
+    // Android stays at 30 to 50 ms unless asked. As an option of connecting, a no would fail the attempt.
+    this.manager.requestConnectionPriorityForDevice(deviceId, ConnectionPriority.High).catch(() => {});
   }
 
   async discoverServices(): Promise<string[]> {
     // Not before connecting: the event also fires for failed attempts and for the cancel of the link before.
-    this.subscriptions.push(this.manager.onDeviceDisconnected(this.deviceId, this.onDropped));
+    this.subscriptions.push(this.manager.onDeviceDisconnected(this.deviceId, () => this.onDropped()));
     const { serviceUUIDs } = await this.manager.discoverAllServicesAndCharacteristicsForDevice(this.deviceId);
     return (serviceUUIDs ?? []).map((uuid) => uuid.toLowerCase());
   }
@@ -41,7 +57,7 @@ export class PlxPeripheral implements Peripheral {
   async listen({ service, notify }: Route, onPacket: (packet: string) => void): Promise<void> {
     this.subscriptions.push(
       this.manager.monitorCharacteristicForDevice(this.deviceId, service, notify, (error, characteristic) =>
-        error ? this.onDropped() : onPacket(decode(characteristic?.value ?? '')),
+        error ? this.onDropped(error) : onPacket(decode(characteristic?.value ?? '')),
       ),
     );
   }
@@ -54,6 +70,7 @@ export class PlxPeripheral implements Peripheral {
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     this.subscriptions.splice(0).forEach((subscription) => subscription.remove());
     // Rejects when nothing is connected, which is the state we want.
     if (this.hasTried) await this.manager.cancelDeviceConnection(this.deviceId).catch(() => {});

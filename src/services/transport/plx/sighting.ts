@@ -15,9 +15,8 @@ function addressOf({ id, manufacturerData }: Device): string | null {
     .toUpperCase();
 }
 
-export function sightingOf(device: Device): Sighting | null {
-  const moduleFamily = familyOffering(device.serviceUUIDs?.map((uuid) => uuid.toLowerCase()) ?? []);
-  if (!moduleFamily) return null;
+export function sightingOf(device: Device): Sighting {
+  const moduleFamily = familyOffering(device.serviceUUIDs?.map((uuid) => uuid.toLowerCase()) ?? []) ?? null;
   // iOS reports 127 when it has no measurement.
   const rssi = device.rssi !== null && device.rssi < 0 ? device.rssi : null;
   return {

@@ -20,14 +20,16 @@ export class WebAdapter implements Adapter, Chooser {
   }
 
   /** A second request would cancel the first, so a double tap shares it. */
-  choose(): Promise<Sighting | ChooserProblem> {
-    return (this.choosing ??= this.request().finally(() => (this.choosing = null)));
+  choose(findsAll: boolean): Promise<Sighting | ChooserProblem> {
+    return (this.choosing ??= this.request(findsAll).finally(() => (this.choosing = null)));
   }
 
-  private async request(): Promise<Sighting | ChooserProblem> {
+  private async request(findsAll: boolean): Promise<Sighting | ChooserProblem> {
     try {
       const filters = SERVICE_UUIDS.map((service) => ({ services: [service] }));
-      const device = await this.bluetooth.requestDevice({ filters });
+      const device = await this.bluetooth.requestDevice(
+        findsAll ? { acceptAllDevices: true, optionalServices: SERVICE_UUIDS } : { filters },
+      );
       this.chosen.set(device.id, device);
       return {
         deviceId: device.id,
@@ -61,6 +63,12 @@ export class WebAdapter implements Adapter, Chooser {
   }
 
   problemOf(error: unknown): ConnectProblem {
-    return (error as Error).cause === 'mustChoose' ? 'mustChoose' : 'notInRange';
+    if (!(error instanceof Error)) return 'notInRange';
+    if (error.cause === 'mustChoose') return 'mustChoose';
+    return /not paired|not authorized|authentication/i.test(error.message) ? 'notPaired' : 'notInRange';
+  }
+
+  isRejectedWrite(error: unknown): boolean {
+    return error instanceof Error && /not permitted|not supported/i.test(error.message);
   }
 }

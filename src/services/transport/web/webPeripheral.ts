@@ -24,7 +24,7 @@ export class WebPeripheral implements Peripheral {
       this.onForgotten();
       throw mustChoose();
     });
-    this.on(this.device, 'gattserverdisconnected', this.onDropped);
+    this.on(this.device, 'gattserverdisconnected', () => this.onDropped());
   }
 
   async discoverServices(): Promise<string[]> {
