@@ -2,7 +2,8 @@ import { PinState } from 'avr8js';
 import type { Build } from '../../scripts/lib/firmware';
 import { Listeners } from '../../src/services/listeners';
 import type { EmulatedClock } from '../emulatedClock';
-import { Core } from './core';
+import { Core, RESET_CAUSE } from './core';
+import { Flash } from './flash';
 import { HARDWARE } from './layouts';
 
 export type Drive = 'low' | 'high' | 'released' | 'pulledUp';
@@ -33,6 +34,7 @@ export class Chip {
   /** Every change of a pin's drive, to the instruction. */
   readonly changes = new Listeners<PinChange>();
   readonly starts = new Listeners<Core>();
+  readonly flash: Flash;
   core: Core | null = null;
   private readonly pins: Map<string, Pin>;
   private readonly analog = new Map<string, number>();
@@ -50,6 +52,7 @@ export class Chip {
       applied: null,
     }));
     this.pins = new Map(pins.map((pin) => [pin.pinKey, pin]));
+    this.flash = new Flash(build);
     clock.chips.add(this);
   }
 
@@ -58,7 +61,10 @@ export class Chip {
   }
 
   runUntil(ms: number): void {
-    this.core?.runUntil(ms);
+    const { core } = this;
+    core?.runUntil(ms);
+    // The watchdog may have started another run.
+    if (this.core !== core) this.runUntil(ms);
   }
 
   powerOff(): void {
@@ -70,7 +76,19 @@ export class Chip {
   /** Starts the sketch after the time that a bootloader would take. */
   reset(bootloaderMs = 0): void {
     this.powerOff();
-    this.cancelBoot = this.clock.wireAfter(bootloaderMs, () => this.start());
+    this.cancelBoot = this.clock.wireAfter(bootloaderMs, () => this.start(this.clock.now()));
+  }
+
+  /** The reset button: the Arduino core's own bootloader runs first, and hears what the module sends. */
+  pressReset(bootloader = HARDWARE[this.build].bootloader): void {
+    if (!bootloader) throw new Error(`${this.build} has no bootloader on its UART`);
+    const address = this.flash.burn(bootloader);
+    const boot = (cause: number) => {
+      const { now } = this;
+      this.powerOff();
+      this.start(now).enterBootloader(address, cause, () => boot(RESET_CAUSE.watchdog));
+    };
+    boot(RESET_CAUSE.button);
   }
 
   drive(pinKey: string): Drive {
@@ -91,8 +109,8 @@ export class Chip {
     return pin;
   }
 
-  private start(): void {
-    const core = new Core(this.build, this.clock.now(), (index) => this.analog.get(`A${index}`) ?? 0);
+  private start(at: number): Core {
+    const core = new Core(this.build, this.flash, at, (index) => this.analog.get(`A${index}`) ?? 0);
     this.core = core;
     for (const [name, port] of core.ports) {
       const pins = [...this.pins.values()].filter((pin) => pin.port === name);
@@ -100,6 +118,7 @@ export class Chip {
       port.addListener(() => pins.forEach((pin) => this.setDrive(pin, DRIVES[port.pinState(pin.bit)])));
     }
     this.starts.emit(core);
+    return core;
   }
 
   private setDrive(pin: Pin, drive: Drive): void {

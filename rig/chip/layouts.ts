@@ -19,6 +19,7 @@ export const PORTS: Record<string, avr.AVRPortConfig> = {
 /** A chip as its datasheet and the board's schematic give it, independent of the sketch and the app. */
 interface Layout {
   flashBytes: number;
+  pageBytes: number;
   lastRamAddress: number;
   /** The port bit of D2, D3 and so on. */
   digital: string[];
@@ -88,6 +89,7 @@ const USART_VECTORS = {
 
 const ATMEGA328P: Layout = {
   flashBytes: 0x8000,
+  pageBytes: 128,
   lastRamAddress: 0x8ff,
   digital: bits('D2 D3 D4 D5 D6 D7 B0 B1 B2 B3 B4 B5'),
   analog: [0, 1, 2, 3, 4, 5, 6, 7],
@@ -99,6 +101,7 @@ const ATMEGA328P: Layout = {
 
 const ATMEGA2560: Layout = {
   flashBytes: 0x40000,
+  pageBytes: 256,
   lastRamAddress: 0x21ff,
   digital: bits(`
     E4 E5 G5 E3 H3 H4 H5 H6 B4 B5 B6 B7 J1 J0 H1 H0 D3 D2 D1 D0 A0 A1 A2 A3 A4 A5 A6 A7
@@ -120,6 +123,7 @@ const ATMEGA2560: Layout = {
 // Timer4, which drives PWM on D6 and D13, is not modelled.
 const ATMEGA32U4: Layout = {
   flashBytes: 0x8000,
+  pageBytes: 128,
   lastRamAddress: 0xaff,
   digital: bits('D1 D0 D4 C6 D7 E6 B4 B5 B6 B7 D6 C7'),
   analog: [7, 6, 5, 4, 1, 0],
@@ -133,23 +137,34 @@ const ATMEGA32U4: Layout = {
   hasUsbPll: true,
 };
 
+/** Files of the Arduino core. Older Nanos have ATmegaBOOT. */
+export const BOOTLOADERS = {
+  optiboot: 'optiboot/optiboot_atmega328.hex',
+  atmegaBoot: 'atmega/ATmegaBOOT_168_atmega328.hex',
+  atmegaBoot8MHz: 'atmega/ATmegaBOOT_168_atmega328_pro_8MHz.hex',
+  stk500v2: 'stk500v2/stk500boot_v2_mega2560.hex',
+};
+
 export interface Hardware {
   layout: Layout;
   megahertz: number;
   boardType: BoardType;
+  /** Absent if it listens on USB only. */
+  bootloader?: string;
 }
 
-const UNO: Hardware = { layout: ATMEGA328P, megahertz: 16, boardType: 'UNO' };
-const MEGA: Hardware = { layout: ATMEGA2560, megahertz: 16, boardType: 'MEGA' };
+const UNO: Hardware = { layout: ATMEGA328P, megahertz: 16, boardType: 'UNO', bootloader: BOOTLOADERS.optiboot };
+const MEGA: Hardware = { layout: ATMEGA2560, megahertz: 16, boardType: 'MEGA', bootloader: BOOTLOADERS.stk500v2 };
 const LEONARDO: Hardware = { layout: ATMEGA32U4, megahertz: 16, boardType: 'LEONARDO' };
 
 export const HARDWARE: Record<Build, Hardware> = {
   uno: UNO,
   'uno-spi': UNO,
   'uno-57600': UNO,
+  'uno-115200': UNO,
   nano: { ...UNO, boardType: 'NANO' },
-  pro16: { ...UNO, boardType: 'PRO' },
-  pro8: { ...UNO, boardType: 'PRO', megahertz: 8 },
+  pro16: { ...UNO, boardType: 'PRO', bootloader: BOOTLOADERS.atmegaBoot },
+  pro8: { ...UNO, boardType: 'PRO', megahertz: 8, bootloader: BOOTLOADERS.atmegaBoot8MHz },
   mega: MEGA,
   'mega-spi': MEGA,
   leonardo: LEONARDO,

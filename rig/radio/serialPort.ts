@@ -1,10 +1,10 @@
 import type { Chip } from '../chip/chip';
 import type { EmulatedClock } from '../emulatedClock';
+import { BitSampler } from './bitSampler';
 import type { BoardPort } from './boardPort';
 
 const BUFFER_BYTES = 90;
 const BAUD_TOLERANCE = 0.04;
-const GARBAGE = [0xff, 0x00, 0xf8, 0x80];
 
 /** An 8N1 line between a module and the chip's UART, behind the module's 90-byte buffer. */
 export class SerialPort implements BoardPort {
@@ -14,7 +14,14 @@ export class SerialPort implements BoardPort {
   private readonly toChip: number[] = [];
   private readonly fromChip: { byte: number; at: number }[] = [];
   private readonly byteMs: number;
-  private garbageCount = 0;
+  private readonly chipSampler = new BitSampler(
+    () => this.chipBaud,
+    (byte, at) => this.clock.wireAfter(Math.max(0, at - this.clock.now()), () => this.deliver(byte)),
+  );
+  private readonly moduleSampler = new BitSampler(
+    () => this.baud,
+    (byte, at) => this.fromChip.push({ byte, at }),
+  );
 
   constructor(
     private readonly chip: Chip,
@@ -24,8 +31,10 @@ export class SerialPort implements BoardPort {
   ) {
     this.byteMs = 10_000 / baud;
     chip.starts.add(({ usart }) => {
-      usart.onByteTransmit = (byte) =>
-        this.fromChip.push({ byte: this.asHeard(byte), at: chip.now + this.byteMs });
+      usart.onByteTransmit = (byte) => {
+        if (this.isInStep) this.fromChip.push({ byte, at: chip.now + this.byteMs });
+        else this.moduleSampler.hear(byte, this.chipBaud, chip.now);
+      };
     });
   }
 
@@ -37,23 +46,36 @@ export class SerialPort implements BoardPort {
   }
 
   takeFromBoard(limit: number): string {
+    this.moduleSampler.idleUntil(this.clock.now());
     const notYet = this.fromChip.findIndex(({ at }) => at > this.clock.now());
     const count = Math.min(limit, notYet < 0 ? Infinity : notYet);
     return this.fromChip.splice(0, count).reduce((text, { byte }) => text + String.fromCharCode(byte), '');
   }
 
+  private get chipBaud(): number {
+    const usart = this.chip.core?.usart;
+    return usart?.rxEnable ? usart.baudRate : this.baud;
+  }
+
+  private get isInStep(): boolean {
+    return Math.abs(this.chipBaud / this.baud - 1) <= BAUD_TOLERANCE;
+  }
+
   private shiftOut(): void {
-    this.clock.wireAfter(this.byteMs, () => {
-      const byte = this.asHeard(this.toChip.shift() ?? 0);
+    const { isInStep, clock } = this;
+    const [byte = 0] = this.toChip;
+    if (!isInStep) this.chipSampler.hear(byte, this.baud, clock.now());
+    clock.wireAfter(this.byteMs, () => {
+      this.toChip.shift();
       if (this.toChip.length > 0) this.shiftOut();
-      if (!this.chip.core?.usart.rxEnable) return;
-      this.chip.core.usart.writeByte(byte, true);
-      this.onDelivered(String.fromCharCode(byte));
+      else this.chipSampler.idleUntil(clock.now() + 10_000 / this.chipBaud);
+      if (isInStep && this.isInStep) this.deliver(byte);
     });
   }
 
-  private asHeard(byte: number): number {
-    const error = Math.abs((this.chip.core?.usart.baudRate ?? this.baud) / this.baud - 1);
-    return error <= BAUD_TOLERANCE ? byte : (GARBAGE[this.garbageCount++ % GARBAGE.length] ?? 0);
+  private deliver(byte: number): void {
+    if (!this.chip.core?.usart.rxEnable) return;
+    this.chip.core.usart.receive(byte);
+    this.onDelivered(String.fromCharCode(byte));
   }
 }

@@ -36,6 +36,7 @@ export const TARGETS = {
 /** Settings that only the tests need. */
 export const TEST_TARGETS = {
   'uno-57600': { board: 'uno', settings: { BAUD_RATE: '57600' } },
+  'uno-115200': { board: 'uno', settings: { BAUD_RATE: '115200' } },
   'mega-spi': { board: TARGETS.mega.board, settings: SPI },
 } satisfies Record<string, Target>;
 

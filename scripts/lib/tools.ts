@@ -1,4 +1,5 @@
-import { existsSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { run } from './shell';
 
@@ -33,6 +34,14 @@ export function avrToolchain(): 'arduino-builder' | 'arduino-cli' {
     'Install arduino-cli, then run: arduino-cli core install arduino:avr',
   );
   return 'arduino-builder';
+}
+
+/** Where the toolchain keeps the Arduino core. */
+export function avrCoreFolder(): string {
+  if (avrToolchain() === 'arduino-builder') return DEBIAN_CORE;
+  const data = execFileSync('arduino-cli', ['config', 'get', 'directories.data'], { encoding: 'utf8' });
+  const versions = path.join(data.trim(), 'packages', 'arduino', 'hardware', 'avr');
+  return path.join(versions, readdirSync(versions).sort().pop() ?? '');
 }
 
 export function browserPath(): string {

@@ -44,7 +44,7 @@ function terminalOn(clock, send, read) {
 
 /** A serial terminal on a compiled sketch. */
 export async function sketchTerminal(build = 'uno') {
-  const baud = build === 'uno-57600' ? 57600 : 9600;
+  const baud = Number(/-(\d+)$/.exec(build)?.[1] ?? 9600);
   const clock = new EmulatedClock();
   const chip = new Chip(build, clock);
   const port = new SerialPort(chip, clock, baud, Infinity);
