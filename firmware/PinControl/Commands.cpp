@@ -1,5 +1,6 @@
 #include "Commands.h"
 
+#include "Noise.h"
 #include "Outbox.h"
 #include "Parser.h"
 #include "Pins.h"
@@ -72,6 +73,10 @@ Refusal run(char tag, const Command &command) {
   return refusal;
 }
 
+bool isCommand(Refusal refusal) {
+  return refusal != Refusal::TooLong && refusal != Refusal::Malformed && refusal != Refusal::UnknownCommand;
+}
+
 bool admit(char tag, char verb) {
   // During a session any bare line but a hello is the remains of a damaged frame.
   if (tag == NO_TAG) return verb == 'H' || !session::isOpen();
@@ -87,6 +92,13 @@ bool admit(char tag, char verb) {
 void handle(const Line &line) {
   Command command = {};
   Refusal refusal = line.isTooLong ? Refusal::TooLong : parse(line.text, line.tag != NO_TAG, command);
+  if (isCommand(refusal)) {
+    noise::endStreak();
+  } else if (line.tag != NO_TAG || !noise::mayAnswer()) {
+    // A good check on something that is no command marks the board's own reply, come back.
+    // It says nothing of the app, so it must not hold off the fail-safe.
+    return;
+  }
   if (!admit(line.tag, refusal == Refusal::None ? command.verb : 0)) return;
   if (refusal == Refusal::None) refusal = run(line.tag, command);
   if (refusal != Refusal::None) outbox::add(line.tag, Reply::Error, 0, uint8_t(refusal));

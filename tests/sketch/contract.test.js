@@ -1,5 +1,8 @@
 // One suite for the sketch and the fake board, so that the two cannot drift apart.
+import { checkLineFor } from '../../src/services/protocol/checks';
 import { fakeTerminal, sketchTerminal } from '../support/terminal';
+
+const framed = (tag, line) => `${checkLineFor(tag, line)}\n${line}\n`;
 
 describe.each([
   ['the compiled sketch', sketchTerminal],
@@ -70,7 +73,9 @@ describe.each([
   });
 
   test('confirms checked commands under their own tags', async () => {
-    const frames = ['V', 'M,D13,O', 'R,D13', 'W,D13,1', 'B'].map(board.frame).join('');
+    const frames = ['V', 'M,D13,O', 'R,D13', 'W,D13,1', 'B']
+      .map((line, index) => framed('abcde'[index], line))
+      .join('');
     expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,1', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
     expect(board.level('D13')).toBe(1);
   });
@@ -120,6 +125,41 @@ describe.each([
     expect(await board.ask('W,D8,1')).toEqual(['Z,0']);
     expect(['D7', 'D8', 'D12', 'D13'].map(board.level)).toEqual([1, 0, null, 1]);
     expect(await board.ask('C', 'W,D8,1')).toEqual(['K', 'K']);
+  });
+
+  describe.each([
+    ['answers ERROR to each line', (lines) => 'ERROR\r\n'.repeat(lines.length)],
+    ['echoes', (lines) => `${lines.join('\n')}\n`],
+  ])('behind a module that %s', (_, answer) => {
+    test.each([
+      ['a bare line', () => 'R,D2\n'],
+      ['a frame with no session', () => framed('a', 'B')],
+      ['a frame in a session', () => framed('a', 'V') + framed('b', 'B')],
+      ['the end of a session', () => framed('a', 'V') + framed('b', 'X')],
+    ])('falls quiet after %s', async (_, first) => {
+      let lines = await board.type(first());
+      expect(lines).not.toEqual([]);
+      for (let round = 0; round < 4 && lines.length > 0; round++) lines = await board.type(answer(lines));
+      expect(lines).toEqual([]);
+    });
+  });
+
+  test('answers three senseless lines in a row, and more after a command or a pause', async () => {
+    const errorsFor = async (text) => (await board.type(text)).filter((line) => line.startsWith('E,')).length;
+    expect(await errorsFor('Q\n'.repeat(5))).toBe(3);
+    expect(await errorsFor('H\nQ\nQ\nQ\nQ\n')).toBe(3);
+    await board.clock.run(1100);
+    expect(await errorsFor('Q\n')).toBe(1);
+    expect(await errorsFor('R,D99\n'.repeat(5))).toBe(5);
+  });
+
+  test('lets a frame that is no command neither move the tag count nor keep the session open', async () => {
+    await board.type(framed('a', 'V') + framed('k', 'K'));
+    expect(await board.typeChecked(framed('b', 'B'))).toEqual(['b:B,0']);
+    await board.clock.run(600);
+    await board.type(framed('c', 'B,0'));
+    await board.clock.run(400);
+    expect(await board.typeChecked(framed('e', 'B'))).toEqual(['e:Z,0']);
   });
 
   test('lets no app continue after a reset until it has started over', async () => {
