@@ -153,8 +153,18 @@ export interface Hardware {
   bootloader?: string;
 }
 
-const UNO: Hardware = { layout: ATMEGA328P, megahertz: 16, boardType: 'UNO', bootloader: BOOTLOADERS.optiboot };
-const MEGA: Hardware = { layout: ATMEGA2560, megahertz: 16, boardType: 'MEGA', bootloader: BOOTLOADERS.stk500v2 };
+const UNO: Hardware = {
+  layout: ATMEGA328P,
+  megahertz: 16,
+  boardType: 'UNO',
+  bootloader: BOOTLOADERS.optiboot,
+};
+const MEGA: Hardware = {
+  layout: ATMEGA2560,
+  megahertz: 16,
+  boardType: 'MEGA',
+  bootloader: BOOTLOADERS.stk500v2,
+};
 const LEONARDO: Hardware = { layout: ATMEGA32U4, megahertz: 16, boardType: 'LEONARDO' };
 
 export const HARDWARE: Record<Build, Hardware> = {

@@ -3,6 +3,7 @@ import { Listeners } from '../../src/services/listeners';
 import type { EmulatedClock } from '../emulatedClock';
 import type { BoardPort } from './boardPort';
 import { hm10Gatt, type Gatt } from './gatt';
+import { HarmWatch } from './harmWatch';
 
 const EVENT_MS = 30;
 const PACKETS_PER_EVENT = 2;
@@ -43,6 +44,7 @@ export class RadioModule {
   private fromPhone: { packet: string; onSent: () => void }[] = [];
   private cancelEvent: Cancel = () => {};
   private lastContactAt = 0;
+  private readonly harmWatch = new HarmWatch();
 
   constructor(
     readonly port: BoardPort,
@@ -107,6 +109,8 @@ export class RadioModule {
   private exchange(): void {
     this.lastContactAt = this.clock.now();
     for (const { packet, onSent } of this.fromPhone.splice(0, PACKETS_PER_EVENT)) {
+      // Not in write(), where the app would catch the error as a failed write.
+      this.harmWatch.inspect(packet);
       this.carry(packet, 'toBoard');
       onSent();
     }

@@ -36,8 +36,9 @@ test('field case 5: with no notification it is an error at 3 s, nothing is resto
   expect(link.app.phase.name).toBe('greeting');
   await inPhase(link, 'noSketch', 20);
   expect(new Set(link.sent)).toEqual(new Set(['H']));
+  await link.run(500);
   link.block(null);
-  await link.settle();
+  await link.settle(12_000);
   expect([link.chip.drive('D13'), link.phone.connectStarts.length]).toEqual(['high', 1]);
 });
 

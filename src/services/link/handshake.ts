@@ -15,18 +15,23 @@ export interface Greeting {
 
 interface HandshakeListener {
   onGreeting(greeting: Greeting): void;
-  /** Three seconds without an OK. The hellos go on, and it is told again if what is heard changes. */
+  /** Three seconds without an OK. The hellos go on in bursts, and it is told again if what is heard changes. */
   onSilence(heard: Heard): void;
 }
 
 const SILENCE_MS = 3000;
 const REPEAT_MS = 400;
+// A Mega's bootloader starts the sketch only after 8.8 s without a byte.
+const PAUSE_MS = 10_000;
+const HELLOS_PER_BURST = 3;
 // Between an OK and the next question, so that a burst of late OKs counts once.
 const ROUND_GAP_MS = 60;
 // A board is taken to lack the checks only after it has answered this many hellos and not one
 // of the questions in front of them.
 const ROUNDS = 8;
 const ROUNDS_IF_KNOWN_TO_CHECK = 20;
+
+const QUESTION_CHECK = checkLineFor(COMMAND_TAGS.charAt(0), 'V');
 
 const PLAIN: Abilities = { checked: false, lowVoltage: false, radioPins: [] };
 
@@ -43,19 +48,22 @@ export function startHandshake(
   let roundsLeft = knownToCheck ? ROUNDS_IF_KNOWN_TO_CHECK : ROUNDS;
   let heardHello = false;
   let awaitsRound = false;
+  let lateHellos = 0;
   let received = '';
 
   const awaitHello = () => silence.set(SILENCE_MS, () => listener.onSilence(judgeStrayBytes(received)));
 
   function ask() {
     awaitsRound = heardHello;
-    repeat.set(REPEAT_MS, ask);
-    if (heardHello) transport.write(checkLineFor(COMMAND_TAGS.charAt(0), 'V'), 'V', 'H');
+    const endsBurst = !silence.isSet && lateHellos++ % HELLOS_PER_BURST === 0;
+    repeat.set(endsBurst ? PAUSE_MS : REPEAT_MS, ask);
+    if (heardHello) transport.write(QUESTION_CHECK, 'V', 'H');
     else transport.write('H');
   }
 
   function onHello(board: string) {
     received = '';
+    lateHellos = 0;
     awaitHello();
     if (!heardHello) {
       heardHello = true;
@@ -68,7 +76,8 @@ export function startHandshake(
   }
 
   const stopListening = transport.onLine((line) => {
-    if (isCheckLine(line)) roundsLeft = ROUNDS_IF_KNOWN_TO_CHECK;
+    // Our own question can come back as an echo.
+    if (isCheckLine(line) && line !== QUESTION_CHECK) roundsLeft = ROUNDS_IF_KNOWN_TO_CHECK;
     const frame = frames.read(line);
     const report = frame && parseReport(frame.line);
     if (report?.kind === 'hello') onHello(report.board);

@@ -1,6 +1,9 @@
 import crc16ccitt from 'crc/calculators/crc16ccitt';
 
-export const COMMAND_TAGS = 'abcdefghijklmnopqrstuvwxyz';
+/** The tags that a board accepts, and counts in. */
+export const BOARD_TAGS = 'abcdefghijklmnopqrstuvwxyz';
+/** The tags that the app sends. A `d` that reaches an Uno's bootloader erases the start of the sketch. */
+export const COMMAND_TAGS = BOARD_TAGS.replace('d', '');
 export const PUSH_TAGS = '0123456789';
 
 const CHECK_LINE = /^[a-z0-9][0-9A-F]{4}$/;
