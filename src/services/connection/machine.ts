@@ -17,7 +17,7 @@ export type Phase =
   | { name: 'idle'; problem: Problem | null }
   | { name: 'connecting'; retry: number; problem: Problem | null }
   | { name: 'greeting'; retry: number }
-  /** The link stays open and the hellos go on. */
+  /** The link stays open and the hellos go on, with pauses. */
   | { name: 'noSketch'; heard: Heard }
   | { name: 'wrongBoard'; reported: string }
   | { name: 'connected'; abilities: Abilities }
