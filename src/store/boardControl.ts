@@ -96,7 +96,9 @@ export class BoardControl {
 
   autoConnect(): void {
     const state = this.store.getState();
-    const isBusy = state.connection.phase.name !== 'idle';
+    const { phase } = state.connection;
+    // A cancelled PIN is the user's no, as Disconnect is.
+    const isBusy = phase.name !== 'idle' || phase.problem === 'notPaired';
     if (!selectIsLoaded(state) || !state.settings.autoConnect || this.userDisconnected || isBusy) return;
     const lastUsed = ({ lastConnectedAt }: BoardProfile) => lastConnectedAt ?? '';
     const latest = Object.values(state.boards)

@@ -28,11 +28,9 @@ export function createRuntime(environment: Environment) {
   store.subscribe(() => controls.board.followStore());
   environment.watchPresence((presence) => {
     controls.board.setPresence(presence);
-    if (presence === 'active') controls.scan.recover();
-    if (presence !== 'background') return;
-    // Timers stop in the background: none would end a scan, and redux-persist saves from one.
-    controls.scan.stopIfRunning();
-    void controls.persistence.save();
+    controls.scan.setPresence(presence);
+    // Timers stop in the background, and redux-persist saves from one.
+    if (presence === 'background') void controls.persistence.save();
   });
   persistStore(store, null, () => controls.board.autoConnect());
   void controls.persistence.load();

@@ -1,11 +1,13 @@
 import { findsAllChanged, moduleSighted, scanCleared, scanStatusChanged } from '../reducers/scan';
 import type { Cancel } from '../services/clock';
+import type { Presence } from '../services/connection/machine';
 import { startScan } from '../services/scanner';
 import { isRadioProblem } from '../services/transport/types';
 import type { Environment, StoreAccess } from './types';
 
 /** Runs scans for the scan screen, and starts again by itself once an obstacle is gone. */
 export class ScanControl {
+  private isAway = false;
   private stopScan: Cancel = () => {};
   private stopListening: Cancel = () => {};
 
@@ -34,10 +36,9 @@ export class ScanControl {
     );
   }
 
-  /** The user may have been to the system's settings. */
-  recover(): void {
+  private recover(): void {
     const { status } = this.store.getState().scan;
-    if (status && isRadioProblem(status)) this.start(false);
+    if (!this.isAway && status && isRadioProblem(status)) this.start(false);
   }
 
   stop(): void {
@@ -45,7 +46,12 @@ export class ScanControl {
     if (this.store.getState().scan.status) this.store.dispatch(scanStatusChanged('stopped'));
   }
 
-  stopIfRunning(): void {
+  setPresence(presence: Presence): void {
+    this.isAway = presence === 'background';
+    // The user may have been to the system's settings.
+    if (!this.isAway) return this.recover();
+    // No timer would end a scan in the background.
+    this.environment.transport.endScans();
     if (this.store.getState().scan.status === 'scanning') this.stop();
   }
 

@@ -41,6 +41,9 @@ describe.each(['android', 'ios'])('a module with a PIN on %s', (os) => {
     const { app, chip } = await withPin({ afterMs: 1000, cancels: true });
     chip.powerOff();
     await app.run(60_000);
+    await app.moveTo('background');
+    await app.moveTo('active');
+    await app.run(2000);
     expect([sees('The module wants its PIN'), app.rig.phone.pairingDialogs]).toEqual([true, 1]);
     app.rig.phone.pinEntry = { afterMs: 500 };
     chip.reset();
@@ -70,7 +73,7 @@ test('a module with a random address is reached at launch and after Bluetooth wa
   await app.see('State: Connected', 1000);
   phone.modules[0].isReachable = false;
   for (let count = 0; count < 6; count++) await cycle();
-  expect(phone.scanStarts).toHaveLength(3);
+  expect(phone.scanStarts).toHaveLength(5);
 });
 
 test.each([[['noServices']], [['dropInDiscovery']], [['gatt133']]])(
@@ -82,11 +85,29 @@ test.each([[['noServices']], [['dropInDiscovery']], [['gatt133']]])(
   },
 );
 
+test('leaving ends the scan before an attempt, and Bluetooth coming on meanwhile starts none', async () => {
+  const { app } = await onAndroid({ connects: false, prepare: (_, board) => board.powerOff() });
+  const { phone } = app.rig;
+  await app.run(500);
+  await app.moveTo('background');
+  expect(phone.openSubscriptions).toBe(0);
+  await app.moveTo('active');
+  await app.press('Back');
+  await app.press('Add board');
+  app.rig.clock.radioAfter(0, () => phone.setState('PoweredOff'));
+  await app.see('Bluetooth is off');
+  await app.moveTo('background');
+  app.rig.clock.radioAfter(0, () => phone.setState('PoweredOn'));
+  await app.run(500);
+  expect(phone.openSubscriptions).toBe(0);
+});
+
 test('a module that was just in use is not blamed for several empty discoveries', async () => {
-  const { app, board } = await onAndroid();
+  const { app } = await onAndroid();
   app.rig.phone.mishaps.push('noServices', 'noServices', 'noServices');
-  app.rig.clock.radioAfter(0, () => board.module.dropLink());
-  await app.see('Waiting for retry 2 of 5');
+  app.rig.clock.radioAfter(0, () => app.rig.phone.setState('PoweredOff'));
+  app.rig.clock.radioAfter(50, () => app.rig.phone.setState('PoweredOn'));
+  await app.see('Waiting for retry 1 of 5');
   expect(sees('Not a supported module')).toBe(false);
   await app.settle();
 });

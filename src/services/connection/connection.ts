@@ -51,7 +51,9 @@ export class Connection {
   open(): void {
     this.stopListening = this.transport.onState((event) => {
       if (event.type === 'connected') this.board.onModule(event.moduleFamily);
-      this.handle(event);
+      // A module that has served this connection has not lost its service; the phone has lost sight of it.
+      const isPassing = this.greeting && event.type === 'failed' && event.problem === 'noSerialService';
+      this.handle(isPassing ? { type: 'dropped' } : event);
     });
     this.handle({ type: 'open' });
   }

@@ -45,8 +45,6 @@ function afterFailure(phase: Phase, problem: Problem, inBackground: boolean): Ph
   if (inBackground && !isAttempt(phase)) return { name: 'parked' };
   const retry = (isAttempt(phase) ? phase.retry : 0) + 1;
   if (retry > RETRY_DELAYS_MS.length) return { name: 'idle', problem };
-  // A module that has just been in use is blamed only once the retries have run out.
-  if (problem === 'noSerialService' && retry > 1) return { name: 'waiting', retry, problem: 'linkLost' };
   return NEEDS_THE_USER.includes(problem) ? { name: 'idle', problem } : { name: 'waiting', retry, problem };
 }
 

@@ -51,6 +51,8 @@ export interface Transport {
     onProblem: (problem: ScanProblem) => void,
     findsAll: boolean,
   ): Cancel;
+  /** Ends any scan, also one that connecting has started. */
+  endScans(): void;
   /** Ends any other link first. The outcome arrives through `onState`, or never if the module is not there. */
   connect(deviceId: string): void;
   /** Lines given together share a packet where they fit. Without a link they are dropped. */

@@ -28,7 +28,7 @@ export interface Peripheral {
   close(): Promise<void>;
 }
 
-export interface Adapter extends Pick<Transport, 'access' | 'scan'> {
+export interface Adapter extends Pick<Transport, 'access' | 'scan' | 'endScans'> {
   onPower(listener: (isOn: boolean) => void): Cancel;
   /** One drop may be reported more than once. */
   peripheral(deviceId: string, onDropped: (error?: unknown) => void): Peripheral;

@@ -22,6 +22,7 @@ export class BleTransport implements Transport {
   readonly onState = this.events.add;
   readonly access: Transport['access'] = (ask) => this.adapter.access(ask);
   readonly scan: Transport['scan'] = (...args) => this.adapter.scan(...args);
+  readonly endScans = () => this.adapter.endScans();
 
   constructor(
     private readonly adapter: Adapter,

@@ -42,6 +42,10 @@ export class PlxAdapter implements Adapter {
       (error) => onProblem(scanProblemOf(error)),
     );
 
+  endScans(): void {
+    this.scanner.stop();
+  }
+
   peripheral(deviceId: string, onDropped: (error?: unknown) => void): Peripheral {
     return new PlxPeripheral(
       () => this.manager,

@@ -2,9 +2,9 @@ import { ScanMode, type BleManager, type Device } from 'react-native-ble-plx';
 import { Alarm, type Cancel, type Clock } from '../../clock';
 import { Listeners } from '../../listeners';
 
-// Android refuses a sixth scan in this time. Two of the five are left to the user.
+// Android refuses a sixth scan in this time.
 const SCAN_LIMIT_MS = 30_000;
-const OWN_SCANS = 3;
+const MOST_SCANS = 5;
 const LOOK_MS = 3000;
 
 /** The library's one scan, shared by the user's search and by the look for a saved module. */
@@ -26,7 +26,7 @@ export class PlxScanner {
     onError: (error: unknown) => void,
   ): Cancel {
     // Starting a second scan would leak the first.
-    this.stopCurrent?.();
+    this.stop();
     const manager = this.getManager();
     const isRunning = () => this.stopCurrent === stop;
     const stop: Cancel = () => {
@@ -57,13 +57,17 @@ export class PlxScanner {
     return stop;
   }
 
+  stop(): void {
+    this.stopCurrent?.();
+  }
+
   /**
    * Android cannot reach a module with a random address until a scan has met it. Calls back once
    * one has, or has had its chance: most modules need none.
    */
   lookFor(deviceId: string, onDone: () => void): Cancel {
     const isShared = this.stopCurrent !== null;
-    if (this.met.has(deviceId) || (!isShared && this.recentStarts.length >= OWN_SCANS)) {
+    if (this.met.has(deviceId) || (!isShared && this.recentStarts.length >= MOST_SCANS)) {
       onDone();
       return () => {};
     }

@@ -53,6 +53,8 @@ export class WebAdapter implements Adapter, Chooser {
     return () => {};
   }
 
+  endScans(): void {}
+
   /** A page is not told when Bluetooth is switched on or off; its link just drops. */
   onPower(): Cancel {
     return () => {};
