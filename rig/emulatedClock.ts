@@ -18,6 +18,8 @@ export class EmulatedClock implements Clock {
   readonly chips = new Set<Clocked>();
   /** While set, the app's timers wait, and fire late. */
   holdsAppTimers = false;
+  /** The same, for a reason of its own: the app's thread is blocked. */
+  isAppFrozen = false;
   private time = 0;
   /** Soonest last. */
   private readonly agenda: Appointment[] = [];
@@ -55,7 +57,8 @@ export class EmulatedClock implements Clock {
     const end = this.time + limitMs;
     await setImmediate();
     while (!condition()) {
-      const index = this.agenda.findLastIndex(({ isAppTimer }) => !(isAppTimer && this.holdsAppTimers));
+      const timersWait = this.holdsAppTimers || this.isAppFrozen;
+      const index = this.agenda.findLastIndex(({ isAppTimer }) => !(isAppTimer && timersWait));
       const next = this.agenda[index];
       if (!next || next.at > end) {
         this.moveTo(end);

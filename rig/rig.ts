@@ -5,15 +5,17 @@ import { EmulatedClock } from './emulatedClock';
 import { Phone } from './phone/phone';
 import type { BoardPort } from './radio/boardPort';
 import { hm10Gatt, NORDIC_GATT } from './radio/gatt';
-import { RadioModule, type Identity } from './radio/radioModule';
+import { RadioModule, type ModuleOptions } from './radio/radioModule';
 import { SdepPort } from './radio/sdepPort';
 import { SerialPort } from './radio/serialPort';
 import type { Random } from './random';
 
 const FLOATING_TOGGLE_MS = 10;
 
-interface BoardOptions extends Partial<Identity> {
+export interface BoardOptions extends ModuleOptions {
   baud?: number;
+  /** What a serial module holds toward the board. More is lost. */
+  bufferBytes?: number;
 }
 
 /** A chip running a compiled sketch, behind its module. */
@@ -25,12 +27,12 @@ export class Board {
   constructor(
     readonly build: Build,
     private readonly clock: EmulatedClock,
-    { baud, ...identity }: BoardOptions,
+    { baud, bufferBytes, ...options }: BoardOptions,
   ) {
     const isSpi = build === 'feather' || build.endsWith('-spi');
     this.chip = new Chip(build, clock);
-    this.port = isSpi ? new SdepPort(this.chip) : new SerialPort(this.chip, clock, baud);
-    this.module = new RadioModule(this.port, clock, { gatt: isSpi ? NORDIC_GATT : hm10Gatt(), ...identity });
+    this.port = isSpi ? new SdepPort(this.chip) : new SerialPort(this.chip, clock, baud, bufferBytes);
+    this.module = new RadioModule(this.port, clock, { gatt: isSpi ? NORDIC_GATT : hm10Gatt(), ...options });
     this.chip.reset();
   }
 
@@ -76,8 +78,8 @@ export class Rig {
     return board;
   }
 
-  addModule(port: BoardPort, identity: Partial<Identity> = {}): RadioModule {
-    const module = new RadioModule(port, this.clock, identity);
+  addModule(port: BoardPort, options: ModuleOptions = {}): RadioModule {
+    const module = new RadioModule(port, this.clock, options);
     this.phone.modules.push(module);
     return module;
   }

@@ -200,8 +200,15 @@ export class BleManager {
     this.phone.writes.push({ deviceId: id, characteristic: uuid, withResponse, packet });
     this.phone.mostWritesAtOnce = Math.max(this.phone.mostWritesAtOnce, ++this.writesUnderWay);
     await this.whileConnected(peer, (done) => {
-      if (uuid === peer.module.identity.gatt.toBoard) peer.module.write(packet, done);
-      if (!withResponse) done();
+      const { clock, writeMs } = this.phone;
+      const handOver = () => {
+        if (this.peers.get(id) !== peer) return;
+        if (uuid === peer.module.identity.gatt.toBoard)
+          peer.module.write(packet, withResponse ? done : () => {});
+        if (!withResponse) done();
+      };
+      if (writeMs > 0) clock.radioAfter(writeMs, handOver);
+      else handOver();
     }).finally(() => this.writesUnderWay--);
   }
 
@@ -221,7 +228,7 @@ export class BleManager {
   private whileConnected(peer: Peer, start: (done: () => void) => void): Promise<void> {
     return new Promise((resolve, reject) => {
       const stop = peer.ends.add(() => reject(bleError('DeviceDisconnected')));
-      start(() => resolve(stop()));
+      start(() => this.phone.deliver(() => resolve(stop())));
     });
   }
 
@@ -242,7 +249,10 @@ export class BleManager {
     const { id } = module.identity;
     const peer: Peer = { module, isDiscovered: false, packets: new Listeners(), ends: new Listeners() };
     this.peers.set(id, peer);
-    module.connect({ onPacket: (packet) => peer.packets.emit(packet), onLinkLost: () => this.detach(id) });
+    module.connect({
+      onPacket: (packet) => this.phone.deliver(() => peer.packets.emit(packet)),
+      onLinkLost: () => this.phone.deliver(() => this.detach(id)),
+    });
   }
 
   private detach(id: string): void {

@@ -43,6 +43,10 @@ export class Phone {
   /** Scans, monitors and disconnect listeners that have not been removed. */
   openSubscriptions = 0;
   mostWritesAtOnce = 0;
+  /** How long each write takes to reach the radio, and so to complete. */
+  writeMs = 0;
+  private thawAt = 0;
+  private readonly backlog: (() => void)[] = [];
 
   constructor(
     readonly clock: EmulatedClock,
@@ -57,6 +61,26 @@ export class Phone {
     this.appStates.emit(state);
   }
 
+  /** Blocks the app's thread. On thawing its timers fire first, before the news that would calm them. */
+  freeze(ms: number): void {
+    const { clock } = this;
+    const thawAt = clock.now() + ms;
+    if (thawAt <= this.thawAt) return;
+    this.thawAt = thawAt;
+    clock.isAppFrozen = true;
+    clock.radioAfter(ms, () => {
+      if (thawAt !== this.thawAt) return;
+      clock.isAppFrozen = false;
+      this.drainBacklog();
+    });
+  }
+
+  /** Hands the app an event from the Bluetooth stack, as soon as it can take one. */
+  deliver(event: () => void): void {
+    if (this.clock.isAppFrozen || this.backlog.length > 0) this.backlog.push(event);
+    else event();
+  }
+
   /** True, once, if that is the next mishap. */
   meets(mishap: Phone['mishaps'][number]): boolean {
     return this.mishaps[0] === mishap && this.mishaps.shift() !== undefined;
@@ -67,5 +91,13 @@ export class Phone {
     this.met.clear();
     if (state !== 'PoweredOn') for (const module of this.modules) module.dropLink();
     this.stateChanges.emit(state);
+  }
+
+  private drainBacklog(): void {
+    this.clock.radioAfter(0, () => {
+      if (this.clock.isAppFrozen) return;
+      this.backlog.shift()?.();
+      if (this.backlog.length > 0) this.drainBacklog();
+    });
   }
 }

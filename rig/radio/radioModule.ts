@@ -26,20 +26,32 @@ export interface Identity {
   demandsPin?: boolean;
 }
 
+/** How much a radio carries: a connection event at each interval, with so many packets each way at most. */
+export interface Pace {
+  intervalMs: number;
+  packetsPerEvent: number;
+}
+
+export type ModuleOptions = Partial<Identity & Pace>;
+
 interface Central {
   onPacket(packet: string): void;
   onLinkLost(): void;
 }
 
-/** The reference module: a connection event every 30 ms, with two 20-byte packets each way at most. */
+/** By default the reference module: an event every 30 ms, with two 20-byte packets each way at most. */
 export class RadioModule {
   readonly identity: Identity;
   /** Packets as they arrive, after any tampering. */
   readonly traffic = new Listeners<{ packet: string; direction: Direction }>();
+  /** Packets as the phone sent them, when they go on the air. */
+  readonly sent = new Listeners<string>();
   tamper: Tamper = (packet) => [packet];
   /** False when it is switched off or out of range. Packets wait, and the link times out. */
   isReachable = true;
-  intervalMs = EVENT_MS;
+  intervalMs: number;
+  packetsPerEvent: number;
+  private stalledUntil = 0;
   private central: Central | null = null;
   private fromPhone: { packet: string; onSent: () => void }[] = [];
   private cancelEvent: Cancel = () => {};
@@ -49,8 +61,10 @@ export class RadioModule {
   constructor(
     readonly port: BoardPort,
     private readonly clock: EmulatedClock,
-    identity: Partial<Identity> = {},
+    { intervalMs = EVENT_MS, packetsPerEvent = PACKETS_PER_EVENT, ...identity }: ModuleOptions = {},
   ) {
+    this.intervalMs = intervalMs;
+    this.packetsPerEvent = packetsPerEvent;
     this.identity = {
       id: 'A8:10:87:1C:3F:01',
       name: 'HMSoft',
@@ -89,6 +103,11 @@ export class RadioModule {
     central?.onLinkLost();
   }
 
+  /** Packets wait in both directions, and none is lost. */
+  stall(ms: number): void {
+    this.stalledUntil = Math.max(this.stalledUntil, this.clock.now() + ms);
+  }
+
   write(packet: string, onSent: () => void): void {
     this.fromPhone.push({ packet, onSent });
   }
@@ -101,6 +120,7 @@ export class RadioModule {
   private scheduleEvent(): void {
     this.cancelEvent = this.clock.radioAfter(this.intervalMs, () => {
       this.scheduleEvent();
+      if (this.clock.now() < this.stalledUntil) return;
       if (this.isReachable) this.exchange();
       else if (this.clock.now() - this.lastContactAt >= SUPERVISION_MS) this.dropLink();
     });
@@ -108,13 +128,14 @@ export class RadioModule {
 
   private exchange(): void {
     this.lastContactAt = this.clock.now();
-    for (const { packet, onSent } of this.fromPhone.splice(0, PACKETS_PER_EVENT)) {
+    for (const { packet, onSent } of this.fromPhone.splice(0, this.packetsPerEvent)) {
       // Not in write(), where the app would catch the error as a failed write.
       this.harmWatch.inspect(packet);
+      this.sent.emit(packet);
       this.carry(packet, 'toBoard');
       onSent();
     }
-    for (let count = 0; count < PACKETS_PER_EVENT; count++) {
+    for (let count = 0; count < this.packetsPerEvent; count++) {
       const packet = this.port.takeFromBoard(PACKET_BYTES);
       if (packet) this.carry(packet, 'toPhone');
     }
