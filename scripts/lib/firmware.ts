@@ -13,6 +13,8 @@ interface Target {
   /** Changes to the settings block, made as a user would make them. */
   settings?: Record<string, string>;
   properties?: string[];
+  /** Builds the sketch as it was in this commit. */
+  commit?: string;
 }
 
 const SPI = { MODULE: 'BLUEFRUIT_SPI' };
@@ -33,11 +35,12 @@ export const TARGETS = {
   },
 } satisfies Record<string, Target>;
 
-/** Settings that only the tests need. */
+/** Builds that only the tests need. */
 export const TEST_TARGETS = {
   'uno-57600': { board: 'uno', settings: { BAUD_RATE: '57600' } },
   'uno-115200': { board: 'uno', settings: { BAUD_RATE: '115200' } },
   'mega-spi': { board: TARGETS.mega.board, settings: SPI },
+  'uno-1.0.0': { board: 'uno', commit: '73d445b' },
 } satisfies Record<string, Target>;
 
 export type Build = keyof typeof TARGETS | keyof typeof TEST_TARGETS;
@@ -75,6 +78,19 @@ function runCompiler(
     ...prefs.flatMap((pref) => ['-prefs', pref]),
     sketchFile,
   ]);
+}
+
+async function sketchIn(commit: string): Promise<SketchFiles> {
+  const folder = `${commit}:firmware/${SKETCH_NAME}`;
+  const listing = await capture('git', ['ls-tree', '--name-only', folder]).catch(() => {
+    throw new Error(
+      `The tests build an earlier release's sketch from commit ${commit}, which git cannot find here. ` +
+        'In a shallow clone, run "git fetch --unshallow". In a copy without history, clone the repository.',
+    );
+  });
+  const names = listing.trim().split('\n');
+  const read = async (name: string) => [name, await capture('git', ['show', `${folder}/${name}`])];
+  return Object.fromEntries(await Promise.all(names.map(read)));
 }
 
 /** Compiles the one file that the app carries, unless it is given others. */
@@ -121,7 +137,8 @@ export async function buildFirmware<Name extends string>(
 ): Promise<Record<Name, Sizes>> {
   avrToolchain();
   const builds = Object.entries<Target>(targets).map(async ([name, target]) => {
-    const { hex, ...sizes } = await compile(target);
+    const files = target.commit ? await sketchIn(target.commit) : undefined;
+    const { hex, ...sizes } = await compile(target, files);
     await mkdir(path.dirname(hexFileOf(name)), { recursive: true });
     await writeFile(hexFileOf(name), hex);
     return [name, sizes];
