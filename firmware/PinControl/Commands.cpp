@@ -45,6 +45,8 @@ Refusal run(char tag, const Command &command) {
       outbox::add(tag, Reply::Hello);
       return Refusal::None;
     case 'V':
+      // Whoever starts over has not asked for what the last session left running.
+      if (session::isOpen()) pins::tripFailSafes();
       outbox::add(tag, Reply::Abilities, 0, session::isFresh());
       session::open(tag);
       return Refusal::None;

@@ -9,6 +9,7 @@ constexpr uint8_t BOUNCE_MS = 20;
 // stay calm: faster than a finger, slower than mains hum on a floating pin.
 constexpr uint8_t COOLING_MS = 64;
 constexpr uint8_t CHATTER_HEAT = 6;
+constexpr uint8_t QUIET_INTERVALS = 512 / COOLING_MS;
 
 struct Watch {
   bool isWatched : 1;
@@ -30,6 +31,7 @@ void startAfresh(uint8_t pin) {
   Watch &watch = watches[pin - FIRST_DIGITAL];
   watch.level = watch.reportedLevel = levelOf(pin);
   watch.hasUnreportedEdge = watch.isBouncing = false;
+  watch.quietIntervals = UINT8_MAX;
 }
 
 void sample(Watch &watch, uint8_t pin, uint8_t now) {
@@ -76,6 +78,8 @@ void scan(bool hasListener) {
 }
 
 uint8_t nextWithNews(bool chattering) {
+  // Until the first scan of a session, what is latched belongs to the last one.
+  if (!isListening) return NO_PIN;
   const Watch *best = nullptr;
   for (const Watch &watch : watches) {
     if (!watch.isWatched || watch.isChattering != chattering) continue;
@@ -84,6 +88,8 @@ uint8_t nextWithNews(bool chattering) {
   }
   return best ? FIRST_DIGITAL + (best - watches) : NO_PIN;
 }
+
+bool isQuiet(uint8_t pin) { return watches[pin - FIRST_DIGITAL].quietIntervals >= QUIET_INTERVALS; }
 
 bool takeLevel(uint8_t pin) {
   Watch &watch = watches[pin - FIRST_DIGITAL];

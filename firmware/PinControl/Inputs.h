@@ -10,6 +10,8 @@ void watch(uint8_t pin, bool isWatched);
 void scan(bool hasListener);
 // The longest-quiet pin with news, among the calm pins or the chattering ones; or NO_PIN.
 uint8_t nextWithNews(bool chattering);
+// True if the pin has not been reported for about half a second.
+bool isQuiet(uint8_t pin);
 // The level to report now, which then counts as reported.
 bool takeLevel(uint8_t pin);
 }

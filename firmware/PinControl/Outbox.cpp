@@ -11,7 +11,7 @@ namespace {
 constexpr uint8_t QUEUE_SIZE = DIGITAL_COUNT + ANALOG_COUNT;
 // A push takes 14 ms at 9600 baud and is charged 21, which leaves replies a third of the wire.
 constexpr uint8_t PUSH_COST_MS = 21;
-constexpr uint8_t PUSH_CREDIT_MS = 2 * PUSH_COST_MS;
+constexpr uint8_t PUSH_BURST_MS = 2 * PUSH_COST_MS;
 // All chattering pins together get one push in this time.
 constexpr uint8_t CHATTER_GAP_MS = 120;
 
@@ -32,9 +32,12 @@ void send(const Message &message) {
   radio::write(frame, composeFrame(frame, message));
 }
 
+// Busy pins leave credit over, so that a button's first edge need not wait for the next command.
+uint8_t creditsNeeded(uint8_t pin, bool chattering) { return chattering ? 3 : inputs::isQuiet(pin) ? 1 : 2; }
+
 bool push(bool chattering) {
   const uint8_t pin = inputs::nextWithNews(chattering);
-  if (pin == NO_PIN) return false;
+  if (pin == NO_PIN || session::pushCredits() < creditsNeeded(pin, chattering)) return false;
   send({session::pushTag(), Reply::DigitalInput, pin, 0});
   session::countPush();
   pushDebtMs += PUSH_COST_MS;
@@ -52,7 +55,7 @@ void add(char tag, Reply reply, uint8_t pin, uint8_t value) {
 void sendNext() {
   payDebts();
   if (!radio::isReady()) return;
-  const bool mayPush = session::isOpen() && pushDebtMs <= PUSH_CREDIT_MS;
+  const bool mayPush = session::pushCredits() > 0 && pushDebtMs <= PUSH_BURST_MS;
   if (mayPush && push(false)) return;
   if (count > 0) {
     send(queue[first]);

@@ -14,7 +14,8 @@ uint8_t optionsAllowedIn(Mode mode) {
   switch (mode) {
     case Mode::Input: return OPTION_PULL_UP | OPTION_MUTED;
     case Mode::Output: return OPTION_FAIL_SAFE | OPTION_OFF_IS_HIGH;
-    case Mode::Pwm: return OPTION_FAIL_SAFE;
+    case Mode::Pwm:
+    case Mode::Servo: return OPTION_FAIL_SAFE;
     default: return 0;
   }
 }
@@ -69,8 +70,13 @@ Refusal write(uint8_t pin, uint8_t value) {
 
 void tripFailSafes() {
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
-    const PinState &state = at(pin);
-    if (state.isDriven && (state.options & OPTION_FAIL_SAFE)) {
+    PinState &state = at(pin);
+    if (!state.isDriven || !(state.options & OPTION_FAIL_SAFE)) continue;
+    if (state.mode == Mode::Servo) {
+      // No angle is off: 0 is full speed to a continuous servo. Without pulses it stops.
+      release(pin);
+      state = {Mode::Servo, state.options, false, 0};
+    } else {
       write(pin, state.options & OPTION_OFF_IS_HIGH ? HIGH : LOW);
     }
   }

@@ -119,7 +119,9 @@ void releaseServo(uint8_t pin) {
   ATOMIC_BLOCK(ATOMIC_RESTORESTATE) {
     slot->pin = 0;
     if (upcoming.pin == pin) upcoming = padding(upcoming.ticks);
-    pinToRelease = pin;
+    // Only one servo is ever in mid-pulse, so any number can be released together.
+    if (running.pin == pin) pinToRelease = pin;
+    else pinMode(pin, INPUT);
   }
 }
 

@@ -10,6 +10,8 @@
 namespace {
 constexpr uint8_t FLAG_FRESH = 1;
 constexpr uint8_t FLAG_LOW_VOLTAGE = 2;
+constexpr uint8_t FLAG_SERVO_FAIL_SAFE = 4;
+constexpr uint8_t ABILITY_FLAGS = FLAG_SERVO_FAIL_SAFE | (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
 
 struct Writer {
   char *end;
@@ -34,7 +36,7 @@ uint16_t sampleAnalog(uint8_t channel) {
 }
 
 void writeAbilities(Writer &out, bool isFresh) {
-  out.text(PSTR("V," BOARD_NAME)).field((isFresh ? FLAG_FRESH : 0) | (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0));
+  out.text(PSTR("V," BOARD_NAME)).field(ABILITY_FLAGS | (isFresh ? FLAG_FRESH : 0));
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
     if (radio::owns(pin)) out.text(PSTR(",D")).number(pin);
   }

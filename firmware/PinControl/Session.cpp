@@ -7,21 +7,27 @@ namespace {
 constexpr uint16_t SILENCE_MS = 900;
 constexpr uint8_t COMMAND_TAGS = 26;
 constexpr uint8_t PUSH_TAGS = 10;
+constexpr uint8_t MAX_CREDITS = 4;
 
 bool opened;
 bool used;
 char lastTag;
 uint8_t pushCount;
+uint8_t credits;
 uint16_t heardAt;
 
 void hear(char tag) {
   lastTag = tag;
   heardAt = millis();
+  if (credits < MAX_CREDITS) credits++;
 }
 }
 
 void open(char tag) {
-  if (!opened) pushCount = 0;
+  if (!opened) {
+    pushCount = 0;
+    credits = MAX_CREDITS;
+  }
   opened = used = true;
   hear(tag);
 }
@@ -48,5 +54,10 @@ bool advance(char tag) {
 
 char pushTag() { return '0' + pushCount; }
 
-void countPush() { pushCount = (pushCount + 1) % PUSH_TAGS; }
+uint8_t pushCredits() { return opened ? credits : 0; }
+
+void countPush() {
+  pushCount = (pushCount + 1) % PUSH_TAGS;
+  credits--;
+}
 }

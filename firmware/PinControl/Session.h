@@ -14,5 +14,8 @@ bool isFresh();
 bool advance(char tag);
 // The tag that the next pushed input will carry.
 char pushTag();
+// How many pushes may leave now. Each good command grants one, so pushes go no faster than the
+// radio carries commands, and cannot pile up in the module ahead of a reply.
+uint8_t pushCredits();
 void countPush();
 }

@@ -76,7 +76,7 @@ describe.each([
     const frames = ['V', 'M,D13,O', 'R,D13', 'W,D13,1', 'B']
       .map((line, index) => framed('abcde'[index], line))
       .join('');
-    expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,1', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
+    expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,5', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
     expect(board.level('D13')).toBe(1);
   });
 
@@ -114,6 +114,66 @@ describe.each([
     board.apply('D4', 1);
     expect(await board.typeChecked('')).toEqual(['0:D,D2,1']);
     expect(await board.ask('B')).toEqual(['B,1']);
+  });
+
+  describe('with inputs that outrun the commands', () => {
+    const PINS = ['D2', 'D3', 'D4', 'D5', 'D6', 'D7'];
+    const pushesIn = (lines) => lines.filter((line) => /^\d:/.test(line)).map((line) => line.slice(2));
+    const pushesAfter = async (ms) => {
+      await board.clock.run(ms);
+      return pushesIn(await board.typeChecked(''));
+    };
+    const edge = (pinKey, level) => {
+      board.apply(pinKey, level);
+      return pushesAfter(25);
+    };
+    beforeEach(() => board.ask('V', ...PINS.map((pinKey) => `M,${pinKey},I`)));
+
+    test('pushes four, and then one for each good command', async () => {
+      PINS.forEach((pinKey) => board.apply(pinKey, 1));
+      expect(await pushesAfter(300)).toHaveLength(4);
+      const beat = board.frame('B');
+      expect(pushesIn(await board.typeChecked(beat))).toEqual(['D,D6,1']);
+      expect(await board.typeChecked(beat)).toEqual([]);
+      expect(pushesIn(await board.ask('B'))).toEqual(['D,D7,1']);
+    });
+
+    test('keeps the last credit for a quiet pin, and latches what has to wait', async () => {
+      const pushes = [];
+      for (const level of [1, 0, 1, 0, 1]) pushes.push(...(await edge('D2', level)));
+      expect(pushes).toEqual(['D,D2,1', 'D,D2,0', 'D,D2,1']);
+      expect(await edge('D3', 1)).toEqual(['D,D3,1']);
+      expect(pushesIn(await board.ask('B'))).toEqual([]);
+      expect(pushesIn(await board.ask('B', 'B'))).toEqual(['D,D2,0', 'D,D2,1']);
+    });
+
+    test('gives the last credit to a waiting pin after half a second', async () => {
+      for (const level of [1, 0, 1, 0]) await edge('D2', level);
+      expect(await pushesAfter(300)).toEqual([]);
+      expect(await pushesAfter(200)).toEqual(['D,D2,0']);
+    });
+
+    test('starts a new session with full credit', async () => {
+      PINS.forEach((pinKey) => board.apply(pinKey, 1));
+      await pushesAfter(1000);
+      expect(await board.ask('C')).toEqual(['K']);
+      PINS.forEach((pinKey) => board.apply(pinKey, 0));
+      expect(await pushesAfter(300)).toHaveLength(4);
+    });
+  });
+
+  test('trips the fail-safe when another session begins, and not when this one continues', async () => {
+    await board.ask('V', 'M,D8,O', 'O,D8,4', 'W,D8,1', 'M,D13,O', 'W,D13,1', 'C');
+    expect(['D8', 'D13'].map(board.level)).toEqual([1, 1]);
+    await board.ask('V');
+    expect(['D8', 'D13'].map(board.level)).toEqual([0, 1]);
+  });
+
+  test('leaves a marked servo undriven from a trip until the next write', async () => {
+    await board.ask('V', 'M,D3,S', 'O,D3,4', 'W,D3,180', 'M,D5,S', 'W,D5,45', 'X', 'C');
+    expect(board.level('D3')).toBe(null);
+    expect(await board.ask('R,D3', 'R,D5', 'M,D3,S')).toEqual(['U,D3', 'A,D5,45', 'K,4']);
+    expect(await board.ask('W,D3,90', 'R,D3')).toEqual(['K', 'A,D3,90']);
   });
 
   test('after silence puts marked pins to their own off level, and obeys nothing until opened again', async () => {
@@ -166,6 +226,25 @@ describe.each([
     await board.ask('V', 'B');
     board.reset();
     await board.type('');
-    expect(await board.ask('B', 'C', 'V', 'V', 'B')).toEqual(['Z,1', 'Z,1', 'V,UNO,1', 'V,UNO,0', 'B,0']);
+    expect(await board.ask('B', 'C', 'V', 'V', 'B')).toEqual(['Z,1', 'Z,1', 'V,UNO,5', 'V,UNO,4', 'B,0']);
   });
+});
+
+describe('the fake board with a basic sketch', () => {
+  test('answers every unknown line with an error', async () => {
+    const board = await fakeTerminal({ isBasic: true });
+    expect(await board.type(framed('a', 'V').repeat(3))).toEqual(Array(6).fill('E,unknown command'));
+  });
+
+  test('reads an undriven output as whatever floats on it', async () => {
+    const board = await fakeTerminal({ isBasic: true });
+    expect(await board.type('M,D7,O\nR,D7\nR,D7\n')).toEqual(['D,D7,0', 'D,D7,1']);
+    board.apply('D7', 1);
+    expect(await board.type('R,D7\nR,D7\nW,D7,0\nR,D7\n')).toEqual(['D,D7,1', 'D,D7,1', 'D,D7,0']);
+  });
+});
+
+test('the sketch of release 1.0.0 has no fail-safe for a servo, and says so', async () => {
+  const board = await sketchTerminal('uno-1.0.0');
+  expect(await board.ask('V', 'M,D3,S', 'O,D3,4')).toEqual(['V,UNO,1', 'K', 'E,mode lacks that option']);
 });

@@ -11,7 +11,12 @@ async function watching(...pinKeys) {
       .split('\n')
       .filter((line) => line.startsWith('D,'));
   };
-  return { at, pushesWithin };
+  /** A heartbeat every 30 ms, each of which grants a push. */
+  const beatFor = (ms) => {
+    for (let due = 30; due < ms; due += 30)
+      board.clock.wireAfter(due, () => board.port.toBoard(board.frame('B')));
+  };
+  return { at, beatFor, pushesWithin };
 }
 
 test('the first edge goes out at once and its bounce is ignored', async () => {
@@ -30,19 +35,30 @@ test('a pulse of 0.2 ms is reported, and the settled level follows', async () =>
 
 test('pulses on many pins at once are all latched', async () => {
   const pinKeys = ['D2', 'D3', 'D4', 'D5', 'D6', 'D7', 'D8'];
-  const { at, pushesWithin } = await watching(...pinKeys);
+  const { at, beatFor, pushesWithin } = await watching(...pinKeys);
+  beatFor(500);
   for (const pinKey of pinKeys) [1, 0].forEach((level, index) => at(1 + 2 * index, pinKey, level));
-  const pushes = await pushesWithin(400);
+  const pushes = await pushesWithin(500);
   for (const pinKey of pinKeys) {
     expect(pushes.filter((line) => line.includes(`${pinKey},`))).toEqual([`D,${pinKey},1`, `D,${pinKey},0`]);
   }
 });
 
 test('a chattering pin is slowed, and its settled level still follows', async () => {
-  const { at, pushesWithin } = await watching('D2');
+  const { at, beatFor, pushesWithin } = await watching('D2');
+  beatFor(850);
   for (let step = 1; step <= 55; step++) at(step * 10, 'D2', step % 2);
   await pushesWithin(200);
   const pushes = await pushesWithin(650);
   expect(pushes.length).toBeLessThanOrEqual(5);
   expect(pushes.at(-1)).toBe('D,D2,1');
+});
+
+test("a chattering pin leaves credit for a quiet pin's edge", async () => {
+  const { at, beatFor, pushesWithin } = await watching('D2', 'D3');
+  for (let step = 1; step <= 110; step++) at(step * 10, 'D2', step % 2);
+  beatFor(400);
+  [1, 0].forEach((level, index) => at(1000 + 2 * index, 'D3', level));
+  await pushesWithin(990);
+  expect(await pushesWithin(100)).toEqual(['D,D3,1']);
 });

@@ -71,9 +71,9 @@ export async function sketchTerminal(build = 'uno') {
 }
 
 /** The same terminal on the fake board. */
-export async function fakeTerminal() {
+export async function fakeTerminal({ isBasic = false } = {}) {
   const clock = new EmulatedClock();
-  const board = new FakeBoard('UNO', clock);
+  const board = Object.assign(new FakeBoard('UNO', clock), { isBasic });
   const splitter = new LineSplitter();
   let output = '';
   board.output.add((line) => (output += `${line}\n`));
