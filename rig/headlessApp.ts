@@ -1,92 +1,135 @@
-import { changesMeaning, defaultPins, freshStartOf, SWITCHES_OFF } from '../src/model/pins';
-import type { BoardType, PinSetup, PinView, Remembered } from '../src/model/types';
+import { configureStore } from '@reduxjs/toolkit';
+import { blankMemory } from '../src/model/memory';
+import { editedPin, isWritable } from '../src/model/pins';
+import type { AppSettings, BoardType, PinConfig, PinMemory, PinSetup, PinView } from '../src/model/types';
+import { rootReducer } from '../src/reducers';
+import { pinEdited } from '../src/reducers/events';
+import { selectPhase, selectPins, selectView } from '../src/reducers/selectors';
 import type { Clock } from '../src/services/clock';
-import { Connection } from '../src/services/connection/connection';
-import { IDLE, type Phase } from '../src/services/connection/machine';
-import type { LinkConfig } from '../src/services/link/link';
+import type { Phase, Presence } from '../src/services/connection/machine';
 import { Listeners } from '../src/services/listeners';
+import { Samples } from '../src/services/samples';
 import { BleTransport } from '../src/services/transport/ble/bleTransport';
 import { PlxAdapter } from '../src/services/transport/plx/plxAdapter';
 import type { Transport } from '../src/services/transport/types';
+import { BoardControl } from '../src/store/boardControl';
 import { Phone } from './phone/phone';
+import { savedData } from './savedBoards';
 
-export interface HeadlessOptions extends Partial<Omit<LinkConfig, 'pins'>> {
+export interface HeadlessOptions extends Partial<AppSettings> {
   pins?: Record<string, Partial<PinSetup>>;
   remembered?: Record<string, number>;
   transport?: Transport;
 }
 
-/** The app's connection, link and Bluetooth adapter, with no store and no screens on top. */
+const BOARD_ID = 'board-1';
+const UNSETTLED: PinView['status'][] = ['waiting', 'restoring', 'pending', 'unknown', 'silent'];
+
+/** The app's store, connection, link and Bluetooth adapter with one saved board, and no screens or storage. */
 export class HeadlessApp {
-  phase: Phase = IDLE;
+  /** What each tile shows, connected or not. */
   readonly views: Record<string, PinView | undefined> = {};
-  readonly remembered: Record<string, Remembered | undefined> = {};
   readonly viewChanges = new Listeners<PinView & { pinKey: string }>();
   readonly samples = new Listeners<{ pinKey: string; value: number }>();
-  readonly errors: string[] = [];
-  /** For each reset noticed, whether it stopped the outputs. */
+  /** Every toast. */
+  readonly notices: string[] = [];
+  /** For each reset noticed, whether the outputs were halted after it. */
   readonly resets: boolean[] = [];
   readonly transport: Transport;
-  readonly connection: Connection;
-  config: LinkConfig;
-  private knownToCheck = false;
+  readonly store;
+  readonly control: BoardControl;
+  private lastNotice: unknown = null;
 
   constructor(clock: Clock, deviceId: string, boardType: BoardType, options: HeadlessOptions = {}) {
-    const { pins = {}, remembered = {}, pollMs = 500, restoreOnConnect = true } = options;
-    const setups = defaultPins({ id: deviceId, boardType, abilities: null }).map((pin) => ({
-      ...pin,
-      ...pins[pin.pinKey],
-    }));
-    this.config = { pins: setups, pollMs, restoreOnConnect };
-    for (const [pinKey, value] of Object.entries(remembered))
-      this.remembered[pinKey] = { value, confirmed: true };
+    const { pins, remembered: values, transport, ...settings } = options;
     this.transport =
-      options.transport ?? new BleTransport(new PlxAdapter(Phone.current.os, async () => null, clock), clock);
-    this.connection = new Connection(this.transport, clock, {
-      deviceId,
-      boardType,
-      knownToCheck: () => this.knownToCheck,
-      config: () => this.config,
-      remembered: () => this.remembered,
-      onRoundTrip: () => {},
-      onRetry: () => {},
-      onModule: () => {},
-      onPhase: (phase) => {
-        this.phase = phase;
-        if (phase.name === 'connected') this.knownToCheck = phase.abilities.checked;
-      },
-      onView: (pinKey, view) => {
-        this.views[pinKey] = view;
-        this.viewChanges.emit({ ...view, pinKey });
-      },
-      onSample: (pinKey, value) => this.samples.emit({ pinKey, value }),
-      onRemember: (pinKey, value) => (this.remembered[pinKey] = value),
-      onRefusal: (pinKey, text) => this.errors.push(`${pinKey}: ${text}`),
-      onBoardError: (text) => this.errors.push(text),
-      onReset: (isHalted) => this.resets.push(isHalted),
+      transport ?? new BleTransport(new PlxAdapter(Phone.current.os, async () => null, clock), clock);
+    this.store = configureStore({
+      reducer: rootReducer,
+      preloadedState: savedData([{ deviceId, boardType, pins, values }], settings),
+      middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     });
-    this.connection.open();
+    const samples = new Samples();
+    this.control = new BoardControl({ transport: this.transport, clock }, this.store, samples);
+    this.store.subscribe(() => this.follow());
+    this.follow();
+    this.reconnect();
+    for (const { id, pinKey } of this.pins) {
+      samples
+        .of(id)
+        .subscribe(() => this.samples.emit({ pinKey, value: samples.of(id).newest()?.value ?? NaN }));
+    }
   }
 
-  /** Connected, with no visible pin still waiting for the board. */
+  get pins(): PinConfig[] {
+    return selectPins(this.store.getState(), BOARD_ID);
+  }
+
+  get phase(): Phase {
+    return selectPhase(this.store.getState(), BOARD_ID);
+  }
+
+  /** The toasts that pass on an error of the board's. */
+  get errors(): string[] {
+    return this.notices.filter((text) => !/^(The|Something) /.test(text));
+  }
+
+  /** Connected, with no visible pin or output still waiting for the board. */
   get isSettled(): boolean {
     const isOpen = ({ pinKey, visible, mode }: PinSetup) =>
-      (visible || mode === 'OUTPUT' || mode === 'PWM') &&
-      ['waiting', 'pending', 'unknown'].includes(this.views[pinKey]?.status ?? '');
-    return this.phase.name === 'connected' && !this.config.pins.some(isOpen);
+      (visible || isWritable(mode)) && UNSETTLED.includes(this.views[pinKey]?.status ?? 'waiting');
+    const isStarted = Object.keys(this.store.getState().connection.views).length > 0;
+    return this.phase.name === 'connected' && isStarted && !this.pins.some(isOpen);
+  }
+
+  memoryOf(pinKey: string): PinMemory {
+    return this.store.getState().pinStates[BOARD_ID]?.[pinKey] ?? blankMemory(this.pin(pinKey));
+  }
+
+  request(pinKey: string, value: number): void {
+    this.control.request(BOARD_ID, pinKey, value);
   }
 
   change(pinKey: string, changes: Partial<PinSetup>): void {
-    const edit = (pin: PinSetup) => {
-      const isNewMode = changes.mode !== undefined && changes.mode !== pin.mode;
-      const edited = { ...pin, ...(isNewMode ? SWITCHES_OFF : {}), ...changes };
-      if (changesMeaning(pin, edited)) this.remembered[pinKey] = freshStartOf(edited);
-      return edited;
-    };
-    this.config = {
-      ...this.config,
-      pins: this.config.pins.map((pin) => (pin.pinKey === pinKey ? edit(pin) : pin)),
-    };
-    this.connection.refreshConfig();
+    const before = this.pin(pinKey);
+    this.store.dispatch(pinEdited({ before, after: editedPin(before, changes) }));
+  }
+
+  disconnect(): void {
+    this.control.disconnect();
+  }
+
+  reconnect(): void {
+    this.control.connect(BOARD_ID);
+  }
+
+  resumeOutputs(): void {
+    this.control.resumeOutputs();
+  }
+
+  setPresence(presence: Presence): void {
+    this.control.setPresence(presence);
+  }
+
+  private pin(pinKey: string): PinConfig {
+    const pin = this.store.getState().pins[BOARD_ID]?.[pinKey];
+    if (!pin) throw new Error(`The board has no pin ${pinKey}`);
+    return pin;
+  }
+
+  private follow(): void {
+    this.control.followStore();
+    const state = this.store.getState();
+    if (state.notice && state.notice !== this.lastNotice) this.notices.push(state.notice.text);
+    this.lastNotice = state.notice;
+    if (this.control.diagnosticsOf(BOARD_ID).resets > this.resets.length)
+      this.resets.push(state.boards[BOARD_ID]?.areOutputsHalted ?? false);
+    for (const pin of this.pins) {
+      const [before, view] = [this.views[pin.pinKey], selectView(state, pin)];
+      if (before?.value === view.value && before.status === view.status && before.reason === view.reason)
+        continue;
+      this.views[pin.pinKey] = view;
+      this.viewChanges.emit({ ...view, pinKey: pin.pinKey });
+    }
   }
 }

@@ -1,17 +1,24 @@
-import { byPinKey, defaultPins, pinIdOf } from '../src/model/pins';
-import { DEFAULT_SETTINGS, type AppSettings, type BoardProfile, type PinConfig } from '../src/model/types';
-import { BOARD_PREFIX, SETTINGS_KEY } from '../src/services/storage/archive';
-import { encodeBoard, encodeSettings } from '../src/services/storage/format';
+import { afterReport, blankMemory } from '../src/model/memory';
+import { byPinKey, defaultPins } from '../src/model/pins';
+import {
+  DEFAULT_SETTINGS,
+  type AppSettings,
+  type BoardProfile,
+  type PinConfig,
+  type SavedData,
+} from '../src/model/types';
+import { BOARD_PREFIX, emptyData, recordOf, SETTINGS_KEY } from '../src/services/storage/archive';
 
 export interface BoardSeed extends Partial<BoardProfile> {
   pins?: Record<string, Partial<PinConfig>>;
+  /** As the board last reported them. */
   values?: Record<string, number>;
 }
 
-/** Storage entries as the app would have saved them. */
-export function savedEntries(boards: BoardSeed[], settings: Partial<AppSettings> = {}): [string, string][] {
+export function savedData(boards: BoardSeed[], settings: Partial<AppSettings> = {}): SavedData {
+  const data = { ...emptyData(), settings: { ...DEFAULT_SETTINGS, bluetoothExplained: true, ...settings } };
   const anHourAgo = Date.now() - 3_600_000;
-  const entries = boards.map(({ pins = {}, values = {}, ...overrides }, index): [string, string] => {
+  boards.forEach(({ pins = {}, values = {}, ...overrides }, index) => {
     const createdAt = new Date(anHourAgo + index).toISOString();
     const profile: BoardProfile = {
       id: `board-${index + 1}`,
@@ -22,22 +29,29 @@ export function savedEntries(boards: BoardSeed[], settings: Partial<AppSettings>
       moduleFamily: 'HM10',
       autoConnect: true,
       abilities: null,
+      areOutputsHalted: false,
       lastConnectedAt: null,
       createdAt,
       ...overrides,
     };
-    const states = Object.entries(values).map(([pinKey, value]) => [
-      pinKey,
-      { pinId: pinIdOf(profile.id, pinKey), value, confirmed: true, updatedAt: createdAt },
-    ]);
     const configs = defaultPins(profile).map((pin) => ({ ...pin, ...pins[pin.pinKey] }));
-    return [
-      BOARD_PREFIX + profile.id,
-      encodeBoard({ profile, pins: byPinKey(configs), states: Object.fromEntries(states) }),
-    ];
+    const states = configs.flatMap((pin) => {
+      const value = values[pin.pinKey];
+      if (value === undefined) return [];
+      return [
+        [pin.pinKey, { ...afterReport(pin, blankMemory(pin), value), pinId: pin.id, updatedAt: createdAt }],
+      ];
+    });
+    data.boards[profile.id] = profile;
+    data.pins[profile.id] = byPinKey(configs);
+    data.pinStates[profile.id] = Object.fromEntries(states);
   });
-  return [
-    ...entries,
-    [SETTINGS_KEY, encodeSettings({ ...DEFAULT_SETTINGS, bluetoothExplained: true, ...settings })],
-  ];
+  return data;
+}
+
+/** Storage entries as the app would have saved them. */
+export function savedEntries(boards: BoardSeed[], settings?: Partial<AppSettings>): [string, string][] {
+  const data = savedData(boards, settings);
+  const keys = [...Object.keys(data.boards).map((id) => BOARD_PREFIX + id), SETTINGS_KEY];
+  return keys.map((key) => [key, recordOf(key, data) ?? '']);
 }

@@ -1,4 +1,5 @@
-import type { DisplayType, ModuleFamily, PinMode } from '../model/types';
+import { has } from '../model/abilities';
+import type { Abilities, DisplayType, ModuleFamily, PinMode } from '../model/types';
 import type { Heard, Problem } from '../services/connection/machine';
 import type { ChooserProblem, ScanProblem } from '../services/transport/types';
 
@@ -103,10 +104,18 @@ export const NO_SKETCH: Record<Heard, Explanation> = {
   garbage: noSketch(
     'Only garbage came from the board, so the baud rate is wrong. Set BAUD_RATE in the sketch to the module’s, often 9600 or 115200, and upload it again.',
   ),
+  strangeSketch: {
+    title: 'Sketch not understood',
+    advice:
+      'The board answers, but not in a way that this app knows. Update the app, or upload the sketch that it carries.',
+  },
   text: noSketch(
     'The board sends text, but not this app’s. Another sketch is running: upload the app’s own.',
   ),
 };
+
+export const unavailableOn = (abilities: Abilities | null) =>
+  `Not available: this board’s sketch ${has(abilities, 'checks') ? 'is too old' : 'knows only the basic commands'}. Upload the app’s own sketch.`;
 
 /** The address, or where iOS or a browser hides it, the start of the id that it gave the module. */
 export const moduleIdOf = ({ address, deviceId }: { address: string | null; deviceId: string }) =>

@@ -1,5 +1,5 @@
 import { catalogueOf, type CataloguePin } from './boards';
-import type { BoardProfile, PinConfig, PinMode, PinSetup, Remembered } from './types';
+import type { BoardProfile, PinConfig, PinMode, PinSetup } from './types';
 
 export const ANALOG_MAX = 1023;
 
@@ -18,7 +18,7 @@ export type PinSwitch = 'pullUp' | 'activeLow' | 'failSafe';
 export const SWITCHES_IN_MODE: Record<PinMode, PinSwitch[]> = {
   OUTPUT: ['activeLow', 'failSafe'],
   PWM: ['failSafe'],
-  SERVO: [],
+  SERVO: ['failSafe'],
   INPUT: ['pullUp', 'activeLow'],
   ANALOG: [],
 };
@@ -86,8 +86,13 @@ export const inOrder = (pins: Record<string, PinConfig> = {}) =>
 export const changesMeaning = (before: Polarity, after: Polarity) =>
   before.mode !== after.mode || offValueOf(before) !== offValueOf(after);
 
-/** Off, as an unconfirmed request, so that it is written even with restore switched off. */
-export function freshStartOf(pin: Polarity): Remembered | undefined {
-  const value = offValueOf(pin);
-  return value === null ? undefined : { value, confirmed: false };
+/** The pin as it is saved: an option that its mode lacks is dropped. */
+export function editedPin(before: PinConfig, edits: Partial<PinConfig>): PinConfig {
+  const edited = { ...before, ...edits };
+  const kept = SWITCHES_IN_MODE[edited.mode].map((name) => [name, edited[name]]);
+  return { ...edited, ...SWITCHES_OFF, ...Object.fromEntries(kept) };
 }
+
+/** Names in a sentence, cut short if there are many. */
+export const listOf = (names: string[]) =>
+  names.length > 6 ? `${names.slice(0, 5).join(', ')} and ${names.length - 5} more` : names.join(', ');

@@ -2,7 +2,13 @@ export const BOARD_TYPES = ['UNO', 'MEGA', 'LEONARDO', 'NANO', 'PRO'] as const;
 export const MODULE_FAMILIES = ['HM10', 'NORDIC_UART', 'REDBEAR'] as const;
 export const PIN_MODES = ['OUTPUT', 'PWM', 'SERVO', 'INPUT', 'ANALOG'] as const;
 export const DISPLAY_TYPES = ['CHART', 'GAUGE', 'METER'] as const;
+/** What a sketch can do beyond the basic lines. `checks` brings confirmations, pushes, pull-ups and the fail-safe. */
+export const FEATURES = ['checks', 'servoFailSafe'] as const;
+/** Why an output holds something other than its last gesture asked for. */
+export const REASONS = ['failSafe', 'notCarriedOut', 'changedOnBoard'] as const;
 
+export type Feature = (typeof FEATURES)[number];
+export type Reason = (typeof REASONS)[number];
 export type BoardType = (typeof BOARD_TYPES)[number];
 export type ModuleFamily = (typeof MODULE_FAMILIES)[number];
 export type PinMode = (typeof PIN_MODES)[number];
@@ -10,8 +16,7 @@ export type DisplayType = (typeof DISPLAY_TYPES)[number];
 
 /** What a board's sketch says about itself. */
 export interface Abilities {
-  /** False for a board that knows only H, M, W and R: no confirmations, pull-ups or fail-safe. */
-  checked: boolean;
+  features: Feature[];
   lowVoltage: boolean;
   radioPins: string[];
 }
@@ -28,6 +33,8 @@ export interface BoardProfile {
   autoConnect: boolean;
   /** As of the last connection. */
   abilities: Abilities | null;
+  /** The board kept resetting, so its outputs stay undriven until the user says otherwise. */
+  areOutputsHalted: boolean;
   lastConnectedAt: string | null;
   createdAt: string;
 }
@@ -54,32 +61,50 @@ export interface PinConfig extends PinSetup {
   windowSize: number;
 }
 
-/** Values are electrical throughout: an active-low relay that is off holds 1. */
-export interface Remembered {
-  value: number;
-  /** False while the board may hold another value, as after a request that it has not confirmed. */
-  confirmed: boolean;
+/** What is remembered of a pin, by the rules in memory.ts. Values are electrical: an active-low relay that is off holds 1. */
+export interface PinMemory {
+  /** What the board last said. Null if the pin was not driven, or has never been seen. */
+  reported: number | null;
+  /** What a restore asks for. Null if the pin must be read instead. */
+  wanted: number | null;
+  /** The latest request, for as long as the board has not confirmed it. */
+  asked: number | null;
+  /** The board has confirmed that it holds the fail-safe. */
+  hasFailSafe: boolean;
+  /** A saved setting has not reached the board yet. */
+  isEditPending: boolean;
+  reason: Reason | null;
 }
 
-export interface PinState extends Remembered {
+export interface PinState extends PinMemory {
   pinId: string;
-  updatedAt: string;
+  /** When the board last showed the pin. */
+  updatedAt: string | null;
 }
 
+/** Only `pending` shows a value that is asked for. Every other status shows the one last reported. */
 export type PinStatus =
   /** Connected, but the pin has not been read yet. */
   | 'waiting'
+  | 'restoring'
   | 'pending'
   | 'confirmed'
   /** Written to a board that cannot confirm it. */
   | 'sent'
+  /** Shows no value at all. */
   | 'unknown'
   | 'undriven'
-  | 'refused';
+  | 'refused'
+  /** Connected, but the board has stopped answering. */
+  | 'silent'
+  | 'offline'
+  /** Offline, with a request still open, so the pin may differ. */
+  | 'unconfirmed';
 
 export interface PinView {
   value: number | null;
   status: PinStatus;
+  reason: Reason | null;
 }
 
 export interface AnalogSample {

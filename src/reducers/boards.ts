@@ -7,6 +7,7 @@ import {
   boardEdited,
   boardGreeted,
   boardLeft,
+  haltChanged,
   moduleChosenAgain,
   moduleReached,
 } from './events';
@@ -26,6 +27,10 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
     .addCase(boardGreeted, (state, { payload: { boardId, abilities, at } }) => {
       const profile = state[boardId];
       if (profile) state[boardId] = { ...profile, abilities, lastConnectedAt: at };
+    })
+    .addCase(haltChanged, (state, { payload: { boardId, areOutputsHalted } }) => {
+      const profile = state[boardId];
+      if (profile) profile.areOutputsHalted = areOutputsHalted;
     })
     .addCase(boardLeft, (state, { payload: { boardId, at } }) => {
       const profile = state[boardId];

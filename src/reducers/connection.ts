@@ -5,13 +5,11 @@ import { IDLE, type Phase } from '../services/connection/machine';
 interface ConnectionSlice {
   boardId: string | null;
   phase: Phase;
-  /** The board kept resetting, so the link has stopped driving its outputs. */
-  outputsHalted: boolean;
   /** Empty unless connected. */
   views: Record<string, PinView>;
 }
 
-const initialState: ConnectionSlice = { boardId: null, phase: IDLE, outputsHalted: false, views: {} };
+const initialState: ConnectionSlice = { boardId: null, phase: IDLE, views: {} };
 
 const slice = createSlice({
   name: 'connection',
@@ -21,14 +19,10 @@ const slice = createSlice({
       ...initialState,
       ...payload,
     }),
-    pinViewChanged(state, { payload }: PayloadAction<{ pinKey: string; view: PinView }>) {
-      state.views[payload.pinKey] = payload.view;
-    },
-    haltChanged(state, { payload }: PayloadAction<boolean>) {
-      state.outputsHalted = payload;
-    },
+    viewsChanged: ({ views }, { payload }: PayloadAction<Record<string, PinView>>) =>
+      void Object.assign(views, payload),
   },
 });
 
-export const { phaseChanged, pinViewChanged, haltChanged } = slice.actions;
+export const { phaseChanged, viewsChanged } = slice.actions;
 export const connection = slice.reducer;

@@ -1,6 +1,6 @@
 // Actions that more than one slice, or a slice and a service, respond to.
 import { createAction } from '@reduxjs/toolkit';
-import type { Abilities, BoardProfile, ModuleFamily, PinConfig, Remembered } from '../model/types';
+import type { Abilities, BoardProfile, ModuleFamily, PinConfig, PinMemory } from '../model/types';
 
 export const boardAdded = createAction<BoardProfile>('boardAdded');
 
@@ -28,10 +28,12 @@ export const boardGreeted = createAction<{
 
 export const boardLeft = createAction<{ boardId: string; at: string }>('boardLeft');
 
-export const pinEdited = createAction<{ before: PinConfig; after: PinConfig; at: string }>('pinEdited');
+export const pinEdited = createAction<{ before: PinConfig; after: PinConfig }>('pinEdited');
 
-export const valuesRemembered = createAction<{
+export const haltChanged = createAction<{ boardId: string; areOutputsHalted: boolean }>('haltChanged');
+
+export const pinsRemembered = createAction<{
   boardId: string;
-  values: Record<string, Remembered>;
-  at: string;
-}>('valuesRemembered');
+  /** Without `seenAt`, a pin keeps its date. */
+  pins: Record<string, { memory: PinMemory; seenAt: string | null }>;
+}>('pinsRemembered');

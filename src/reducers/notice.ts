@@ -7,9 +7,13 @@ interface Notice {
 
 const slice = createSlice({
   name: 'notice',
-  initialState: null as Notice | null,
+  // The count tells a repeat from the notice before it.
+  initialState: null as (Notice & { count: number }) | null,
   reducers: {
-    noticeRaised: (_, { payload }: PayloadAction<Notice>) => payload,
+    noticeRaised: (shown, { payload }: PayloadAction<Notice>) => ({
+      ...payload,
+      count: (shown?.count ?? 0) + 1,
+    }),
     noticeDismissed: () => null,
   },
 });

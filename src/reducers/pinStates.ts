@@ -1,5 +1,6 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { changesMeaning, freshStartOf, pinIdOf } from '../model/pins';
+import { afterChosenAgain, afterEdit, blankMemory } from '../model/memory';
+import { pinIdOf } from '../model/pins';
 import type { SavedData } from '../model/types';
 import {
   allDataDeleted,
@@ -8,27 +9,34 @@ import {
   boardEdited,
   moduleChosenAgain,
   pinEdited,
-  valuesRemembered,
+  pinsRemembered,
 } from './events';
 
 export const pinStates = createReducer<SavedData['pinStates']>({}, (builder) =>
   builder
     .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = {}))
-    .addCase(moduleChosenAgain, (state, { payload }) => void (state[payload.boardId] = {}))
-    .addCase(valuesRemembered, (state, { payload: { boardId, values, at } }) => {
+    .addCase(moduleChosenAgain, (state, { payload }) => {
+      for (const pin of Object.values(state[payload.boardId] ?? {}))
+        Object.assign(pin, afterChosenAgain(pin));
+    })
+    .addCase(pinsRemembered, (state, { payload: { boardId, pins } }) => {
       const states = state[boardId];
       if (!states) return;
-      for (const [pinKey, remembered] of Object.entries(values)) {
-        states[pinKey] = { ...remembered, pinId: pinIdOf(boardId, pinKey), updatedAt: at };
+      for (const [pinKey, { memory, seenAt }] of Object.entries(pins)) {
+        const updatedAt = seenAt ?? states[pinKey]?.updatedAt ?? null;
+        states[pinKey] = { ...memory, pinId: pinIdOf(boardId, pinKey), updatedAt };
       }
     })
-    .addCase(pinEdited, (state, { payload: { before, after, at } }) => {
+    .addCase(pinEdited, (state, { payload: { before, after } }) => {
       const states = state[after.boardId];
-      const start = freshStartOf(after);
-      const mustStartOff = after.failSafe && states?.[after.pinKey]?.value !== start?.value;
-      if (!states || !(changesMeaning(before, after) || mustStartOff)) return;
-      if (start) states[after.pinKey] = { ...start, pinId: after.id, updatedAt: at };
-      else delete states[after.pinKey];
+      if (!states) return;
+      const last = states[after.pinKey];
+      const updatedAt = (before.mode === after.mode && last?.updatedAt) || null;
+      states[after.pinKey] = {
+        ...afterEdit(before, after, last ?? blankMemory(before)),
+        pinId: after.id,
+        updatedAt,
+      };
     })
     .addCase(boardEdited, (state, { payload: { profile, forgotten } }) => {
       for (const pinKey of forgotten) delete state[profile.id]?.[pinKey];

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { offlineView } from '../model/memory';
 import { inOrder } from '../model/pins';
-import type { ConnectionState } from '../model/types';
+import type { ConnectionState, PinConfig, PinView } from '../model/types';
 import { connectionStateOf, IDLE } from '../services/connection/machine';
 import type { RootState } from '.';
 
@@ -28,12 +29,17 @@ export function selectConnectionState(state: RootState, boardId: string): Connec
   return phase.name === 'idle' && state.scan.status === 'scanning' ? 'SCANNING' : connectionStateOf(phase);
 }
 
-export const selectView = ({ connection }: RootState, boardId: string, pinKey: string) =>
-  connection.boardId === boardId ? connection.views[pinKey] : undefined;
+export const selectPinState = (state: RootState, { boardId, pinKey }: PinConfig) =>
+  state.pinStates[boardId]?.[pinKey];
+
+/** What the pin's tile shows, connected or not. Compare it field by field. */
+export function selectView(state: RootState, pin: PinConfig): PinView {
+  const { boardId, views } = state.connection;
+  return (boardId === pin.boardId && views[pin.pinKey]) || offlineView(pin, selectPinState(state, pin));
+}
 
 export const selectIsRadioPin = (state: RootState, boardId: string, pinKey: string) =>
   state.boards[boardId]?.abilities?.radioPins.includes(pinKey) ?? false;
 
-/** False only for a board known to speak nothing but the basic lines. */
-export const selectHonoursOptions = (state: RootState, boardId: string) =>
-  state.boards[boardId]?.abilities?.checked ?? true;
+export const selectAbilities = (state: RootState, boardId: string) =>
+  state.boards[boardId]?.abilities ?? null;

@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { pinsAfterChange } from '../model/boardChange';
 import type { PinEdits } from '../model/fields';
-import { SWITCHES_IN_MODE, SWITCHES_OFF } from '../model/pins';
+import { editedPin } from '../model/pins';
 import type { BoardProfile, PinConfig } from '../model/types';
 import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited } from '../reducers/events';
 import { selectPhase, selectPins } from '../reducers/selectors';
@@ -20,6 +20,7 @@ export const addBoard =
         ...edits,
         id,
         abilities: null,
+        areOutputsHalted: false,
         lastConnectedAt: null,
         createdAt: timestamp(),
       }),
@@ -64,8 +65,5 @@ export const editPin =
   ({ boardId, pinKey }: PinConfig, edits: PinEdits): Thunk =>
   (dispatch, getState) => {
     const before = getState().pins[boardId]?.[pinKey];
-    if (!before) return;
-    const switches = Object.fromEntries(SWITCHES_IN_MODE[edits.mode].map((name) => [name, edits[name]]));
-    const after = { ...before, ...edits, ...SWITCHES_OFF, ...switches };
-    dispatch(pinEdited({ before, after, at: timestamp() }));
+    if (before) dispatch(pinEdited({ before, after: editedPin(before, edits) }));
   };

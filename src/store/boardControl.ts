@@ -1,6 +1,6 @@
 import type { BoardProfile } from '../model/types';
-import { haltChanged, phaseChanged } from '../reducers/connection';
-import { moduleChosenAgain } from '../reducers/events';
+import { phaseChanged } from '../reducers/connection';
+import { haltChanged, moduleChosenAgain } from '../reducers/events';
 import { selectBoards, selectIsLoaded } from '../reducers/selectors';
 import { Connection } from '../services/connection/connection';
 import { isAttempt, type Presence, type Problem } from '../services/connection/machine';
@@ -15,7 +15,6 @@ const LONGEST_PROMPT_MS = 35_000;
 interface Current {
   boardId: string;
   connection: Connection;
-  feed: BoardFeed;
   /** The parts of the store that the link was last told of. */
   told: unknown[];
 }
@@ -34,7 +33,7 @@ export class BoardControl {
   private promptedAt = -Infinity;
 
   constructor(
-    private readonly environment: Environment,
+    private readonly environment: Pick<Environment, 'transport' | 'chooser' | 'clock'>,
     private readonly store: StoreAccess,
     private readonly samples: Samples,
   ) {
@@ -73,11 +72,11 @@ export class BoardControl {
     this.release();
     this.userDisconnected = false;
     this.samples.keepOnly((pinId) => pinId.startsWith(boardId));
-    const isChosenAgain = this.noteChoice(profile);
+    this.noteChoice(profile);
     this.diagnostics = this.diagnosticsOf(boardId);
-    const feed = new BoardFeed(profile, this.store, clock, this.samples, this.diagnostics, isChosenAgain);
+    const feed = new BoardFeed(profile, this.store, clock, this.samples, this.diagnostics);
     const connection = new Connection(transport, clock, feed.source, this.presence);
-    this.current = { boardId, connection, feed, told: [] };
+    this.current = { boardId, connection, told: [] };
     connection.open();
   }
 
@@ -115,22 +114,20 @@ export class BoardControl {
   }
 
   resumeOutputs(): void {
-    this.store.dispatch(haltChanged(false));
-    this.current?.connection.resumeOutputs();
+    if (!this.current) return;
+    this.store.dispatch(haltChanged({ boardId: this.current.boardId, areOutputsHalted: false }));
+    this.current.connection.resumeOutputs();
   }
 
   setPresence(presence: Presence): void {
-    const { current } = this;
     if (presence === this.presence) return;
     const isReturn = this.presence === 'background';
     this.presence = presence;
     const now = this.environment.clock.now();
     if (presence === 'background') {
       this.promptedAt = isAttempt(this.store.getState().connection.phase) ? now : -Infinity;
-      current?.feed.stopKeeping();
     }
-    if (isReturn) current?.feed.startKeeping();
-    current?.connection.setPresence(presence);
+    this.current?.connection.setPresence(presence);
     if (isReturn && now - this.promptedAt > LONGEST_PROMPT_MS) this.autoConnect();
   }
 
@@ -145,12 +142,10 @@ export class BoardControl {
     current.connection.refreshConfig();
   }
 
-  /** True the first time that a board from an earlier page has its module again, whichever screen chose it. */
-  private noteChoice({ id, deviceId, lastConnectedAt }: BoardProfile): boolean {
-    if (!this.environment.chooser?.hasChosen(deviceId) || this.chosen.has(id)) return false;
+  /** Once for a board from an earlier page, when it has its module again, whichever screen chose it. */
+  private noteChoice({ id, deviceId, lastConnectedAt }: BoardProfile): void {
+    if (!this.environment.chooser?.hasChosen(deviceId) || this.chosen.has(id)) return;
     this.chosen.add(id);
-    if (lastConnectedAt === null) return false;
-    this.store.dispatch(moduleChosenAgain({ boardId: id, deviceId }));
-    return true;
+    if (lastConnectedAt !== null) this.store.dispatch(moduleChosenAgain({ boardId: id, deviceId }));
   }
 }

@@ -1,18 +1,22 @@
+import { afterFailSafe, afterReset, blankMemory, mayBeOn } from '../model/memory';
 import { isWritable, pinIdOf } from '../model/pins';
-import type { BoardProfile, Remembered } from '../model/types';
-import { haltChanged, phaseChanged, pinViewChanged } from '../reducers/connection';
-import { boardGreeted, boardLeft, moduleReached, valuesRemembered } from '../reducers/events';
+import type { BoardProfile, PinMemory, PinSetup } from '../model/types';
+import { phaseChanged, viewsChanged } from '../reducers/connection';
+import { boardGreeted, boardLeft, haltChanged, moduleReached, pinsRemembered } from '../reducers/events';
 import { noticeRaised } from '../reducers/notice';
-import { selectPins } from '../reducers/selectors';
+import { selectPhase, selectPins } from '../reducers/selectors';
 import { Alarm, type Clock } from '../services/clock';
-import type { BoardSource } from '../services/connection/connection';
+import type { BoardSource, Reset } from '../services/connection/connection';
 import type { Phase } from '../services/connection/machine';
 import type { Diagnostics } from '../services/diagnostics/diagnostics';
+import type { Remembered } from '../services/link/publisher';
 import type { Samples } from '../services/samples';
+import { reasonNotice } from './reasonNotice';
 import { timestamp } from './timestamp';
 import type { StoreAccess } from './types';
 
-const KEEP_READINGS_EVERY_MS = 5000;
+// By then the board has closed its session, whatever was still on its way.
+const FAIL_SAFE_MS = 1000;
 // An error that has been quiet this long is news again.
 const REPEAT_ERROR_MS = 10_000;
 
@@ -20,7 +24,7 @@ const REPEAT_ERROR_MS = 10_000;
 export class BoardFeed {
   readonly source: BoardSource;
   private readonly boardId: string;
-  private readonly keeping: Alarm;
+  private readonly failSafe: Alarm;
   private readonly errorsHeardAt = new Map<string, number>();
 
   constructor(
@@ -29,91 +33,102 @@ export class BoardFeed {
     private readonly clock: Clock,
     samples: Samples,
     private readonly diagnostics: Diagnostics,
-    isChosenAgain: boolean,
   ) {
     this.boardId = boardId;
-    this.keeping = new Alarm(clock);
+    this.failSafe = new Alarm(clock);
+    const profile = () => store.getState().boards[boardId];
     this.source = {
       deviceId,
       boardType,
-      knownToCheck: () => store.getState().boards[boardId]?.abilities?.checked ?? false,
+      lastAbilities: () => profile()?.abilities ?? null,
       config: () => ({
         ...store.getState().settings,
-        isChosenAgain,
-        pins: selectPins(store.getState(), boardId),
+        pins: this.pins,
+        areOutputsHalted: profile()?.areOutputsHalted ?? false,
       }),
-      remembered: () => store.getState().pinStates[boardId] ?? {},
+      memoryOf: (setup) => this.memoryOf(setup),
       onModule: (moduleFamily) => store.dispatch(moduleReached({ boardId, moduleFamily })),
       onPhase: (phase) => this.onPhase(phase),
-      onView: (pinKey, view) => store.dispatch(pinViewChanged({ pinKey, view })),
+      onViews: (views) => store.dispatch(viewsChanged(views)),
       onSample: (pinKey, value) => {
         const pinId = pinIdOf(boardId, pinKey);
         samples.of(pinId).add({ pinId, value, t: Date.now() });
       },
-      onRemember: (pinKey, remembered) => this.remember({ [pinKey]: remembered }),
-      onRefusal: (pinKey, text) => this.raise(`${pinKey}: ${text}`),
-      onBoardError: (text) => this.raise(text),
+      onRemember: (pins) => this.remember(pins),
+      onRefusal: (pinKey, text) => this.raiseError(`${pinKey}: ${text}`),
+      onBoardError: (text) => this.raiseError(text),
       onRoundTrip: (ms) => diagnostics.addRoundTrip(ms),
       onRetry: () => diagnostics.retries++,
-      onReset: (isHalted) => {
-        diagnostics.resets++;
-        if (isHalted) store.dispatch(haltChanged(true));
-        else this.raise('The board restarted.');
-      },
+      onReset: (reset) => this.onReset(reset),
     };
   }
 
-  /** Remembers the readings every few seconds while connected. */
-  startKeeping(): void {
-    if (this.store.getState().connection.phase.name !== 'connected') return;
-    this.keeping.set(KEEP_READINGS_EVERY_MS, () => {
-      this.keepReadings();
-      this.startKeeping();
-    });
+  private get pins() {
+    return selectPins(this.store.getState(), this.boardId);
   }
 
-  /** Remembers them once more. After this the views grow old, and must not be dated again. */
-  stopKeeping(): void {
-    if (!this.keeping.isSet) return;
-    this.keeping.clear();
-    this.keepReadings();
-    this.store.dispatch(boardLeft({ boardId: this.boardId, at: timestamp() }));
+  private get isConnected(): boolean {
+    return selectPhase(this.store.getState(), this.boardId).name === 'connected';
+  }
+
+  private memoryOf(setup: PinSetup): PinMemory {
+    return this.store.getState().pinStates[this.boardId]?.[setup.pinKey] ?? blankMemory(setup);
   }
 
   private onPhase(phase: Phase): void {
-    const { boardId, store } = this;
+    const { boardId, store, isConnected: wasConnected } = this;
     this.diagnostics.log.isConnected = phase.name === 'connected';
-    this.stopKeeping();
     store.dispatch(phaseChanged({ boardId, phase }));
-    if (phase.name !== 'connected') return;
-    const wasLowVoltage = store.getState().boards[boardId]?.abilities?.lowVoltage ?? false;
-    store.dispatch(boardGreeted({ boardId, abilities: phase.abilities, wasLowVoltage, at: timestamp() }));
-    this.startKeeping();
-  }
-
-  private keepReadings(): void {
-    const state = this.store.getState();
-    const values: Record<string, Remembered> = {};
-    for (const { pinKey, mode, visible } of selectPins(state, this.boardId)) {
-      const view = state.connection.views[pinKey];
-      const kept = state.pinStates[this.boardId]?.[pinKey];
-      if (!view || view.value === null || (view.status !== 'confirmed' && view.status !== 'sent')) continue;
-      // The link alone decides what an output remembers; here it only gets a newer date.
-      const isCurrent = isWritable(mode) ? kept?.confirmed && kept.value === view.value : visible;
-      if (isCurrent) values[pinKey] = { value: view.value, confirmed: true };
+    if (phase.name === 'connected') {
+      const wasLowVoltage = store.getState().boards[boardId]?.abilities?.lowVoltage ?? false;
+      store.dispatch(boardGreeted({ boardId, abilities: phase.abilities, wasLowVoltage, at: timestamp() }));
+    } else if (wasConnected) {
+      store.dispatch(boardLeft({ boardId, at: timestamp() }));
+      if (this.pins.some((pin) => afterFailSafe(pin, this.memoryOf(pin)).reason === 'failSafe'))
+        this.failSafe.set(FAIL_SAFE_MS, () => this.isConnected || this.apply(afterFailSafe));
     }
-    this.remember(values);
   }
 
-  private remember(values: Record<string, Remembered>): void {
-    this.store.dispatch(valuesRemembered({ boardId: this.boardId, values, at: timestamp() }));
+  private onReset({ wasInUse, isOneTooMany }: Reset): void {
+    const hadOutputOn = this.pins.some((pin) => isWritable(pin.mode) && mayBeOn(pin, this.memoryOf(pin)));
+    this.apply(afterReset);
+    if (wasInUse) this.diagnostics.resets++;
+    if (isOneTooMany) this.store.dispatch(haltChanged({ boardId: this.boardId, areOutputsHalted: true }));
+    else if (wasInUse || hadOutputOn) this.raise('The board restarted.');
   }
 
-  private raise(text: string): void {
+  private apply(rule: (setup: PinSetup, memory: PinMemory) => PinMemory): void {
+    const changed = this.pins.flatMap((pin) => {
+      const [before, memory] = [this.memoryOf(pin), rule(pin, this.memoryOf(pin))];
+      return memory === before ? [] : [[pin.pinKey, { memory, seenMsAgo: null }]];
+    });
+    this.remember(Object.fromEntries(changed));
+  }
+
+  private remember(pins: Record<string, Remembered>): void {
+    const notice = reasonNotice(
+      this.pins.flatMap((pin) => {
+        const reason = pins[pin.pinKey]?.memory.reason;
+        return reason && reason !== this.memoryOf(pin).reason ? [{ label: pin.label, reason }] : [];
+      }),
+    );
+    const dated = Object.entries(pins).map(([pinKey, { memory, seenMsAgo }]) => [
+      pinKey,
+      { memory, seenAt: seenMsAgo === null ? null : timestamp(seenMsAgo) },
+    ]);
+    this.store.dispatch(pinsRemembered({ boardId: this.boardId, pins: Object.fromEntries(dated) }));
+    if (notice) this.raise(notice);
+  }
+
+  private raiseError(text: string): void {
     const now = this.clock.now();
     for (const [known, at] of this.errorsHeardAt)
       if (now - at > REPEAT_ERROR_MS) this.errorsHeardAt.delete(known);
-    if (!this.errorsHeardAt.has(text)) this.store.dispatch(noticeRaised({ text, tone: 'error' }));
+    if (!this.errorsHeardAt.has(text)) this.raise(text);
     this.errorsHeardAt.set(text, now);
+  }
+
+  private raise(text: string): void {
+    this.store.dispatch(noticeRaised({ text, tone: 'error' }));
   }
 }

@@ -160,7 +160,7 @@ test('an E line raises a toast with its text, and its repeats raise no second on
 
 test('options that a basic board cannot honour are disabled, with the reason', async () => {
   const app = new TestApp();
-  addFake(app, 'a', { specLinesOnly: true });
+  addFake(app, 'a', { isBasic: true });
   await app.launch([{ deviceId: 'a' }]);
   await app.press(/^Board 1/);
   await app.settle();

@@ -60,13 +60,13 @@ test('a board reset does not restart a marked pin', async () => {
 
 test('the background trips it at once, is not taken for silence, and the return brings the screen up to date', async () => {
   const link = await running();
-  link.app.connection.setPresence('background');
+  link.app.setPresence('background');
   await link.run(100);
   expect(drives(link)).toEqual(TRIPPED);
   expect(link.clock.appTimerCount).toBe(0);
   link.chip.apply('D2', 1);
   await link.run(4000);
-  link.app.connection.setPresence('active');
+  link.app.setPresence('active');
   await expectToStayTripped(link);
   expect(link.app.views.D2.value).toBe(1);
   expect(link.phone.connectStarts).toHaveLength(1);
@@ -76,11 +76,11 @@ test('marking a pin that is on leaves it on, and it is remembered as off', async
   const link = await settled(linkToSketch({ remembered: { D13: 1 } }));
   link.app.change('D13', { failSafe: true });
   await link.run(1500);
-  expect([link.chip.drive('D13'), link.app.views.D13.value, link.app.remembered.D13.value]).toEqual([
+  expect([link.chip.drive('D13'), link.app.views.D13.value, link.app.memoryOf('D13').wanted]).toEqual([
     'high',
     1,
     0,
   ]);
   link.app.change('D13', { failSafe: false });
-  expect(link.app.remembered.D13.value).toBe(1);
+  expect(link.app.memoryOf('D13').wanted).toBe(1);
 });

@@ -127,7 +127,8 @@ describe.each(Object.keys(INTO_PHASE))('while %s', (name) => {
 
   async function expectNothingLeft(link) {
     const writes = link.phone.writes.length;
-    await link.run(20);
+    // Long enough for the goodbye to leave.
+    await link.run(200);
     expect([link.clock.appTimerCount, link.phone.openSubscriptions, link.module.isConnected]).toEqual([
       0,
       0,
@@ -139,7 +140,7 @@ describe.each(Object.keys(INTO_PHASE))('while %s', (name) => {
 
   test('closing leaves no timer, listener or command behind', async () => {
     const link = await reach();
-    link.app.connection.close();
+    link.app.disconnect();
     await expectNothingLeft(link);
     expect([link.app.transport.lines.count, link.app.transport.events.count]).toEqual([0, 0]);
   });
@@ -159,11 +160,11 @@ describe.each(Object.keys(INTO_PHASE))('while %s', (name) => {
 
 test('a link that drops in the background waits for the foreground', async () => {
   const link = await settled(linkToFake());
-  link.app.connection.setPresence('background');
+  link.app.setPresence('background');
   link.module.dropLink();
   await link.run(60_000);
   expect([link.app.phase.name, link.phone.connectStarts.length]).toEqual(['parked', 1]);
-  link.app.connection.setPresence('active');
+  link.app.setPresence('active');
   await link.settle();
 });
 

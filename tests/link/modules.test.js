@@ -73,14 +73,14 @@ describe.each([
     await switchAndRead(link);
     expect(link.board.port.violations).toEqual([]);
     expect(link.board.port.notReadyCount).toBeGreaterThan(50);
-    expect(link.app.phase.abilities).toEqual({ checked: true, lowVoltage, radioPins });
+    expect(link.app.phase.abilities).toMatchObject({ lowVoltage, radioPins });
     expect(link.sent.filter((line) => radioPins.includes(line.split(',')[1]))).toEqual([]);
   });
 });
 
 test('field case 12: a Feather refuses M,D8,O, bare or checked, and the radio keeps its pin', async () => {
   const link = linkToSketch({ build: 'feather' });
-  link.app.connection.close();
+  link.app.disconnect();
   await link.run(1100);
   const { port } = link.board;
   port.takeFromBoard(Infinity);

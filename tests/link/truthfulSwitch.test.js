@@ -8,11 +8,11 @@ const lose = (link, pattern) => (link.module.tamper = (packet) => (pattern.test(
 test('a switch moves at once, and is remembered only when the board has confirmed it', async () => {
   const link = await settled(linkToSketch());
   link.tap('D13', 1);
-  expect(link.app.views.D13).toEqual({ value: 1, status: 'pending' });
-  expect(link.app.remembered.D13).toEqual({ value: 0, confirmed: false });
+  expect(link.app.views.D13).toMatchObject({ value: 1, status: 'pending' });
+  expect(link.app.memoryOf('D13')).toMatchObject({ wanted: 0, reported: 0, asked: 1 });
   await link.settle();
   expect(link.chip.drive('D13')).toBe('high');
-  expect(link.app.remembered.D13).toEqual({ value: 1, confirmed: true });
+  expect(link.app.memoryOf('D13')).toMatchObject({ reported: 1, wanted: 1, asked: null });
 });
 
 test('a lost write is retried', async () => {
@@ -37,7 +37,7 @@ test('a request for on turns unknown at 2 s, is given up, and the board’s repo
   await link.run(100);
   link.block(null);
   await link.settle();
-  expect(link.app.views.D13).toEqual({ value: 0, status: 'confirmed' });
+  expect(link.app.views.D13).toMatchObject({ value: 0, status: 'confirmed' });
   expect(link.drivesOf('D13')).toEqual(['low']);
 });
 
@@ -45,7 +45,7 @@ test('a request for off is remembered at once, and still retried after 2 s', asy
   const link = await settled(linkToSketch({ remembered: { D13: 1 } }));
   lose(link, /W,/);
   link.tap('D13', 0);
-  expect(link.app.remembered.D13).toEqual({ value: 0, confirmed: false });
+  expect(link.app.memoryOf('D13')).toMatchObject({ wanted: 0, reported: 1, asked: 0 });
   await link.run(2600);
   expect(link.app.views.D13.status).toBe('unknown');
   link.block(null);
@@ -123,7 +123,7 @@ test('a confirmation of an overtaken on neither moves the switch nor is remember
   const seen = [];
   link.tap('D13', 1);
   link.tap('D13', 0);
-  link.app.viewChanges.add(() => seen.push(link.app.views.D13.value, link.app.remembered.D13.value));
+  link.app.viewChanges.add(() => seen.push(link.app.views.D13.value, link.app.memoryOf('D13').wanted));
   await link.until(() => link.chip.drive('D13') === 'high');
   await link.settle();
   expect(new Set(seen)).toEqual(new Set([0]));

@@ -10,7 +10,7 @@ test.each(['android', 'ios'])(
     const markers = [
       'monitorCharacteristicForDevice',
       'Simulated board',
-      'specLinesOnly',
+      'swapBoard',
       'avrInstruction',
       'requestDevice',
       'gattserverdisconnected',

@@ -110,7 +110,8 @@ export class TestApp {
     const isSettled = () => {
       const { phase, views, boardId } = this.state.connection;
       const isOpen = ([pinKey, { status }]) =>
-        this.state.pins[boardId][pinKey].visible && ['waiting', 'pending'].includes(status);
+        this.state.pins[boardId][pinKey].visible &&
+        ['waiting', 'restoring', 'pending', 'silent'].includes(status);
       return phase.name === 'connected' && !Object.entries(views).some(isOpen);
     };
     await this.until(isSettled, limitMs);

@@ -25,7 +25,7 @@ function start(rig, module, boardType, options) {
     until,
     run: (ms) => rig.clock.run(ms),
     settle: (limitMs) => until(() => app.isSettled, limitMs),
-    tap: (pinKey, value) => app.connection.request(pinKey, value),
+    tap: (pinKey, value) => app.request(pinKey, value),
     /** Loses every packet in one direction, or none. */
     block: (blocked) => (module.tamper = (packet, direction) => (direction === blocked ? [] : [packet])),
   };
@@ -48,9 +48,9 @@ export function linkToSketch({ build = 'uno', module, os, ...options } = {}) {
 }
 
 /** The link, connecting to the fake board behind the same module and library. */
-export function linkToFake({ specLinesOnly = false, module, os, ...options } = {}) {
+export function linkToFake({ isBasic = false, module, os, ...options } = {}) {
   const rig = new Rig(os);
-  const fake = Object.assign(new FakeBoard('UNO', rig.clock.boardSide), { specLinesOnly });
+  const fake = Object.assign(new FakeBoard('UNO', rig.clock.boardSide), { isBasic, specLinesOnly: isBasic });
   return { ...start(rig, rig.addModule(new FakePort(fake), module), 'UNO', options), fake };
 }
 

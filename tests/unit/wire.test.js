@@ -41,6 +41,7 @@ test('slow writes go one at a time, in order, in packets of 20 bytes at most', a
       const queue = new WriteQueue(
         (packet) => new Promise((finish) => packets.push(packet) && finishes.push(finish)),
         jest.fn(),
+        jest.fn(),
       );
       sent.forEach((line) => queue.add([line]));
       while (finishes.length > 0) {

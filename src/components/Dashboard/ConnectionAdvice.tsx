@@ -14,13 +14,12 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => selectPhase(state, board.id));
-  const isHalted = useAppSelector(({ connection }) => connection.outputsHalted);
   const traffic = {
     label: 'See traffic',
     onPress: () => navigation.navigate('Diagnostics', { boardId: board.id }),
   };
 
-  if (phase.name === 'connected' && isHalted) {
+  if (phase.name === 'connected' && board.areOutputsHalted) {
     return (
       <DockedCallout
         title="Check the power supply"

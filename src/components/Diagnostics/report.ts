@@ -3,19 +3,24 @@ import { Platform } from 'react-native';
 import { APP_VERSION } from '../../constants/App';
 import { familyTitleOf } from '../../constants/Wording';
 import { BOARDS } from '../../model/boards';
-import type { Abilities, BoardProfile } from '../../model/types';
+import type { Abilities, BoardProfile, Feature } from '../../model/types';
 import { connectionStateOf, type Phase } from '../../services/connection/machine';
 import type { Diagnostics } from '../../services/diagnostics/diagnostics';
 import type { LoggedLine } from '../../services/diagnostics/trafficLog';
 
 export type Fact = [name: string, value: string];
 
+const FEATURE_TITLES: Record<Feature, string> = {
+  checks: 'Checks, pushed inputs, pull-ups, fail-safe',
+  servoFailSafe: 'servo fail-safe',
+};
+
 function sketchOf(abilities: Abilities | null): string {
   if (!abilities) return 'Has not answered yet';
-  if (!abilities.checked) return 'Basic commands only';
-  const { lowVoltage, radioPins } = abilities;
+  if (abilities.features.length === 0) return 'Basic commands only';
+  const { features, lowVoltage, radioPins } = abilities;
   return [
-    'Checks, pushed inputs, pull-ups, fail-safe',
+    ...features.map((feature) => FEATURE_TITLES[feature]),
     lowVoltage && '3.3 V',
     radioPins.length > 0 && `radio on ${radioPins.join(' ')}`,
   ]

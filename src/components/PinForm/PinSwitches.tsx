@@ -1,8 +1,10 @@
 import { Controller } from 'react-hook-form';
+import { unavailableOn } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
+import { honours } from '../../model/abilities';
 import { SWITCHES_IN_MODE, type PinSwitch } from '../../model/pins';
 import type { PinConfig, PinMode } from '../../model/types';
-import { selectHonoursOptions } from '../../reducers/selectors';
+import { selectAbilities } from '../../reducers/selectors';
 import { Section } from '../Common/Section';
 import { SettingSwitch } from '../Common/SettingSwitch';
 import type { PinFormControl } from './formControl';
@@ -18,12 +20,9 @@ const WORDING: Record<PinSwitch, { label: string; hint: string }> = {
   },
   failSafe: {
     label: 'Turn off if the link is lost',
-    hint: 'For motors and heaters. The board turns it off within a second, also when you leave the app.',
+    hint: 'For motors and heaters. The board stops it within a second, also when you leave the app.',
   },
 };
-
-const UNSUPPORTED =
-  'Not available: this board’s sketch knows only the basic commands. Upload the app’s own sketch.';
 
 interface Props {
   control: PinFormControl;
@@ -32,13 +31,12 @@ interface Props {
 }
 
 export function PinSwitches({ control, pin, mode }: Props) {
-  const honoursOptions = useAppSelector((state) => selectHonoursOptions(state, pin.boardId));
+  const abilities = useAppSelector((state) => selectAbilities(state, pin.boardId));
   if (SWITCHES_IN_MODE[mode].length === 0) return null;
   return (
     <Section title="Options">
       {SWITCHES_IN_MODE[mode].map((name) => {
-        // Active low needs nothing from the board.
-        const isAvailable = honoursOptions || name === 'activeLow';
+        const isAvailable = honours(abilities, name, mode);
         return (
           <Controller
             key={name}
@@ -47,7 +45,7 @@ export function PinSwitches({ control, pin, mode }: Props) {
             render={({ field }) => (
               <SettingSwitch
                 label={WORDING[name].label}
-                hint={isAvailable ? WORDING[name].hint : UNSUPPORTED}
+                hint={isAvailable ? WORDING[name].hint : unavailableOn(abilities)}
                 value={field.value}
                 disabled={!isAvailable && !pin[name]}
                 onChange={field.onChange}

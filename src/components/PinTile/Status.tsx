@@ -1,12 +1,16 @@
 import { memo } from 'react';
 import { Colors } from '../../constants/Colors';
 import { useAge } from '../../hooks/useAge';
+import { useAppSelector } from '../../hooks/useStore';
 import { isWritable } from '../../model/pins';
-import type { PinMode, PinState, PinStatus } from '../../model/types';
+import type { PinConfig, PinStatus, PinView, Reason } from '../../model/types';
+import { selectPinState } from '../../reducers/selectors';
 import { Badge, type BadgeProps } from '../Common/Badge';
 
-const BADGES: Record<PinStatus, BadgeProps> = {
+const BADGES: Record<Exclude<PinStatus, 'offline' | 'unconfirmed'>, BadgeProps> = {
   waiting: { icon: 'dots-horizontal', text: 'Reading' },
+  restoring: { icon: 'dots-horizontal', text: 'Restoring' },
+  silent: { icon: 'access-point-off', text: 'No answer', color: Colors.warning },
   pending: { icon: 'progress-clock', text: 'Pending', color: Colors.warning },
   confirmed: { icon: 'check', text: 'Confirmed', color: Colors.onText },
   sent: { icon: 'arrow-right', text: 'Sent' },
@@ -17,12 +21,27 @@ const BADGES: Record<PinStatus, BadgeProps> = {
 
 const LIVE: BadgeProps = { icon: 'access-point', text: 'Live' };
 
-export const LiveStatus = memo(function LiveStatus({ mode, status }: { mode: PinMode; status: PinStatus }) {
-  return <Badge {...(status === 'confirmed' && !isWritable(mode) ? LIVE : BADGES[status])} />;
-});
+const REASONS: Record<Reason, BadgeProps> = {
+  failSafe: { icon: 'shield-check', text: 'Off by fail-safe', color: Colors.warning },
+  notCarriedOut: { icon: 'alert-circle', text: 'Not carried out', color: Colors.warning },
+  changedOnBoard: { icon: 'alert-circle', text: 'Changed elsewhere', color: Colors.warning },
+};
 
-export function OfflineStatus({ last }: { last: PinState | undefined }) {
-  const age = useAge(last?.updatedAt);
-  if (!last) return <Badge icon="link-off" text="No value yet" />;
-  return <Badge icon="history" text={last.confirmed ? `${age}` : `Not confirmed, ${age}`} />;
+interface Props extends Omit<PinView, 'value'> {
+  pin: PinConfig;
 }
+
+function OfflineStatus({ pin, status, reason }: Props) {
+  const age = useAge(useAppSelector((state) => selectPinState(state, pin)?.updatedAt));
+  if (status === 'unconfirmed')
+    return <Badge icon="history" text={age ? `Not confirmed, ${age}` : 'Not confirmed'} />;
+  if (reason === 'failSafe') return <Badge {...REASONS.failSafe} />;
+  return age ? <Badge icon="history" text={age} /> : <Badge icon="link-off" text="No value yet" />;
+}
+
+export const Status = memo(function Status(props: Props) {
+  const { pin, status, reason } = props;
+  if (status === 'offline' || status === 'unconfirmed') return <OfflineStatus {...props} />;
+  if (reason && (status === 'confirmed' || status === 'undriven')) return <Badge {...REASONS[reason]} />;
+  return <Badge {...(status === 'confirmed' && !isWritable(pin.mode) ? LIVE : BADGES[status])} />;
+});

@@ -5,24 +5,17 @@ import { Space, Surfaces } from '../../constants/Layout';
 import { MODE_TITLES, spokenNameOf } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import type { PinConfig } from '../../model/types';
-import { selectHonoursOptions, selectIsRadioPin } from '../../reducers/selectors';
+import { selectIsRadioPin } from '../../reducers/selectors';
 import { IconAction } from '../Common/Actions';
 import { Badge } from '../Common/Badge';
 import { Words } from '../Common/Words';
 import { PinControl } from './PinControl';
-
-function optionsText({ pullUp, activeLow, failSafe }: PinConfig, areHonoured: boolean): string {
-  const honoured = (name: string) => (areHonoured ? name : `No ${name.toLowerCase()} on this sketch`);
-  return [pullUp && honoured('Pull-up'), activeLow && 'Active low', failSafe && honoured('Fail-safe')]
-    .filter(Boolean)
-    .join(' · ');
-}
+import { PinOptions } from './PinOptions';
 
 export const PinTile = memo(function PinTile({ pin }: { pin: PinConfig }) {
   const navigation = useNavigation();
   const { boardId, pinKey } = pin;
   const isTaken = useAppSelector((state) => selectIsRadioPin(state, boardId, pinKey));
-  const options = useAppSelector((state) => optionsText(pin, selectHonoursOptions(state, boardId)));
   return (
     <View testID={`tile-${pinKey}`} style={[Surfaces.tile, Surfaces.fill]}>
       <View style={styles.top}>
@@ -38,7 +31,7 @@ export const PinTile = memo(function PinTile({ pin }: { pin: PinConfig }) {
       <View style={styles.body}>
         <View>
           <Words kind="code">{`${pinKey} · ${isTaken ? 'Radio' : MODE_TITLES[pin.mode]}`}</Words>
-          {options !== '' && <Words kind="note">{options}</Words>}
+          <PinOptions pin={pin} />
         </View>
         {/* The key ends a press or a drag when the list hands this tile to another pin. */}
         {isTaken ? (

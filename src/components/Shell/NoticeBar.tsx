@@ -18,7 +18,7 @@ export function NoticeBar() {
   const isError = notice.tone === 'error';
   return (
     <Portal>
-      <Snackbar key={notice.text} visible duration={SHOWN_MS} onDismiss={dismiss}>
+      <Snackbar key={notice.count} visible duration={SHOWN_MS} onDismiss={dismiss}>
         <View style={[Surfaces.row, styles.content]}>
           <Icon
             name={isError ? 'alert-circle' : 'check-circle'}

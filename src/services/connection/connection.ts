@@ -1,8 +1,9 @@
+import { has } from '../../model/abilities';
 import { isSameChip } from '../../model/boards';
-import type { BoardType, ModuleFamily, Remembered } from '../../model/types';
+import type { Abilities, BoardType, ModuleFamily } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { startHandshake, type Greeting } from '../link/handshake';
-import { Link, type LinkConfig, type LinkListener } from '../link/link';
+import { Link, type LinkOwner } from '../link/link';
 import { ResetWatch } from '../link/resetWatch';
 import type { Transport } from '../transport/types';
 import {
@@ -17,13 +18,21 @@ import {
   type Presence,
 } from './machine';
 
-/** One saved board, as the connection needs it. The functions give its present state. */
-export interface BoardSource extends Omit<LinkListener, 'onLost'> {
+// Readings change all the time, and each save wears the phone's storage.
+const REMEMBER_EVERY_MS = 120_000;
+
+export interface Reset {
+  /** As opposed to one found on first connecting. */
+  wasInUse: boolean;
+  isOneTooMany: boolean;
+}
+
+/** One saved board, as the connection needs it. */
+export interface BoardSource extends LinkOwner {
   deviceId: string;
   boardType: BoardType;
-  knownToCheck(): boolean;
-  config(): LinkConfig;
-  remembered(): Record<string, Remembered | undefined>;
+  lastAbilities(): Abilities | null;
+  onReset(reset: Reset): void;
   onModule(moduleFamily: ModuleFamily): void;
   onPhase(phase: Phase): void;
 }
@@ -35,7 +44,9 @@ export class Connection {
   private greeting: Greeting | null = null;
   private stopHandshake: Cancel = () => {};
   private stopListening: Cancel = () => {};
-  private lastAliveAt: number | null = null;
+  private hasLinked = false;
+  /** A reset has been told of, and no link has started since. */
+  private isFresh = false;
   private readonly deadline: Alarm;
   private readonly resets = new ResetWatch();
 
@@ -79,7 +90,7 @@ export class Connection {
   }
 
   refreshConfig(): void {
-    this.link?.configure(this.board.config());
+    this.link?.refreshConfig();
   }
 
   /** Drives the outputs again after repeated resets made the link stop. */
@@ -95,22 +106,25 @@ export class Connection {
     this.phase = phase;
     this.leave(before, phase);
     this.board.onPhase(phase);
+    if (event.type === 'reset') this.noteReset();
     if (this.phase === phase) this.enter(phase);
   }
 
   private leave(before: Phase, next: Phase): void {
     if (next.name !== 'noSketch') this.stopWaiting();
-    if (this.link) this.lastAliveAt = this.link.aliveAt;
-    this.link?.stop();
+    const { link } = this;
+    const lingerMs = link && next === IDLE ? link.sayGoodbye() : 0;
     this.link = null;
-    if (holdsLink(before) && !holdsLink(next)) this.transport.disconnect();
+    link?.stop();
+    if (link) this.resets.linkEnded(link);
+    if (holdsLink(before) && !holdsLink(next)) this.transport.disconnect(lingerMs);
     if (next.name === 'idle') this.stopListening();
   }
 
   private enter(phase: Phase): void {
     if (phase.name === 'connecting') this.transport.connect(this.board.deviceId);
     if (phase.name === 'connected' && this.greeting) this.startLink(this.greeting);
-    if (phase.name !== 'noSketch') this.startWaiting();
+    if (phase.name !== 'noSketch' && this.phase === phase) this.startWaiting();
   }
 
   /** For whatever ends the present phase: the module, the sketch's answer, or the next retry. */
@@ -118,10 +132,18 @@ export class Connection {
     const { phase, deadline } = this;
     if (this.presence !== 'active') return;
     if (isGreeting(phase)) this.greet();
+    if (phase.name === 'connected') this.keepRemembering();
     if (phase.name === 'connecting')
       deadline.set(ATTEMPT_MS, () => this.handle({ type: 'failed', problem: 'notInRange' }));
     if (phase.name === 'waiting')
       deadline.set(RETRY_DELAYS_MS[phase.retry - 1] ?? 0, () => this.handle({ type: 'retryDue' }));
+  }
+
+  private keepRemembering(): void {
+    this.deadline.set(REMEMBER_EVERY_MS, () => {
+      this.link?.remember();
+      this.keepRemembering();
+    });
   }
 
   private stopWaiting(): void {
@@ -130,7 +152,12 @@ export class Connection {
   }
 
   private greet(): void {
-    this.stopHandshake = startHandshake(this.transport, this.clock, this.board.knownToCheck(), {
+    const last = this.board.lastAbilities();
+    const expected = {
+      hadChecks: last !== null && has(last, 'checks'),
+      isAwake: this.isFresh && this.phase.name === 'greeting' && this.phase.retry === 0,
+    };
+    this.stopHandshake = startHandshake(this.transport, this.clock, expected, {
       onSilence: (heard) => this.handle({ type: 'silence', heard }),
       onGreeting: (greeting) => {
         this.greeting = greeting;
@@ -143,12 +170,27 @@ export class Connection {
     });
   }
 
-  private startLink(greeting: Greeting): void {
-    const { transport, clock, board, resets } = this;
-    if (greeting.fresh && this.lastAliveAt !== null) resets.reset(this.lastAliveAt);
-    if (resets.isHalted) board.onReset(true);
-    const listener = { ...board, onLost: () => this.handle({ type: 'dropped' }) };
-    this.link = new Link({ transport, clock, greeting, resets, listener }, board.config());
-    this.link.start(board.remembered());
+  private noteReset(): void {
+    if (!this.isFresh)
+      this.board.onReset({ wasInUse: this.hasLinked, isOneTooMany: this.resets.isOneTooMany() });
+    this.isFresh = true;
+  }
+
+  private startLink({ abilities, fresh }: Greeting): void {
+    const { transport, clock, board: owner } = this;
+    if (fresh) this.noteReset();
+    const { isFresh } = this;
+    this.link = new Link({
+      transport,
+      clock,
+      abilities,
+      owner,
+      onLost: () => this.handle({ type: 'dropped' }),
+      // It may have been given another sketch, so it is greeted again.
+      onReset: () => this.handle({ type: 'reset' }),
+    });
+    this.hasLinked = true;
+    this.isFresh = false;
+    this.link.start(isFresh);
   }
 }

@@ -9,8 +9,8 @@ export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards';
 /** iOS tells a prompt over the app from leaving it. Android reports both as the background. */
 export type Presence = 'active' | 'covered' | 'background';
 
-/** What has come from a board that does not answer the hello. */
-export type Heard = 'nothing' | 'garbage' | 'text';
+/** What has come from a board that does not finish the handshake. */
+export type Heard = 'nothing' | 'garbage' | 'text' | 'strangeSketch';
 
 /** `retry` counts from 1; 0 is an attempt that the user or auto-connect started. */
 export type Phase =
@@ -28,7 +28,7 @@ export type Phase =
   | { name: 'parked' };
 
 export type ConnectionEvent =
-  | { type: 'open' | 'close' | 'connected' | 'retryDue' | 'dropped' }
+  | { type: 'open' | 'close' | 'connected' | 'retryDue' | 'dropped' | 'reset' }
   | { type: 'radioOn' | 'radioOff' | 'background' | 'foreground' }
   | { type: 'silence'; heard: Heard }
   | { type: 'failed'; problem: ConnectProblem }
@@ -68,6 +68,8 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
       return IDLE;
     case 'connected':
       return phase.name === 'connecting' ? { name: 'greeting', retry: phase.retry } : phase;
+    case 'reset':
+      return phase.name === 'connected' ? { name: 'greeting', retry: 0 } : phase;
     case 'silence':
       return isGreeting(phase) ? { name: 'noSketch', heard: event.heard } : phase;
     case 'greeted':

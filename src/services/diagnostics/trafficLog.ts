@@ -6,8 +6,8 @@ const LINES_EACH_WAY = 200;
 // Bytes that never end a line, as at a wrong baud rate, are cut into pieces of this length.
 const LONGEST_LINE = 60;
 
-const POLL_OR_HEARTBEAT = /^(R,|B$|H$)/;
-const THEIR_REPLY = /^([ADUB]|OK),[!-~]+$/;
+const POLL_OR_HEARTBEAT = /^(R,|B$)/;
+const THEIR_REPLY = /^[ADUB],[!-~]+$/;
 const NEVER_BARE = /^[ABDKUVZ](,|$)/;
 
 export interface LoggedLine {
@@ -28,7 +28,7 @@ const oneWay = () => ({ notable: ring(), routine: ring(), check: null as string 
 /** The latest lines in each direction, exactly as they crossed the radio. */
 export class TrafficLog {
   failedChecks = 0;
-  /** Until then a hello is the news, not a heartbeat. */
+  /** Until then every line is news. */
   isConnected = false;
   private readonly ways = { sent: oneWay(), received: oneWay() };
   private expectsChecks = false;

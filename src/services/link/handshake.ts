@@ -1,3 +1,4 @@
+import { BASIC_SKETCH } from '../../model/abilities';
 import type { Abilities } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Heard } from '../connection/machine';
@@ -11,6 +12,13 @@ export interface Greeting {
   abilities: Abilities;
   /** The board has restarted since an app last used it. */
   fresh: boolean;
+}
+
+interface Expectations {
+  /** Its sketch had the checks last time. */
+  hadChecks: boolean;
+  /** It has just been heard, so the first hello can be skipped. */
+  isAwake: boolean;
 }
 
 interface HandshakeListener {
@@ -33,20 +41,19 @@ const ROUNDS_IF_KNOWN_TO_CHECK = 20;
 
 const QUESTION_CHECK = checkLineFor(COMMAND_TAGS.charAt(0), 'V');
 
-const PLAIN: Abilities = { checked: false, lowVoltage: false, radioPins: [] };
-
 /** Says hello until the sketch answers, then finds out whether it knows the checked protocol. */
 export function startHandshake(
   transport: Pick<Transport, 'write' | 'onLine' | 'onTraffic'>,
   clock: Clock,
-  knownToCheck: boolean,
+  { hadChecks, isAwake }: Expectations,
   listener: HandshakeListener,
 ): Cancel {
   const frames = new FrameReader();
   const repeat = new Alarm(clock);
   const silence = new Alarm(clock);
-  let roundsLeft = knownToCheck ? ROUNDS_IF_KNOWN_TO_CHECK : ROUNDS;
-  let heardHello = false;
+  let rounds = 0;
+  let heardCheck = false;
+  let heardHello = isAwake;
   let awaitsRound = false;
   let lateHellos = 0;
   let received = '';
@@ -70,14 +77,21 @@ export function startHandshake(
       ask();
     } else if (awaitsRound) {
       awaitsRound = false;
-      if (--roundsLeft > 0) repeat.set(ROUND_GAP_MS, ask);
-      else finish({ board, abilities: PLAIN, fresh: false });
+      endRound(board);
     }
+  }
+
+  function endRound(board: string) {
+    if (++rounds < (hadChecks || heardCheck ? ROUNDS_IF_KNOWN_TO_CHECK : ROUNDS))
+      return repeat.set(ROUND_GAP_MS, ask);
+    if (!heardCheck) return finish({ board, abilities: BASIC_SKETCH, fresh: false });
+    stop();
+    listener.onSilence('strangeSketch');
   }
 
   const stopListening = transport.onLine((line) => {
     // Our own question can come back as an echo.
-    if (isCheckLine(line) && line !== QUESTION_CHECK) roundsLeft = ROUNDS_IF_KNOWN_TO_CHECK;
+    heardCheck ||= isCheckLine(line) && line !== QUESTION_CHECK;
     const frame = frames.read(line);
     const report = frame && parseReport(frame.line);
     if (report?.kind === 'hello') onHello(report.board);

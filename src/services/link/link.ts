@@ -1,109 +1,136 @@
-import type { PinSetup, Remembered } from '../../model/types';
+import { changesMeaning, isWritable } from '../../model/pins';
+import type { Abilities, PinMemory, PinSetup } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Transport } from '../transport/types';
-import type { ChannelListener } from './channel';
-import type { Greeting } from './handshake';
-import { PinLink, type PinListener } from './pinLink';
-import type { ResetWatch } from './resetWatch';
+import { InputPin } from './pins/inputPin';
+import type { Start } from './pins/outputMachine';
+import { OutputPin } from './pins/outputPin';
+import type { Pin, PinContext } from './pins/pin';
+import { Publisher, type PublisherListener } from './publisher';
 import { Scheduler } from './scheduler';
-import { Session } from './session';
+import { dialectFor } from './session/dialect';
+import { Session, type ChannelListener } from './session/session';
+
+// A timer that fires this late shows that the app itself has stood still.
+const FREEZE_MS = 100;
 
 export interface LinkConfig {
   pins: PinSetup[];
   pollMs: number;
   restoreOnConnect: boolean;
-  /** The module may be on another machine, so a pin with nothing remembered is read rather than set to off. */
-  isChosenAgain?: boolean;
+  /** After repeated resets, until the user says otherwise. */
+  areOutputsHalted: boolean;
 }
 
-export interface LinkListener extends Omit<PinListener, 'onStateLost'>, ChannelListener {
+/** The saved board behind a link. The first two give its present state. */
+export interface LinkOwner
+  extends PublisherListener, ChannelListener, Pick<PinContext, 'onSample' | 'onRefusal'> {
+  config(): LinkConfig;
+  memoryOf(setup: PinSetup): PinMemory;
   onBoardError(text: string): void;
-  onReset(isHalted: boolean): void;
-  onLost(): void;
 }
 
 interface LinkParts {
-  transport: Pick<Transport, 'write' | 'onLine'>;
+  transport: Pick<Transport, 'write' | 'isWriting' | 'onWritten' | 'onLine'>;
   clock: Clock;
-  greeting: Greeting;
-  resets: ResetWatch;
-  listener: LinkListener;
+  abilities: Abilities;
+  owner: LinkOwner;
+  onReset(): void;
+  onLost(): void;
 }
 
-/** Keeps a greeted board's pins and the app in step until it is stopped. */
+/** Keeps a greeted board's pins and the app in step, until it is stopped or the board restarts. */
 export class Link {
-  /** The last answer before any sign of a reset. */
+  /** The last reply before any sign of a reset. */
   aliveAt: number;
-  private pins: PinLink[] = [];
+  /** The last reply during a restore. */
+  restoredAt = -Infinity;
+  private pins: Pin[] = [];
+  private readonly context: PinContext;
   private readonly session: Session;
   private readonly scheduler: Scheduler;
+  private readonly publisher: Publisher;
   private readonly alarm: Alarm;
-  private stopListening: Cancel = () => {};
+  private subscriptions: Cancel[] = [];
+  private dueAt = Infinity;
   private isRestoring = false;
   private isUpdating = false;
 
-  constructor(
-    private readonly parts: LinkParts,
-    private config: LinkConfig,
-  ) {
-    const { transport, clock, greeting, listener } = parts;
-    this.session = new Session(transport, clock, greeting, {
-      onReading: (report) => this.pin(report.pinKey)?.take(report),
-      onTripped: () => this.tripFailSafes(),
-      onMissedNews: () => this.pins.forEach((pin) => (pin.isStale = true)),
-      onReset: () => this.recoverFromReset(),
-      onBoardError: listener.onBoardError,
-      onRoundTrip: listener.onRoundTrip,
-      onRetry: listener.onRetry,
-      onLost: listener.onLost,
+  constructor(private readonly parts: LinkParts) {
+    const { transport, clock, abilities, owner, onReset, onLost } = parts;
+    const dialect = dialectFor(abilities);
+    this.context = { ...owner, clock, abilities, dialect, onReset };
+    this.session = new Session(transport, clock, dialect, {
+      ...owner,
+      onReset,
+      onLost,
+      onReading: (reading) => this.pin(reading.pinKey)?.take(reading),
+      onLapse: () => this.outputs.forEach((pin) => pin.lapse()),
+      onMissedPushes: () => this.inputs.forEach((pin) => pin.isPushed && pin.markUnread()),
+      onSilenceOver: () => this.inputs.forEach((pin) => pin.markUnread()),
     });
-    this.scheduler = new Scheduler(this.session.channel, clock, greeting.abilities.checked, config.pollMs);
+    this.scheduler = new Scheduler(this.session, clock, owner.config().pollMs);
+    this.publisher = new Publisher(owner);
     this.alarm = new Alarm(clock);
     this.aliveAt = clock.now();
   }
 
-  start(remembered: Record<string, Remembered | undefined>): void {
-    const { transport, clock, greeting, listener } = this.parts;
-    const { checked, radioPins } = greeting.abilities;
-    const pinListener = { ...listener, onStateLost: () => this.recoverFromReset() };
-    this.pins = this.config.pins
-      .filter(({ pinKey }) => !radioPins.includes(pinKey))
-      .map((setup) => new PinLink(setup, remembered[setup.pinKey] ?? null, checked, clock, pinListener));
-    this.stopListening = transport.onLine((line) => {
-      this.session.receive(line);
-      this.update();
-    });
-    this.restore();
+  start(isFresh: boolean): void {
+    const { transport, abilities, owner } = this.parts;
+    const setups = owner.config().pins.filter(({ pinKey }) => !abilities.radioPins.includes(pinKey));
+    this.pins = setups.map((setup) => this.createPin(setup));
+    this.subscriptions = [
+      transport.onWritten(() => this.update()),
+      transport.onLine((line) => {
+        this.session.receive(line);
+        this.update();
+      }),
+    ];
+    this.restore(isFresh);
   }
 
-  /** Sets every pin up again. */
-  restore(): void {
-    const { restoreOnConnect, isChosenAgain } = this.config;
+  restore(isFresh = false): void {
+    const { areOutputsHalted, restoreOnConnect } = this.parts.owner.config();
+    const how: Start['how'] = areOutputsHalted ? 'leaveUndriven' : restoreOnConnect ? 'restore' : 'readBack';
     this.isRestoring = true;
-    for (const pin of this.pins) {
-      const how = restoreOnConnect && (pin.output?.remembered || !isChosenAgain) ? 'restore' : 'readBack';
-      pin.start(this.parts.resets.isHalted ? 'leaveUndriven' : how);
-    }
+    for (const pin of this.outputs) pin.start({ how, isFresh });
     this.update();
   }
 
-  configure(config: LinkConfig): void {
-    this.config = config;
-    this.scheduler.pollMs = config.pollMs;
-    for (const setup of config.pins) this.pin(setup.pinKey)?.reconfigure(setup);
+  /** Takes up edits of pins and settings. */
+  refreshConfig(): void {
+    const { owner } = this.parts;
+    const { pins: setups, pollMs } = owner.config();
+    this.scheduler.pollMs = pollMs;
+    this.pins = this.pins.map((pin) => {
+      const setup = setups.find(({ pinKey }) => pinKey === pin.setup.pinKey) ?? pin.setup;
+      if (setup !== pin.setup && (changesMeaning(pin.setup, setup) || pin.isRefused))
+        return this.replacePin(pin, setup);
+      if (setup !== pin.setup) pin.edit(setup, owner.memoryOf(setup));
+      return pin;
+    });
     this.update();
   }
 
   request(pinKey: string, value: number): void {
-    if (!this.session.isRunning) return;
-    this.pin(pinKey)?.output?.ask(value, this.parts.clock.now());
+    const pin = this.pin(pinKey);
+    if (this.session.isRunning && pin instanceof OutputPin) pin.ask(value);
     this.update();
   }
 
+  /** Has every pin's last value remembered, with its age. */
+  remember(): void {
+    this.inputs.forEach((pin) => pin.rememberReading());
+    this.publisher.publish(this.pins, this.session, this.parts.clock.now(), true);
+  }
+
   suspend(): void {
-    for (const { output } of this.pins) output?.dropGesture();
-    // A board without a fail-safe of its own needs the writes, while they can still be sent.
-    if (!this.parts.greeting.abilities.checked) this.tripFailSafes();
+    this.remember();
+    for (const pin of this.outputs) {
+      pin.abandon();
+      pin.lapse();
+    }
+    // A mark that the board does not hold needs its write, while that can still be sent.
     this.update();
     this.session.suspend();
     this.update();
@@ -114,59 +141,74 @@ export class Link {
     this.update();
   }
 
+  /** Ends the board's session, which trips its fail-safes. Returns how long that needs the link. */
+  sayGoodbye(): number {
+    return this.session.suspend();
+  }
+
   stop(): void {
+    this.remember();
     this.session.stop();
-    this.stopListening();
+    this.subscriptions.forEach((cancel) => cancel());
     this.alarm.clear();
   }
 
-  private pin(pinKey: string): PinLink | undefined {
+  private get inputs(): InputPin[] {
+    return this.pins.filter((pin) => pin instanceof InputPin);
+  }
+
+  private get outputs(): OutputPin[] {
+    return this.pins.filter((pin) => pin instanceof OutputPin);
+  }
+
+  private pin(pinKey: string): Pin | undefined {
     return this.pins.find((pin) => pin.setup.pinKey === pinKey);
   }
 
-  private recoverFromReset(): void {
-    const { resets, listener } = this.parts;
-    this.session.channel.giveUpOnAll();
-    resets.reset(this.aliveAt);
-    listener.onReset(resets.isHalted);
-    this.restore();
+  private createPin(setup: PinSetup): Pin {
+    return new (isWritable(setup.mode) ? OutputPin : InputPin)(
+      setup,
+      this.parts.owner.memoryOf(setup),
+      this.context,
+    );
   }
 
-  private tripFailSafes(): void {
-    for (const { output } of this.pins) output?.trip();
+  private replacePin(old: Pin, setup: PinSetup): Pin {
+    const pin = this.createPin(setup);
+    // Another mode releases the pin on the board.
+    if (pin instanceof OutputPin) pin.start({ how: 'restore', isFresh: old.setup.mode !== setup.mode });
+    return pin;
   }
 
-  /** Runs after every line, gesture and timer: publishes what has changed and sends what is due. */
+  /** Runs after every line, gesture and timer: sends what is due, and publishes what has changed. */
   private update(): void {
     const { session, alarm } = this;
+    if (session.isStopped) return;
     // A listener may call back in; the pass under way then runs again.
     if (this.isUpdating) return alarm.set(0, () => this.update());
     this.isUpdating = true;
     alarm.clear();
-    if (session.isRunning) this.watchSilence();
-    for (const pin of this.pins) if (!session.isStopped) pin.publish();
-    if (session.isOpen) this.transmit();
-    if (session.isRunning) session.keepAlive();
+    const now = this.parts.clock.now();
+    if (session.isRunning) session.watch(now - this.dueAt > FREEZE_MS ? now - this.dueAt : 0);
+    for (const pin of this.pins) pin.passTime(now);
+    if (session.isRunning) this.transmit();
+    if (!session.isStopped) this.publisher.publish(this.pins, session, now);
     this.isUpdating = false;
-    if (session.isRunning && !alarm.isSet) alarm.set(this.msUntilDue(), () => this.update());
-  }
-
-  private watchSilence(): void {
-    this.session.watchSilence();
-    if (!this.session.mayHaveTripped) return;
-    for (const { setup, output } of this.pins) if (setup.failSafe && !output?.request) output?.doubt();
+    this.dueAt = session.isRunning ? this.nextDeadline(now) : Infinity;
+    if (session.isRunning && !alarm.isSet) alarm.set(Math.max(1, this.dueAt - now), () => this.update());
   }
 
   private transmit(): void {
     const { session } = this;
-    this.aliveAt = session.channel.lastHeardAt;
-    if (this.isRestoring) this.parts.resets.restoring(this.aliveAt);
+    if (!session.isSilent) this.aliveAt = session.lastReplyAt;
+    if (this.isRestoring) this.restoredAt = this.aliveAt;
     this.isRestoring &&= this.pins.some((pin) => pin.hasWork);
-    this.scheduler.fill(this.pins, !session.isFaltering, () => session.overdueHeartbeat());
+    this.scheduler.fill(this.pins);
+    session.keepAlive();
   }
 
-  private msUntilDue(): number {
-    const dueAt = Math.min(this.session.dueAt, this.scheduler.dueAt, ...this.pins.map((pin) => pin.dueAt));
-    return Math.max(1, Math.ceil(dueAt - this.parts.clock.now()));
+  private nextDeadline(now: number): number {
+    const moments = [this.session, this.scheduler, ...this.pins].flatMap(({ deadlines }) => deadlines);
+    return Math.min(...moments.filter((moment) => moment > now));
   }
 }

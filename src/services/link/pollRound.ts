@@ -1,18 +1,18 @@
-import type { PinLink } from './pinLink';
+import type { Pin } from './pins/pin';
 
 /** Goes over some pins once per interval. A round that does not fit takes longer; none piles up. */
 export class PollRound {
-  private left: PinLink[] = [];
+  private left: Pin[] = [];
   private startedAt = -Infinity;
 
-  constructor(private readonly includes: (pin: PinLink) => boolean) {}
+  constructor(private readonly includes: (pin: Pin) => boolean) {}
 
   nextStartAt(pollMs: number): number {
     return this.startedAt + pollMs;
   }
 
-  peek(pins: PinLink[], pollMs: number, now: number): PinLink | undefined {
-    const isWanted = (pin: PinLink) => pin.setup.visible && pin.canRead && this.includes(pin);
+  peek(pins: Pin[], pollMs: number, now: number): Pin | undefined {
+    const isWanted = (pin: Pin) => pin.setup.visible && pin.canRead && this.includes(pin);
     this.left = this.left.filter(isWanted);
     if (this.left.length === 0 && now >= this.nextStartAt(pollMs)) {
       this.left = pins.filter(isWanted);

@@ -1,131 +1,114 @@
 import type { Clock } from '../clock';
-import type { Channel, Step } from './channel';
-import type { PinLink } from './pinLink';
+import { InputPin } from './pins/inputPin';
+import type { Pin, Step, WriteLane } from './pins/pin';
 import { PollRound } from './pollRound';
+import type { Session } from './session/session';
 
-// One poll per connection event leaves the event's other packet free for a tap.
-const POLL_GAP_MS = 30;
-// The longest write, so that one always fits behind the reads.
-const WRITE_BYTES = 16;
-const DOUBLE_CHECK_EVERY = 4;
-const STALE_READS_PER_POLL = 4;
-const STARVED_MS = 250;
+const POLLS_PER_DOUBLE_CHECK = 5;
+const DOUBTS_PER_POLL = 4;
+// A lane that has been passed over this often goes next, after any off.
+const STARVED_TURNS = 4;
 
-interface Candidate extends Step {
-  spareBytes: number;
-}
+type Lane = WriteLane | 'read';
 
-type Lane = 'gesture' | 'restore' | 'read';
+const LANES: Lane[] = ['off', 'gesture', 'restore', 'read'];
+const URGENCIES = { off: 'off', gesture: 'write', restore: 'write', read: 'read' } as const;
 
-const LANES: Lane[] = ['gesture', 'restore', 'read'];
+const isPolled = (pin: Pin) => pin instanceof InputPin && !pin.isPushed;
 
-function leastRecentlyWritten(pins: PinLink[]): PinLink | undefined {
-  return pins.reduce<PinLink | undefined>(
+const leastRecentlyWritten = (pins: Pin[]) =>
+  pins.reduce<Pin | undefined>(
     (best, pin) => (best && best.lastWriteAt <= pin.lastWriteAt ? best : pin),
     undefined,
   );
-}
 
-/** Decides which pin gets the wire next: gestures, then the restore, then reads. None starves. */
+const followedBy = (step: Step, after: () => void): Step => ({
+  ...step,
+  begin() {
+    step.begin();
+    after();
+  },
+});
+
+/** Decides which pin gets the wire next: offs, gestures, the restore, then reads. None starves. */
 export class Scheduler {
-  private readonly measurements: PollRound;
-  private readonly doubleChecks: PollRound;
-  private readonly waitingSince: Partial<Record<Lane, number>> = {};
-  private polledAt = -Infinity;
+  private readonly polls = new PollRound(isPolled);
+  private readonly doubleChecks = new PollRound((pin) => !isPolled(pin));
+  private readonly passedOver = { off: 0, gesture: 0, restore: 0, read: 0 };
+  private turnAt = Infinity;
   private pollCount = 0;
-  private staleTurn = 0;
+  private doubtsInARow = 0;
 
   constructor(
-    private readonly channel: Channel,
+    private readonly session: Pick<Session, 'turnAt' | 'send' | 'wantedHeartbeat'>,
     private readonly clock: Clock,
-    checked: boolean,
     public pollMs: number,
-  ) {
-    // A board that pushes nothing has no other way to show its inputs.
-    const isMeasured = ({ setup }: PinLink) =>
-      setup.mode === 'ANALOG' || (!checked && setup.mode === 'INPUT');
-    this.measurements = new PollRound(isMeasured);
-    this.doubleChecks = new PollRound((pin) => !isMeasured(pin));
+  ) {}
+
+  /** The moments at which more may become possible. */
+  get deadlines(): number[] {
+    return [this.turnAt, this.polls.nextStartAt(this.pollMs), this.doubleChecks.nextStartAt(this.pollMs)];
   }
 
-  /** The next moment at which a poll may become possible. */
-  get dueAt(): number {
-    const moments = [
-      this.polledAt + POLL_GAP_MS,
-      this.measurements.nextStartAt(this.pollMs),
-      this.doubleChecks.nextStartAt(this.pollMs),
-    ];
-    return Math.min(...moments.filter((moment) => moment > this.clock.now()));
-  }
-
-  /** Sends all that fits. `heartbeat` takes the next poll's turn if it is given. */
-  fill(pins: PinLink[], mayRead: boolean, heartbeat: () => Step | null): void {
+  /** Sends all that the radio has room for. */
+  fill(pins: Pin[]): void {
     for (;;) {
-      const waiting = pins.filter((pin) => pin.canWrite);
-      const restoring = waiting.filter((pin) => !pin.isUrgent);
-      const candidates: Record<Lane, Candidate | null> = {
-        gesture: this.write(leastRecentlyWritten(waiting.filter((pin) => pin.isUrgent))),
-        // Every mode goes out before any value.
-        restore: this.write(restoring.find((pin) => pin.needsMode) ?? restoring[0]),
-        read: mayRead && restoring.length === 0 ? this.read(pins, heartbeat()) : null,
-      };
-      const lane = this.chooseLane(candidates);
-      const step = lane && candidates[lane];
-      if (!lane || !step || !this.channel.hasRoomFor(step.exchanges, step.spareBytes)) return;
-      delete this.waitingSince[lane];
+      const steps = this.nextSteps(pins);
+      const ready = LANES.filter((lane) => steps[lane]);
+      const lane =
+        ready.find((waiting) => waiting === 'off' || this.passedOver[waiting] >= STARVED_TURNS) ?? ready[0];
+      const step = lane && steps[lane];
+      this.turnAt = step ? this.session.turnAt(step, URGENCIES[lane]) : Infinity;
+      if (!step || this.turnAt > this.clock.now()) return;
+      for (const other of LANES)
+        this.passedOver[other] = steps[other] && other !== lane ? this.passedOver[other] + 1 : 0;
       step.begin();
-      this.channel.send(step.exchanges);
+      this.session.send(step);
     }
   }
 
-  private chooseLane(candidates: Record<Lane, Candidate | null>): Lane | undefined {
-    const now = this.clock.now();
-    for (const lane of LANES) {
-      this.waitingSince[lane] = candidates[lane] ? (this.waitingSince[lane] ?? now) : undefined;
+  private nextSteps(pins: Pin[]): Record<Lane, Step | undefined> {
+    const waiting: Record<WriteLane, Pin[]> = { off: [], gesture: [], restore: [] };
+    for (const pin of pins) {
+      const { lane } = pin;
+      if (lane) waiting[lane].push(pin);
     }
-    const ready = LANES.filter((lane) => candidates[lane]);
-    return ready.find((lane) => now - (this.waitingSince[lane] ?? now) >= STARVED_MS) ?? ready[0];
+    const { off, gesture, restore } = waiting;
+    return {
+      off: leastRecentlyWritten(off)?.nextWrite(),
+      gesture: leastRecentlyWritten(gesture)?.nextWrite(),
+      // Every mode goes out before any value.
+      restore: (restore.find((pin) => pin.needsMode) ?? restore[0])?.nextWrite(),
+      read:
+        restore.length === 0 ? (this.heartbeat(false) ?? this.read(pins) ?? this.heartbeat(true)) : undefined,
+    };
   }
 
-  private write(pin: PinLink | undefined): Candidate | null {
-    const step = pin?.nextWrite();
-    return step ? { ...step, spareBytes: 0 } : null;
+  private heartbeat(isIdle: boolean): Step | undefined {
+    const exchange = this.session.wantedHeartbeat(isIdle);
+    return exchange ? { ...exchange, begin() {} } : undefined;
   }
 
-  private read(pins: PinLink[], heartbeat: Step | null): Candidate | null {
-    const now = this.clock.now();
-    const isPollTime = now >= this.polledAt + POLL_GAP_MS;
-    const paced = (step: Step, after = () => {}): Candidate => ({
-      exchanges: step.exchanges,
-      spareBytes: WRITE_BYTES,
-      begin: () => {
-        this.polledAt = now;
-        step.begin();
-        after();
-      },
-    });
-    if (heartbeat && isPollTime) return paced(heartbeat);
-
-    // Stale pins go as fast as the window allows, with a poll after every few.
-    const stale = pins.filter((pin) => pin.needsReading && pin.canRead);
-    const poll = isPollTime ? this.nextPoll(pins, now) : null;
-    const isPollsTurn = this.staleTurn >= STALE_READS_PER_POLL;
-    if (stale[0] && !(poll && isPollsTurn)) return paced(stale[0].nextRead(), () => this.staleTurn++);
-    if (!poll) return null;
-    return paced(poll.pin.nextRead(), () => {
-      this.staleTurn = 0;
-      this.pollCount++;
-      poll.round.advance();
-    });
+  private read(pins: Pin[]): Step | undefined {
+    const isReadable = (pin: Pin) => pin.needsReading && pin.canRead;
+    const doubtful =
+      pins.find((pin) => !(pin instanceof InputPin) && isReadable(pin)) ?? pins.find(isReadable);
+    const poll = this.poll(pins);
+    if (!doubtful || (poll && this.doubtsInARow >= DOUBTS_PER_POLL)) return poll;
+    return followedBy(doubtful.nextRead(), () => this.doubtsInARow++);
   }
 
-  private nextPoll(pins: PinLink[], now: number): { pin: PinLink; round: PollRound } | null {
-    const rounds = [this.measurements, this.doubleChecks];
-    if (this.pollCount % DOUBLE_CHECK_EVERY === 0) rounds.reverse();
+  private poll(pins: Pin[]): Step | undefined {
+    const rounds = [this.polls, this.doubleChecks];
+    if (this.pollCount % (POLLS_PER_DOUBLE_CHECK + 1) === POLLS_PER_DOUBLE_CHECK) rounds.reverse();
     for (const round of rounds) {
-      const pin = round.peek(pins, this.pollMs, now);
-      if (pin) return { pin, round };
+      const pin = round.peek(pins, this.pollMs, this.clock.now());
+      if (!pin) continue;
+      return followedBy(pin.nextRead(), () => {
+        this.doubtsInARow = 0;
+        this.pollCount++;
+        round.advance();
+      });
     }
-    return null;
   }
 }

@@ -1,10 +1,11 @@
 import type { PinMode, PinSetup } from '../../model/types';
 
 export type Command =
-  | { verb: 'H' | 'V' | 'C' | 'B' | 'X' }
+  | { verb: 'C' | 'B' | 'X' }
   | { verb: 'R'; pinKey: string }
   | { verb: 'M'; pinKey: string; mode: PinMode }
-  | { verb: 'W' | 'O'; pinKey: string; value: number };
+  | { verb: 'O'; pinKey: string; value: number }
+  | { verb: 'W'; pinKey: string; mode: PinMode; value: number };
 
 export const MODE_LETTERS: Record<PinMode, string> = {
   OUTPUT: 'O',

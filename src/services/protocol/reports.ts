@@ -1,17 +1,25 @@
 import { ANALOG_MAX } from '../../model/pins';
-import type { Abilities } from '../../model/types';
+import { FEATURES, type Abilities, type Feature } from '../../model/types';
+
+export type Reading =
+  | { kind: 'level' | 'value'; pinKey: string; value: number }
+  | { kind: 'undriven'; pinKey: string; value: null };
 
 export type Report =
+  | Reading
   | { kind: 'hello'; board: string }
-  | { kind: 'level' | 'value'; pinKey: string; value: number }
   | { kind: 'error'; text: string }
   | { kind: 'opened'; board: string; fresh: boolean; abilities: Abilities }
   | { kind: 'done'; options: number }
-  | { kind: 'undriven'; pinKey: string }
   | { kind: 'beat'; nextPush: number }
   | { kind: 'closed'; fresh: boolean };
 
-export const FLAG = { fresh: 1, lowVoltage: 2 } as const;
+export const FLAG = { fresh: 1, lowVoltage: 2, servoFailSafe: 4 } as const;
+
+// A later sketch may add fields to the end of these replies.
+const extensible = (shape: RegExp) => new RegExp(`^${shape.source}((?:,[^,]*)*)$`);
+
+const offers = (flags: number, feature: Feature) => feature === 'checks' || (flags & FLAG[feature]) !== 0;
 
 type Rule = [RegExp, (first: string, second: string, third: string) => Report | null];
 
@@ -24,20 +32,20 @@ const RULES: Rule[] = [
     /^A,([AD]\d{1,2}),(\d{1,4})$/,
     (pinKey, value) => (Number(value) <= ANALOG_MAX ? { kind: 'value', pinKey, value: Number(value) } : null),
   ],
-  [/^K(?:,(\d{1,3}))?$/, (options) => ({ kind: 'done', options: Number(options) })],
-  [/^U,(D\d{1,2})$/, (pinKey) => ({ kind: 'undriven', pinKey })],
-  [/^B,(\d)$/, (nextPush) => ({ kind: 'beat', nextPush: Number(nextPush) })],
-  [/^Z,([01])$/, (fresh) => ({ kind: 'closed', fresh: fresh === '1' })],
+  [extensible(/K(?:,(\d{1,3}))?/), (options) => ({ kind: 'done', options: Number(options) })],
+  [extensible(/U,(D\d{1,2})/), (pinKey) => ({ kind: 'undriven', pinKey, value: null })],
+  [extensible(/B,(\d)/), (nextPush) => ({ kind: 'beat', nextPush: Number(nextPush) })],
+  [extensible(/Z,([01])/), (fresh) => ({ kind: 'closed', fresh: fresh === '1' })],
   [
-    /^V,(\w{1,16}),(\d{1,3})((?:,D\d{1,2})*)$/,
-    (board, flags, radioPins) => ({
+    extensible(/V,(\w{1,16}),(\d{1,5})/),
+    (board, flags, more) => ({
       kind: 'opened',
       board,
       fresh: (Number(flags) & FLAG.fresh) !== 0,
       abilities: {
-        checked: true,
+        features: FEATURES.filter((feature) => offers(Number(flags), feature)),
         lowVoltage: (Number(flags) & FLAG.lowVoltage) !== 0,
-        radioPins: radioPins.split(',').slice(1),
+        radioPins: more.split(',').filter((field) => /^D\d{1,2}$/.test(field)),
       },
     }),
   ],

@@ -21,10 +21,24 @@ export const emptyData = (): SavedData => ({
   settings: DEFAULT_SETTINGS,
 });
 
+const BOARD_PARTS = ['boards', 'pins', 'pinStates'] as const;
+
+/** Null for a board that has been deleted. */
+export function recordOf(key: string, data: SavedData): string | null {
+  if (key === SETTINGS_KEY) return encodeSettings(data.settings);
+  const id = key.slice(BOARD_PREFIX.length);
+  const profile = data.boards[id];
+  return profile
+    ? encodeBoard({ profile, pins: data.pins[id] ?? {}, states: data.pinStates[id] ?? {} })
+    : null;
+}
+
 /** Keeps each board under a key of its own, so that a damaged one costs no other and a save touches only what changed. */
 export class Archive {
   private stored = emptyData();
   private latest = this.stored;
+  /** Keys that have changed, until a write of them has succeeded. */
+  private readonly unsaved = new Set<string>();
   private saving: Promise<void> = Promise.resolve();
 
   constructor(private readonly store: KeyValueStore) {}
@@ -72,25 +86,19 @@ export class Archive {
   }
 
   private async write(data: SavedData): Promise<void> {
-    const { stored } = this;
-    const entries = Object.values(data.boards)
-      .filter(({ id }) =>
-        (['boards', 'pins', 'pinStates'] as const).some((part) => data[part][id] !== stored[part][id]),
-      )
-      .map((profile): [string, string] => [
-        BOARD_PREFIX + profile.id,
-        encodeBoard({ profile, pins: data.pins[profile.id] ?? {}, states: data.pinStates[profile.id] ?? {} }),
-      ]);
-    if (data.settings !== stored.settings) entries.push([SETTINGS_KEY, encodeSettings(data.settings)]);
-    // Removals first: on a full disk they are what makes room.
-    await this.erase(
-      Object.keys(stored.boards)
-        .filter((id) => !data.boards[id])
-        .map((id) => BOARD_PREFIX + id),
-    );
-    // A write that fails halfway may leave any of these boards behind, so all count as stored, and as changed.
-    this.stored = { ...stored, boards: data.boards, pins: {} };
-    if (entries.length > 0) await this.store.multiSet(entries);
+    const { stored, unsaved } = this;
+    for (const id of Object.keys({ ...stored.boards, ...data.boards })) {
+      if (BOARD_PARTS.some((part) => data[part][id] !== stored[part][id])) unsaved.add(BOARD_PREFIX + id);
+    }
+    if (data.settings !== stored.settings) unsaved.add(SETTINGS_KEY);
     this.stored = data;
+    const records = [...unsaved].map((key) => [key, recordOf(key, data)] as const);
+    // Removals first: on a full disk they are what makes room.
+    await this.erase(records.flatMap(([key, text]) => (text === null ? [key] : [])));
+    const entries = records.flatMap(([key, text]): [string, string][] =>
+      text === null ? [] : [[key, text]],
+    );
+    if (entries.length > 0) await this.store.multiSet(entries);
+    unsaved.clear();
   }
 }

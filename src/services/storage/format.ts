@@ -1,20 +1,24 @@
 import { z } from 'zod';
 import { catalogueOf } from '../../model/boards';
 import { LIMITS } from '../../model/fields';
+import { afterFailSafe } from '../../model/memory';
 import { allowedModes, inOrder, MAX_VALUE, pinIdOf } from '../../model/pins';
 import {
   BOARD_TYPES,
   DEFAULT_SETTINGS,
   DISPLAY_TYPES,
+  FEATURES,
   MODULE_FAMILIES,
   PIN_MODES,
+  REASONS,
   type AppSettings,
   type BoardProfile,
   type PinConfig,
   type PinState,
 } from '../../model/types';
+import { boardFromFormatOne } from './migrations';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export interface SavedBoard {
   profile: BoardProfile;
@@ -38,6 +42,19 @@ const OMITTED = {
 
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
+const value = z.int().min(0).nullable().default(null);
+
+// Null and false are left out.
+const stateRecord = z.object({
+  reported: value,
+  wanted: value,
+  asked: value,
+  hasFailSafe: z.boolean().default(false),
+  isEditPending: z.boolean().default(false),
+  reason: z.enum(REASONS).nullable().default(null),
+  updatedAt: z.string().nullable().default(null),
+});
+
 const pinRecord = z.object({
   pinKey: z.string(),
   mode: z.enum(PIN_MODES),
@@ -49,7 +66,7 @@ const pinRecord = z.object({
   displayType: z.enum(DISPLAY_TYPES).nullable().default(OMITTED.displayType),
   vRef: within(LIMITS.vRef).default(OMITTED.vRef),
   windowSize: within(LIMITS.windowSize).default(OMITTED.windowSize),
-  last: z.tuple([z.int().min(0), z.boolean(), z.string()]).optional(),
+  state: stateRecord.optional(),
 });
 
 const boardRecord = z.object({
@@ -62,8 +79,13 @@ const boardRecord = z.object({
     moduleFamily: z.enum(MODULE_FAMILIES).nullable(),
     autoConnect: z.boolean(),
     abilities: z
-      .object({ checked: z.boolean(), lowVoltage: z.boolean(), radioPins: z.array(z.string()) })
+      .object({
+        features: z.array(z.enum(FEATURES)),
+        lowVoltage: z.boolean(),
+        radioPins: z.array(z.string()),
+      })
       .nullable(),
+    areOutputsHalted: z.boolean().default(false),
     lastConnectedAt: z.string().nullable(),
     createdAt: z.string(),
   }),
@@ -79,10 +101,11 @@ const settingsRecord = z.object({
 
 const versioned = z.object({ version: z.int().min(1) });
 
-function open(text: string): unknown {
+function open(text: string, fromFormatOne = (record: unknown) => record): unknown {
   const record: unknown = JSON.parse(text);
-  if (versioned.parse(record).version > FORMAT_VERSION) throw new NewerFormatError();
-  return record;
+  const { version } = versioned.parse(record);
+  if (version > FORMAT_VERSION) throw new NewerFormatError();
+  return version === 1 ? fromFormatOne(record) : record;
 }
 
 const seal = (record: object) => JSON.stringify({ version: FORMAT_VERSION, ...record });
@@ -90,6 +113,9 @@ const seal = (record: object) => JSON.stringify({ version: FORMAT_VERSION, ...re
 export const encodeSettings = (settings: AppSettings) => seal(settings);
 
 export const decodeSettings = (text: string): AppSettings => settingsRecord.parse(open(text));
+
+const isWorthSaving = ([field, held]: [string, unknown]) =>
+  field !== 'pinId' && held !== null && held !== false;
 
 export function encodeBoard({ profile, pins, states }: SavedBoard): string {
   const records = inOrder(pins).map((pin) => {
@@ -103,7 +129,7 @@ export function encodeBoard({ profile, pins, states }: SavedBoard): string {
       mode,
       label: label === pinKey ? undefined : label,
       ...Object.fromEntries(unusual),
-      last: state && [state.value, state.confirmed, state.updatedAt],
+      state: state && Object.fromEntries(Object.entries(state).filter(isWorthSaving)),
     };
   });
   return seal({ profile, pins: records });
@@ -111,20 +137,23 @@ export function encodeBoard({ profile, pins, states }: SavedBoard): string {
 
 /** Throws unless the record holds exactly the pins of its board type, each in a mode that it has. */
 export function decodeBoard(text: string): SavedBoard {
-  const { profile, pins: records } = boardRecord.parse(open(text));
+  const { profile, pins: records } = boardRecord.parse(open(text, boardFromFormatOne));
   const missing = new Map(catalogueOf(profile.boardType).map((spec) => [spec.pinKey, spec]));
   const board: SavedBoard = { profile, pins: {}, states: {} };
   records.forEach((record, order) => {
-    const { last, ...fields } = record;
+    const { state, ...fields } = record;
     const { pinKey, mode, label = pinKey } = fields;
     const spec = missing.get(pinKey);
-    if (!spec || !allowedModes(spec).includes(mode) || (last && last[0] > MAX_VALUE[mode])) {
+    const highest = Math.max(state?.reported ?? 0, state?.wanted ?? 0, state?.asked ?? 0);
+    if (!spec || !allowedModes(spec).includes(mode) || highest > MAX_VALUE[mode]) {
       throw new Error(`${pinKey} does not fit the board`);
     }
     missing.delete(pinKey);
     const id = pinIdOf(profile.id, pinKey);
-    board.pins[pinKey] = { ...spec, ...fields, id, boardId: profile.id, label, order };
-    if (last) board.states[pinKey] = { pinId: id, value: last[0], confirmed: last[1], updatedAt: last[2] };
+    const pin = { ...spec, ...fields, id, boardId: profile.id, label, order };
+    board.pins[pinKey] = pin;
+    // The app may have been ended in mid-session.
+    if (state) board.states[pinKey] = { ...state, ...afterFailSafe(pin, state), pinId: id };
   });
   if (missing.size > 0) throw new Error('Pins are missing');
   return board;

@@ -57,11 +57,14 @@ export interface Transport {
   connect(deviceId: string): void;
   /** Lines given together share a packet where they fit. Without a link they are dropped. */
   write(...lines: string[]): void;
+  /** A write is under way, and more would wait behind it. */
+  readonly isWriting: boolean;
+  onWritten(listener: () => void): Cancel;
   onLine(listener: (line: string) => void): Cancel;
   onTraffic(listener: (traffic: Traffic) => void): Cancel;
   onState(listener: (event: TransportEvent) => void): Cancel;
-  /** Also abandons an attempt under way, and empties the write queue. Raises no event. */
-  disconnect(): void;
+  /** Also abandons an attempt under way. What has not left within `lingerMs` is dropped. Raises no event. */
+  disconnect(lingerMs?: number): void;
 }
 
 /** The system's own list of modules, where the app may not scan. */

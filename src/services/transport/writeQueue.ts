@@ -2,12 +2,13 @@ const PACKET_BYTES = 20;
 
 /** Sends text in packets of 20 bytes, one write at a time. What waits behind a slow write shares packets. */
 export class WriteQueue {
+  isWriting = false;
   private waiting: string[] = [];
-  private isWriting = false;
 
   constructor(
     private readonly send: (packet: string) => Promise<unknown>,
     private readonly onFailure: (error: unknown) => void,
+    private readonly onEmpty: () => void,
   ) {}
 
   add(lines: string[]): void {
@@ -32,5 +33,6 @@ export class WriteQueue {
       this.onFailure(error);
     }
     this.isWriting = false;
+    this.onEmpty();
   }
 }

@@ -12,6 +12,7 @@ const SECOND_TRY_AFTER_MS = 300;
 export class BleTransport implements Transport {
   private readonly lines = new Listeners<string>();
   private readonly traffic = new Listeners<Traffic>();
+  private readonly writes = new Listeners<void>();
   private readonly events = new Listeners<TransportEvent>();
   private readonly secondTry: Alarm;
   private link: DeviceLink | null = null;
@@ -19,6 +20,7 @@ export class BleTransport implements Transport {
 
   readonly onLine = this.lines.add;
   readonly onTraffic = this.traffic.add;
+  readonly onWritten = this.writes.add;
   readonly onState = this.events.add;
   readonly access: Transport['access'] = (ask) => this.adapter.access(ask);
   readonly scan: Transport['scan'] = (...args) => this.adapter.scan(...args);
@@ -26,12 +28,16 @@ export class BleTransport implements Transport {
 
   constructor(
     private readonly adapter: Adapter,
-    clock: Clock,
+    private readonly clock: Clock,
   ) {
     this.secondTry = new Alarm(clock);
     adapter.onPower((isOn) =>
       isOn ? this.events.emit({ type: 'radioOn' }) : this.end({ type: 'radioOff' }),
     );
+  }
+
+  get isWriting(): boolean {
+    return this.link?.isWriting ?? false;
   }
 
   connect(deviceId: string): void {
@@ -42,9 +48,11 @@ export class BleTransport implements Transport {
     this.link?.write(lines);
   }
 
-  disconnect(): void {
+  disconnect(lingerMs = 0): void {
     this.secondTry.clear();
-    if (this.link) this.closing = { deviceId: this.link.deviceId, done: this.link.close() };
+    const lingering =
+      lingerMs > 0 ? new Promise<void>((done) => this.clock.after(lingerMs, done)) : undefined;
+    if (this.link) this.closing = { deviceId: this.link.deviceId, done: this.link.close(lingering) };
     this.link = null;
   }
 
@@ -59,6 +67,7 @@ export class BleTransport implements Transport {
     const link: DeviceLink = new DeviceLink(deviceId, this.adapter, {
       onTraffic: (traffic) => this.traffic.emit(traffic),
       onLine: (line) => this.lines.emit(line),
+      onWritten: () => this.writes.emit(),
       onDropped: (error) => {
         const problem = this.adapter.problemOf(error);
         if (link.isOpen && problem !== 'notPaired') this.end({ type: 'dropped' });

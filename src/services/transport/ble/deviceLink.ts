@@ -8,6 +8,7 @@ import { familyOffering, routesThrough, SERIAL_SERVICES } from './modules';
 interface DeviceListener {
   onTraffic(traffic: Traffic): void;
   onLine(line: string): void;
+  onWritten(): void;
   onDropped(error?: unknown): void;
 }
 
@@ -32,6 +33,10 @@ export class DeviceLink {
     return this.queue !== null;
   }
 
+  get isWriting(): boolean {
+    return this.queue?.isWriting ?? false;
+  }
+
   /** Resolves to null if there is no route, or if closed meanwhile. Rejects with the library's errors. */
   async open(isAfresh: boolean): Promise<ModuleFamily | null> {
     const { peripheral } = this;
@@ -42,7 +47,11 @@ export class DeviceLink {
     this.routes = routesThrough(family, await peripheral.characteristicsOf(SERIAL_SERVICES[family].service));
     if (!this.routes[0] || this.isClosed) return null;
     await peripheral.listen(this.routes[0], (packet) => this.receive(packet));
-    this.queue = new WriteQueue((packet) => this.send(packet), this.drop);
+    this.queue = new WriteQueue(
+      (packet) => this.send(packet),
+      this.drop,
+      () => this.isClosed || this.listener.onWritten(),
+    );
     return family;
   }
 
@@ -50,8 +59,9 @@ export class DeviceLink {
     this.queue?.add(lines);
   }
 
-  close(): Promise<void> {
+  async close(lingering?: Promise<void>): Promise<void> {
     this.isClosed = true;
+    if (lingering) await lingering;
     this.queue?.clear();
     this.queue = null;
     return this.peripheral.close();
@@ -63,7 +73,7 @@ export class DeviceLink {
   };
 
   private async send(bytes: string): Promise<void> {
-    this.listener.onTraffic({ direction: 'sent', bytes });
+    if (!this.isClosed) this.listener.onTraffic({ direction: 'sent', bytes });
     for (const route of this.routes) {
       try {
         await this.peripheral.write(route, bytes);

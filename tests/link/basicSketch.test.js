@@ -2,10 +2,10 @@
 import { withoutChecks } from '../../rig/faults';
 import { linkToFake, linkToSketch, settled, writesTo } from '../support/link';
 
-const plain = (options) => linkToFake({ specLinesOnly: true, ...options });
+const basic = (options) => linkToFake({ isBasic: true, ...options });
 
 async function connected(options) {
-  const link = await settled(plain(options));
+  const link = await settled(basic(options));
   link.sent.length = 0;
   return link;
 }
@@ -14,7 +14,7 @@ test('it connects without an error, and then hears nothing but the four basic li
   const link = await connected({ pins: { D2: { pullUp: true }, D4: { mode: 'OUTPUT', failSafe: true } } });
   link.tap('D13', 1);
   await link.run(5000);
-  expect(link.app.phase.abilities.checked).toBe(false);
+  expect(link.app.phase.abilities.features).toEqual([]);
   expect(link.sent.filter((line) => !/^(H|[MWR],.*)$/.test(line))).toEqual([]);
   expect([link.app.errors, link.app.resets]).toEqual([[], []]);
 });
@@ -32,7 +32,10 @@ test('PWM and servo values show as sent, and those pins are never read', async (
   const link = await connected({ pins: { D9: { mode: 'PWM' } } });
   link.tap('D9', 128);
   await link.run(2500);
-  expect([link.app.views.D9, link.fake.pins.get('D9').driven]).toEqual([{ value: 128, status: 'sent' }, 128]);
+  expect([link.app.views.D9, link.fake.pins.get('D9').driven]).toEqual([
+    { value: 128, status: 'sent', reason: null },
+    128,
+  ]);
   expect(link.sent).not.toContain('R,D9');
 });
 
@@ -67,12 +70,12 @@ test('the app itself writes a marked pin off as it goes to the background', asyn
   const link = await connected({ pins: { D13: { failSafe: true } } });
   link.tap('D13', 1);
   await link.run(300);
-  link.app.connection.setPresence('background');
+  link.app.setPresence('background');
   await link.run(100);
   expect(link.fake.pins.get('D13').driven).toBe(0);
-  link.app.connection.setPresence('active');
+  link.app.setPresence('active');
   await link.settle();
-  expect(link.app.views.D13).toEqual({ value: 0, status: 'confirmed' });
+  expect(link.app.views.D13).toMatchObject({ value: 0, status: 'confirmed' });
 });
 
 test('field case 7: notifications that cut lines anywhere give whole readings only', async () => {
@@ -100,8 +103,8 @@ test('the compiled sketch can be driven on the basic lines alone', async () => {
   link.module.tamper = withoutChecks;
   link.chip.apply('A0', 512);
   await link.settle();
-  expect([link.app.phase.abilities.checked, link.chip.drive('D13'), link.app.views.A0.value]).toEqual([
-    false,
+  expect([link.app.phase.abilities.features, link.chip.drive('D13'), link.app.views.A0.value]).toEqual([
+    [],
     'high',
     512,
   ]);

@@ -1,4 +1,4 @@
-import { PUSH_TAGS } from '../protocol/checks';
+import { PUSH_TAGS } from '../../protocol/checks';
 
 const COUNT = PUSH_TAGS.length;
 

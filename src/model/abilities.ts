@@ -1,0 +1,27 @@
+import type { PinSwitch } from './pins';
+import type { Abilities, Feature, PinMode, PinSetup } from './types';
+
+/** A sketch that knows only H, M, W and R. */
+export const BASIC_SKETCH: Abilities = { features: [], lowVoltage: false, radioPins: [] };
+
+/** A board that has not been met yet is given the benefit of the doubt. */
+export const has = (abilities: Abilities | null, feature: Feature) =>
+  abilities?.features.includes(feature) ?? true;
+
+/** What the sketch must have for that option. Active low is the app's own doing. */
+export function featureFor(option: PinSwitch, mode: PinMode): Feature | null {
+  if (option === 'activeLow') return null;
+  return mode === 'SERVO' ? 'servoFailSafe' : 'checks';
+}
+
+export function honours(abilities: Abilities | null, option: PinSwitch, mode: PinMode): boolean {
+  const feature = featureFor(option, mode);
+  return feature === null || has(abilities, feature);
+}
+
+/** The setup without what that sketch cannot do. */
+export const honouredSetup = (setup: PinSetup, abilities: Abilities): PinSetup => ({
+  ...setup,
+  pullUp: setup.pullUp && honours(abilities, 'pullUp', setup.mode),
+  failSafe: setup.failSafe && honours(abilities, 'failSafe', setup.mode),
+});

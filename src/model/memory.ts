@@ -1,0 +1,91 @@
+// Every rule for what is remembered of a pin. The link, the store and the saved format only call these.
+import { changesMeaning, isNearerOff, isWritable, offValueOf } from './pins';
+import type { PinMemory, PinSetup, PinState, PinView } from './types';
+
+export const blankMemory = (setup: PinSetup): PinMemory => ({
+  reported: null,
+  wanted: offValueOf(setup),
+  asked: null,
+  hasFailSafe: false,
+  isEditPending: false,
+  reason: null,
+});
+
+/** Of two values that the pin may hold, the one that is safe to ask for again. A servo has none. */
+function saferOf(setup: PinSetup, one: number, other: number | null): number | null {
+  const off = offValueOf(setup);
+  if (off === null || other === null || setup.failSafe) return off;
+  return isNearerOff(setup, one, other) ? one : other;
+}
+
+/** True if the user has asked for less than that, and the board has not confirmed it. */
+export const isAboveAsked = (setup: PinSetup, { asked }: PinMemory, value: number) =>
+  asked !== null && isNearerOff(setup, asked, value);
+
+/** Seen on, or asked to be. */
+export const mayBeOn = (setup: PinSetup, { reported, asked }: PinMemory) =>
+  [reported, asked].some((value) => value !== null && value !== offValueOf(setup));
+
+export const afterRequest = (setup: PinSetup, memory: PinMemory, value: number): PinMemory => ({
+  ...memory,
+  asked: value,
+  wanted: saferOf(setup, value, memory.wanted),
+  reason: null,
+});
+
+/** The board holds that value. It is overtaken if a newer request is on its way. */
+export function afterReport(
+  setup: PinSetup,
+  memory: PinMemory,
+  value: number,
+  isOvertaken = false,
+): PinMemory {
+  if (memory.asked !== null && (isOvertaken || isAboveAsked(setup, memory, value)))
+    return { ...memory, reported: value, wanted: saferOf(setup, memory.asked, value) };
+  return { ...memory, reported: value, wanted: setup.failSafe ? offValueOf(setup) : value, asked: null };
+}
+
+export const afterUndriven = (memory: PinMemory): PinMemory => ({ ...memory, reported: null, asked: null });
+
+export const afterReset = (setup: PinSetup, memory: PinMemory): PinMemory =>
+  isWritable(setup.mode) ? { ...afterUndriven(memory), hasFailSafe: false } : memory;
+
+/** The session has ended. Only a fail-safe that the board had confirmed is taken to have acted. */
+export const afterFailSafe = (setup: PinSetup, memory: PinMemory): PinMemory =>
+  memory.hasFailSafe && mayBeOn(setup, memory)
+    ? { ...memory, reported: offValueOf(setup), asked: null, reason: 'failSafe' }
+    : memory;
+
+export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory): PinMemory {
+  const off = offValueOf(after);
+  if (changesMeaning(before, after)) {
+    // Off counts as asked for, so that it is written even with restore switched off.
+    const reported = before.mode === after.mode ? memory.reported : null;
+    return { ...blankMemory(after), reported, asked: off, isEditPending: true };
+  }
+  if (before.failSafe === after.failSafe && before.pullUp === after.pullUp) return memory;
+  return { ...memory, wanted: after.failSafe ? off : memory.wanted, isEditPending: true };
+}
+
+/** New options are on their way, and until they are confirmed the board may hold either. */
+export const afterOptionsSent = (memory: PinMemory): PinMemory => ({ ...memory, hasFailSafe: false });
+
+export const afterSetUp = (taken: PinSetup, memory: PinMemory): PinMemory => ({
+  ...memory,
+  hasFailSafe: taken.failSafe,
+  isEditPending: false,
+});
+
+/** The module may be on another machine, so nothing is asked of it before it has been read. */
+export const afterChosenAgain = <Memory extends PinMemory>(memory: Memory): Memory => ({
+  ...memory,
+  wanted: null,
+  asked: null,
+  hasFailSafe: false,
+});
+
+export function offlineView(setup: PinSetup, state: PinState | undefined): PinView {
+  const { reported = null, asked = null, reason = null, updatedAt = null } = state ?? {};
+  const value = reported ?? (updatedAt === null ? null : offValueOf(setup));
+  return { value, status: asked === null ? 'offline' : 'unconfirmed', reason };
+}

@@ -1,0 +1,53 @@
+import type { PinView } from '../../../model/types';
+
+const HOLD_MS = 200;
+
+export type InputState =
+  /** The value, if any, is from before the app may have missed a change. */
+  | { name: 'unread'; value: number | null }
+  | { name: 'live'; value: number }
+  /** A new level stays long enough to be seen. `hasLeft` notes that the pin has been at the other one meanwhile. */
+  | { name: 'holding'; value: number; until: number; latest: number; hasLeft: boolean };
+
+export type InputEvent =
+  | { type: 'level' | 'measured'; value: number; now: number }
+  | { type: 'time'; now: number }
+  | { type: 'missed' };
+
+const hold = (value: number, latest: number, now: number): InputState => ({
+  name: 'holding',
+  value,
+  until: now + HOLD_MS,
+  latest,
+  hasLeft: latest !== value,
+});
+
+export const latestOf = (state: InputState) => (state.name === 'holding' ? state.latest : state.value);
+
+/** Returns the same object for an event that changes nothing. */
+export function nextInput(state: InputState, event: InputEvent): InputState {
+  switch (event.type) {
+    case 'missed':
+      return state.name === 'unread' ? state : { name: 'unread', value: latestOf(state) };
+    case 'measured':
+      return { name: 'live', value: event.value };
+    case 'level':
+      if (state.name === 'holding')
+        return { ...state, latest: event.value, hasLeft: state.hasLeft || event.value !== state.value };
+      return state.value === null || state.value === event.value
+        ? { name: 'live', value: event.value }
+        : hold(event.value, event.value, event.now);
+    case 'time':
+      if (state.name !== 'holding' || event.now < state.until) return state;
+      // A whole pulse has come and gone behind the hold, and gets its own.
+      if (state.hasLeft && state.latest === state.value)
+        return hold(1 - state.value, state.latest, event.now);
+      return { name: 'live', value: state.latest };
+  }
+}
+
+export const inputViewOf = ({ name, value }: InputState): PinView => ({
+  value,
+  status: name === 'unread' ? 'waiting' : 'confirmed',
+  reason: null,
+});

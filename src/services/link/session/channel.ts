@@ -1,0 +1,95 @@
+import type { Clock } from '../../clock';
+import type { Command } from '../../protocol/commands';
+import type { Transport } from '../../transport/types';
+import type { Answer, Dialect, News, Outgoing } from './dialect';
+import { Pace, type Flight } from './pace';
+
+export interface Exchange {
+  command: Command;
+  /** It must not be carried out after this. */
+  expiresAt?: number;
+  onAnswer(answer: Answer): void;
+}
+
+export interface ChannelListener {
+  onRoundTrip(ms: number): void;
+  /** A command or its reply was lost, so what it was for goes out again. */
+  onRetry(): void;
+}
+
+type Unanswered = Exchange & Flight & Outgoing;
+
+const sizeOf = ({ lines }: Outgoing) => lines.join('\n').length + 1;
+
+/**
+ * Pairs commands with their replies. The board answers in order, so a reply proves that those
+ * before it were lost. Time alone proves nothing: a radio is far more often late than lossy.
+ */
+export class Channel {
+  readonly pace = new Pace();
+  unanswered: Unanswered[] = [];
+  lastSentAt: number;
+  /** The last good line of any kind. */
+  lastHeardAt: number;
+  lastReplyAt: number;
+  /** When the latest answered command was sent: the board is known to have been there since. */
+  provenAt: number;
+  private sentCount = 0;
+
+  constructor(
+    private readonly transport: Pick<Transport, 'write'>,
+    private readonly clock: Clock,
+    private readonly dialect: Dialect,
+    private readonly listener: ChannelListener,
+  ) {
+    this.lastSentAt = this.lastHeardAt = this.lastReplyAt = this.provenAt = clock.now();
+  }
+
+  /** How many more of that command would stay within so many unanswered bytes. */
+  roomFor(command: Command, limitBytes: number): number {
+    const used = this.unanswered.reduce((sum, outgoing) => sum + sizeOf(outgoing), 0);
+    return Math.floor((limitBytes - used) / sizeOf(this.dialect.encode(command, this.sentCount)));
+  }
+
+  send(exchange: Exchange): void {
+    const now = this.clock.now();
+    const outgoing = this.dialect.encode(exchange.command, this.sentCount++);
+    const isSecond = this.unanswered.length > 0 && now - this.lastSentAt < 0.9 * this.pace.intervalMs;
+    this.unanswered.push({ ...exchange, ...outgoing, sentAt: now, heardAt: this.lastHeardAt, isSecond });
+    this.lastSentAt = now;
+    this.transport.write(...outgoing.lines);
+  }
+
+  /** Hands a reply to its exchange, and returns what any other line means. */
+  receive(line: string): News | null {
+    const now = this.clock.now();
+    const incoming = this.dialect.decode(line);
+    for (const [index, exchange] of this.unanswered.entries()) {
+      const answer = exchange.answerIn(incoming);
+      if (!answer) continue;
+      this.lose(index);
+      this.unanswered.shift();
+      this.lastHeardAt = this.lastReplyAt = now;
+      this.provenAt = exchange.sentAt;
+      this.pace.answered(exchange, now);
+      this.listener.onRoundTrip(now - exchange.sentAt);
+      exchange.onAnswer(answer);
+      return null;
+    }
+    if (incoming.news?.kind === 'reading') this.lastHeardAt = now;
+    return incoming.news;
+  }
+
+  /** For when no reply can come any more. */
+  giveUp(): void {
+    this.lose(this.unanswered.length);
+  }
+
+  private lose(count: number): void {
+    for (const exchange of this.unanswered.splice(0, count)) {
+      this.pace.lost(exchange);
+      this.listener.onRetry();
+      exchange.onAnswer({ kind: 'lost' });
+    }
+  }
+}

@@ -1,0 +1,61 @@
+import Denque from 'denque';
+
+export interface Flight {
+  sentAt: number;
+  /** The last arrival before it was sent. */
+  heardAt: number;
+  /** It was sent on the heels of another, to share that one's connection event. */
+  isSecond: boolean;
+}
+
+const SAMPLES = 12;
+const INTERVAL_UNTIL_MEASURED_MS = 200;
+// A packet takes 21 ms at 9600 baud, and a poll with its reply 28.
+const SHORTEST_GAP_MS = 30;
+// Up to here the wire hides whether two packets shared an event, and a wrong guess costs little.
+const FAST_INTERVAL_MS = 35;
+const FIRST_PENALTY = 32;
+const LONGEST_PENALTY = 2048;
+
+/**
+ * Measures the radio from the replies, and spaces packets so that they do not queue in the phone,
+ * where an off could not overtake them.
+ */
+export class Pace {
+  intervalMs = INTERVAL_UNTIL_MEASURED_MS;
+  private readonly samples = new Denque<number>([], { capacity: SAMPLES });
+  private carriesPairs: boolean | null = null;
+  private repliedAt = -Infinity;
+  /** Replies to go before a pair is risked again, after one that a small buffer may have cut. */
+  private penalty = 0;
+  private nextPenalty = FIRST_PENALTY;
+
+  /** When the next packet may go. Reads go singly, which leaves a fast radio's second packet to a tap. */
+  turnAt(isWrite: boolean, flights: Flight[]): number {
+    const perEvent = isWrite && this.mayPair ? 2 : 1;
+    const isProven = this.carriesPairs || this.intervalMs <= FAST_INTERVAL_MS;
+    // One event's worth on its way there, and one on its way back.
+    if (flights.length >= (isProven ? 2 * perEvent : 2)) return Infinity;
+    return (flights.at(-perEvent)?.sentAt ?? -Infinity) + Math.max(this.intervalMs, SHORTEST_GAP_MS);
+  }
+
+  answered({ sentAt, heardAt, isSecond }: Flight, now: number): void {
+    // Lines arrive only at events. The command left at a later one than it was sent after, and its reply at a third.
+    this.samples.push(Math.min(now - sentAt, (now - heardAt) / 2));
+    this.intervalMs = Math.min(...this.samples.toArray());
+    if (isSecond)
+      this.carriesPairs = now - this.repliedAt < this.intervalMs / 2 && now - sentAt < 2.5 * this.intervalMs;
+    this.repliedAt = now;
+    this.penalty = Math.max(0, this.penalty - 1);
+  }
+
+  lost({ isSecond }: Flight): void {
+    if (!isSecond || this.penalty > 0) return;
+    this.penalty = this.nextPenalty;
+    this.nextPenalty = Math.min(2 * this.nextPenalty, LONGEST_PENALTY);
+  }
+
+  private get mayPair(): boolean {
+    return this.penalty === 0 && (this.carriesPairs !== false || this.intervalMs <= FAST_INTERVAL_MS);
+  }
+}

@@ -1,0 +1,206 @@
+import type { Clock } from '../../clock';
+import type { Reading } from '../../protocol/reports';
+import type { Transport } from '../../transport/types';
+import { Channel, type ChannelListener, type Exchange } from './channel';
+import type { Answer, Dialect, News } from './dialect';
+import { PushCounter } from './pushCounter';
+import { Timing, type Urgency } from './timing';
+
+export type { ChannelListener, Exchange };
+
+// A write needs this long to get from the module into the pin.
+const WIRE_MS = 100;
+// The most pushes that the sketch sends ahead of our commands.
+const PUSH_CREDIT = 4;
+
+export interface SessionListener extends ChannelListener {
+  /** A reading that nobody asked for. */
+  onReading(reading: Reading): void;
+  onBoardError(text: string): void;
+  /** The board has closed the session, which trips its fail-safes. */
+  onLapse(): void;
+  onMissedPushes(): void;
+  /** The board is heard again after a silence, so every reading is old. */
+  onSilenceOver(): void;
+  /** The board has restarted, perhaps with another sketch. */
+  onReset(): void;
+  onLost(): void;
+}
+
+/** Keeps the board's session alive, opens it again after a lapse, and tells when there is room to send. */
+export class Session {
+  private phase: 'open' | 'reopening' | 'suspended' | 'stopped' = 'open';
+  private readonly channel: Channel;
+  private readonly timing: Timing;
+  private readonly pushes: PushCounter;
+  private beatAt: number;
+  /** Each command earns the board one push, so this many would fill its credit again. */
+  private creditOwed = 0;
+  /** Held until a heartbeat shows that no reset lay behind it. */
+  private heldError: string | null = null;
+
+  constructor(
+    private readonly transport: Pick<Transport, 'write' | 'isWriting'>,
+    private readonly clock: Clock,
+    private readonly dialect: Dialect,
+    private readonly listener: SessionListener,
+  ) {
+    this.channel = new Channel(transport, clock, dialect, listener);
+    this.timing = new Timing(this.channel);
+    this.pushes = new PushCounter(listener.onMissedPushes);
+    this.beatAt = clock.now();
+  }
+
+  get isRunning(): boolean {
+    return this.phase === 'open' || this.phase === 'reopening';
+  }
+
+  get isStopped(): boolean {
+    return this.phase === 'stopped';
+  }
+
+  get isSilent(): boolean {
+    return this.phase !== 'open' || this.clock.now() >= this.timing.silentAt;
+  }
+
+  get lastReplyAt(): number {
+    return this.channel.lastReplyAt;
+  }
+
+  /** The moments at which time alone changes something. */
+  get deadlines(): number[] {
+    const { timing } = this;
+    return [timing.silentAt, timing.dropAt, timing.heartbeatAt(), this.cutAt];
+  }
+
+  /** A heartbeat that should take the next poll's turn, or with `isIdle`, any turn that is free. */
+  wantedHeartbeat(isIdle: boolean): Exchange | null {
+    const isCheckDue = this.dialect.pushesInputs && this.clock.now() - this.beatAt >= this.timing.pushCheckMs;
+    return (isIdle ? this.creditOwed > 0 : isCheckDue) ? this.heartbeat() : null;
+  }
+
+  /** When that may be sent. All but an off wait here rather than in the write queue, where nothing overtakes. */
+  turnAt({ command }: Exchange, urgency: Urgency): number {
+    const isWaiting = this.phase !== 'open' || this.transport.isWriting;
+    return isWaiting && urgency !== 'off' ? Infinity : this.timing.turnAt(command, urgency, this.clock.now());
+  }
+
+  send(exchange: Exchange): void {
+    if (exchange.command.verb === 'B') this.beatAt = this.clock.now();
+    this.creditOwed = Math.max(0, this.creditOwed - 1);
+    this.channel.send({
+      ...exchange,
+      onAnswer: (answer) => {
+        exchange.onAnswer(answer);
+        if (answer.kind === 'closed') this.takeClosed(answer.fresh);
+      },
+    });
+  }
+
+  receive(line: string): void {
+    const wasSilent = this.isSilent;
+    const news = this.channel.receive(line);
+    if (news) this.takeNews(news);
+    if (wasSilent && !this.isSilent) this.listener.onSilenceOver();
+  }
+
+  /** `frozenMs` is time in which the app did not run, and so could not have heard anything. */
+  watch(frozenMs: number): void {
+    const now = this.clock.now();
+    this.channel.lastHeardAt = Math.min(now, this.channel.lastHeardAt + frozenMs);
+    if (now >= this.timing.dropAt || now >= this.cutAt) this.listener.onLost();
+  }
+
+  keepAlive(): void {
+    const isDue = this.clock.now() >= this.timing.heartbeatAt() && !this.transport.isWriting;
+    if (isDue || this.needsReopening) this.send(this.heartbeat());
+  }
+
+  /** Closes the board's session, and returns how long that may take to reach it. */
+  suspend(): number {
+    if (this.isRunning && this.dialect.hasSessions)
+      this.channel.send({ command: { verb: 'X' }, onAnswer: () => {} });
+    if (this.isRunning) this.phase = 'suspended';
+    return this.timing.flushMs;
+  }
+
+  resume(): void {
+    if (this.phase !== 'suspended') return;
+    this.channel.giveUp();
+    // Time in the background is not silence.
+    this.channel.lastHeardAt = this.clock.now();
+    this.phase = 'reopening';
+    this.keepAlive();
+  }
+
+  stop(): void {
+    this.phase = 'stopped';
+  }
+
+  /** One C at a time: a second, held up by the radio, would open the way for a late write behind it. */
+  private get needsReopening(): boolean {
+    return this.phase === 'reopening' && !this.channel.unanswered.some(({ command }) => command.verb === 'C');
+  }
+
+  /** A sketch without sessions would obey a late write, and only ending the link empties the phone's queue. */
+  private get cutAt(): number {
+    const expiries = this.dialect.hasSessions
+      ? []
+      : this.channel.unanswered.map(({ expiresAt = Infinity }) => expiresAt);
+    return Math.min(...expiries) - WIRE_MS;
+  }
+
+  private heartbeat(): Exchange {
+    return this.needsReopening
+      ? { command: { verb: 'C' }, onAnswer: (answer) => this.takeReopening(answer) }
+      : { command: { verb: 'B' }, onAnswer: (answer) => this.takeBeat(answer) };
+  }
+
+  private takeBeat(answer: Answer): void {
+    if (answer.kind !== 'beat' || this.phase !== 'open') return;
+    if (answer.nextPush !== null) this.pushes.compare(answer.nextPush);
+    if (this.heldError) this.listener.onBoardError(this.heldError);
+    this.heldError = null;
+  }
+
+  private takeReopening({ kind }: Answer): void {
+    if (this.phase !== 'reopening' || kind === 'lost' || kind === 'closed') return;
+    this.phase = 'open';
+    this.heldError = null;
+    this.pushes.restart();
+  }
+
+  private takeClosed(hasRestarted: boolean): void {
+    if (hasRestarted && this.isRunning) return this.listener.onReset();
+    if (this.phase !== 'open') return;
+    this.phase = 'reopening';
+    this.keepAlive();
+    this.listener.onLapse();
+  }
+
+  private takeNews(news: News): void {
+    switch (news.kind) {
+      case 'reading':
+        if (news.pushNumber === null) return this.listener.onReading(news.reading);
+        this.creditOwed = Math.min(PUSH_CREDIT, this.creditOwed + 1);
+        if (this.phase === 'open' && this.pushes.accept(news.pushNumber))
+          this.listener.onReading(news.reading);
+        return;
+      case 'error':
+        if (news.isDoubtful) this.heldError = news.text;
+        else this.listener.onBoardError(news.text);
+        return;
+      case 'boot':
+        if (news.isProof) return this.listener.onReset();
+        // Its reply tells a restart from a stray OK.
+        if (this.isRunning && this.isWaitingInVain) this.send(this.heartbeat());
+        return;
+      case 'otherSketch':
+        return this.listener.onLost();
+    }
+  }
+
+  private get isWaitingInVain(): boolean {
+    return this.clock.now() - this.channel.lastSentAt > this.channel.pace.intervalMs;
+  }
+}

@@ -1,0 +1,74 @@
+import type { Command } from '../../protocol/commands';
+import type { Channel } from './channel';
+
+export type Urgency = 'off' | 'write' | 'read';
+
+/** The sketch closes its session, and trips its fail-safes, after this long without a good command. */
+export const LAPSE_MS = 900;
+const DROP_MS = 3000;
+// The board's buffer holds 63 bytes and a module's 90. The rest is for probes, and last for an off.
+const WORK_BYTES = 63;
+const PROBE_BYTES = 74;
+const OFF_BYTES = 90;
+// Probes that are kept for the time between a lapse and the drop.
+const LATE_PROBES = 3;
+const HEARTBEAT: Command = { verb: 'B' };
+
+const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
+
+/** Every deadline of a session, from the radio's measured interval and what is unanswered. */
+export class Timing {
+  constructor(private readonly channel: Channel) {}
+
+  /** When nothing shown can be called live any more. */
+  get silentAt(): number {
+    return this.channel.provenAt + clamp(8 * this.intervalMs, LAPSE_MS, 2500);
+  }
+
+  get dropAt(): number {
+    return this.channel.lastHeardAt + DROP_MS;
+  }
+
+  /** Among polls a heartbeat is still needed this often, since only its reply shows a lost push. */
+  get pushCheckMs(): number {
+    return Math.max(500, 4 * this.intervalMs);
+  }
+
+  /** How long the radio needs for all that has been sent. */
+  get flushMs(): number {
+    return Math.min(1500, (this.channel.unanswered.length + 1) * this.intervalMs + 50);
+  }
+
+  /** When that command may go, or Infinity if a reply must come first. */
+  turnAt(command: Command, urgency: Urgency, now: number): number {
+    const { channel } = this;
+    if (channel.roomFor(command, urgency === 'off' ? OFF_BYTES : WORK_BYTES) < 1) return Infinity;
+    if (urgency === 'off') return now;
+    if (now >= this.overdueAt) return Infinity;
+    // Work keeps the session alive as well as a heartbeat does, and so gets its turn.
+    return Math.min(channel.pace.turnAt(urgency === 'write', channel.unanswered), this.keepAliveAt);
+  }
+
+  /** When a heartbeat must go, to keep the session open or to learn what became of the commands before it. */
+  heartbeatAt(): number {
+    const { channel, overdueAt, keepAliveAt } = this;
+    const probesLeft = channel.roomFor(HEARTBEAT, PROBE_BYTES);
+    if (probesLeft < 1) return Infinity;
+    if (channel.lastSentAt < overdueAt) return Math.min(overdueAt, keepAliveAt);
+    if (probesLeft > LATE_PROBES && channel.lastSentAt < channel.lastHeardAt + LAPSE_MS) return keepAliveAt;
+    return Math.max(keepAliveAt, channel.lastSentAt + (this.dropAt - channel.lastSentAt) / (probesLeft + 1));
+  }
+
+  private get intervalMs(): number {
+    return this.channel.pace.intervalMs;
+  }
+
+  private get keepAliveAt(): number {
+    return this.channel.lastSentAt + clamp(2 * this.intervalMs, 250, 400);
+  }
+
+  private get overdueAt(): number {
+    const { unanswered, lastReplyAt } = this.channel;
+    return Math.max(unanswered[0]?.sentAt ?? Infinity, lastReplyAt) + Math.max(150, 4 * this.intervalMs);
+  }
+}

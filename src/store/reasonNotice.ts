@@ -1,0 +1,15 @@
+import { listOf } from '../model/pins';
+import type { Reason } from '../model/types';
+
+const NOTICES: Record<Reason, (pins: string) => string> = {
+  failSafe: (pins) => `The fail-safe turned off ${pins}, because the app lost touch with the board.`,
+  notCarriedOut: (pins) => `The request for ${pins} did not reach the board in time.`,
+  changedOnBoard: (pins) => `Something other than this app changed ${pins}.`,
+};
+
+/** Says why those pins have changed without a gesture, or null if none has. */
+export function reasonNotice(pins: { label: string; reason: Reason }[]): string | null {
+  const reasons = [...new Set(pins.map(({ reason }) => reason))];
+  const labelsFor = (reason: Reason) => pins.filter((pin) => pin.reason === reason).map(({ label }) => label);
+  return reasons.map((reason) => NOTICES[reason](listOf(labelsFor(reason)))).join(' ') || null;
+}
