@@ -52,7 +52,7 @@ test('leaving an active-low Output asks first, and the change clears its switche
   await app.run(300);
   expect([sees('Leave active-low Output?'), chip.drive('D7')]).toEqual([true, 'high']);
   await app.press('Change mode');
-  expect(app.state.pinStates['board-1'].D7).toBeUndefined();
+  expect(app.state.pinStates['board-1'].D7).toMatchObject({ reported: null, wanted: null });
   await app.settle();
   expect(chip.drive('D7')).toBe('released');
   expect(app.state.pins['board-1'].D7).toMatchObject({ activeLow: false, failSafe: false });

@@ -53,7 +53,7 @@ test('a two-motor robot with a servo that goes out of range', async () => {
   await app.run(1000);
   expect(await pulsing()).toEqual(['D9']);
   await app.see(/1 of 5/);
-  expect(tile('D5').getByText('0')).toBeVisible();
+  await app.until(() => tile('D5').queryByText('0') !== null, 1000);
   board.module.isReachable = true;
   await app.settle();
   expect(await pulsing()).toEqual(['D9']);

@@ -84,3 +84,37 @@ test('marking a pin that is on leaves it on, and it is remembered as off', async
   link.app.change('D13', { failSafe: false });
   expect(link.app.memoryOf('D13').wanted).toBe(1);
 });
+
+const isPulsing = async (link, pinKey) => {
+  link.changes.length = 0;
+  await link.run(60);
+  return link.drivesOf(pinKey).includes('high');
+};
+
+test('a marked servo loses its pulses with the link, and only a gesture brings them back', async () => {
+  const link = await settled(linkToSketch({ pins: { D3: { mode: 'SERVO', failSafe: true } } }));
+  link.tap('D3', 180);
+  await link.settle();
+  expect(await isPulsing(link, 'D3')).toBe(true);
+  link.module.dropLink();
+  await link.run(1000);
+  expect(await isPulsing(link, 'D3')).toBe(false);
+  await link.settle();
+  expect([await isPulsing(link, 'D3'), link.app.views.D3]).toEqual([
+    false,
+    { value: null, status: 'undriven', reason: 'failSafe' },
+  ]);
+});
+
+test('a continuous servo that was stopped stays stopped, although a stall hid the confirmation', async () => {
+  const link = await settled(
+    linkToSketch({ build: 'pro8', pins: { D3: { mode: 'SERVO' } }, remembered: { D3: 180 } }),
+  );
+  link.tap('D3', 90);
+  await link.until(() => link.sent.includes('W,D3,90'));
+  link.module.stall(4000);
+  link.sent.length = 0;
+  await link.run(4000);
+  await link.settle();
+  expect([link.sent.filter((line) => line.startsWith('W,D3')), link.app.views.D3.value]).toEqual([[], 90]);
+});

@@ -50,12 +50,15 @@ export function linkToSketch({ build = 'uno', module, os, ...options } = {}) {
 /** The link, connecting to the fake board behind the same module and library. */
 export function linkToFake({ isBasic = false, module, os, ...options } = {}) {
   const rig = new Rig(os);
-  const fake = Object.assign(new FakeBoard('UNO', rig.clock.boardSide), { isBasic, specLinesOnly: isBasic });
+  const fake = Object.assign(new FakeBoard(options.boardType ?? 'UNO', rig.clock.boardSide), {
+    isBasic,
+    specLinesOnly: isBasic,
+  });
   return { ...start(rig, rig.addModule(new FakePort(fake), module), 'UNO', options), fake };
 }
 
-export async function settled(link) {
-  await link.settle();
+export async function settled(link, limitMs) {
+  await link.settle(limitMs);
   return link;
 }
 

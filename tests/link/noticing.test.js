@@ -1,0 +1,107 @@
+// Resets, other sketches and silences are noticed, and nothing else is taken for one.
+import { checkLineFor } from '../../src/services/protocol/checks';
+import { linkToFake, linkToSketch, settled } from '../support/link';
+
+test('within 1 s of the board falling silent no tile says Live or Confirmed, and none takes its old value for new', async () => {
+  const link = await settled(linkToFake());
+  link.module.stall(2000);
+  link.fake.apply('D2', 1);
+  await link.run(1000);
+  expect(new Set(Object.values(link.app.views).map(({ status }) => status))).toEqual(new Set(['silent']));
+  await link.run(1000);
+  await link.settle();
+  expect(link.app.views.D2.value).toBe(1);
+});
+
+test('a press of 50 ms, 60 ms after a release, lights the lamp', async () => {
+  const link = await settled(linkToSketch({ build: 'pro8' }));
+  link.chip.apply('D2', 1);
+  await link.run(500);
+  const shown = [];
+  link.app.viewChanges.add(({ pinKey, value }) => pinKey === 'D2' && shown.push([value, link.clock.now()]));
+  for (const [level, ms] of [
+    [0, 60],
+    [1, 50],
+    [0, 600],
+  ]) {
+    link.chip.apply('D2', level);
+    await link.run(ms);
+  }
+  expect(shown.map(([value]) => value)).toEqual([0, 1, 0]);
+  expect(shown[2][1] - shown[1][1]).toBeGreaterThanOrEqual(199);
+});
+
+test('a frozen app takes its own pause for no drop', async () => {
+  const link = await settled(linkToFake());
+  link.phone.freeze(4000);
+  await link.run(4500);
+  await link.settle();
+  expect(link.phone.connectStarts).toHaveLength(1);
+});
+
+test('three resets, 7 s apart, are each reported', async () => {
+  const link = await settled(linkToFake());
+  for (let count = 0; count < 3; count++) {
+    await link.run(7000);
+    link.fake.reset();
+  }
+  await link.run(2000);
+  expect(link.app.notices).toEqual(Array(3).fill('The board restarted.'));
+});
+
+test('a stall of 2.5 s changes nothing on a basic sketch', async () => {
+  const link = await settled(linkToFake({ isBasic: true, remembered: { D13: 1 }, pollMs: 5000 }));
+  await link.run(1000);
+  link.sent.length = 0;
+  link.module.stall(2500);
+  await link.run(5000);
+  expect([link.app.resets, link.sent.filter((line) => /^[MW],/.test(line))]).toEqual([[], []]);
+  expect(link.app.views.D13).toMatchObject({ value: 1, status: 'confirmed' });
+});
+
+test.each([true, false])(
+  'a basic sketch’s floating relay pin is not taken for On (restart seen: %s)',
+  async (isSeen) => {
+    const pins = { D7: { mode: 'OUTPUT', activeLow: true } };
+    const link = await settled(linkToFake({ isBasic: true, restoreOnConnect: false, pins }));
+    const levels = new Set();
+    link.app.viewChanges.add(({ pinKey, value }) => pinKey === 'D7' && levels.add(value));
+    if (!isSeen) link.module.dropLink();
+    link.fake.apply('D7', 0);
+    link.fake.reset();
+    await link.run(2000);
+    await link.settle();
+    expect([[...levels], link.fake.pins.get('D7').driven, link.app.memoryOf('D7').wanted]).toEqual([
+      [1],
+      1,
+      1,
+    ]);
+  },
+);
+
+test('our sketch uploaded over a basic one, behind a live link, is noticed', async () => {
+  const link = await settled(linkToFake({ isBasic: true, pins: { D13: { failSafe: true } } }));
+  link.fake.isBasic = false;
+  link.fake.reset();
+  await link.until(() => link.app.memoryOf('D13').hasFailSafe);
+  expect(link.phone.connectStarts).toHaveLength(1);
+});
+
+describe('a reply to V', () => {
+  function answering(reply) {
+    const link = linkToFake();
+    link.module.port.tamper = (text) =>
+      text.replace(/a\w{4}\nV,UNO,\d+\n/g, `${checkLineFor('a', reply)}\n${reply}\n`);
+    return link;
+  }
+
+  test('with fields that the app does not know connects', async () => {
+    const link = await settled(answering('V,UNO,129,D4,later=1'));
+    expect(link.app.phase.abilities).toEqual({ features: ['checks'], lowVoltage: false, radioPins: ['D4'] });
+  });
+
+  test('that makes no sense ends the handshake with a message', async () => {
+    const link = answering('V2');
+    await link.until(() => link.app.phase.heard === 'strangeSketch');
+  });
+});
