@@ -141,6 +141,7 @@ test('Delete all data removes every board for good', async () => {
   await app.press('Settings');
   await app.press('Delete all data');
   await app.press('Delete');
+  await app.run(300);
   await app.moveTo('background');
   await app.restart();
   expect([[...app.storage.items.keys()], sees('No boards yet'), board.module.isConnected]).toEqual([

@@ -5,6 +5,7 @@ import { PollRound } from './pollRound';
 import type { Session } from './session/session';
 
 const POLLS_PER_DOUBLE_CHECK = 5;
+const READS_PER_HEARTBEAT = 4;
 const DOUBTS_PER_POLL = 4;
 // A lane that has been passed over this often goes next, after any off.
 const STARVED_TURNS = 4;
@@ -37,6 +38,7 @@ export class Scheduler {
   private readonly passedOver = { off: 0, gesture: 0, restore: 0, read: 0 };
   private turnAt = Infinity;
   private pollCount = 0;
+  private readsInARow = 0;
   private doubtsInARow = 0;
 
   constructor(
@@ -79,14 +81,16 @@ export class Scheduler {
       gesture: leastRecentlyWritten(gesture)?.nextWrite(),
       // Every mode goes out before any value.
       restore: (restore.find((pin) => pin.needsMode) ?? restore[0])?.nextWrite(),
-      read:
-        restore.length === 0 ? (this.heartbeat(false) ?? this.read(pins) ?? this.heartbeat(true)) : undefined,
+      read: restore.length === 0 ? this.readOrHeartbeat(pins) : undefined,
     };
   }
 
-  private heartbeat(isIdle: boolean): Step | undefined {
-    const exchange = this.session.wantedHeartbeat(isIdle);
-    return exchange ? { ...exchange, begin() {} } : undefined;
+  private readOrHeartbeat(pins: Pin[]): Step | undefined {
+    const read = this.read(pins);
+    const heartbeat =
+      (!read || this.readsInARow >= READS_PER_HEARTBEAT) && this.session.wantedHeartbeat(!read);
+    if (heartbeat) return { ...heartbeat, begin: () => (this.readsInARow = 0) };
+    return read && followedBy(read, () => this.readsInARow++);
   }
 
   private read(pins: Pin[]): Step | undefined {

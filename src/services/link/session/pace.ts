@@ -23,6 +23,7 @@ const LONGEST_PENALTY = 2048;
  */
 export class Pace {
   intervalMs = INTERVAL_UNTIL_MEASURED_MS;
+  lastRoundTripMs = 0;
   private readonly samples = new Denque<number>([], { capacity: SAMPLES });
   private carriesPairs: boolean | null = null;
   private repliedAt = -Infinity;
@@ -46,6 +47,7 @@ export class Pace {
     if (isSecond)
       this.carriesPairs = now - this.repliedAt < this.intervalMs / 2 && now - sentAt < 2.5 * this.intervalMs;
     this.repliedAt = now;
+    this.lastRoundTripMs = now - sentAt;
     this.penalty = Math.max(0, this.penalty - 1);
   }
 

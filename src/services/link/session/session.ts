@@ -73,10 +73,10 @@ export class Session {
     return [timing.silentAt, timing.dropAt, timing.heartbeatAt(), this.cutAt];
   }
 
-  /** A heartbeat that should take the next poll's turn, or with `isIdle`, any turn that is free. */
-  wantedHeartbeat(isIdle: boolean): Exchange | null {
+  /** A heartbeat for a turn among the reads. It earns the board a push, which is worth only a turn that is spare. */
+  wantedHeartbeat(isSpareTurn: boolean): Exchange | null {
     const isCheckDue = this.dialect.pushesInputs && this.clock.now() - this.beatAt >= this.timing.pushCheckMs;
-    return (isIdle ? this.creditOwed > 0 : isCheckDue) ? this.heartbeat() : null;
+    return isCheckDue || (isSpareTurn && this.creditOwed > 0) ? this.heartbeat() : null;
   }
 
   /** When that may be sent. All but an off wait here rather than in the write queue, where nothing overtakes. */

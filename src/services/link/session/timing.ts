@@ -68,7 +68,9 @@ export class Timing {
   }
 
   private get overdueAt(): number {
-    const { unanswered, lastReplyAt } = this.channel;
-    return Math.max(unanswered[0]?.sentAt ?? Infinity, lastReplyAt) + Math.max(150, 4 * this.intervalMs);
+    const { unanswered, lastReplyAt, pace } = this.channel;
+    // The last round trip too, since the interval is slow to follow a radio that has slowed.
+    const patienceMs = Math.max(150, 4 * this.intervalMs, Math.min(LAPSE_MS, 1.5 * pace.lastRoundTripMs));
+    return Math.max(unanswered[0]?.sentAt ?? Infinity, lastReplyAt) + patienceMs;
   }
 }
