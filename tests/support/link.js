@@ -50,7 +50,7 @@ export function linkToSketch({ build = 'uno', module, os, ...options } = {}) {
 /** The link, connecting to the fake board behind the same module and library. */
 export function linkToFake({ isBasic = false, module, os, ...options } = {}) {
   const rig = new Rig(os);
-  const fake = Object.assign(new FakeBoard(options.boardType ?? 'UNO', rig.clock.boardSide), {
+  const fake = Object.assign(new FakeBoard('UNO', rig.clock.boardSide), {
     isBasic,
     specLinesOnly: isBasic,
   });
