@@ -52,13 +52,13 @@ export class Board {
   }
 
   /** Lets an input float until the returned function is called. */
-  float(pinKey: string, random: Random): () => void {
+  float(pinKey: string, random: Random, toggleMs = FLOATING_TOGGLE_MS): () => void {
     let level = 0;
     const toggle = () => {
       this.chip.apply(pinKey, (level ^= 1));
-      cancel = this.clock.wireAfter(FLOATING_TOGGLE_MS, toggle);
+      cancel = this.clock.wireAfter(toggleMs, toggle);
     };
-    let cancel = this.clock.wireAfter(random.between(0, 2 * FLOATING_TOGGLE_MS), toggle);
+    let cancel = this.clock.wireAfter(random.between(0, 2 * toggleMs), toggle);
     return () => cancel();
   }
 }

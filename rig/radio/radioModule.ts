@@ -44,7 +44,7 @@ export class RadioModule {
   readonly identity: Identity;
   /** Packets as they arrive, after any tampering. */
   readonly traffic = new Listeners<{ packet: string; direction: Direction }>();
-  /** Packets as the phone sent them, when they go on the air. */
+  /** Packets as the phone hands them to its radio. */
   readonly sent = new Listeners<string>();
   tamper: Tamper = (packet) => [packet];
   /** False when it is switched off or out of range. Packets wait, and the link times out. */
@@ -79,6 +79,10 @@ export class RadioModule {
     return this.central !== null;
   }
 
+  get isStalled(): boolean {
+    return this.clock.now() < this.stalledUntil;
+  }
+
   get packetsWaiting(): number {
     return this.fromPhone.length;
   }
@@ -109,6 +113,7 @@ export class RadioModule {
   }
 
   write(packet: string, onSent: () => void): void {
+    this.sent.emit(packet);
     this.fromPhone.push({ packet, onSent });
   }
 
@@ -120,7 +125,7 @@ export class RadioModule {
   private scheduleEvent(): void {
     this.cancelEvent = this.clock.radioAfter(this.intervalMs, () => {
       this.scheduleEvent();
-      if (this.clock.now() < this.stalledUntil) return;
+      if (this.isStalled) return;
       if (this.isReachable) this.exchange();
       else if (this.clock.now() - this.lastContactAt >= SUPERVISION_MS) this.dropLink();
     });
@@ -131,7 +136,6 @@ export class RadioModule {
     for (const { packet, onSent } of this.fromPhone.splice(0, this.packetsPerEvent)) {
       // Not in write(), where the app would catch the error as a failed write.
       this.harmWatch.inspect(packet);
-      this.sent.emit(packet);
       this.carry(packet, 'toBoard');
       onSent();
     }

@@ -17,7 +17,7 @@ function damageNext(pattern, damage) {
 
 test('every single-byte loss of a write ends with the right pin driven, and no other', async () => {
   const link = await settled(linkToSketch({ build: 'pro8', pins }));
-  const referee = new Referee(link.chip, link.app, link.clock);
+  const referee = new Referee(link.board, link.app, link.clock);
   for (let at = 0; at < 14; at++) {
     const hit = damageNext(/.{5}\nW,D13,.\n/, (frame) => loseByte(frame, at));
     link.module.tamper = (packet) => [hit.apply(packet)];
@@ -69,7 +69,7 @@ describe.each([
 test('a burst of every kind of fault moves no wrong pin and leaves no mismatch', async () => {
   const random = new Random(11);
   const link = await settled(linkToSketch({ pins }));
-  const referee = new Referee(link.chip, link.app, link.clock);
+  const referee = new Referee(link.board, link.app, link.clock);
   const injector = Object.assign(new FaultInjector(random, 0.4), { remaining: 150 });
   link.module.tamper = injector.tamper;
   while (injector.remaining > 0) {
@@ -103,5 +103,5 @@ test('lost questions cannot switch the checks off', async () => {
   let lost = 0;
   link.module.tamper = (packet) => [packet.includes('\nV\n') && lost++ < 4 ? 'H\n' : packet];
   await link.settle();
-  expect([lost, link.app.phase.abilities.checked]).toEqual([5, true]);
+  expect([lost, link.app.phase.abilities.features.includes('checks')]).toEqual([5, true]);
 });

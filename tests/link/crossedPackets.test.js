@@ -6,7 +6,7 @@ import { linkToFake, linkToSketch, settled } from '../support/link';
 test('packets that cross directions move no wrong pin, raise no error and leave no mismatch', async () => {
   const random = new Random(3);
   const link = await settled(linkToSketch({ build: 'pro8', pins: { D3: { mode: 'OUTPUT' } } }));
-  const referee = new Referee(link.chip, link.app, link.clock);
+  const referee = new Referee(link.board, link.app, link.clock);
   const injector = Object.assign(new FaultInjector(random, 0.3, ['crossed']), { remaining: 100 });
   link.module.tamper = injector.tamper;
   while (injector.remaining > 0) {
@@ -23,5 +23,5 @@ test("the app's own question, echoed, is no sign that the sketch knows the check
   const link = linkToFake({ specLinesOnly: true });
   link.module.traffic.add(({ packet, direction }) => direction === 'toBoard' && link.module.notify(packet));
   await link.settle();
-  expect(link.app.phase.abilities.checked).toBe(false);
+  expect(link.app.phase.abilities.features.includes('checks')).toBe(false);
 });
