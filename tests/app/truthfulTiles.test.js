@@ -65,7 +65,7 @@ test.each(['pro8', 'uno-1.0.0'])(
     expect(chip.drive('D13')).toBe('low');
     await app.run(1000);
     expect(control('switch', 'D13')).not.toBeChecked();
-    expect(tile('D13').getByText('Off by fail-safe')).toBeVisible();
+    expect(tile('D13').getByText('Off by fail-safe, seconds ago')).toBeVisible();
   },
 );
 

@@ -134,13 +134,25 @@ describe.each([
   });
 
   test('a board in trouble is whole and accessible', async () => {
-    const { press, look, see, simulate } = await open({ saved: savedEntries(BOARDS) });
+    const { page, press, look, see, simulate } = await open({ saved: savedEntries(BOARDS) });
     await press(/^Greenhouse/);
     await see('2.50 V');
+    await press('Increase Fan, D9');
+    await page.waitForTimeout(200);
+    await simulate('setSilent(true)');
+    await see('No answer');
+    await page.screenshot({ path: `build/screens/${width}-silent.png` });
+    await simulate('setSilent(false)');
+    await see('Off by fail-safe');
+    await page.screenshot({ path: `build/screens/${width}-tripped.png` });
+    await press('Close');
     await simulate('transport.setPowered(false)');
     await look('connecting', /^Retry 1 of 5/);
     await press('Disconnect');
-    await look('offline', 'seconds ago');
+    await press('Settings for Porch lamp, D7');
+    await press('Turn off if the link is lost', 'switch');
+    await press('Save');
+    await look('offline', 'Fail-safe not on the board yet');
     await simulate('transport.setPowered(true)');
     await simulate('swapBoard("MEGA", false)');
     await press('Reconnect');

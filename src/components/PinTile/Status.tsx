@@ -35,7 +35,7 @@ function OfflineStatus({ pin, status, reason }: Props) {
   const age = useAge(useAppSelector((state) => selectPinState(state, pin)?.updatedAt));
   if (status === 'unconfirmed')
     return <Badge icon="history" text={age ? `Not confirmed, ${age}` : 'Not confirmed'} />;
-  if (reason === 'failSafe') return <Badge {...REASONS.failSafe} />;
+  if (reason === 'failSafe') return <Badge {...REASONS.failSafe} text={`${REASONS.failSafe.text}, ${age}`} />;
   return age ? <Badge icon="history" text={age} /> : <Badge icon="link-off" text="No value yet" />;
 }
 
