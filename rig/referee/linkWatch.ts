@@ -23,13 +23,18 @@ export class LinkWatch {
   ) {
     const splitter = new LineSplitter();
     const sent = new Set<string>();
+    let isInLine = false;
     module.sent.add((packet) => {
       sent.add(packet);
       for (const [verb, pinKey = '', value] of splitter.split(packet).map((line) => line.split(',')))
         if (verb === 'W') this.writes.emit({ pinKey, value: Number(value) });
     });
     module.traffic.add(({ packet, direction }) => {
-      if (direction !== 'toBoard' || !sent.has(packet)) return;
+      if (direction !== 'toBoard') return;
+      // A packet that has lost its line end spoils the next one too.
+      const isIntact = sent.delete(packet) && !isInLine;
+      isInLine = !packet.endsWith('\n');
+      if (!isIntact) return;
       this.intactAt.push(clock.now());
       if (/^[XV]$/m.test(packet)) this.closedAt = clock.now();
     });

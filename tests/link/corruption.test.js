@@ -30,13 +30,7 @@ test('every single-byte loss of a write ends with the right pin driven, and no o
 
 describe.each([
   ['a pushed input', /^\d\w{4}\nD,D12,.\n/m, 14, (link, value) => link.fake.apply('D12', value), 'D12'],
-  [
-    'the reply to a read',
-    /^[a-z]\w{4}\nD,D12,.\n/m,
-    14,
-    (link, value) => (link.fake.pins.get('D12').applied = value),
-    'D12',
-  ],
+  ['the reply to a read', /^[a-z]\w{4}\nA,A0,.\n/m, 13, (link, value) => link.fake.apply('A0', value), 'A0'],
   ['a confirmation', /^[a-z]\w{4}\nK\n/m, 8, (link, value) => link.tap('D13', value), 'D13'],
 ])('%s', (_, pattern, length, act, pinKey) => {
   test('shows nothing wrong after any lost byte or changed bit, and comes right', async () => {
@@ -85,14 +79,16 @@ test('random bytes into the app change no reading, and the next command works', 
   const random = new Random(5);
   const link = await settled(linkToSketch());
   const before = structuredClone(link.app.views);
+  const changed = [];
+  link.app.viewChanges.add((view) => view.value !== before[view.pinKey].value && changed.push(view));
   for (let count = 0; count < 600; count++) {
     const byte = () =>
       random.chance(0.7) ? random.pick([...'\n\n,,DAKZ0123']) : String.fromCharCode(random.int(0, 255));
     link.module.notify(count % 50 ? Array.from({ length: 20 }, byte).join('') : '\nD,D2,1\nA,A0,5\nZ,1\n');
     await link.run(1);
   }
-  await link.run(500);
-  expect(link.app.views).toEqual(before);
+  await link.settle(2000);
+  expect([changed, link.app.views]).toEqual([[], before]);
   link.tap('D13', 1);
   await link.settle();
   expect(link.chip.drive('D13')).toBe('high');

@@ -20,7 +20,7 @@ test('packets that cross directions move no wrong pin, raise no error and leave 
 });
 
 test("the app's own question, echoed, is no sign that the sketch knows the checks", async () => {
-  const link = linkToFake({ specLinesOnly: true });
+  const link = linkToFake({ isBasic: true });
   link.module.traffic.add(({ packet, direction }) => direction === 'toBoard' && link.module.notify(packet));
   await link.settle();
   expect(link.app.phase.abilities.features.includes('checks')).toBe(false);
