@@ -82,6 +82,7 @@ test('marking a pin that is on leaves it on, and it is remembered as off', async
     0,
   ]);
   link.app.change('D13', { failSafe: false });
+  await link.run(200);
   expect(link.app.memoryOf('D13').wanted).toBe(1);
 });
 

@@ -47,7 +47,8 @@ export type OutputEvent =
   /** The session has ended or is about to, and with it go the fail-safes. */
   | { type: 'lapse'; isSetUp: boolean }
   | { type: 'abandon' }
-  | { type: 'edit'; setup: PinSetup; memory: PinMemory };
+  /** The board has confirmed the pin's mode and options. */
+  | { type: 'setUp' };
 
 const SETTLED: OutputPhase = { name: 'settled', isProven: true };
 
@@ -75,10 +76,8 @@ export function isStopping(state: OutputState): boolean {
 /** Written off even where the board has done so itself, since it may never have had the mark. */
 function trip(state: OutputState, off: number): OutputState {
   const { setup, memory } = state;
-  return restore(
-    { ...state, memory: mayBeOn(setup, memory) ? { ...memory, reason: 'failSafe' } : memory },
-    off,
-  );
+  const isUnasked = mayBeOn(setup, memory) && memory.asked !== off;
+  return restore({ ...state, memory: isUnasked ? { ...memory, reason: 'failSafe' } : memory }, off);
 }
 
 function start(before: OutputState, { how, isFresh, canRead }: Start & { canRead: boolean }): OutputState {
@@ -96,19 +95,23 @@ function start(before: OutputState, { how, isFresh, canRead }: Start & { canRead
   return isFresh ? read(reading, null, false) : reading;
 }
 
+function findUndriven({ setup, memory, phase }: OutputState): OutputState {
+  const next = phase.name === 'reading' ? phase.ifUndriven : null;
+  // The reset that released it may have gone unheard.
+  const hasStopped = ![null, offValueOf(setup), next].includes(memory.reported) && memory.asked === null;
+  const reason = hasStopped ? 'changedOnBoard' : memory.reason;
+  const undriven: OutputState = { setup, memory: { ...afterUndriven(memory), reason }, phase: SETTLED };
+  return next === null ? undriven : restore(undriven, next);
+}
+
 function read(state: OutputState, value: number | null, mayFloat: boolean): OutputState {
   const { setup, memory, phase } = state;
   if (phase.name === 'writing' || (phase.name === 'settled' && (mayFloat || value === memory.reported)))
     return state;
-  // A level that may float is believed only as the on that the app itself has sent.
-  const isBelieved =
-    !mayFloat || (value !== offValueOf(setup) && [memory.reported, memory.asked].includes(value));
-  if (value === null || !isBelieved) {
-    const undriven: OutputState = { setup, memory: afterUndriven(memory), phase: SETTLED };
-    return phase.name === 'reading' && phase.ifUndriven !== null
-      ? restore(undriven, phase.ifUndriven)
-      : undriven;
-  }
+  // A level that may float is believed only as an on that the app has asked of a pin it had seen driven.
+  const expected = memory.reported === null ? [] : [memory.reported, memory.asked];
+  const isBelieved = !mayFloat || (value !== offValueOf(setup) && expected.includes(value));
+  if (value === null || !isBelieved) return findUndriven(state);
   if (
     phase.name === 'reading' &&
     phase.isFirst &&
@@ -174,16 +177,11 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
       return lapse(state, event.isSetUp);
     case 'abandon':
       return request && request.askedAt !== null && !isStopping(state) ? readAgain(state) : state;
-    case 'edit': {
-      // A pin that loses its mark while it is on is remembered as on from then.
-      const value = phase.name === 'settled' ? event.memory.reported : null;
-      const isUnmarked = setup.failSafe && !event.setup.failSafe && value !== null;
-      return {
-        setup: event.setup,
-        memory: isUnmarked ? afterReport(event.setup, event.memory, value) : event.memory,
-        phase,
-      };
-    }
+    case 'setUp':
+      // A pin that has lost its mark is remembered as on only now: until then the board could trip it.
+      return phase.name === 'settled' && memory.reported !== null && memory.asked === null
+        ? { ...state, memory: afterReport(setup, memory, memory.reported) }
+        : state;
   }
 }
 

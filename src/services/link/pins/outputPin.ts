@@ -23,6 +23,8 @@ const SEND_WITHIN_MS = CONFIRM_MS - LAPSE_MS - 50;
 export class OutputPin extends Pin {
   private phase: OutputPhase = { name: 'reading', isFirst: true, ifUndriven: null };
   private readonly inFlight = new Set<Request>();
+  /** A lapse is announced ahead of the trip, so the next reading may still be from before it. */
+  private isReadingEarly = false;
 
   constructor(
     setup: PinSetup,
@@ -59,7 +61,9 @@ export class OutputPin extends Pin {
   }
 
   protected get ownView(): PinView {
-    return outputViewOf(this.state);
+    const view = outputViewOf(this.state);
+    // Until the board has the mode, it may still drive the pin in the old one.
+    return view.status === 'undriven' && this.needsMode ? { ...view, status: 'waiting' } : view;
   }
 
   override view(isSilent: boolean): PinView {
@@ -79,6 +83,7 @@ export class OutputPin extends Pin {
 
   lapse(): void {
     this.handle({ type: 'lapse', isSetUp: this.isSetUp });
+    this.isReadingEarly = this.needsReading;
   }
 
   /** Stops retrying a gesture that is not for off. */
@@ -88,11 +93,6 @@ export class OutputPin extends Pin {
 
   passTime(now: number): void {
     if (this.phase.name === 'writing') this.handle({ type: 'time', now });
-  }
-
-  override edit(setup: PinSetup, memory: PinMemory): void {
-    const edited = nextOutput(this.state, { type: 'edit', setup, memory });
-    super.edit(setup, edited.memory);
   }
 
   override nextWrite(): Step {
@@ -116,13 +116,19 @@ export class OutputPin extends Pin {
   }
 
   protected takeValue(value: number | null): void {
-    // It was read before the write that is on its way.
-    if (this.inFlight.size > 0) return;
+    // It was read before the trip, or before the write that is on its way.
+    const isOutdated = this.isReadingEarly || this.inFlight.size > 0;
+    this.isReadingEarly = false;
+    if (isOutdated) return;
     const mayFloat = !this.context.dialect.tellsUndriven;
     const { reported } = this.memory;
     if (mayFloat && this.phase.name === 'settled' && reported !== null && value !== reported)
       this.context.onReset();
     else this.handle({ type: 'read', value, mayFloat });
+  }
+
+  protected override finishSetUp(): void {
+    this.handle({ type: 'setUp' });
   }
 
   private get state(): OutputState {

@@ -135,6 +135,8 @@ export abstract class Pin {
 
   protected missReading(): void {}
 
+  protected finishSetUp(): void {}
+
   protected forgetSetup(): void {
     this.taken = 'nothing';
   }
@@ -153,7 +155,8 @@ export abstract class Pin {
 
   private takeOptions(options: number): void {
     this.taken = options === this.options ? 'everything' : 'mode';
-    if (this.isSetUp)
-      this.memory = afterSetUp(honouredSetup(this.setup, this.context.abilities), this.memory);
+    if (!this.isSetUp) return;
+    this.memory = afterSetUp(honouredSetup(this.setup, this.context.abilities), this.memory);
+    this.finishSetUp();
   }
 }
