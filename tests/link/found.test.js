@@ -1,5 +1,6 @@
 // Faults that the seeded sequences have found, each cut down to its cause.
 import { linkToFake, settled } from '../support/link';
+import { play } from '../support/sequence';
 
 const drivenOn = ({ fake }, pinKey) => fake.pins.get(pinKey).driven;
 
@@ -82,4 +83,21 @@ test('a floating level is not taken for an on that expired before it was sent', 
   await link.run(2200);
   await link.settle();
   expect([drivenOn(link, 'D7'), link.app.memoryOf('D7').wanted]).toEqual([0, 0]);
+});
+
+test('an edit in the middle of a round of reads is no reset on a basic sketch', async () => {
+  const steps = [{ type: 'toggle', pinKey: 'D11', option: 'activeLow', waitMs: 1100 }];
+  expect(await play({ board: 'basic', radio: 'reference', restoreOnConnect: true, steps })).toEqual([]);
+});
+
+test('a short time in the background does not let an expired on reach a basic sketch', async () => {
+  const link = await running('D7', { mode: 'OUTPUT' }, 0, { isBasic: true, pollMs: 5000 });
+  await link.run(1100);
+  link.module.stall(2600);
+  link.tap('D7', 1);
+  link.app.setPresence('background');
+  await link.run(100);
+  link.app.setPresence('active');
+  await link.run(3000);
+  expect(link.sent).not.toContain('W,D7,1');
 });

@@ -34,8 +34,7 @@ export function anySequence(board, maxLength) {
   const modes = [...new Set(Object.values(pinsOn(board)).map(({ mode }) => mode))];
   const outputKey = fc.constantFrom(...pinKeys.filter((pinKey) => /^D(?!2)/.test(pinKey)));
   const step = (weight, type, fields = {}) => ({
-    // On a basic sketch an edit can pass for a reset, and the background can mispair replies.
-    weight: board === 'basic' && ['toggle', 'mode', 'background'].includes(type) ? 0 : weight,
+    weight,
     arbitrary: fc.record({
       type: fc.constant(type),
       ...fields,

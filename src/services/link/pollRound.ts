@@ -13,7 +13,8 @@ export class PollRound {
 
   peek(pins: Pin[], pollMs: number, now: number): Pin | undefined {
     const isWanted = (pin: Pin) => pin.setup.visible && pin.canRead && this.includes(pin);
-    this.left = this.left.filter(isWanted);
+    // An edit may have replaced a pin, and the old one would take the new value for a reset.
+    this.left = this.left.filter((pin) => pins.includes(pin) && isWanted(pin));
     if (this.left.length === 0 && now >= this.nextStartAt(pollMs)) {
       this.left = pins.filter(isWanted);
       if (this.left.length > 0) this.startedAt = now;

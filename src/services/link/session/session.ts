@@ -126,7 +126,8 @@ export class Session {
 
   resume(): void {
     if (this.phase !== 'suspended') return;
-    this.channel.giveUp();
+    // Without tags, a late reply would pass for the answer to a newer command.
+    if (this.dialect.hasSessions) this.channel.giveUp();
     // Time in the background is not silence.
     this.channel.lastHeardAt = this.clock.now();
     this.phase = 'reopening';
