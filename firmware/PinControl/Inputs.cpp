@@ -5,6 +5,8 @@
 namespace inputs {
 namespace {
 constexpr uint8_t BOUNCE_MS = 20;
+// A pulse that ended longer ago would show a level that the pin has not just had.
+constexpr uint8_t LATCH_MS = 230;
 // Each edge heats a pin by one and each interval cools it by one, so up to 15 edges a second
 // stay calm: faster than a finger, slower than mains hum on a floating pin.
 constexpr uint8_t COOLING_MS = 64;
@@ -37,7 +39,10 @@ void startAfresh(uint8_t pin) {
 void sample(Watch &watch, uint8_t pin, uint8_t now) {
   if (watch.isBouncing && uint8_t(now - watch.edgeAt) <= BOUNCE_MS) return;
   watch.isBouncing = levelOf(pin) != watch.level;
-  if (!watch.isBouncing) return;
+  if (!watch.isBouncing) {
+    if (uint8_t(now - watch.edgeAt) > LATCH_MS) watch.hasUnreportedEdge = false;
+    return;
+  }
   watch.level = !watch.level;
   watch.edgeAt = now;
   if (watch.heat < CHATTER_HEAT) watch.heat++;

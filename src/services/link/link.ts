@@ -59,7 +59,7 @@ export class Link {
   constructor(private readonly parts: LinkParts) {
     const { transport, clock, abilities, owner, onReset, onLost } = parts;
     const dialect = dialectFor(abilities);
-    this.context = { ...owner, clock, abilities, dialect, onReset };
+    this.context = { ...owner, clock, abilities, dialect, onReset, isSilent: () => this.session.isSilent };
     this.session = new Session(transport, clock, dialect, {
       ...owner,
       onReset,

@@ -4,7 +4,7 @@ import type { Pin, Step, WriteLane } from './pins/pin';
 import { PollRound } from './pollRound';
 import type { Session } from './session/session';
 
-const POLLS_PER_DOUBLE_CHECK = 5;
+const POLLS_PER_DOUBLE_CHECK = 3;
 const READS_PER_HEARTBEAT = 4;
 const DOUBTS_PER_POLL = 4;
 // A lane that has been passed over this often goes next, after any off.

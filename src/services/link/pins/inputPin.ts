@@ -54,6 +54,8 @@ export class InputPin extends Pin {
   protected takeValue(value: number | null): void {
     if (value === null || !this.setup.visible) return;
     const isAnalog = this.setup.mode === 'ANALOG';
+    // A stall may have held it for seconds, and a chart would take it for new.
+    if (isAnalog && this.context.isSilent()) return;
     if (isAnalog) this.context.onSample(this.setup.pinKey, value);
     this.handle({ type: isAnalog ? 'measured' : 'level', value, now: this.context.clock.now() });
   }

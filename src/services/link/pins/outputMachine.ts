@@ -43,10 +43,10 @@ export type OutputEvent =
   | { type: 'written'; request: Request; isProven: boolean }
   /** Null if the pin is not driven. */
   | { type: 'read'; value: number | null; mayFloat: boolean }
-  | { type: 'time'; now: number }
+  | { type: 'time'; now: number; canRead: boolean }
   /** The session has ended or is about to, and with it go the fail-safes. */
   | { type: 'lapse'; isSetUp: boolean }
-  | { type: 'abandon' }
+  | { type: 'abandon'; canRead: boolean }
   /** The board has confirmed the pin's mode and options. */
   | { type: 'setUp' };
 
@@ -61,6 +61,13 @@ const readAgain = (state: OutputState): OutputState => ({
   ...state,
   phase: { name: 'reading', isFirst: false, ifUndriven: offValueOf(state.setup) },
 });
+
+/** A pin that cannot be read is made true again by writing the value that it last had. */
+function giveUp(state: OutputState, canRead: boolean): OutputState {
+  const { reported } = state.memory;
+  if (canRead || reported === null) return readAgain(state);
+  return restore({ ...state, memory: { ...state.memory, reason: 'notCarriedOut' } }, reported);
+}
 
 export const requestOf = ({ phase }: OutputState) => (phase.name === 'writing' ? phase.request : null);
 
@@ -172,11 +179,13 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
         event.now < (phase.request.askedAt ?? Infinity) + CONFIRM_MS
       )
         return state;
-      return isStopping(state) ? { ...state, phase: { ...phase, isLate: true } } : readAgain(state);
+      return isStopping(state)
+        ? { ...state, phase: { ...phase, isLate: true } }
+        : giveUp(state, event.canRead);
     case 'lapse':
       return lapse(state, event.isSetUp);
     case 'abandon':
-      return request && request.askedAt !== null && !isStopping(state) ? readAgain(state) : state;
+      return request && request.askedAt !== null && !isStopping(state) ? giveUp(state, event.canRead) : state;
     case 'setUp':
       // A pin that has lost its mark is remembered as on only now: until then the board could trip it.
       return phase.name === 'settled' && memory.reported !== null && memory.asked === null

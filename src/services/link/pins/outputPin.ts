@@ -74,7 +74,7 @@ export class OutputPin extends Pin {
   }
 
   start(start: Start): void {
-    this.handle({ type: 'start', ...start, canRead: this.context.dialect.canRead(this.setup.mode) });
+    this.handle({ type: 'start', ...start, canRead: this.isReadable });
   }
 
   ask(value: number): void {
@@ -88,11 +88,11 @@ export class OutputPin extends Pin {
 
   /** Stops retrying a gesture that is not for off. */
   abandon(): void {
-    this.handle({ type: 'abandon' });
+    this.handle({ type: 'abandon', canRead: this.isReadable });
   }
 
   passTime(now: number): void {
-    if (this.phase.name === 'writing') this.handle({ type: 'time', now });
+    if (this.phase.name === 'writing') this.handle({ type: 'time', now, canRead: this.isReadable });
   }
 
   override nextWrite(): Step {

@@ -12,6 +12,7 @@ export interface PinContext {
   clock: Clock;
   abilities: Abilities;
   dialect: Dialect;
+  isSilent(): boolean;
   /** Every analog reading, changed or not. */
   onSample(pinKey: string, value: number): void;
   onRefusal(pinKey: string, text: string): void;
@@ -74,7 +75,11 @@ export abstract class Pin {
   }
 
   get canRead(): boolean {
-    return this.isSetUp && !this.hasWork && !this.isReading && this.context.dialect.canRead(this.setup.mode);
+    return this.isSetUp && !this.hasWork && !this.isReading && this.isReadable;
+  }
+
+  protected get isReadable(): boolean {
+    return this.context.dialect.canRead(this.setup.mode);
   }
 
   view(isSilent: boolean): PinView {

@@ -34,6 +34,8 @@ export class Channel {
   lastReplyAt: number;
   /** When the latest answered command was sent: the board is known to have been there since. */
   provenAt: number;
+  /** Damaged ones too. */
+  private lastLineAt = -Infinity;
   private sentCount = 0;
 
   constructor(
@@ -45,10 +47,17 @@ export class Channel {
     this.lastSentAt = this.lastHeardAt = this.lastReplyAt = this.provenAt = clock.now();
   }
 
-  /** How many more of that command would stay within so many unanswered bytes. */
-  roomFor(command: Command, limitBytes: number): number {
-    const used = this.unanswered.reduce((sum, outgoing) => sum + sizeOf(outgoing), 0);
-    return Math.floor((limitBytes - used) / sizeOf(this.dialect.encode(command, this.sentCount)));
+  /** The bytes that a stalled radio may be holding, if that command joined them. */
+  bytesWith(command: Command, countsProbes = true): number {
+    // A stall holds both directions, so whatever was sent well before the last line has left.
+    const leftBy = this.lastLineAt - 2 * this.pace.intervalMs;
+    const held = this.unanswered.filter(
+      ({ sentAt, command: { verb } }) => sentAt > leftBy && (countsProbes || verb !== 'B'),
+    );
+    return [...held, this.dialect.encode(command, this.sentCount)].reduce(
+      (sum, outgoing) => sum + sizeOf(outgoing),
+      0,
+    );
   }
 
   send(exchange: Exchange): void {
@@ -63,6 +72,7 @@ export class Channel {
   /** Hands a reply to its exchange, and returns what any other line means. */
   receive(line: string): News | null {
     const now = this.clock.now();
+    this.lastLineAt = now;
     const incoming = this.dialect.decode(line);
     for (const [index, exchange] of this.unanswered.entries()) {
       const answer = exchange.answerIn(incoming);

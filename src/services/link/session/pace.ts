@@ -34,9 +34,10 @@ export class Pace {
   /** When the next packet may go. Reads go singly, which leaves a fast radio's second packet to a tap. */
   turnAt(isWrite: boolean, flights: Flight[]): number {
     const perEvent = isWrite && this.mayPair ? 2 : 1;
-    const isProven = this.carriesPairs || this.intervalMs <= FAST_INTERVAL_MS;
-    // One event's worth on its way there, and one on its way back.
-    if (flights.length >= (isProven ? 2 * perEvent : 2)) return Infinity;
+    // One event's worth on its way there, and one on its way back. On a fast radio the wire holds a third.
+    const isFast = this.intervalMs <= FAST_INTERVAL_MS;
+    const window = Math.max(isFast ? 3 : 2, isFast || this.carriesPairs ? 2 * perEvent : 0);
+    if (flights.length >= window) return Infinity;
     return (flights.at(-perEvent)?.sentAt ?? -Infinity) + Math.max(this.intervalMs, SHORTEST_GAP_MS);
   }
 

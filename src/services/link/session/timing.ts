@@ -6,12 +6,14 @@ export type Urgency = 'off' | 'write' | 'read';
 /** The sketch closes its session, and trips its fail-safes, after this long without a good command. */
 export const LAPSE_MS = 900;
 const DROP_MS = 3000;
-// The board's buffer holds 63 bytes and a module's 90. The rest is for probes, and last for an off.
+// The board's buffer holds 63 bytes and a module's 90.
 const WORK_BYTES = 63;
-const PROBE_BYTES = 74;
-const OFF_BYTES = 90;
-// Probes that are kept for the time between a lapse and the drop.
-const LATE_PROBES = 3;
+const MOST_BYTES = 90;
+const SILENT_PROBE_MS = 500;
+// The board takes a tag further ahead for a repeat.
+const MOST_UNANSWERED = 12;
+// With no room left, probes are too rare to hold the session open, so a board that floods the radio stops.
+const LAST_RESORT_MS = 1000;
 const HEARTBEAT: Command = { verb: 'B' };
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
@@ -42,9 +44,9 @@ export class Timing {
   /** When that command may go, or Infinity if a reply must come first. */
   turnAt(command: Command, urgency: Urgency, now: number): number {
     const { channel } = this;
-    if (channel.roomFor(command, urgency === 'off' ? OFF_BYTES : WORK_BYTES) < 1) return Infinity;
-    if (urgency === 'off') return now;
-    if (now >= this.overdueAt) return Infinity;
+    // Probes are so short that the wire drains them faster than a radio brings them.
+    if (urgency === 'off') return channel.bytesWith(command, false) <= MOST_BYTES ? now : Infinity;
+    if (now >= this.overdueAt || !this.hasRoom(command, WORK_BYTES)) return Infinity;
     // Work keeps the session alive as well as a heartbeat does, and so gets its turn.
     return Math.min(channel.pace.turnAt(urgency === 'write', channel.unanswered), this.keepAliveAt);
   }
@@ -52,11 +54,13 @@ export class Timing {
   /** When a heartbeat must go, to keep the session open or to learn what became of the commands before it. */
   heartbeatAt(): number {
     const { channel, overdueAt, keepAliveAt } = this;
-    const probesLeft = channel.roomFor(HEARTBEAT, PROBE_BYTES);
-    if (probesLeft < 1) return Infinity;
+    if (!this.hasRoom(HEARTBEAT, MOST_BYTES)) return channel.lastSentAt + LAST_RESORT_MS;
     if (channel.lastSentAt < overdueAt) return Math.min(overdueAt, keepAliveAt);
-    if (probesLeft > LATE_PROBES && channel.lastSentAt < channel.lastHeardAt + LAPSE_MS) return keepAliveAt;
-    return Math.max(keepAliveAt, channel.lastSentAt + (this.dropAt - channel.lastSentAt) / (probesLeft + 1));
+    return keepAliveAt < this.silentAt ? keepAliveAt : channel.lastSentAt + SILENT_PROBE_MS;
+  }
+
+  private hasRoom(command: Command, limitBytes: number): boolean {
+    return this.channel.unanswered.length < MOST_UNANSWERED && this.channel.bytesWith(command) <= limitBytes;
   }
 
   private get intervalMs(): number {
