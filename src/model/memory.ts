@@ -53,7 +53,7 @@ export const afterReset = (setup: PinSetup, memory: PinMemory): PinMemory =>
 /** The session has ended. Only a fail-safe that the board had confirmed is taken to have acted. */
 export const afterFailSafe = (setup: PinSetup, memory: PinMemory): PinMemory =>
   memory.hasFailSafe && mayBeOn(setup, memory)
-    ? { ...memory, reported: offValueOf(setup), asked: null, reason: 'failSafe' }
+    ? { ...memory, reported: offValueOf(setup), wanted: offValueOf(setup), asked: null, reason: 'failSafe' }
     : memory;
 
 export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory): PinMemory {
@@ -64,11 +64,15 @@ export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory):
     return { ...blankMemory(after), reported, asked: off, isEditPending: true };
   }
   if (before.failSafe === after.failSafe && before.pullUp === after.pullUp) return memory;
-  return { ...memory, wanted: after.failSafe ? off : memory.wanted, isEditPending: true };
+  return { ...memory, isEditPending: true };
 }
 
 /** New options are on their way, and until they are confirmed the board may hold either. */
-export const afterOptionsSent = (memory: PinMemory): PinMemory => ({ ...memory, hasFailSafe: false });
+export const afterOptionsSent = (setup: PinSetup, memory: PinMemory): PinMemory => ({
+  ...memory,
+  hasFailSafe: false,
+  asked: memory.asked ?? (memory.hasFailSafe && mayBeOn(setup, memory) ? memory.reported : null),
+});
 
 export const afterSetUp = (taken: PinSetup, memory: PinMemory): PinMemory => ({
   ...memory,

@@ -2,7 +2,7 @@ import { listOf } from '../model/pins';
 import type { Reason } from '../model/types';
 
 const NOTICES: Record<Reason, (pins: string) => string> = {
-  failSafe: (pins) => `The fail-safe turned off ${pins}, because the app lost touch with the board.`,
+  failSafe: (pins) => `The fail-safe turned off ${pins} when the link stopped.`,
   notCarriedOut: (pins) => `The request for ${pins} did not reach the board in time.`,
   changedOnBoard: (pins) => `Something other than this app changed ${pins}.`,
 };

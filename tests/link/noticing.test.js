@@ -105,3 +105,41 @@ describe('a reply to V', () => {
     await link.until(() => link.app.phase.heard === 'strangeSketch');
   });
 });
+
+test('a mark that is taken off as the board falls silent leaves the pin unconfirmed', async () => {
+  const link = await settled(linkToFake({ pins: { D13: { failSafe: true } } }));
+  link.tap('D13', 1);
+  await link.settle();
+  link.module.isReachable = false;
+  link.app.change('D13', { failSafe: false });
+  await link.run(5000);
+  expect([link.fake.pins.get('D13').driven, link.app.views.D13.status]).toEqual([0, 'unconfirmed']);
+});
+
+test('a mark that is set and taken off again offline changes nothing', async () => {
+  const link = await settled(linkToFake({ remembered: { D13: 1 } }));
+  link.app.disconnect();
+  [true, false].forEach((failSafe) => link.app.change('D13', { failSafe }));
+  link.app.reconnect();
+  await link.settle();
+  expect(link.fake.pins.get('D13').driven).toBe(1);
+});
+
+test('Restore outputs leaves a motor alone that was started during the halt', async () => {
+  const link = await settled(
+    linkToFake({ pins: { D9: { mode: 'PWM', failSafe: true } }, remembered: { D13: 1 } }),
+  );
+  for (let count = 0; count < 3; count++) {
+    link.fake.reset();
+    await link.run(1500);
+  }
+  link.tap('D9', 200);
+  await link.settle();
+  link.app.resumeOutputs();
+  await link.settle();
+  expect([link.app.resets, link.fake.pins.get('D9').driven, link.fake.pins.get('D13').driven]).toEqual([
+    [false, false, true],
+    200,
+    1,
+  ]);
+});

@@ -96,7 +96,7 @@ export class Connection {
   /** Drives the outputs again after repeated resets made the link stop. */
   resumeOutputs(): void {
     this.resets.forgive();
-    this.link?.restore();
+    this.link?.resumeOutputs();
   }
 
   private handle(event: ConnectionEvent): void {

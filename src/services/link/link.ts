@@ -86,14 +86,22 @@ export class Link {
         this.update();
       }),
     ];
-    this.restore(isFresh);
+    this.restore(this.outputs, isFresh);
   }
 
-  restore(isFresh = false): void {
+  /** Starts the outputs that a halt has left undriven. */
+  resumeOutputs(): void {
+    this.restore(
+      this.outputs.filter(({ memory }) => memory.reported === null && memory.asked === null),
+      false,
+    );
+  }
+
+  private restore(outputs: OutputPin[], isFresh: boolean): void {
     const { areOutputsHalted, restoreOnConnect } = this.parts.owner.config();
     const how: Start['how'] = areOutputsHalted ? 'leaveUndriven' : restoreOnConnect ? 'restore' : 'readBack';
     this.isRestoring = true;
-    for (const pin of this.outputs) pin.start({ how, isFresh });
+    for (const pin of outputs) pin.start({ how, isFresh });
     this.update();
   }
 

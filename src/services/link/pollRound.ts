@@ -12,13 +12,13 @@ export class PollRound {
   }
 
   peek(pins: Pin[], pollMs: number, now: number): Pin | undefined {
-    const isWanted = (pin: Pin) => pin.setup.visible && pin.canRead && this.includes(pin);
-    // An edit may have replaced a pin, and the old one would take the new value for a reset.
-    this.left = this.left.filter((pin) => pins.includes(pin) && isWanted(pin));
     if (this.left.length === 0 && now >= this.nextStartAt(pollMs)) {
-      this.left = pins.filter(isWanted);
-      if (this.left.length > 0) this.startedAt = now;
+      this.left = pins.filter(this.includes);
+      this.startedAt = now;
     }
+    // An edit may have replaced a pin, and the old one would take the new value for a reset.
+    const isWanted = (pin: Pin) => pin.setup.visible && pin.canRead && pins.includes(pin);
+    while (this.left[0] && !isWanted(this.left[0])) this.left.shift();
     return this.left[0];
   }
 

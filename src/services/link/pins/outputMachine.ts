@@ -89,8 +89,9 @@ function trip(state: OutputState, off: number): OutputState {
 
 function start(before: OutputState, { how, isFresh, canRead }: Start & { canRead: boolean }): OutputState {
   const state = { ...before, memory: afterFailSafe(before.setup, before.memory) };
-  const { wanted, asked } = state.memory;
+  const { asked } = state.memory;
   const off = offValueOf(state.setup);
+  const wanted = state.setup.failSafe ? off : state.memory.wanted;
   if (how !== 'leaveUndriven') {
     if (state.setup.failSafe && off !== null) return trip(state, off);
     // An unconfirmed request for more may have been carried out, so that pin is read first if it can be.
@@ -188,7 +189,9 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
       return request && request.askedAt !== null && !isStopping(state) ? giveUp(state, event.canRead) : state;
     case 'setUp':
       // A pin that has lost its mark is remembered as on only now: until then the board could trip it.
-      return phase.name === 'settled' && memory.reported !== null && memory.asked === null
+      return phase.name === 'settled' &&
+        memory.reported !== null &&
+        !isAboveAsked(setup, memory, memory.reported)
         ? { ...state, memory: afterReport(setup, memory, memory.reported) }
         : state;
   }

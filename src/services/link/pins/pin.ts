@@ -108,7 +108,7 @@ export abstract class Pin {
       command,
       begin: () => {
         this.isSettingUp = true;
-        if (command.verb === 'O') this.memory = afterOptionsSent(this.memory);
+        if (command.verb === 'O') this.memory = afterOptionsSent(this.setup, this.memory);
       },
       onAnswer: (answer) => {
         this.isSettingUp = false;

@@ -68,7 +68,9 @@ export class Timing {
   }
 
   private get keepAliveAt(): number {
-    return this.channel.lastSentAt + clamp(2 * this.intervalMs, 250, 400);
+    const { lastSentAt, unanswered } = this.channel;
+    // On the slowest radios even heartbeats would keep a queue standing, so they leave it time to drain.
+    return lastSentAt + clamp(2 * this.intervalMs, 250, unanswered.length < 3 ? 400 : 650);
   }
 
   private get overdueAt(): number {
