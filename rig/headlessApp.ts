@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { blankMemory } from '../src/model/memory';
 import { editedPin, isWritable } from '../src/model/pins';
 import type { AppSettings, BoardType, PinConfig, PinMemory, PinSetup, PinView } from '../src/model/types';
@@ -71,7 +72,7 @@ export class HeadlessApp {
 
   /** The toasts that pass on an error of the board's. */
   get errors(): string[] {
-    return this.notices.filter((text) => !/^(The|Something) /.test(text));
+    return this.notices.filter((text) => !/^(The|Something|All|Not) /.test(text));
   }
 
   /** Connected, with no visible pin or output still waiting for the board. */
@@ -93,6 +94,10 @@ export class HeadlessApp {
   change(pinKey: string, changes: Partial<PinSetup>): void {
     const before = this.pin(pinKey);
     this.store.dispatch(pinEdited({ before, after: editedPin(before, changes) }));
+  }
+
+  allOff(): void {
+    this.control.allOff(BOARD_ID);
   }
 
   disconnect(): void {
@@ -126,8 +131,7 @@ export class HeadlessApp {
       this.resets.push(state.boards[BOARD_ID]?.areOutputsHalted ?? false);
     for (const pin of this.pins) {
       const [before, view] = [this.views[pin.pinKey], selectView(state, pin)];
-      if (before?.value === view.value && before.status === view.status && before.reason === view.reason)
-        continue;
+      if (shallowEqual(before, view)) continue;
       this.views[pin.pinKey] = view;
       this.viewChanges.emit({ ...view, pinKey: pin.pinKey });
     }

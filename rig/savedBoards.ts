@@ -1,5 +1,5 @@
 import { afterReport, blankMemory } from '../src/model/memory';
-import { byPinKey, defaultPins } from '../src/model/pins';
+import { byPinKey, defaultPins, editedPin } from '../src/model/pins';
 import {
   DEFAULT_SETTINGS,
   type AppSettings,
@@ -34,7 +34,7 @@ export function savedData(boards: BoardSeed[], settings: Partial<AppSettings> = 
       createdAt,
       ...overrides,
     };
-    const configs = defaultPins(profile).map((pin) => ({ ...pin, ...pins[pin.pinKey] }));
+    const configs = defaultPins(profile).map((pin) => editedPin(pin, pins[pin.pinKey] ?? {}));
     const states = configs.flatMap((pin) => {
       const value = values[pin.pinKey];
       if (value === undefined) return [];

@@ -1,5 +1,5 @@
 import type { PinSwitch } from './pins';
-import type { Abilities, Feature, PinMode, PinSetup } from './types';
+import type { Abilities, Behaviour, Feature, PinMode, PinSetup } from './types';
 
 /** A sketch that knows only H, M, W and R. */
 export const BASIC_SKETCH: Abilities = { features: [], lowVoltage: false, radioPins: [] };
@@ -18,6 +18,9 @@ export function honours(abilities: Abilities | null, option: PinSwitch, mode: Pi
   const feature = featureFor(option, mode);
   return feature === null || has(abilities, feature);
 }
+
+export const canBehave = (abilities: Abilities | null, behaviour: Behaviour) =>
+  behaviour === 'SWITCH' || has(abilities, behaviour === 'HOLD' ? 'checks' : 'pulse');
 
 /** The setup without what that sketch cannot do. */
 export const honouredSetup = (setup: PinSetup, abilities: Abilities): PinSetup => ({

@@ -1,5 +1,5 @@
 // Every rule for what is remembered of a pin. The link, the store and the saved format only call these.
-import { changesMeaning, isNearerOff, isWritable, offValueOf } from './pins';
+import { changesMeaning, isNearerOff, isWritable, offValueOf, staysOff } from './pins';
 import type { PinMemory, PinSetup, PinState, PinView } from './types';
 
 export const blankMemory = (setup: PinSetup): PinMemory => ({
@@ -9,12 +9,13 @@ export const blankMemory = (setup: PinSetup): PinMemory => ({
   hasFailSafe: false,
   isEditPending: false,
   reason: null,
+  tally: null,
 });
 
 /** Of two values that the pin may hold, the one that is safe to ask for again. A servo has none. */
 function saferOf(setup: PinSetup, one: number, other: number | null): number | null {
   const off = offValueOf(setup);
-  if (off === null || other === null || setup.failSafe) return off;
+  if (off === null || other === null || staysOff(setup)) return off;
   return isNearerOff(setup, one, other) ? one : other;
 }
 
@@ -42,19 +43,31 @@ export function afterReport(
 ): PinMemory {
   if (memory.asked !== null && (isOvertaken || isAboveAsked(setup, memory, value)))
     return { ...memory, reported: value, wanted: saferOf(setup, memory.asked, value) };
-  return { ...memory, reported: value, wanted: setup.failSafe ? offValueOf(setup) : value, asked: null };
+  return { ...memory, reported: value, wanted: staysOff(setup) ? offValueOf(setup) : value, asked: null };
 }
 
-export const afterUndriven = (memory: PinMemory): PinMemory => ({ ...memory, reported: null, asked: null });
+export function afterUndriven(setup: PinSetup, memory: PinMemory): PinMemory {
+  const wasPulsing =
+    setup.behaviour === 'PULSE' && memory.asked !== null && memory.asked !== offValueOf(setup);
+  return { ...memory, reported: null, asked: null, reason: wasPulsing ? 'pulseUnknown' : memory.reason };
+}
+
+export function afterAllOff(setup: PinSetup, memory: PinMemory): PinMemory {
+  const off = offValueOf(setup);
+  return off === null ? memory : afterRequest(setup, memory, off);
+}
 
 export const afterReset = (setup: PinSetup, memory: PinMemory): PinMemory =>
-  isWritable(setup.mode) ? { ...afterUndriven(memory), hasFailSafe: false } : memory;
+  isWritable(setup.mode) ? { ...afterUndriven(setup, memory), hasFailSafe: false } : memory;
 
 /** The session has ended. Only a fail-safe that the board had confirmed is taken to have acted. */
 export const afterFailSafe = (setup: PinSetup, memory: PinMemory): PinMemory =>
   memory.hasFailSafe && mayBeOn(setup, memory)
     ? { ...memory, reported: offValueOf(setup), wanted: offValueOf(setup), asked: null, reason: 'failSafe' }
     : memory;
+
+export const restartsCount = (before: PinSetup, after: PinSetup) =>
+  before.pullUp !== after.pullUp || before.activeLow !== after.activeLow;
 
 export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory): PinMemory {
   const off = offValueOf(after);
@@ -63,8 +76,9 @@ export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory):
     const reported = before.mode === after.mode ? memory.reported : null;
     return { ...blankMemory(after), reported, asked: off, isEditPending: true };
   }
-  if (before.failSafe === after.failSafe && before.pullUp === after.pullUp) return memory;
-  return { ...memory, isEditPending: true };
+  const isForBoard = before.failSafe !== after.failSafe || before.pullUp !== after.pullUp;
+  const tally = restartsCount(before, after) ? null : memory.tally;
+  return { ...memory, tally, isEditPending: memory.isEditPending || isForBoard };
 }
 
 /** New options are on their way, and until they are confirmed the board may hold either. */
@@ -91,5 +105,10 @@ export const afterChosenAgain = <Memory extends PinMemory>(memory: Memory): Memo
 export function offlineView(setup: PinSetup, state: PinState | undefined): PinView {
   const { reported = null, asked = null, reason = null, updatedAt = null } = state ?? {};
   const value = reported ?? (updatedAt === null ? null : offValueOf(setup));
-  return { value, status: asked === null ? 'offline' : 'unconfirmed', reason };
+  return {
+    value,
+    status: asked === null ? 'offline' : 'unconfirmed',
+    reason,
+    ...(state?.tally && { tally: state.tally }),
+  };
 }

@@ -3,6 +3,8 @@ import type { BoardProfile, PinConfig, PinMode, PinSetup } from './types';
 
 export const ANALOG_MAX = 1023;
 
+export const PULSE_MS = { min: 50, max: 60_000, usual: 500 };
+
 export const defaultVRef = (lowVoltage: boolean) => (lowVoltage ? 3.3 : 5);
 
 export const MAX_VALUE: Record<PinMode, number> = {
@@ -45,6 +47,9 @@ export function offValueOf({ mode, activeLow }: Polarity): number | null {
   return mode === 'PWM' ? 0 : null;
 }
 
+/** Only a gesture turns it on, and no restore. */
+export const staysOff = ({ failSafe, behaviour }: PinSetup) => failSafe || behaviour !== 'SWITCH';
+
 export const isOn = ({ activeLow }: Polarity, level: number) => level === (activeLow ? 0 : 1);
 
 export const levelFor = ({ activeLow }: Polarity, on: boolean) => (on === activeLow ? 0 : 1);
@@ -67,6 +72,10 @@ export function defaultPins({
     id: pinIdOf(boardId, pin.pinKey),
     boardId,
     label: pin.pinKey,
+    behaviour: 'SWITCH',
+    pulseMs: PULSE_MS.usual,
+    activeWord: '',
+    idleWord: '',
     mode: pin.kind === 'ANALOG' ? 'ANALOG' : pin.pinKey === 'D13' ? 'OUTPUT' : 'INPUT',
     visible: true,
     order,
@@ -83,14 +92,19 @@ export const inOrder = (pins: Record<string, PinConfig> = {}) =>
   Object.values(pins).sort((a, b) => a.order - b.order);
 
 /** True if a value that was right for one setup means something else in the other. */
-export const changesMeaning = (before: Polarity, after: Polarity) =>
-  before.mode !== after.mode || offValueOf(before) !== offValueOf(after);
+export const changesMeaning = (before: PinSetup, after: PinSetup) =>
+  before.mode !== after.mode ||
+  before.behaviour !== after.behaviour ||
+  offValueOf(before) !== offValueOf(after);
 
 /** The pin as it is saved: an option that its mode lacks is dropped. */
 export function editedPin(before: PinConfig, edits: Partial<PinConfig>): PinConfig {
   const edited = { ...before, ...edits };
   const kept = SWITCHES_IN_MODE[edited.mode].map((name) => [name, edited[name]]);
-  return { ...edited, ...SWITCHES_OFF, ...Object.fromEntries(kept) };
+  const pin: PinConfig = { ...edited, ...SWITCHES_OFF, ...Object.fromEntries(kept) };
+  if (pin.mode !== 'OUTPUT') return { ...pin, behaviour: 'SWITCH' };
+  // A Hold must stop with the link, and a Pulse must end on time without it.
+  return pin.behaviour === 'SWITCH' ? pin : { ...pin, failSafe: pin.behaviour === 'HOLD' };
 }
 
 /** Names in a sentence, cut short if there are many. */

@@ -1,17 +1,20 @@
 export const BOARD_TYPES = ['UNO', 'MEGA', 'LEONARDO', 'NANO', 'PRO'] as const;
 export const MODULE_FAMILIES = ['HM10', 'NORDIC_UART', 'REDBEAR'] as const;
 export const PIN_MODES = ['OUTPUT', 'PWM', 'SERVO', 'INPUT', 'ANALOG'] as const;
+/** How an Output is worked. */
+export const BEHAVIOURS = ['SWITCH', 'HOLD', 'PULSE'] as const;
 export const DISPLAY_TYPES = ['CHART', 'GAUGE', 'METER'] as const;
 /** What a sketch can do beyond the basic lines. `checks` brings confirmations, pushes, pull-ups and the fail-safe. */
-export const FEATURES = ['checks', 'servoFailSafe'] as const;
-/** Why an output holds something other than its last gesture asked for. */
-export const REASONS = ['failSafe', 'notCarriedOut', 'changedOnBoard'] as const;
+export const FEATURES = ['checks', 'servoFailSafe', 'pulse', 'allOff', 'counts'] as const;
+/** What has become of an output's last gesture, where its value alone does not say. */
+export const REASONS = ['failSafe', 'notCarriedOut', 'changedOnBoard', 'pulsed', 'pulseUnknown'] as const;
 
 export type Feature = (typeof FEATURES)[number];
 export type Reason = (typeof REASONS)[number];
 export type BoardType = (typeof BOARD_TYPES)[number];
 export type ModuleFamily = (typeof MODULE_FAMILIES)[number];
 export type PinMode = (typeof PIN_MODES)[number];
+export type Behaviour = (typeof BEHAVIOURS)[number];
 export type DisplayType = (typeof DISPLAY_TYPES)[number];
 
 /** What a board's sketch says about itself. */
@@ -47,6 +50,8 @@ export interface PinSetup {
   pullUp: boolean;
   activeLow: boolean;
   failSafe: boolean;
+  behaviour: Behaviour;
+  pulseMs: number;
 }
 
 export interface PinConfig extends PinSetup {
@@ -55,10 +60,23 @@ export interface PinConfig extends PinSetup {
   kind: 'DIGITAL' | 'ANALOG';
   pwmCapable: boolean;
   label: string;
+  /** An input's own words for its two states, or empty. */
+  activeWord: string;
+  idleWord: string;
   order: number;
   displayType: DisplayType | null;
   vRef: number;
   windowSize: number;
+}
+
+/** How often an input has been active, and where the board's own count stood then. */
+export interface Tally {
+  count: number;
+  /** Some may have been missed, in a reset or while the pin chattered. */
+  isLowerBound: boolean;
+  changedAt: string | null;
+  edges: number;
+  epoch: number;
 }
 
 /** What is remembered of a pin, by the rules in memory.ts. Values are electrical: an active-low relay that is off holds 1. */
@@ -74,6 +92,7 @@ export interface PinMemory {
   /** A saved setting has not reached the board yet. */
   isEditPending: boolean;
   reason: Reason | null;
+  tally: Tally | null;
 }
 
 export interface PinState extends PinMemory {
@@ -88,6 +107,8 @@ export type PinStatus =
   | 'waiting'
   | 'restoring'
   | 'pending'
+  /** The board is timing a pulse. */
+  | 'running'
   | 'confirmed'
   /** Written to a board that cannot confirm it. */
   | 'sent'
@@ -105,6 +126,7 @@ export interface PinView {
   value: number | null;
   status: PinStatus;
   reason: Reason | null;
+  tally?: Tally;
 }
 
 export interface AnalogSample {

@@ -37,3 +37,5 @@ export const pinsRemembered = createAction<{
   /** Without `seenAt`, a pin keeps its date. */
   pins: Record<string, { memory: PinMemory; seenAt: string | null }>;
 }>('pinsRemembered');
+
+export const allOffRemembered = createAction<PinConfig[]>('allOffRemembered');

@@ -1,9 +1,10 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterChosenAgain, afterEdit, blankMemory } from '../model/memory';
+import { afterAllOff, afterChosenAgain, afterEdit, blankMemory } from '../model/memory';
 import { pinIdOf } from '../model/pins';
 import type { SavedData } from '../model/types';
 import {
   allDataDeleted,
+  allOffRemembered,
   boardAdded,
   boardDeleted,
   boardEdited,
@@ -25,6 +26,12 @@ export const pinStates = createReducer<SavedData['pinStates']>({}, (builder) =>
       for (const [pinKey, { memory, seenAt }] of Object.entries(pins)) {
         const updatedAt = seenAt ?? states[pinKey]?.updatedAt ?? null;
         states[pinKey] = { ...memory, pinId: pinIdOf(boardId, pinKey), updatedAt };
+      }
+    })
+    .addCase(allOffRemembered, (state, { payload: pins }) => {
+      for (const pin of pins) {
+        const last = state[pin.boardId]?.[pin.pinKey];
+        if (last) Object.assign(last, afterAllOff(pin, last));
       }
     })
     .addCase(pinEdited, (state, { payload: { before, after } }) => {

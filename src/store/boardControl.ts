@@ -1,7 +1,8 @@
 import type { BoardProfile } from '../model/types';
 import { phaseChanged } from '../reducers/connection';
-import { haltChanged, moduleChosenAgain } from '../reducers/events';
-import { selectBoards, selectIsLoaded } from '../reducers/selectors';
+import { allOffRemembered, haltChanged, moduleChosenAgain } from '../reducers/events';
+import { noticeRaised } from '../reducers/notice';
+import { selectBoards, selectIsLoaded, selectPins } from '../reducers/selectors';
 import { Connection } from '../services/connection/connection';
 import { isAttempt, type Presence, type Problem } from '../services/connection/machine';
 import { Diagnostics } from '../services/diagnostics/diagnostics';
@@ -111,6 +112,18 @@ export class BoardControl {
 
   request(boardId: string, pinKey: string, value: number): void {
     if (this.current?.boardId === boardId) this.current.connection.request(pinKey, value);
+  }
+
+  allOff(boardId: string): void {
+    if (this.current?.boardId === boardId && this.current.connection.allOff()) return;
+    this.store.dispatch(allOffRemembered(selectPins(this.store.getState(), boardId)));
+    this.store.dispatch(
+      noticeRaised({ text: 'Not connected. Every output goes off at the next connection.', tone: 'error' }),
+    );
+  }
+
+  resetCount(boardId: string, pinKey: string): void {
+    if (this.current?.boardId === boardId) this.current.connection.resetCount(pinKey);
   }
 
   resumeOutputs(): void {

@@ -55,6 +55,8 @@ export class BoardFeed {
         samples.of(pinId).add({ pinId, value, t: Date.now() });
       },
       onRemember: (pins) => this.remember(pins),
+      dateOf: timestamp,
+      onAllOff: () => store.dispatch(noticeRaised({ text: 'All outputs are off.', tone: 'success' })),
       onRefusal: (pinKey, text) => this.raiseError(`${pinKey}: ${text}`),
       onBoardError: (text) => this.raiseError(text),
       onRoundTrip: (ms) => diagnostics.addRoundTrip(ms),

@@ -28,6 +28,11 @@ export const resumeOutputs = () => using(({ board }) => board.resumeOutputs());
 export const requestValue = ({ boardId, pinKey }: PinConfig, value: number) =>
   using(({ board }) => board.request(boardId, pinKey, value));
 
+export const allOff = (boardId: string) => using(({ board }) => board.allOff(boardId));
+
+export const resetCount = ({ boardId, pinKey }: PinConfig) =>
+  using(({ board }) => board.resetCount(boardId, pinKey));
+
 export const askForBluetoothAndScan =
   (): Thunk =>
   (dispatch, _, { scan }) => {

@@ -13,6 +13,9 @@ export type Fact = [name: string, value: string];
 const FEATURE_TITLES: Record<Feature, string> = {
   checks: 'Checks, pushed inputs, pull-ups, fail-safe',
   servoFailSafe: 'servo fail-safe',
+  pulse: 'pulses',
+  allOff: 'all off',
+  counts: 'counts',
 };
 
 function sketchOf(abilities: Abilities | null): string {

@@ -11,6 +11,7 @@ const BADGES: Record<Exclude<PinStatus, 'offline' | 'unconfirmed'>, BadgeProps> 
   waiting: { icon: 'dots-horizontal', text: 'Reading' },
   restoring: { icon: 'dots-horizontal', text: 'Restoring' },
   silent: { icon: 'access-point-off', text: 'No answer', color: Colors.warning },
+  running: { icon: 'timer-sand', text: 'Running', color: Colors.onText },
   pending: { icon: 'progress-clock', text: 'Pending', color: Colors.warning },
   confirmed: { icon: 'check', text: 'Confirmed', color: Colors.onText },
   sent: { icon: 'arrow-right', text: 'Sent' },
@@ -23,6 +24,8 @@ const LIVE: BadgeProps = { icon: 'access-point', text: 'Live' };
 
 const REASONS: Record<Reason, BadgeProps> = {
   failSafe: { icon: 'shield-check', text: 'Off by fail-safe', color: Colors.warning },
+  pulsed: { icon: 'check', text: 'Pulsed', color: Colors.onText },
+  pulseUnknown: { icon: 'help-circle', text: 'Pulse unknown', color: Colors.warning },
   notCarriedOut: { icon: 'alert-circle', text: 'Not carried out', color: Colors.warning },
   changedOnBoard: { icon: 'alert-circle', text: 'Changed elsewhere', color: Colors.warning },
 };

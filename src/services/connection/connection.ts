@@ -79,6 +79,7 @@ export class Connection {
     // Time under a prompt or away counts toward no limit, and no output is restored meanwhile.
     this.stopWaiting();
     this.startWaiting();
+    if (presence !== 'active') this.link?.releaseHolds();
     if (isAway === wasAway) return;
     if (isAway) this.link?.suspend();
     else this.link?.resume();
@@ -87,6 +88,16 @@ export class Connection {
 
   request(pinKey: string, value: number): void {
     this.link?.request(pinKey, value);
+  }
+
+  /** False without a link. */
+  allOff(): boolean {
+    this.link?.allOff();
+    return this.link !== null;
+  }
+
+  resetCount(pinKey: string): void {
+    this.link?.resetCount(pinKey);
   }
 
   refreshConfig(): void {

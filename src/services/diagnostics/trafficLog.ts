@@ -6,9 +6,9 @@ const LINES_EACH_WAY = 200;
 // Bytes that never end a line, as at a wrong baud rate, are cut into pieces of this length.
 const LONGEST_LINE = 60;
 
-const POLL_OR_HEARTBEAT = /^(R,|B$)/;
-const THEIR_REPLY = /^[ADUB],[!-~]+$/;
-const NEVER_BARE = /^[ABDKUVZ](,|$)/;
+const POLL_OR_HEARTBEAT = /^([RN],|B$)/;
+const THEIR_REPLY = /^[ADUBY],[!-~]+$/;
+const NEVER_BARE = /^[ABDJKTUVYZ](,|$)/;
 
 export interface LoggedLine {
   direction: Traffic['direction'];

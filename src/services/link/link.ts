@@ -1,7 +1,10 @@
-import { changesMeaning, isWritable } from '../../model/pins';
+import { has } from '../../model/abilities';
+import { changesMeaning, isWritable, offValueOf } from '../../model/pins';
 import type { Abilities, PinMemory, PinSetup } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Transport } from '../transport/types';
+import { allOffStep } from './allOff';
+import { Epoch } from './pins/counter';
 import { InputPin } from './pins/inputPin';
 import type { Start } from './pins/outputMachine';
 import { OutputPin } from './pins/outputPin';
@@ -24,10 +27,11 @@ export interface LinkConfig {
 
 /** The saved board behind a link. The first two give its present state. */
 export interface LinkOwner
-  extends PublisherListener, ChannelListener, Pick<PinContext, 'onSample' | 'onRefusal'> {
+  extends PublisherListener, ChannelListener, Pick<PinContext, 'onSample' | 'onRefusal' | 'dateOf'> {
   config(): LinkConfig;
   memoryOf(setup: PinSetup): PinMemory;
   onBoardError(text: string): void;
+  onAllOff(): void;
 }
 
 interface LinkParts {
@@ -54,12 +58,21 @@ export class Link {
   private subscriptions: Cancel[] = [];
   private dueAt = Infinity;
   private isRestoring = false;
+  private awaitsAllOff = false;
   private isUpdating = false;
 
   constructor(private readonly parts: LinkParts) {
     const { transport, clock, abilities, owner, onReset, onLost } = parts;
     const dialect = dialectFor(abilities);
-    this.context = { ...owner, clock, abilities, dialect, onReset, isSilent: () => this.session.isSilent };
+    this.context = {
+      ...owner,
+      clock,
+      abilities,
+      dialect,
+      onReset,
+      epoch: new Epoch(),
+      isSilent: () => this.session.isSilent,
+    };
     this.session = new Session(transport, clock, dialect, {
       ...owner,
       onReset,
@@ -69,7 +82,9 @@ export class Link {
       onMissedPushes: () => this.inputs.forEach((pin) => pin.isPushed && pin.markUnread()),
       onSilenceOver: () => this.inputs.forEach((pin) => pin.markUnread()),
     });
-    this.scheduler = new Scheduler(this.session, clock, owner.config().pollMs);
+    this.scheduler = new Scheduler(this.session, clock, owner.config().pollMs, () =>
+      this.awaitsAllOff && has(abilities, 'allOff') ? allOffStep(this.outputs) : undefined,
+    );
     this.publisher = new Publisher(owner);
     this.alarm = new Alarm(clock);
     this.aliveAt = clock.now();
@@ -122,7 +137,27 @@ export class Link {
 
   request(pinKey: string, value: number): void {
     const pin = this.pin(pinKey);
-    if (this.session.isRunning && pin instanceof OutputPin) pin.ask(value);
+    if (!this.session.isRunning || !(pin instanceof OutputPin)) return;
+    // A finger that lifts from a Hold afterwards takes nothing back.
+    if (this.awaitsAllOff && value === offValueOf(pin.setup) && pin.hasWork) return;
+    this.awaitsAllOff &&= !pin.hasOff || value === offValueOf(pin.setup);
+    pin.ask(value);
+    this.update();
+  }
+
+  allOff(): void {
+    this.awaitsAllOff = true;
+    this.outputs.forEach((pin) => pin.turnOffWithAll());
+    this.update();
+  }
+
+  releaseHolds(): void {
+    this.outputs.forEach((pin) => pin.releaseHold());
+    this.update();
+  }
+
+  resetCount(pinKey: string): void {
+    this.inputs.find(({ setup }) => setup.pinKey === pinKey)?.resetCount();
     this.update();
   }
 
@@ -213,6 +248,9 @@ export class Link {
     this.isRestoring &&= this.pins.some((pin) => pin.hasWork);
     this.scheduler.fill(this.pins);
     session.keepAlive();
+    if (!this.awaitsAllOff || this.outputs.some((pin) => pin.hasOff && pin.hasWork)) return;
+    this.awaitsAllOff = false;
+    this.parts.owner.onAllOff();
   }
 
   private nextDeadline(now: number): number {

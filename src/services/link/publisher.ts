@@ -22,7 +22,8 @@ const SEEN: PinView['status'][] = ['confirmed', 'sent', 'undriven'];
 
 const isSame = <Flat extends object>(one: Flat, other: Flat | null) =>
   one === other ||
-  (other !== null && (Object.keys(one) as (keyof Flat)[]).every((key) => one[key] === other[key]));
+  (other !== null &&
+    (Object.keys({ ...one, ...other }) as (keyof Flat)[]).every((key) => one[key] === other[key]));
 
 /** Tells the store what has changed in the pins' views and memories. */
 export class Publisher {

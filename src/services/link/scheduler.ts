@@ -7,13 +7,13 @@ import type { Session } from './session/session';
 const POLLS_PER_DOUBLE_CHECK = 3;
 const READS_PER_HEARTBEAT = 4;
 const DOUBTS_PER_POLL = 4;
-// A lane that has been passed over this often goes next, after any off.
+// A lane that has been passed over this often goes next, after any off or press.
 const STARVED_TURNS = 4;
 
 type Lane = WriteLane | 'read';
 
-const LANES: Lane[] = ['off', 'gesture', 'restore', 'read'];
-const URGENCIES = { off: 'off', gesture: 'write', restore: 'write', read: 'read' } as const;
+const LANES: Lane[] = ['off', 'press', 'gesture', 'restore', 'read'];
+const URGENCIES = { off: 'off', press: 'press', gesture: 'write', restore: 'write', read: 'read' } as const;
 
 const isPolled = (pin: Pin) => pin instanceof InputPin && !pin.isPushed;
 
@@ -31,11 +31,11 @@ const followedBy = (step: Step, after: () => void): Step => ({
   },
 });
 
-/** Decides which pin gets the wire next: offs, gestures, the restore, then reads. None starves. */
+/** Decides which pin gets the wire next: offs, a Hold's press, other gestures, the restore, then reads. None starves. */
 export class Scheduler {
   private readonly polls = new PollRound(isPolled);
   private readonly doubleChecks = new PollRound((pin) => !isPolled(pin));
-  private readonly passedOver = { off: 0, gesture: 0, restore: 0, read: 0 };
+  private readonly passedOver = { off: 0, press: 0, gesture: 0, restore: 0, read: 0 };
   private turnAt = Infinity;
   private pollCount = 0;
   private readsInARow = 0;
@@ -45,6 +45,7 @@ export class Scheduler {
     private readonly session: Pick<Session, 'turnAt' | 'send' | 'wantedHeartbeat'>,
     private readonly clock: Clock,
     public pollMs: number,
+    private readonly allOffStep: () => Step | undefined,
   ) {}
 
   /** The moments at which more may become possible. */
@@ -58,7 +59,9 @@ export class Scheduler {
       const steps = this.nextSteps(pins);
       const ready = LANES.filter((lane) => steps[lane]);
       const lane =
-        ready.find((waiting) => waiting === 'off' || this.passedOver[waiting] >= STARVED_TURNS) ?? ready[0];
+        ready.find(
+          (waiting) => waiting === 'off' || waiting === 'press' || this.passedOver[waiting] >= STARVED_TURNS,
+        ) ?? ready[0];
       const step = lane && steps[lane];
       this.turnAt = step ? this.session.turnAt(step, URGENCIES[lane]) : Infinity;
       if (!step || this.turnAt > this.clock.now()) return;
@@ -70,14 +73,15 @@ export class Scheduler {
   }
 
   private nextSteps(pins: Pin[]): Record<Lane, Step | undefined> {
-    const waiting: Record<WriteLane, Pin[]> = { off: [], gesture: [], restore: [] };
+    const waiting: Record<WriteLane, Pin[]> = { off: [], press: [], gesture: [], restore: [] };
     for (const pin of pins) {
       const { lane } = pin;
       if (lane) waiting[lane].push(pin);
     }
-    const { off, gesture, restore } = waiting;
+    const { off, press, gesture, restore } = waiting;
     return {
-      off: leastRecentlyWritten(off)?.nextWrite(),
+      off: this.allOffStep() ?? leastRecentlyWritten(off)?.nextWrite(),
+      press: press[0]?.nextWrite(),
       gesture: leastRecentlyWritten(gesture)?.nextWrite(),
       // Every mode goes out before any value.
       restore: (restore.find((pin) => pin.needsMode) ?? restore[0])?.nextWrite(),
@@ -98,8 +102,16 @@ export class Scheduler {
     const doubtful =
       pins.find((pin) => !(pin instanceof InputPin) && isReadable(pin)) ?? pins.find(isReadable);
     const poll = this.poll(pins);
-    if (!doubtful || (poll && this.doubtsInARow >= DOUBTS_PER_POLL)) return poll;
-    return followedBy(doubtful.nextRead(), () => this.doubtsInARow++);
+    const urgent = doubtful?.nextRead() ?? this.count(pins);
+    if (!urgent || (poll && this.doubtsInARow >= DOUBTS_PER_POLL)) return poll;
+    return followedBy(urgent, () => this.doubtsInARow++);
+  }
+
+  private count(pins: Pin[]): Step | undefined {
+    for (const pin of pins) {
+      const step = pin instanceof InputPin && pin.nextCount(this.clock.now());
+      if (step) return step;
+    }
   }
 
   private poll(pins: Pin[]): Step | undefined {

@@ -2,7 +2,11 @@ import type { PinMode, PinSetup } from '../../model/types';
 
 export type Command =
   | { verb: 'C' | 'B' | 'X' }
-  | { verb: 'R'; pinKey: string }
+  | { verb: 'R' | 'N'; pinKey: string }
+  /** Off: that pin, or all. */
+  | { verb: 'Q'; pinKey?: string }
+  | { verb: 'G'; proposal: number }
+  | { verb: 'P'; pinKey: string; ms: number; serial: number }
   | { verb: 'M'; pinKey: string; mode: PinMode }
   | { verb: 'O'; pinKey: string; value: number }
   | { verb: 'W'; pinKey: string; mode: PinMode; value: number };
@@ -20,7 +24,13 @@ export const OPTION = { pullUp: 1, muted: 2, failSafe: 4, offIsHigh: 8 } as cons
 export function encodeCommand(command: Command): string {
   switch (command.verb) {
     case 'R':
-      return `R,${command.pinKey}`;
+    case 'N':
+    case 'Q':
+      return command.pinKey ? `${command.verb},${command.pinKey}` : command.verb;
+    case 'G':
+      return `G,${command.proposal}`;
+    case 'P':
+      return `P,${command.pinKey},${command.ms},${command.serial}`;
     case 'M':
       return `M,${command.pinKey},${MODE_LETTERS[command.mode]}`;
     case 'W':
@@ -33,6 +43,5 @@ export function encodeCommand(command: Command): string {
 
 export function optionsOf({ mode, visible, pullUp, activeLow, failSafe }: PinSetup): number {
   if (mode === 'INPUT') return (pullUp ? OPTION.pullUp : 0) | (visible ? 0 : OPTION.muted);
-  // The board needs the off level only to reach it on its own.
-  return failSafe ? OPTION.failSafe | (activeLow ? OPTION.offIsHigh : 0) : 0;
+  return (failSafe ? OPTION.failSafe : 0) | (activeLow ? OPTION.offIsHigh : 0);
 }

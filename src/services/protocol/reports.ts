@@ -1,9 +1,11 @@
 import { ANALOG_MAX } from '../../model/pins';
+import type { Count } from '../../model/tally';
 import { FEATURES, type Abilities, type Feature } from '../../model/types';
 
 export type Reading =
   | { kind: 'level' | 'value'; pinKey: string; value: number }
-  | { kind: 'undriven'; pinKey: string; value: null };
+  | { kind: 'undriven'; pinKey: string; value: null }
+  | { kind: 'pulse'; pinKey: string; value: null; serial: number; msLeft: number };
 
 export type Report =
   | Reading
@@ -11,10 +13,12 @@ export type Report =
   | { kind: 'error'; text: string }
   | { kind: 'opened'; board: string; fresh: boolean; abilities: Abilities }
   | { kind: 'done'; options: number }
+  | ({ kind: 'count'; secondsAgo: number } & Count)
+  | { kind: 'epoch'; epoch: number }
   | { kind: 'beat'; nextPush: number }
   | { kind: 'closed'; fresh: boolean };
 
-export const FLAG = { fresh: 1, lowVoltage: 2, servoFailSafe: 4 } as const;
+export const FLAG = { fresh: 1, lowVoltage: 2, servoFailSafe: 4, pulse: 8, allOff: 16, counts: 32 } as const;
 
 // A later sketch may add fields to the end of these replies.
 const extensible = (shape: RegExp) => new RegExp(`^${shape.source}((?:,[^,]*)*)$`);
@@ -34,6 +38,27 @@ const RULES: Rule[] = [
   ],
   [extensible(/K(?:,(\d{1,3}))?/), (options) => ({ kind: 'done', options: Number(options) })],
   [extensible(/U,(D\d{1,2})/), (pinKey) => ({ kind: 'undriven', pinKey, value: null })],
+  [
+    extensible(/T,(D\d{1,2}),(\d),(\d{1,5})/),
+    (pinKey, serial, msLeft) => ({
+      kind: 'pulse',
+      pinKey,
+      value: null,
+      serial: Number(serial),
+      msLeft: Number(msLeft),
+    }),
+  ],
+  [
+    extensible(/Y,(\d{1,10}),(\d{1,10})(?:,(\d{1,5}))?/),
+    (edgesAndLevel, seconds, sinceChatter) => ({
+      kind: 'count',
+      edges: Math.floor(Number(edgesAndLevel) / 2),
+      level: Number(edgesAndLevel) % 2,
+      secondsAgo: Number(seconds),
+      edgesSinceChatter: sinceChatter ? Number(sinceChatter) : null,
+    }),
+  ],
+  [extensible(/J,(\d{1,4})/), (epoch) => ({ kind: 'epoch', epoch: Number(epoch) })],
   [extensible(/B,(\d)/), (nextPush) => ({ kind: 'beat', nextPush: Number(nextPush) })],
   [extensible(/Z,([01])/), (fresh) => ({ kind: 'closed', fresh: fresh === '1' })],
   [

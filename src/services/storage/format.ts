@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { catalogueOf } from '../../model/boards';
 import { LIMITS } from '../../model/fields';
 import { afterFailSafe } from '../../model/memory';
-import { allowedModes, inOrder, MAX_VALUE, pinIdOf } from '../../model/pins';
+import { allowedModes, inOrder, MAX_VALUE, pinIdOf, PULSE_MS } from '../../model/pins';
 import {
+  BEHAVIOURS,
   BOARD_TYPES,
   DEFAULT_SETTINGS,
   DISPLAY_TYPES,
@@ -35,6 +36,10 @@ const OMITTED = {
   pullUp: false,
   activeLow: false,
   failSafe: false,
+  behaviour: 'SWITCH' as const,
+  pulseMs: 500,
+  activeWord: '',
+  idleWord: '',
   displayType: null,
   vRef: 5,
   windowSize: 60,
@@ -52,6 +57,16 @@ const stateRecord = z.object({
   hasFailSafe: z.boolean().default(false),
   isEditPending: z.boolean().default(false),
   reason: z.enum(REASONS).nullable().default(null),
+  tally: z
+    .object({
+      count: z.int(),
+      isLowerBound: z.boolean(),
+      changedAt: z.string().nullable(),
+      edges: z.int(),
+      epoch: z.int(),
+    })
+    .nullable()
+    .default(null),
   updatedAt: z.string().nullable().default(null),
 });
 
@@ -63,6 +78,10 @@ const pinRecord = z.object({
   pullUp: z.boolean().default(OMITTED.pullUp),
   activeLow: z.boolean().default(OMITTED.activeLow),
   failSafe: z.boolean().default(OMITTED.failSafe),
+  behaviour: z.enum(BEHAVIOURS).default(OMITTED.behaviour),
+  pulseMs: within(PULSE_MS).default(OMITTED.pulseMs),
+  activeWord: z.string().default(OMITTED.activeWord),
+  idleWord: z.string().default(OMITTED.idleWord),
   displayType: z.enum(DISPLAY_TYPES).nullable().default(OMITTED.displayType),
   vRef: within(LIMITS.vRef).default(OMITTED.vRef),
   windowSize: within(LIMITS.windowSize).default(OMITTED.windowSize),

@@ -1,10 +1,15 @@
+import { has } from '../../../model/abilities';
+import { restartsCount } from '../../../model/memory';
 import type { PinMemory, PinSetup, PinView } from '../../../model/types';
+import type { Reading } from '../../protocol/reports';
+import { Counter } from './counter';
 import { inputViewOf, latestOf, nextInput, type InputEvent, type InputState } from './inputMachine';
-import { Pin, type PinContext } from './pin';
+import { Pin, type PinContext, type Step } from './pin';
 
 /** A digital or analog input. */
 export class InputPin extends Pin {
   private state: InputState;
+  private counter: Counter | null;
 
   constructor(
     setup: PinSetup,
@@ -13,6 +18,8 @@ export class InputPin extends Pin {
   ) {
     super(setup, context);
     this.state = { name: 'unread', value: memory.reported };
+    const isCounted = setup.mode === 'INPUT' && has(context.abilities, 'counts');
+    this.counter = isCounted ? new Counter(memory.tally, context) : null;
   }
 
   /** Otherwise it is polled. */
@@ -25,11 +32,26 @@ export class InputPin extends Pin {
   }
 
   get deadlines(): number[] {
-    return this.state.name === 'holding' ? [this.state.until] : [];
+    return [this.state.name === 'holding' ? this.state.until : Infinity, this.countDueAt];
   }
 
   protected get ownView(): PinView {
-    return inputViewOf(this.state);
+    const tally = this.counter?.tally;
+    return { ...inputViewOf(this.state), ...(tally && { tally }) };
+  }
+
+  private get countDueAt(): number {
+    return this.counter && this.isSetUp && this.setup.visible ? this.counter.dueAt : Infinity;
+  }
+
+  /** A request for its count, if one is due. */
+  nextCount(now: number): Step | undefined {
+    return now >= this.countDueAt ? this.counter?.nextStep(this.setup) : undefined;
+  }
+
+  resetCount(): void {
+    if (this.counter?.tally) this.counter.tally = { ...this.counter.tally, count: 0, isLowerBound: false };
+    this.rememberReading();
   }
 
   passTime(now: number): void {
@@ -39,24 +61,27 @@ export class InputPin extends Pin {
   /** A change may have gone unheard. */
   markUnread(): void {
     this.handle({ type: 'missed' });
+    this.counter?.noteChange();
   }
 
   /** Readings come too often to be remembered each. */
   rememberReading(): void {
-    this.memory = { ...this.memory, reported: latestOf(this.state) };
+    this.memory = { ...this.memory, reported: latestOf(this.state), tally: this.counter?.tally ?? null };
   }
 
   override edit(setup: PinSetup, memory: PinMemory): void {
     if (setup.visible !== this.setup.visible || setup.pullUp !== this.setup.pullUp) this.markUnread();
+    if (this.counter && restartsCount(this.setup, setup)) this.counter = new Counter(null, this.context);
     super.edit(setup, memory);
   }
 
-  protected takeValue(value: number | null): void {
+  protected takeReading({ value }: Reading): void {
     if (value === null || !this.setup.visible) return;
     const isAnalog = this.setup.mode === 'ANALOG';
     // A stall may have held it for seconds, and a chart would take it for new.
     if (isAnalog && this.context.isSilent()) return;
     if (isAnalog) this.context.onSample(this.setup.pinKey, value);
+    if (value !== latestOf(this.state)) this.counter?.noteChange();
     this.handle({ type: isAnalog ? 'measured' : 'level', value, now: this.context.clock.now() });
   }
 

@@ -1,5 +1,5 @@
-// An Output, PWM or servo pin. docs/architecture.md draws these states.
 import {
+  afterAllOff,
   afterFailSafe,
   afterReport,
   afterRequest,
@@ -7,29 +7,11 @@ import {
   isAboveAsked,
   mayBeOn,
 } from '../../../model/memory';
-import { clampValue, offValueOf } from '../../../model/pins';
-import type { PinMemory, PinSetup, PinView } from '../../../model/types';
+import { clampValue, offValueOf, staysOff } from '../../../model/pins';
+import { isStopping, requestOf, SETTLED, write, type OutputState, type Request } from './outputState';
+import { takePulseReport, tapPulse, type PulseReport } from './pulseTransitions';
 
 export const CONFIRM_MS = 2000;
-
-export interface Request {
-  value: number;
-  /** Null for a restore, which is nobody's gesture. */
-  askedAt: number | null;
-}
-
-export type OutputPhase =
-  /** Only the board can say what the pin holds. `ifUndriven` is written if it holds nothing. */
-  | { name: 'reading'; isFirst: boolean; ifUndriven: number | null }
-  /** Late after two seconds, which only an off outlives. */
-  | { name: 'writing'; request: Request; isLate: boolean }
-  | { name: 'settled'; isProven: boolean };
-
-export interface OutputState {
-  setup: PinSetup;
-  memory: PinMemory;
-  phase: OutputPhase;
-}
 
 export interface Start {
   how: 'restore' | 'readBack' | 'leaveUndriven';
@@ -40,6 +22,8 @@ export interface Start {
 export type OutputEvent =
   | ({ type: 'start'; canRead: boolean } & Start)
   | { type: 'ask'; value: number; now: number }
+  | { type: 'allOff'; now: number }
+  | { type: 'pulse'; report: PulseReport; now: number }
   | { type: 'written'; request: Request; isProven: boolean }
   /** Null if the pin is not driven. */
   | { type: 'read'; value: number | null; mayFloat: boolean }
@@ -50,12 +34,7 @@ export type OutputEvent =
   /** The board has confirmed the pin's mode and options. */
   | { type: 'setUp' };
 
-const SETTLED: OutputPhase = { name: 'settled', isProven: true };
-
-const restore = (state: OutputState, value: number): OutputState => ({
-  ...state,
-  phase: { name: 'writing', request: { value, askedAt: null }, isLate: false },
-});
+const restore = (state: OutputState, value: number) => write(state, { value, askedAt: null });
 
 const readAgain = (state: OutputState): OutputState => ({
   ...state,
@@ -69,17 +48,6 @@ function giveUp(state: OutputState, canRead: boolean): OutputState {
   return restore({ ...state, memory: { ...state.memory, reason: 'notCarriedOut' } }, reported);
 }
 
-export const requestOf = ({ phase }: OutputState) => (phase.name === 'writing' ? phase.request : null);
-
-/** A write that stops something, as opposed to one that restores an off. */
-export function isStopping(state: OutputState): boolean {
-  const request = requestOf(state);
-  return (
-    request?.value === offValueOf(state.setup) &&
-    (request.askedAt !== null || mayBeOn(state.setup, state.memory))
-  );
-}
-
 /** Written off even where the board has done so itself, since it may never have had the mark. */
 function trip(state: OutputState, off: number): OutputState {
   const { setup, memory } = state;
@@ -91,11 +59,13 @@ function start(before: OutputState, { how, isFresh, canRead }: Start & { canRead
   const state = { ...before, memory: afterFailSafe(before.setup, before.memory) };
   const { asked } = state.memory;
   const off = offValueOf(state.setup);
-  const wanted = state.setup.failSafe ? off : state.memory.wanted;
+  const wanted = staysOff(state.setup) ? off : state.memory.wanted;
   if (how !== 'leaveUndriven') {
     if (state.setup.failSafe && off !== null) return trip(state, off);
     // An unconfirmed request for more may have been carried out, so that pin is read first if it can be.
-    const isPlain = how === 'restore' && (asked === null || asked === wanted);
+    // So is a Pulse, which may be running.
+    const isPlain =
+      how === 'restore' && (asked === wanted || (asked === null && state.setup.behaviour !== 'PULSE'));
     if (wanted !== null && (isPlain || (!canRead && asked !== null))) return restore(state, wanted);
   }
   const ifUndriven = { restore: wanted ?? off, readBack: off, leaveUndriven: null }[how];
@@ -103,12 +73,13 @@ function start(before: OutputState, { how, isFresh, canRead }: Start & { canRead
   return isFresh ? read(reading, null, false) : reading;
 }
 
-function findUndriven({ setup, memory, phase }: OutputState): OutputState {
+function findUndriven(state: OutputState): OutputState {
+  const { setup, memory, phase } = state;
   const next = phase.name === 'reading' ? phase.ifUndriven : null;
   // The reset that released it may have gone unheard.
   const hasStopped = ![null, offValueOf(setup), next].includes(memory.reported) && memory.asked === null;
-  const reason = hasStopped ? 'changedOnBoard' : memory.reason;
-  const undriven: OutputState = { setup, memory: { ...afterUndriven(memory), reason }, phase: SETTLED };
+  const told = hasStopped ? { ...memory, reason: 'changedOnBoard' as const } : memory;
+  const undriven: OutputState = { ...state, memory: afterUndriven(setup, told), phase: SETTLED };
   return next === null ? undriven : restore(undriven, next);
 }
 
@@ -120,17 +91,17 @@ function read(state: OutputState, value: number | null, mayFloat: boolean): Outp
   const expected = memory.reported === null ? [] : [memory.reported, memory.asked];
   const isBelieved = !mayFloat || (value !== offValueOf(setup) && expected.includes(value));
   if (value === null || !isBelieved) return findUndriven(state);
-  if (
-    phase.name === 'reading' &&
-    phase.isFirst &&
-    memory.wanted !== null &&
-    isAboveAsked(setup, memory, value)
-  )
-    return restore({ ...state, memory: { ...memory, reported: value } }, memory.wanted);
+  const off = offValueOf(setup);
+  const seen = { ...state, memory: { ...memory, reported: value } };
+  // No finger and no timer stands behind this on.
+  if (setup.behaviour !== 'SWITCH' && off !== null && value !== off) return restore(seen, off);
+  const isFirst = phase.name === 'reading' && phase.isFirst;
+  if (isFirst && memory.wanted !== null && isAboveAsked(setup, memory, value))
+    return restore(seen, memory.wanted);
   const isSurprise = value !== (memory.asked ?? memory.reported ?? value);
   const reason = !isSurprise ? memory.reason : memory.asked === null ? 'changedOnBoard' : 'notCarriedOut';
   return {
-    setup,
+    ...state,
     memory: { ...afterReport(setup, memory, value), reason },
     phase: { name: 'settled', isProven: !mayFloat },
   };
@@ -149,6 +120,35 @@ function lapse(before: OutputState, isSetUp: boolean): OutputState {
   return off === null ? readAgain(state) : trip(state, off);
 }
 
+function ask(state: OutputState, value: number, now: number): OutputState {
+  const { setup, memory } = state;
+  if (setup.behaviour === 'PULSE' && value !== offValueOf(setup)) return tapPulse(state, now);
+  return write({ ...state, memory: afterRequest(setup, memory, value) }, { value, askedAt: now });
+}
+
+function written(state: OutputState, done: Request, isProven: boolean): OutputState {
+  const { setup, memory, phase } = state;
+  const request = requestOf(state);
+  const isOvertaken = request ? request !== done : done.value !== memory.asked;
+  return {
+    ...state,
+    memory:
+      done.value === null
+        ? { ...memory, reported: null, asked: request === done ? null : memory.asked }
+        : afterReport(setup, memory, done.value, isOvertaken),
+    phase: isOvertaken ? phase : { name: 'settled', isProven },
+  };
+}
+
+function passTime(state: OutputState, now: number, canRead: boolean): OutputState {
+  const { phase } = state;
+  if (phase.name === 'pulsing')
+    return now < phase.endsAt || phase.isOver ? state : { ...state, phase: { ...phase, isOver: true } };
+  if (phase.name !== 'writing' || phase.isLate || now < (phase.request.askedAt ?? Infinity) + CONFIRM_MS)
+    return state;
+  return isStopping(state) ? { ...state, phase: { ...phase, isLate: true } } : giveUp(state, canRead);
+}
+
 /** Returns the same object for an event that changes nothing. */
 export function nextOutput(state: OutputState, event: OutputEvent): OutputState {
   const { setup, memory, phase } = state;
@@ -156,33 +156,21 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
   switch (event.type) {
     case 'start':
       return start(state, event);
-    case 'ask': {
-      const value = clampValue(setup.mode, event.value);
-      const asking: OutputPhase = { name: 'writing', request: { value, askedAt: event.now }, isLate: false };
-      return { setup, memory: afterRequest(setup, memory, value), phase: asking };
-    }
-    case 'written': {
-      const isOvertaken =
-        event.request.value !== (request?.value ?? memory.asked) ||
-        (request !== null && request !== event.request);
-      return {
-        setup,
-        memory: afterReport(setup, memory, event.request.value, isOvertaken),
-        phase: isOvertaken ? phase : { name: 'settled', isProven: event.isProven },
-      };
-    }
+    case 'ask':
+      return ask(state, clampValue(setup.mode, event.value), event.now);
+    case 'allOff':
+      return write(
+        { ...state, memory: afterAllOff(setup, memory) },
+        { value: offValueOf(setup), askedAt: event.now, isPartOfAllOff: true },
+      );
+    case 'written':
+      return written(state, event.request, event.isProven);
+    case 'pulse':
+      return request && !request.pulseSerial ? state : takePulseReport(state, event.report, event.now);
     case 'read':
       return read(state, event.value, event.mayFloat);
     case 'time':
-      if (
-        phase.name !== 'writing' ||
-        phase.isLate ||
-        event.now < (phase.request.askedAt ?? Infinity) + CONFIRM_MS
-      )
-        return state;
-      return isStopping(state)
-        ? { ...state, phase: { ...phase, isLate: true } }
-        : giveUp(state, event.canRead);
+      return passTime(state, event.now, event.canRead);
     case 'lapse':
       return lapse(state, event.isSetUp);
     case 'abandon':
@@ -194,22 +182,5 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
         !isAboveAsked(setup, memory, memory.reported)
         ? { ...state, memory: afterReport(setup, memory, memory.reported) }
         : state;
-  }
-}
-
-export function outputViewOf({ setup, memory: { reported, reason }, phase }: OutputState): PinView {
-  const value = reported ?? offValueOf(setup);
-  switch (phase.name) {
-    case 'reading':
-      return { value, reason, status: phase.isFirst ? 'waiting' : 'unknown' };
-    case 'writing':
-      if (phase.request.askedAt === null) return { value, reason, status: 'restoring' };
-      return { value: phase.request.value, reason, status: phase.isLate ? 'unknown' : 'pending' };
-    case 'settled':
-      return {
-        value,
-        reason,
-        status: reported === null ? 'undriven' : phase.isProven ? 'confirmed' : 'sent',
-      };
   }
 }

@@ -1,18 +1,19 @@
+import { canBehave, has } from '../../../model/abilities';
 import { mayBeOn } from '../../../model/memory';
+import { isOn, levelFor, offValueOf, staysOff } from '../../../model/pins';
 import type { PinMemory, PinSetup, PinView } from '../../../model/types';
+import type { Command } from '../../protocol/commands';
+import type { Reading } from '../../protocol/reports';
 import { LAPSE_MS } from '../session/timing';
+import { CONFIRM_MS, nextOutput, type OutputEvent, type Start } from './outputMachine';
 import {
-  CONFIRM_MS,
   isStopping,
-  nextOutput,
   outputViewOf,
   requestOf,
-  type OutputEvent,
   type OutputPhase,
   type OutputState,
   type Request,
-  type Start,
-} from './outputMachine';
+} from './outputState';
 import { Pin, type PinContext, type Step, type WriteLane } from './pin';
 
 const THROTTLE_MS = 50;
@@ -22,6 +23,7 @@ const SEND_WITHIN_MS = CONFIRM_MS - LAPSE_MS - 50;
 /** An Output, PWM or servo pin: puts its machine's requests on the wire, and feeds it the answers. */
 export class OutputPin extends Pin {
   private phase: OutputPhase = { name: 'reading', isFirst: true, ifUndriven: null };
+  private pulseSerial = 0;
   private readonly inFlight = new Set<Request>();
   /** A lapse is announced ahead of the trip, so the next reading may still be from before it. */
   private isReadingEarly = false;
@@ -35,10 +37,11 @@ export class OutputPin extends Pin {
   }
 
   get needsReading(): boolean {
-    return this.phase.name === 'reading';
+    return this.phase.name === 'reading' || (this.phase.name === 'pulsing' && this.phase.isOver);
   }
 
   get deadlines(): number[] {
+    if (this.phase.name === 'pulsing') return [this.phase.endsAt];
     const request = requestOf(this.state);
     return request ? [(request.askedAt ?? Infinity) + CONFIRM_MS, this.lastWriteAt + THROTTLE_MS] : [];
   }
@@ -50,14 +53,28 @@ export class OutputPin extends Pin {
   override get lane(): WriteLane | null {
     const request = requestOf(this.state);
     if (!request) return super.lane;
-    const lane = isStopping(this.state) ? 'off' : request.askedAt === null ? 'restore' : 'gesture';
+    const lane = this.laneFor(request);
     if (!this.isSetUp) return super.lane && lane;
     const now = this.context.clock.now();
     const isThrottled = this.setup.mode !== 'OUTPUT' && now < this.lastWriteAt + THROTTLE_MS;
     if (isThrottled || this.inFlight.has(request)) return null;
-    // Anything but an off waits for the write before it, and a newer value replaces it meanwhile.
-    const isHeld = this.inFlight.size > 0 || now > (request.askedAt ?? Infinity) + SEND_WITHIN_MS;
-    return lane !== 'off' && isHeld ? null : lane;
+    if (isStopping(this.state)) return lane;
+    // A slider's value waits for the write before it, and a newer one replaces it meanwhile.
+    const isHeld = this.inFlight.size > 0 && lane !== 'press';
+    return isHeld || now > (request.askedAt ?? Infinity) + SEND_WITHIN_MS ? null : lane;
+  }
+
+  /** A servo has an off only if the board holds its fail-safe. */
+  get hasOff(): boolean {
+    const { setup, context } = this;
+    return (
+      !this.isRefused && (setup.mode !== 'SERVO' || (setup.failSafe && has(context.abilities, 'allOff')))
+    );
+  }
+
+  get awaitsAllOff(): boolean {
+    const request = requestOf(this.state);
+    return Boolean(request?.isPartOfAllOff && !this.inFlight.has(request));
   }
 
   protected get ownView(): PinView {
@@ -69,7 +86,7 @@ export class OutputPin extends Pin {
   override view(isSilent: boolean): PinView {
     const view = super.view(isSilent);
     const mayHaveTripped =
-      view.status === 'silent' && this.setup.failSafe && mayBeOn(this.setup, this.memory);
+      view.status === 'silent' && staysOff(this.setup) && mayBeOn(this.setup, this.memory);
     return mayHaveTripped ? { ...view, status: 'unknown' } : view;
   }
 
@@ -78,7 +95,19 @@ export class OutputPin extends Pin {
   }
 
   ask(value: number): void {
-    if (!this.isRefused) this.handle({ type: 'ask', value, now: this.context.clock.now() });
+    const { setup, context } = this;
+    const isPossible = canBehave(context.abilities, setup.behaviour) || !isOn(setup, value);
+    if (isPossible && !this.isRefused) this.handle({ type: 'ask', value, now: context.clock.now() });
+  }
+
+  turnOffWithAll(): void {
+    if (this.hasOff) this.handle({ type: 'allOff', now: this.context.clock.now() });
+  }
+
+  /** For when no finger can be on the screen any more. */
+  releaseHold(): void {
+    if (this.setup.behaviour === 'HOLD' && mayBeOn(this.setup, this.memory))
+      this.ask(levelFor(this.setup, false));
   }
 
   lapse(): void {
@@ -92,15 +121,14 @@ export class OutputPin extends Pin {
   }
 
   passTime(now: number): void {
-    if (this.phase.name === 'writing') this.handle({ type: 'time', now, canRead: this.isReadable });
+    if (this.phase.name !== 'settled') this.handle({ type: 'time', now, canRead: this.isReadable });
   }
 
   override nextWrite(): Step {
     const request = requestOf(this.state);
     if (!request || !this.isSetUp) return super.nextWrite();
-    const { pinKey, mode } = this.setup;
     return {
-      command: { verb: 'W', pinKey, mode, value: request.value },
+      command: this.commandFor(request),
       expiresAt: isStopping(this.state) ? Infinity : (request.askedAt ?? Infinity) + CONFIRM_MS,
       begin: () => {
         this.inFlight.add(request);
@@ -110,16 +138,22 @@ export class OutputPin extends Pin {
         this.inFlight.delete(request);
         this.takeRefusal(answer);
         if (answer.kind === 'ignored') this.forgetSetup();
+        if (answer.kind === 'pulse')
+          this.handle({ type: 'pulse', report: answer, now: this.context.clock.now() });
         if (answer.kind === 'done') this.handle({ type: 'written', request, isProven: answer.isProven });
       },
     };
   }
 
-  protected takeValue(value: number | null): void {
+  protected takeReading(reading: Reading): void {
     // It was read before the trip, or before the write that is on its way.
     const isOutdated = this.isReadingEarly || this.inFlight.size > 0;
     this.isReadingEarly = false;
     if (isOutdated) return;
+    if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE')
+      return this.handle({ type: 'pulse', report: reading, now: this.context.clock.now() });
+    // Another profile may have pulsed it.
+    const value = reading.kind === 'pulse' ? levelFor(this.setup, reading.msLeft > 0) : reading.value;
     const mayFloat = !this.context.dialect.tellsUndriven;
     const { reported } = this.memory;
     if (mayFloat && this.phase.name === 'settled' && reported !== null && value !== reported)
@@ -132,10 +166,28 @@ export class OutputPin extends Pin {
   }
 
   private get state(): OutputState {
-    return { setup: this.setup, memory: this.memory, phase: this.phase };
+    return { setup: this.setup, memory: this.memory, phase: this.phase, pulseSerial: this.pulseSerial };
+  }
+
+  private laneFor({ askedAt, isPartOfAllOff }: Request): WriteLane {
+    if (!isStopping(this.state))
+      return askedAt === null ? 'restore' : this.setup.behaviour === 'HOLD' ? 'press' : 'gesture';
+    // Where All off takes a write for each pin, those that may be running go first.
+    const isKnownOff = this.memory.reported === offValueOf(this.setup) && this.inFlight.size === 0;
+    return isPartOfAllOff && isKnownOff ? 'gesture' : 'off';
+  }
+
+  private commandFor({ value, pulseSerial }: Request): Command {
+    const { pinKey, mode, pulseMs } = this.setup;
+    if (pulseSerial) return { verb: 'P', pinKey, ms: pulseMs, serial: pulseSerial };
+    return value === null ? { verb: 'Q', pinKey } : { verb: 'W', pinKey, mode, value };
   }
 
   private handle(event: OutputEvent): void {
-    ({ memory: this.memory, phase: this.phase } = nextOutput(this.state, event));
+    ({
+      memory: this.memory,
+      phase: this.phase,
+      pulseSerial: this.pulseSerial,
+    } = nextOutput(this.state, event));
   }
 }

@@ -7,12 +7,15 @@ import { optionsOf, type Command } from '../../protocol/commands';
 import type { Reading } from '../../protocol/reports';
 import type { Answer, Dialect } from '../session/dialect';
 import type { Exchange } from '../session/session';
+import type { Epoch } from './counter';
 
 export interface PinContext {
   clock: Clock;
   abilities: Abilities;
   dialect: Dialect;
+  epoch: Epoch;
   isSilent(): boolean;
+  dateOf(msAgo: number): string;
   /** Every analog reading, changed or not. */
   onSample(pinKey: string, value: number): void;
   onRefusal(pinKey: string, text: string): void;
@@ -26,7 +29,7 @@ export interface Step extends Exchange {
 }
 
 /** The scheduler's lanes for writes, most urgent first. */
-export type WriteLane = 'off' | 'gesture' | 'restore';
+export type WriteLane = 'off' | 'press' | 'gesture' | 'restore';
 
 /** How much of the pin's setup the board has confirmed. */
 type Taken = 'nothing' | 'mode' | 'everything' | 'refused';
@@ -50,7 +53,7 @@ export abstract class Pin {
   abstract get deadlines(): number[];
   abstract passTime(now: number): void;
   protected abstract get ownView(): PinView;
-  protected abstract takeValue(value: number | null): void;
+  protected abstract takeReading(reading: Reading): void;
 
   get needsMode(): boolean {
     return this.taken === 'nothing';
@@ -132,10 +135,11 @@ export abstract class Pin {
   }
 
   /** A reading, asked for or not. One that does not fit the pin's mode is from before a change. */
-  take({ kind, pinKey, value }: Reading): void {
+  take(reading: Reading): void {
+    const { kind, pinKey, value } = reading;
     const max = MAX_VALUE[this.setup.mode];
     const fits = value === null || ((max === 1) === (kind === 'level') && value <= max);
-    if (this.isSetUp && pinKey === this.setup.pinKey && fits) this.takeValue(value);
+    if (this.isSetUp && pinKey === this.setup.pinKey && fits) this.takeReading(reading);
   }
 
   protected missReading(): void {}

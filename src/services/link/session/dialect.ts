@@ -113,7 +113,8 @@ function basicDialect(): Dialect {
     canRead: (mode) => mode !== 'PWM' && mode !== 'SERVO',
     encode(command, count) {
       const spare = SPARE_READS[count % SPARE_READS.length] ?? '';
-      if (!('pinKey' in command)) return thenRead([], spare, () => ({ kind: 'beat', nextPush: null }));
+      if (!('pinKey' in command) || !command.pinKey)
+        return thenRead([], spare, () => ({ kind: 'beat', nextPush: null }));
       if (command.verb === 'R') return thenRead([], command.pinKey, (reading) => reading);
       const lines = [encodeCommand(command)];
       if (command.verb !== 'W' || command.mode !== 'OUTPUT') return thenRead(lines, spare, () => PASSED);

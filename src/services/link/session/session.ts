@@ -81,7 +81,7 @@ export class Session {
 
   /** When that may be sent. All but an off wait here rather than in the write queue, where nothing overtakes. */
   turnAt({ command }: Exchange, urgency: Urgency): number {
-    const isWaiting = this.phase !== 'open' || this.transport.isWriting;
+    const isWaiting = this.phase !== 'open' || (this.transport.isWriting && urgency !== 'press');
     return isWaiting && urgency !== 'off' ? Infinity : this.timing.turnAt(command, urgency, this.clock.now());
   }
 

@@ -1,7 +1,8 @@
 import type { Command } from '../../protocol/commands';
 import type { Channel } from './channel';
 
-export type Urgency = 'off' | 'write' | 'read';
+/** A press does not wait its turn, or its release would replace it. */
+export type Urgency = 'off' | 'press' | 'write' | 'read';
 
 /** The sketch closes its session, and trips its fail-safes, after this long without a good command. */
 export const LAPSE_MS = 900;
@@ -47,6 +48,7 @@ export class Timing {
     // Probes are so short that the wire drains them faster than a radio brings them.
     if (urgency === 'off') return channel.bytesWith(command, false) <= MOST_BYTES ? now : Infinity;
     if (now >= this.overdueAt || !this.hasRoom(command, WORK_BYTES)) return Infinity;
+    if (urgency === 'press') return now;
     // Work keeps the session alive as well as a heartbeat does, and so gets its turn.
     return Math.min(channel.pace.turnAt(urgency === 'write', channel.unanswered), this.keepAliveAt);
   }

@@ -1,0 +1,30 @@
+import { isOn } from './pins';
+import type { PinSetup, Tally } from './types';
+
+/** A board's own count of one input's edges. */
+export interface Count {
+  edges: number;
+  level: number;
+  /** Null if the pin has never chattered. */
+  edgesSinceChatter: number | null;
+}
+
+/** Adds what the board has counted since it was last asked. Returns the same object if that is nothing. */
+export function afterCount(
+  setup: PinSetup,
+  tally: Tally | null,
+  count: Count,
+  epoch: number,
+  lastEdgeAt: string,
+): Tally {
+  const { edges, level, edgesSinceChatter } = count;
+  const changedAt = edges > 0 ? lastEdgeAt : (tally?.changedAt ?? null);
+  if (!tally) return { count: 0, isLowerBound: false, changedAt, edges, epoch };
+  const continues = tally.epoch === epoch && edges >= tally.edges;
+  const newEdges = continues ? edges - tally.edges : edges;
+  if (continues && newEdges === 0) return tally;
+  // Edges alternate, and the last one led to the present level.
+  const activations = Math.floor((newEdges + Number(isOn(setup, level))) / 2);
+  const isLowerBound = tally.isLowerBound || !continues || (edgesSinceChatter ?? Infinity) < newEdges;
+  return { count: tally.count + activations, isLowerBound, changedAt, edges, epoch };
+}

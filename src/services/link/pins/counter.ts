@@ -1,0 +1,68 @@
+import { afterCount } from '../../../model/tally';
+import type { PinSetup, Tally } from '../../../model/types';
+import type { PinContext, Step } from './pin';
+
+const CALM_GAP_MS = 150;
+// A floating pin would otherwise take the wire for a count that means nothing.
+const CHATTER_GAP_MS = 20_000;
+// Finds a pulse that the board counted but had no room to push.
+const SWEEP_MS = 30_000;
+
+/** The number by which a board tells one run of its counters from the next. Asked once per link. */
+export class Epoch {
+  value: number | null = null;
+  isAsking = false;
+
+  nextStep(): Step {
+    return {
+      command: { verb: 'G', proposal: 1000 + Math.floor(9000 * Math.random()) },
+      begin: () => (this.isAsking = true),
+      onAnswer: (answer) => {
+        this.isAsking = false;
+        if (answer.kind === 'epoch') this.value = answer.epoch;
+      },
+    };
+  }
+}
+
+/** Keeps one input's tally up with the board's count. */
+export class Counter {
+  private askedAt = -Infinity;
+  private gapMs = CALM_GAP_MS;
+  private hasChanged = true;
+  private isAsking = false;
+
+  constructor(
+    public tally: Tally | null,
+    private readonly context: PinContext,
+  ) {}
+
+  get dueAt(): number {
+    if (this.isAsking || this.context.epoch.isAsking) return Infinity;
+    return this.askedAt + (this.hasChanged ? this.gapMs : SWEEP_MS);
+  }
+
+  noteChange(): void {
+    this.hasChanged = true;
+  }
+
+  nextStep(setup: PinSetup): Step {
+    const { epoch, clock, dateOf } = this.context;
+    const { value } = epoch;
+    if (value === null) return epoch.nextStep();
+    return {
+      command: { verb: 'N', pinKey: setup.pinKey },
+      begin: () => {
+        this.isAsking = true;
+        this.hasChanged = false;
+        this.askedAt = clock.now();
+      },
+      onAnswer: (answer) => {
+        this.isAsking = false;
+        if (answer.kind !== 'count') return this.noteChange();
+        this.gapMs = answer.edgesSinceChatter === 0 ? CHATTER_GAP_MS : CALM_GAP_MS;
+        this.tally = afterCount(setup, this.tally, answer, value, dateOf(1000 * answer.secondsAgo));
+      },
+    };
+  }
+}
