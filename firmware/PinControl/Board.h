@@ -20,6 +20,7 @@
 static_assert(F_CPU == 16000000L || F_CPU == 8000000L, "Servo timing needs an 8 or 16 MHz board");
 
 // D0 and D1 carry the serial port.
+constexpr uint8_t NO_PIN = 0;
 constexpr uint8_t FIRST_DIGITAL = 2;
 
 #if defined(__AVR_ATmega2560__)

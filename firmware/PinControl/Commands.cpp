@@ -4,6 +4,7 @@
 #include "Outbox.h"
 #include "Parser.h"
 #include "Pins.h"
+#include "Records.h"
 #include "Session.h"
 
 namespace commands {
@@ -14,7 +15,9 @@ bool requiresChecks;
 void queueReading(char tag, const Command &command) {
   if (command.isAnalog) return outbox::add(tag, Reply::AnalogInput, command.pin);
   const PinState &state = pins::stateOf(command.pin);
-  if (state.isOutput() && !state.isDriven && tag != NO_TAG) {
+  if (state.hasPulse && tag != NO_TAG) {
+    outbox::add(tag, Reply::Pulse, command.pin, records::of(command.pin).pulse.serial);
+  } else if (state.isOutput() && !state.isDriven && tag != NO_TAG) {
     outbox::add(tag, Reply::Undriven, command.pin);
   } else if (state.mode == Mode::Pwm || state.mode == Mode::Servo) {
     outbox::add(tag, Reply::WrittenValue, command.pin, state.value);
@@ -39,6 +42,19 @@ Refusal changePin(const Command &command) {
   return pins::write(command.pin, command.argument);
 }
 
+Refusal pulse(char tag, const Command &command) {
+  if (command.isAnalog) return Refusal::NotPlainOutput;
+  const Refusal refusal = pins::startPulse(command.pin, command.argument, command.serial);
+  if (refusal == Refusal::None) queueReading(tag, command);
+  return refusal;
+}
+
+void turnOff(const Command &command) {
+  if (command.isAnalog) return;
+  if (command.pin == NO_PIN) pins::turnAllOff();
+  else pins::turnOff(command.pin);
+}
+
 Refusal run(char tag, const Command &command) {
   switch (command.verb) {
     case 'H':
@@ -60,6 +76,19 @@ Refusal run(char tag, const Command &command) {
     case 'X':
       session::close();
       outbox::add(tag, Reply::Closed);
+      return Refusal::None;
+    case 'P': return pulse(tag, command);
+    case 'Q':
+      turnOff(command);
+      outbox::add(tag, Reply::Done);
+      return Refusal::None;
+    case 'N':
+      if (command.isAnalog || pins::stateOf(command.pin).mode != Mode::Input) return Refusal::NotAnInput;
+      outbox::add(tag, Reply::Count, command.pin);
+      return Refusal::None;
+    case 'G':
+      session::offerEpoch(command.argument);
+      outbox::add(tag, Reply::Epoch);
       return Refusal::None;
     case 'R':
       queueReading(tag, command);

@@ -1,10 +1,13 @@
 #include "Inputs.h"
 
-#include "Board.h"
+#include "Records.h"
+#include "Uptime.h"
 
 namespace inputs {
 namespace {
 constexpr uint8_t BOUNCE_MS = 20;
+// A pull-up takes this long to charge a long cable or a 100 nF capacitor.
+constexpr uint8_t SETTLE_MS = 10;
 // A pulse that ended longer ago would show a level that the pin has not just had.
 constexpr uint8_t LATCH_MS = 230;
 // Each edge heats a pin by one and each interval cools it by one, so up to 15 edges a second
@@ -20,7 +23,10 @@ struct Watch {
   bool hasUnreportedEdge : 1;
   bool isBouncing : 1;
   bool isChattering : 1;
-  uint8_t heat;
+  bool isPushed : 1;
+  bool isSettling : 1;
+  uint8_t heat : 7;
+  bool hasChattered : 1;
   uint8_t edgeAt;
   uint8_t quietIntervals;
 };
@@ -29,14 +35,25 @@ Watch watches[DIGITAL_COUNT];
 uint8_t cooledAt;
 bool isListening;
 
-void startAfresh(uint8_t pin) {
-  Watch &watch = watches[pin - FIRST_DIGITAL];
-  watch.level = watch.reportedLevel = levelOf(pin);
-  watch.hasUnreportedEdge = watch.isBouncing = false;
+void dropNews(Watch &watch) {
+  watch.reportedLevel = watch.level;
+  watch.hasUnreportedEdge = false;
   watch.quietIntervals = UINT8_MAX;
 }
 
+void countEdge(Tally &tally, bool isChattering) {
+  tally.edges++;
+  tally.changedAt = uptime::ticks();
+  if (isChattering) tally.edgesSinceChatter = 0;
+  else if (tally.edgesSinceChatter < UINT16_MAX) tally.edgesSinceChatter++;
+}
+
 void sample(Watch &watch, uint8_t pin, uint8_t now) {
+  if (watch.isSettling) {
+    watch.level = levelOf(pin);
+    watch.isSettling = uint8_t(now - watch.edgeAt) <= SETTLE_MS;
+    return;
+  }
   if (watch.isBouncing && uint8_t(now - watch.edgeAt) <= BOUNCE_MS) return;
   watch.isBouncing = levelOf(pin) != watch.level;
   if (!watch.isBouncing) {
@@ -46,9 +63,10 @@ void sample(Watch &watch, uint8_t pin, uint8_t now) {
   watch.level = !watch.level;
   watch.edgeAt = now;
   if (watch.heat < CHATTER_HEAT) watch.heat++;
-  if (watch.heat == CHATTER_HEAT) watch.isChattering = true;
+  if (watch.heat == CHATTER_HEAT) watch.isChattering = watch.hasChattered = true;
   // A chattering pin's turn may be seconds away, and by then a latched edge would be a lie.
   watch.hasUnreportedEdge = !watch.isChattering;
+  countEdge(records::of(pin).tally, watch.isChattering);
 }
 
 void cool(Watch &watch) {
@@ -60,21 +78,38 @@ void cool(Watch &watch) {
 
 void watch(uint8_t pin, bool isWatched) {
   Watch &watch = watches[pin - FIRST_DIGITAL];
-  if (isWatched && !watch.isWatched) startAfresh(pin);
-  watch.isWatched = isWatched;
+  watch.isWatched = watch.isPushed = isWatched;
+  if (!isWatched) return;
+  restartCount(pin);
+  dropNews(watch);
+}
+
+void mute(uint8_t pin, bool isMuted) {
+  Watch &watch = watches[pin - FIRST_DIGITAL];
+  watch.isPushed = !isMuted;
+  dropNews(watch);
+}
+
+void restartCount(uint8_t pin) {
+  Watch &watch = watches[pin - FIRST_DIGITAL];
+  watch.level = levelOf(pin);
+  watch.hasUnreportedEdge = watch.isBouncing = watch.isChattering = watch.hasChattered = false;
+  watch.heat = 0;
+  watch.isSettling = true;
+  watch.edgeAt = millis();
+  records::of(pin).tally = {0, uptime::ticks(), 0};
 }
 
 void scan(bool hasListener) {
   const bool isNewListener = hasListener && !isListening;
   isListening = hasListener;
-  if (!hasListener) return;
   const uint8_t now = millis();
   const bool isCoolingDue = uint8_t(now - cooledAt) >= COOLING_MS;
   if (isCoolingDue) cooledAt = now;
   uint8_t pin = FIRST_DIGITAL;
   for (Watch &watch : watches) {
     if (watch.isWatched) {
-      if (isNewListener) startAfresh(pin);
+      if (isNewListener) dropNews(watch);
       sample(watch, pin, now);
       if (isCoolingDue) cool(watch);
     }
@@ -87,7 +122,7 @@ uint8_t nextWithNews(bool chattering) {
   if (!isListening) return NO_PIN;
   const Watch *best = nullptr;
   for (const Watch &watch : watches) {
-    if (!watch.isWatched || watch.isChattering != chattering) continue;
+    if (!watch.isPushed || watch.isChattering != chattering) continue;
     const bool hasNews = watch.hasUnreportedEdge || watch.level != watch.reportedLevel;
     if (hasNews && (!best || watch.quietIntervals > best->quietIntervals)) best = &watch;
   }
@@ -98,10 +133,14 @@ bool isQuiet(uint8_t pin) { return watches[pin - FIRST_DIGITAL].quietIntervals >
 
 bool takeLevel(uint8_t pin) {
   Watch &watch = watches[pin - FIRST_DIGITAL];
-  if (!watch.isWatched || !isListening) return levelOf(pin);
+  if (!watch.isPushed || !isListening) return levelOf(pin);
   watch.reportedLevel = watch.hasUnreportedEdge ? !watch.reportedLevel : watch.level;
   watch.hasUnreportedEdge = false;
   watch.quietIntervals = 0;
   return watch.reportedLevel;
 }
+
+bool debouncedLevel(uint8_t pin) { return watches[pin - FIRST_DIGITAL].level; }
+
+bool hasChattered(uint8_t pin) { return watches[pin - FIRST_DIGITAL].hasChattered; }
 }

@@ -1,12 +1,13 @@
-// Watches input pins for edges: debounces them, latches short pulses and spots chatter.
+// Watches input pins for edges: debounces and counts them, latches short pulses and spots chatter.
 #pragma once
-#include <Arduino.h>
-
-constexpr uint8_t NO_PIN = 0;
+#include "Board.h"
 
 namespace inputs {
 void watch(uint8_t pin, bool isWatched);
-// With nobody to tell, edges are not kept: they would be stale by the next session.
+// A muted pin is counted, but has no news.
+void mute(uint8_t pin, bool isMuted);
+void restartCount(uint8_t pin);
+// With nobody to tell, edges are only counted: as news they would be stale by the next session.
 void scan(bool hasListener);
 // The longest-quiet pin with news, among the calm pins or the chattering ones; or NO_PIN.
 uint8_t nextWithNews(bool chattering);
@@ -14,4 +15,7 @@ uint8_t nextWithNews(bool chattering);
 bool isQuiet(uint8_t pin);
 // The level to report now, which then counts as reported.
 bool takeLevel(uint8_t pin);
+bool debouncedLevel(uint8_t pin);
+// True if the pin has chattered since its count began.
+bool hasChattered(uint8_t pin);
 }

@@ -4,9 +4,13 @@
 #include "Radio.h"
 
 namespace {
-constexpr int16_t NOT_A_NUMBER = -1;
+constexpr uint16_t NOT_A_NUMBER = UINT16_MAX;
 // Larger and negative numbers stop here, so that none wraps around to a valid one.
-constexpr int16_t TOO_LARGE = 256;
+constexpr uint16_t TOO_LARGE = UINT16_MAX - 1;
+constexpr uint16_t SHORTEST_PULSE_MS = 50;
+constexpr uint16_t LONGEST_PULSE_MS = 60000;
+constexpr uint16_t LAST_SERIAL = 9;
+constexpr uint16_t LAST_EPOCH = 9999;
 
 class Cursor {
  public:
@@ -18,15 +22,17 @@ class Cursor {
     return *at ? toupper(*at++) : 0;
   }
 
-  int16_t number() {
+  uint16_t number() {
     skipSpaces();
     const bool isNegative = *at == '-';
     if (isNegative) at++;
     if (!isdigit(*at)) return NOT_A_NUMBER;
-    int16_t value = 0;
-    for (; isdigit(*at); at++) value = min(value * 10 + (*at - '0'), TOO_LARGE);
+    uint16_t value = 0;
+    for (; isdigit(*at); at++) value = value < TOO_LARGE / 10 ? value * 10 + (*at - '0') : TOO_LARGE;
     return isNegative ? TOO_LARGE : value;
   }
+
+  uint16_t field() { return next() == ',' ? number() : NOT_A_NUMBER; }
 
  private:
   const char *at;
@@ -36,7 +42,15 @@ class Cursor {
   }
 };
 
-Refusal resolvePin(char family, int16_t number, Command &command) {
+bool isWithin(uint16_t value, uint16_t least, uint16_t most) { return value >= least && value <= most; }
+
+Refusal parseEpoch(Cursor &cursor, Command &command) {
+  command.argument = cursor.number();
+  if (command.argument == NOT_A_NUMBER || cursor.next()) return Refusal::Malformed;
+  return isWithin(command.argument, 1, LAST_EPOCH) ? Refusal::None : Refusal::OutOfRange;
+}
+
+Refusal resolvePin(char family, uint16_t number, Command &command) {
   command.isAnalog = family == 'A';
   command.pin = number;
   if (command.isAnalog) return number < ANALOG_COUNT ? Refusal::None : Refusal::UnknownPin;
@@ -50,24 +64,29 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
   Cursor cursor(text);
   const char verb = command.verb = cursor.next();
   const char afterVerb = cursor.next();
-  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVCBX") : PSTR("MWRH"), verb);
+  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVCBXPQNG") : PSTR("MWRH"), verb);
   if (!verb) return Refusal::Malformed;
   if (!isKnown || isalpha(afterVerb)) return Refusal::UnknownCommand;
   if (strchr_P(PSTR("HVCBX"), verb)) return afterVerb ? Refusal::Malformed : Refusal::None;
+  if (verb == 'Q' && !afterVerb) return Refusal::None;
   if (afterVerb != ',') return Refusal::Malformed;
+  if (verb == 'G') return parseEpoch(cursor, command);
 
   const char family = cursor.next();
-  const int16_t number = cursor.number();
+  const uint16_t number = cursor.number();
   if (number == NOT_A_NUMBER) return family ? Refusal::UnknownPin : Refusal::Malformed;
 
-  int16_t argument = 0;
-  if (verb != 'R') {
-    if (cursor.next() != ',') return Refusal::Malformed;
-    argument = verb == 'M' ? uint8_t(cursor.next()) : cursor.number();
-  }
-  if (argument == NOT_A_NUMBER || cursor.next()) return Refusal::Malformed;
+  uint16_t argument = 0;
+  if (verb == 'M') argument = cursor.next() == ',' ? uint8_t(cursor.next()) : NOT_A_NUMBER;
+  if (verb == 'W' || verb == 'O' || verb == 'P') argument = cursor.field();
+  const uint16_t serial = verb == 'P' ? cursor.field() : 0;
+  if (argument == NOT_A_NUMBER || serial == NOT_A_NUMBER || cursor.next()) return Refusal::Malformed;
   command.argument = argument;
+  command.serial = serial;
 
   const Refusal refusal = resolvePin(family, number, command);
-  return refusal == Refusal::None && argument == TOO_LARGE ? Refusal::OutOfRange : refusal;
+  const bool isInRange =
+      verb == 'P' ? isWithin(argument, SHORTEST_PULSE_MS, LONGEST_PULSE_MS) && isWithin(serial, 1, LAST_SERIAL)
+                  : argument <= UINT8_MAX;
+  return refusal == Refusal::None && !isInRange ? Refusal::OutOfRange : refusal;
 }

@@ -5,9 +5,11 @@
 struct Command {
   char verb;
   bool isAnalog;
+  // NO_PIN for a Q of all pins.
   uint8_t pin;
-  // The mode letter of M, the value of W or the options of O.
-  uint8_t argument;
+  // The mode letter of M, the value of W, the options of O, the length of P or the epoch of G.
+  uint16_t argument;
+  uint8_t serial;
 };
 
 // Verbs beyond H, M, W and R exist only behind a check line.

@@ -26,8 +26,10 @@
 #include "Inputs.h"
 #include "LineReader.h"
 #include "Outbox.h"
+#include "Pins.h"
 #include "Pulses.h"
 #include "Session.h"
+#include "Uptime.h"
 
 void setup() {
   pulses::begin();
@@ -36,6 +38,8 @@ void setup() {
 }
 
 void loop() {
+  pins::endDuePulses();
+  uptime::advance();
   radio::service();
   // Before any line is read, so that a write held up by a stalled radio meets a closed session.
   session::closeIfSilent();

@@ -3,10 +3,12 @@
 #include "Board.h"
 #include "Inputs.h"
 #include "Pulses.h"
+#include "Records.h"
 
 namespace pins {
 namespace {
 PinState states[DIGITAL_COUNT];
+bool isAnyPulsing;
 
 PinState &at(uint8_t pin) { return states[pin - FIRST_DIGITAL]; }
 
@@ -29,6 +31,31 @@ void release(uint8_t pin) {
   // Direction first: lowering a high output before letting go would click an active-low relay.
   pinMode(pin, INPUT);
 }
+
+void drive(uint8_t pin, uint8_t value) {
+  PinState &state = at(pin);
+  if (state.mode == Mode::Output) digitalWrite(pin, value);
+  // Level before direction, so that the pin never shows the other level on its way.
+  pinMode(pin, OUTPUT);
+  if (state.mode == Mode::Pwm) pulses::writePwm(pin, state.value, value);
+  if (state.mode == Mode::Servo) pulses::writeServo(pin, value);
+  state.isDriven = true;
+  state.isPulsing = false;
+  state.value = value;
+}
+
+uint8_t offLevelOf(uint8_t pin) { return at(pin).options & OPTION_OFF_IS_HIGH ? HIGH : LOW; }
+
+void stop(uint8_t pin) {
+  PinState &state = at(pin);
+  if (state.mode != Mode::Servo) return drive(pin, offLevelOf(pin));
+  // No angle is off: 0 is full speed to a continuous servo. Without pulses it stops.
+  release(pin);
+  state.isDriven = false;
+  state.value = 0;
+}
+
+int32_t pulseUsLeft(uint8_t pin) { return records::of(pin).pulse.endsAtUs - micros(); }
 }
 
 const PinState &stateOf(uint8_t pin) { return at(pin); }
@@ -38,7 +65,7 @@ Refusal setMode(uint8_t pin, Mode mode) {
   if (mode == Mode::Analog || (needsTimer && !digitalPinHasPWM(pin))) return Refusal::ModeNotOnPin;
   if (at(pin).mode == mode) return Refusal::None;
   release(pin);
-  at(pin) = {mode, 0, false, 0};
+  at(pin) = {mode, 0, false, false, false, 0};
   inputs::watch(pin, mode == Mode::Input);
   return Refusal::None;
 }
@@ -46,11 +73,17 @@ Refusal setMode(uint8_t pin, Mode mode) {
 Refusal setOptions(uint8_t pin, uint8_t options) {
   PinState &state = at(pin);
   if (options & ~optionsAllowedIn(state.mode)) return Refusal::OptionNotInMode;
+  const uint8_t changed = state.options ^ options;
   state.options = options;
-  if (state.mode == Mode::Input) {
-    pinMode(pin, options & OPTION_PULL_UP ? INPUT_PULLUP : INPUT);
-    inputs::watch(pin, !(options & OPTION_MUTED));
+  if (changed & OPTION_OFF_IS_HIGH) {
+    if (state.isPulsing) stop(pin);
+    state.hasPulse = false;
   }
+  if (changed & OPTION_PULL_UP) {
+    pinMode(pin, options & OPTION_PULL_UP ? INPUT_PULLUP : INPUT);
+    inputs::restartCount(pin);
+  }
+  if (changed & OPTION_MUTED) inputs::mute(pin, options & OPTION_MUTED);
   return Refusal::None;
 }
 
@@ -58,27 +91,52 @@ Refusal write(uint8_t pin, uint8_t value) {
   PinState &state = at(pin);
   if (!state.isOutput()) return Refusal::NotAnOutput;
   if (value > largestValueIn(state.mode)) return Refusal::OutOfRange;
-  if (state.mode == Mode::Output) digitalWrite(pin, value);
-  // Level before direction, so that the pin never shows the other level on its way.
-  pinMode(pin, OUTPUT);
-  if (state.mode == Mode::Pwm) pulses::writePwm(pin, state.value, value);
-  if (state.mode == Mode::Servo) pulses::writeServo(pin, value);
-  state.isDriven = true;
-  state.value = value;
+  drive(pin, value);
+  state.hasPulse = false;
   return Refusal::None;
 }
 
+Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial) {
+  PinState &state = at(pin);
+  if (state.mode != Mode::Output) return Refusal::NotPlainOutput;
+  TimedPulse &pulse = records::of(pin).pulse;
+  if (state.isPulsing || (state.hasPulse && pulse.serial == serial)) return Refusal::None;
+  drive(pin, !offLevelOf(pin));
+  pulse = {micros() + ms * 1000UL, serial};
+  state.hasPulse = state.isPulsing = isAnyPulsing = true;
+  return Refusal::None;
+}
+
+void endDuePulses() {
+  if (!isAnyPulsing) return;
+  isAnyPulsing = false;
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
+    if (!at(pin).isPulsing) continue;
+    if (pulseUsLeft(pin) > 0) isAnyPulsing = true;
+    else stop(pin);
+  }
+}
+
+uint16_t pulseMsLeft(uint8_t pin) {
+  if (!at(pin).isPulsing) return 0;
+  const int32_t us = pulseUsLeft(pin);
+  return us > 0 ? (us + 999) / 1000 : 1;
+}
+
+void turnOff(uint8_t pin) {
+  PinState &state = at(pin);
+  if (state.mode == Mode::Servo ? state.options & OPTION_FAIL_SAFE : state.isOutput()) stop(pin);
+  state.hasPulse = false;
+}
+
+void turnAllOff() {
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) turnOff(pin);
+}
+
+// A pulse that is cut short keeps its serial, so that a retry cannot start it again.
 void tripFailSafes() {
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
-    PinState &state = at(pin);
-    if (!state.isDriven || !(state.options & OPTION_FAIL_SAFE)) continue;
-    if (state.mode == Mode::Servo) {
-      // No angle is off: 0 is full speed to a continuous servo. Without pulses it stops.
-      release(pin);
-      state = {Mode::Servo, state.options, false, 0};
-    } else {
-      write(pin, state.options & OPTION_OFF_IS_HIGH ? HIGH : LOW);
-    }
+    if (at(pin).isDriven && at(pin).options & OPTION_FAIL_SAFE) stop(pin);
   }
 }
 }

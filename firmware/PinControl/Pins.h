@@ -15,6 +15,9 @@ struct PinState {
   Mode mode;
   uint8_t options : 4;
   bool isDriven : 1;
+  // A timed pulse was the last thing asked of the pin, so its record holds that pulse.
+  bool hasPulse : 1;
+  bool isPulsing : 1;
   uint8_t value;
 
   bool isOutput() const { return mode == Mode::Output || mode == Mode::Pwm || mode == Mode::Servo; }
@@ -25,5 +28,12 @@ const PinState &stateOf(uint8_t pin);
 Refusal setMode(uint8_t pin, Mode mode);
 Refusal setOptions(uint8_t pin, uint8_t options);
 Refusal write(uint8_t pin, uint8_t value);
+// Does nothing while a pulse runs, or for the serial of the last one.
+Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial);
+void endDuePulses();
+// Rounded up, and 0 only once the pin is off.
+uint16_t pulseMsLeft(uint8_t pin);
+void turnOff(uint8_t pin);
+void turnAllOff();
 void tripFailSafes();
 }

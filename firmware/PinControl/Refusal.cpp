@@ -10,6 +10,8 @@ PGM_P describe(Refusal refusal) {
     case Refusal::UnknownMode: return PSTR("unknown mode");
     case Refusal::ModeNotOnPin: return PSTR("pin lacks that mode");
     case Refusal::NotAnOutput: return PSTR("set mode O, P or S first");
+    case Refusal::NotPlainOutput: return PSTR("set mode O first");
+    case Refusal::NotAnInput: return PSTR("set mode I first");
     case Refusal::OutOfRange: return PSTR("value out of range");
     case Refusal::OptionNotInMode: return PSTR("mode lacks that option");
     case Refusal::Unchecked: return PSTR("checks are on until reset");

@@ -13,6 +13,8 @@ enum class Refusal : uint8_t {
   UnknownMode,
   ModeNotOnPin,
   NotAnOutput,
+  NotPlainOutput,
+  NotAnInput,
   OutOfRange,
   OptionNotInMode,
   Unchecked,

@@ -3,15 +3,22 @@
 #include "Board.h"
 #include "Check.h"
 #include "Inputs.h"
+#include "Pins.h"
 #include "Radio.h"
+#include "Records.h"
 #include "Refusal.h"
 #include "Session.h"
+#include "Uptime.h"
 
 namespace {
 constexpr uint8_t FLAG_FRESH = 1;
 constexpr uint8_t FLAG_LOW_VOLTAGE = 2;
 constexpr uint8_t FLAG_SERVO_FAIL_SAFE = 4;
-constexpr uint8_t ABILITY_FLAGS = FLAG_SERVO_FAIL_SAFE | (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
+constexpr uint8_t FLAG_PULSE = 8;
+constexpr uint8_t FLAG_ALL_OFF = 16;
+constexpr uint8_t FLAG_COUNTS = 32;
+constexpr uint8_t ABILITY_FLAGS =
+    FLAG_SERVO_FAIL_SAFE | FLAG_PULSE | FLAG_ALL_OFF | FLAG_COUNTS | (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
 
 struct Writer {
   char *end;
@@ -21,12 +28,12 @@ struct Writer {
     return *this;
   }
 
-  Writer &number(uint16_t value) {
-    end += strlen(utoa(value, end, 10));
+  Writer &number(uint32_t value) {
+    end += strlen(ultoa(value, end, 10));
     return *this;
   }
 
-  Writer &field(uint16_t value) { return text(PSTR(",")).number(value); }
+  Writer &field(uint32_t value) { return text(PSTR(",")).number(value); }
 };
 
 uint16_t sampleAnalog(uint8_t channel) {
@@ -42,6 +49,22 @@ void writeAbilities(Writer &out, bool isFresh) {
   }
 }
 
+void writeError(Writer &out, Refusal refusal) { out.text(PSTR("E,")).text(describe(refusal)); }
+
+void writeCount(Writer &out, uint8_t pin) {
+  // The mode may have changed while this reply was queued.
+  if (pins::stateOf(pin).mode != Mode::Input) return writeError(out, Refusal::NotAnInput);
+  const Tally &tally = records::of(pin).tally;
+  out.text(PSTR("Y")).field(2 * tally.edges + inputs::debouncedLevel(pin));
+  out.field(uptime::secondsSince(tally.changedAt));
+  if (inputs::hasChattered(pin)) out.field(tally.edgesSinceChatter);
+}
+
+void writePulse(Writer &out, uint8_t pin, uint8_t serial) {
+  const bool isLatest = records::of(pin).pulse.serial == serial;
+  out.text(PSTR("T,D")).number(pin).field(serial).field(isLatest ? pins::pulseMsLeft(pin) : 0);
+}
+
 void writeLine(Writer &out, const Message &message) {
   const uint8_t pin = message.pin;
   switch (message.reply) {
@@ -53,12 +76,15 @@ void writeLine(Writer &out, const Message &message) {
       break;
     case Reply::Beat: out.text(PSTR("B")).field(session::pushTag() - '0'); break;
     case Reply::Closed: out.text(PSTR("Z")).field(message.value); break;
-    case Reply::Error: out.text(PSTR("E,")).text(describe(Refusal(message.value))); break;
+    case Reply::Error: writeError(out, Refusal(message.value)); break;
     case Reply::DigitalInput: out.text(PSTR("D,D")).number(pin).field(inputs::takeLevel(pin)); break;
     case Reply::AnalogInput: out.text(PSTR("A,A")).number(pin).field(sampleAnalog(pin)); break;
+    case Reply::Count: writeCount(out, pin); break;
     case Reply::WrittenLevel: out.text(PSTR("D,D")).number(pin).field(message.value); break;
     case Reply::WrittenValue: out.text(PSTR("A,D")).number(pin).field(message.value); break;
     case Reply::Undriven: out.text(PSTR("U,D")).number(pin); break;
+    case Reply::Pulse: writePulse(out, pin, message.value); break;
+    case Reply::Epoch: out.text(PSTR("J")).field(session::epoch()); break;
   }
 }
 }

@@ -12,9 +12,12 @@ enum class Reply : uint8_t {
   // Inputs are sampled as the line leaves, so that no reply is older than a push ahead of it.
   DigitalInput,
   AnalogInput,
+  Count,
   WrittenLevel,
   WrittenValue,
   Undriven,
+  Pulse,
+  Epoch,
 };
 
 struct Message {

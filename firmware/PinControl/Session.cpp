@@ -15,6 +15,7 @@ char lastTag;
 uint8_t pushCount;
 uint8_t credits;
 uint16_t heardAt;
+uint16_t keptEpoch;
 
 void hear(char tag) {
   lastTag = tag;
@@ -44,6 +45,12 @@ void closeIfSilent() {
 bool isOpen() { return opened; }
 
 bool isFresh() { return !used; }
+
+uint16_t epoch() { return keptEpoch; }
+
+void offerEpoch(uint16_t number) {
+  if (!keptEpoch) keptEpoch = number;
+}
 
 bool advance(char tag) {
   const uint8_t ahead = uint8_t(tag + COMMAND_TAGS - lastTag) % COMMAND_TAGS;

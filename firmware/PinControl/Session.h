@@ -10,6 +10,9 @@ void closeIfSilent();
 bool isOpen();
 // True from boot until the first session: the app must set every pin up again.
 bool isFresh();
+// The first number given since boot, by which an app knows that the counts have run on.
+uint16_t epoch();
+void offerEpoch(uint16_t number);
 // Accepts a command's tag, unless it is a repeat of one already seen.
 bool advance(char tag);
 // The tag that the next pushed input will carry.

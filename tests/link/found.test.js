@@ -60,7 +60,7 @@ test('an output that a reset has stopped says so, even if the reply that told of
   link.app.disconnect();
   await link.run(1000);
   link.fake.reset();
-  link.module.tamper = (packet) => [packet.replace('V,UNO,5', '')];
+  link.module.tamper = (packet) => [packet.replace(/V,UNO,\d+/, '')];
   link.app.reconnect();
   await link.settle();
   expect(link.app.views.D7).toEqual({ value: 0, status: 'confirmed', reason: 'changedOnBoard' });

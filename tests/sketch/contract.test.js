@@ -76,7 +76,7 @@ describe.each([
     const frames = ['V', 'M,D13,O', 'R,D13', 'W,D13,1', 'B']
       .map((line, index) => framed('abcde'[index], line))
       .join('');
-    expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,5', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
+    expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,61', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
     expect(board.level('D13')).toBe(1);
   });
 
@@ -130,7 +130,8 @@ describe.each([
     beforeEach(() => board.ask('V', ...PINS.map((pinKey) => `M,${pinKey},I`)));
 
     test('pushes four, and then one for each good command', async () => {
-      PINS.forEach((pinKey) => board.apply(pinKey, 1));
+      // Apart, or their order would depend on where the scan happens to be.
+      PINS.forEach((pinKey, index) => board.clock.wireAfter(index, () => board.apply(pinKey, 1)));
       expect(await pushesAfter(300)).toHaveLength(4);
       const beat = board.frame('B');
       expect(pushesIn(await board.typeChecked(beat))).toEqual(['D,D6,1']);
@@ -226,7 +227,7 @@ describe.each([
     await board.ask('V', 'B');
     board.reset();
     await board.type('');
-    expect(await board.ask('B', 'C', 'V', 'V', 'B')).toEqual(['Z,1', 'Z,1', 'V,UNO,5', 'V,UNO,4', 'B,0']);
+    expect(await board.ask('B', 'C', 'V', 'V', 'B')).toEqual(['Z,1', 'Z,1', 'V,UNO,61', 'V,UNO,60', 'B,0']);
   });
 });
 

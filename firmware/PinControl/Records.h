@@ -1,0 +1,24 @@
+// What the board keeps about a pin's past. A pin has one mode at a time, so the two share RAM.
+#pragma once
+#include "Board.h"
+
+struct Tally {
+  uint32_t edges;
+  // In the ticks of Uptime.h.
+  uint32_t changedAt;
+  uint16_t edgesSinceChatter;
+};
+
+struct TimedPulse {
+  uint32_t endsAtUs;
+  uint8_t serial;
+};
+
+union Record {
+  Tally tally;
+  TimedPulse pulse;
+};
+
+namespace records {
+Record &of(uint8_t pin);
+}
