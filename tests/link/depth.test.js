@@ -29,9 +29,8 @@ describe('a Pulse', () => {
 
   test('runs once when its reply is lost, is not lengthened by a tap, and is then said to be done', async () => {
     let lost = 0;
-    const { link, pulses } = await pulsing(
-      ({ module }) => (module.tamper = (packet) => (packet.includes('T,D7') && lost++ < 2 ? [] : [packet])),
-    );
+    const lose = (text) => text.replace(/.{5}\nT,D7.*\n/, (reply) => (lost++ < 2 ? '' : reply));
+    const { link, pulses } = await pulsing(({ module }) => (module.port.tamper = lose));
     expect(link.app.views.D7).toMatchObject({ value: 0, status: 'running' });
     link.tap('D7', 0);
     await link.run(3000);
