@@ -1,5 +1,5 @@
 import { has } from '../model/abilities';
-import type { Abilities, DisplayType, ModuleFamily, PinMode } from '../model/types';
+import type { Abilities, DisplayType, ModuleFamily, PinConfig, PinMode } from '../model/types';
 import type { Heard, Problem } from '../services/connection/machine';
 import type { ChooserProblem, ScanProblem } from '../services/transport/types';
 
@@ -116,6 +116,12 @@ export const NO_SKETCH: Record<Heard, Explanation> = {
 
 export const unavailableOn = (abilities: Abilities | null) =>
   `Not available: this board’s sketch ${has(abilities, 'checks') ? 'is too old' : 'knows only the basic commands'}. Upload the app’s own sketch.`;
+
+/** High and Low serve only a plain input: with Active low, a lit lamp would sit beside "Low". */
+export function inputWordOf({ activeWord, idleWord, activeLow }: PinConfig, isActive: boolean): string {
+  if (!activeWord && !idleWord && !activeLow) return isActive ? 'High' : 'Low';
+  return isActive ? activeWord || 'Active' : idleWord || 'Idle';
+}
 
 /** The address, or where iOS or a browser hides it, the start of the id that it gave the module. */
 export const moduleIdOf = ({ address, deviceId }: { address: string | null; deviceId: string }) =>

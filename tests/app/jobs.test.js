@@ -15,14 +15,14 @@ test('a lamp on an active-low relay, with a door switch', async () => {
     await app.press('Pull-up', 'switch');
     await app.press('Active low', 'switch');
   });
-  await app.until(() => tile('D2').queryByText('High') !== null);
+  await app.until(() => tile('D2').queryByText('Idle') !== null);
   expect(relay).not.toContain('low');
 
   await app.press('Lamp, D7', 'switch');
   await app.run(300);
   chip.apply('D2', 0);
   await app.run(100);
-  expect(control('img', 'D2: Low, lamp on')).toBeVisible();
+  expect(control('img', 'D2: Active, lamp on')).toBeVisible();
   await app.moveTo('background');
   await app.run(1500);
   expect(chip.drive('D7')).toBe('low');
