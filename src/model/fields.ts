@@ -1,10 +1,13 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
-import { BOARD_TYPES, DISPLAY_TYPES, PIN_MODES } from './types';
+import { PULSE_MS } from './pins';
+import { BEHAVIOURS, BOARD_TYPES, DISPLAY_TYPES, PIN_MODES } from './types';
 
 export const LIMITS = {
   name: 40,
   label: 24,
+  word: 12,
+  pulseSeconds: { min: PULSE_MS.min / 1000, max: PULSE_MS.max / 1000 },
   vRef: { min: 0.1, max: 60 },
   windowSize: { min: 10, max: 300 },
   pollMs: { min: 100, max: 5000 },
@@ -14,16 +17,18 @@ export const LIMITS = {
 const LONGEST_CHARACTER = 32;
 const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060\ufe0f]*$/;
 
-function text(what: string, max: number) {
+function optionalText(what: string, max: number) {
   return z
     .string()
     .transform((typed) => typed.replace(/\s+/g, ' ').trim())
-    .refine((value) => !INVISIBLE.test(value), `Enter a ${what}.`)
+    .transform((value) => (INVISIBLE.test(value) ? '' : value))
     .refine(
       (value) => value.length <= max * LONGEST_CHARACTER && countGraphemes(value) <= max,
       `Too long: a ${what} has ${max} characters at most.`,
     );
 }
+
+const text = (what: string, max: number) => optionalText(what, max).refine(Boolean, `Enter a ${what}.`);
 
 // The zero of each set of digits that a phone's keypad types: Arabic, Persian, the scripts of
 // India, Thai, Lao, Tibetan, Burmese, Khmer and full-width.
@@ -67,6 +72,24 @@ function number({ min, max, unit, typedUnit, isWhole, example }: NumberRule) {
   );
 }
 
+const MILLISECONDS = /(ms|msecs?|milliseconds?|мс|ｍｓ|毫秒)$/i;
+
+const pulseInMs = number({ ...PULSE_MS, unit: 'ms', typedUnit: MILLISECONDS, isWhole: true, example: '500' });
+const pulseInSeconds = number({
+  ...LIMITS.pulseSeconds,
+  unit: 's',
+  typedUnit: /(s|secs?|seconds?|с|сек|ｓ|秒)$/i,
+  isWhole: false,
+  example: '0.5',
+}).transform((seconds) => Math.round(seconds * 1000));
+
+/** Typed in seconds unless it says ms, and read as ms. */
+const pulseLength = z.string().transform((typed, context) => {
+  const result = (MILLISECONDS.test(toPlainNumeral(typed)) ? pulseInMs : pulseInSeconds).safeParse(typed);
+  for (const { message } of result.error?.issues ?? []) context.addIssue(message);
+  return result.data ?? z.NEVER;
+});
+
 export const nameForm = z.object({ name: text('name', LIMITS.name) });
 
 export const boardForm = nameForm.extend({ boardType: z.enum(BOARD_TYPES), autoConnect: z.boolean() });
@@ -77,6 +100,10 @@ export const pinForm = z.object({
   pullUp: z.boolean(),
   activeLow: z.boolean(),
   failSafe: z.boolean(),
+  behaviour: z.enum(BEHAVIOURS),
+  pulseMs: pulseLength,
+  activeWord: optionalText('word', LIMITS.word),
+  idleWord: optionalText('word', LIMITS.word),
   displayType: z.enum(DISPLAY_TYPES).nullable(),
   vRef: number({ ...LIMITS.vRef, unit: 'V', typedUnit: /(v|volts?|в|ｖ)$/i, isWhole: false, example: '3.3' }),
   windowSize: number({
@@ -89,7 +116,8 @@ export const pinForm = z.object({
 });
 
 export const pollForm = z.object({
-  pollMs: number({ ...LIMITS.pollMs, unit: 'ms', typedUnit: /(ms|мс)$/i, isWhole: true, example: '500' }),
+  pollMs: number({ ...LIMITS.pollMs, unit: 'ms', typedUnit: MILLISECONDS, isWhole: true, example: '500' }),
 });
 
+export type TypedPin = z.input<typeof pinForm>;
 export type PinEdits = z.output<typeof pinForm>;

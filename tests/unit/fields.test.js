@@ -64,3 +64,31 @@ test.each(['', '   ', '\u200b\n'])('the name %j is empty', (typed) => {
 test('a pasted book is refused', () => {
   expect(read(pinForm.shape.label, 'word '.repeat(200_000))).toMatch(/24 characters at most/);
 });
+
+test.each(['0.5', '0,5', '.5s', ' 0.5 seconds', '500 ms', '500MS ', '٠٫٥', '५०० ms', '０．５秒', '0,5 с'])(
+  '%s is a pulse of 500 ms',
+  (typed) => {
+    expect(read(pinForm.shape.pulseMs, typed)).toBe(500);
+  },
+);
+
+test.each([
+  ['0.05', 50],
+  ['60', 60000],
+  ['1,500 ms', 1500],
+  ['1,005', 1005],
+  ['0.049', 'Out of range: enter 0.05 to 60 s.'],
+  ['500', 'Out of range: enter 0.05 to 60 s.'],
+  ['49 ms', 'Out of range: enter 50 to 60000 ms.'],
+  ['1 min', 'Enter a number, such as 0.5.'],
+  ['', 'Enter a number, such as 0.5.'],
+])('the pulse length "%s" gives %s', (typed, result) => {
+  expect(read(pinForm.shape.pulseMs, typed)).toBe(result);
+});
+
+test('a word may be blank, and has twelve characters at most', () => {
+  const words = [' \u200b', '🇩🇪'.repeat(12), 'x'.repeat(13)].map((typed) =>
+    read(pinForm.shape.idleWord, typed),
+  );
+  expect(words).toEqual(['', '🇩🇪'.repeat(12), 'Too long: a word has 12 characters at most.']);
+});

@@ -1,52 +1,31 @@
-import { StyleSheet, View } from 'react-native';
-import { Colors } from '../../constants/Colors';
-import { Space, Surfaces } from '../../constants/Layout';
-import { Icon } from '../Common/Icon';
-import { Touchable } from '../Common/Touchable';
-import { Words } from '../Common/Words';
+import { Option, OptionGroup } from './Option';
 
 interface Props<Value extends string> {
   label: string;
   options: readonly Value[];
   titleOf(option: Value): string;
+  /** A line under each title, which makes the choice a list. */
+  noteOf?(option: Value): string;
+  isDisabled?(option: Value): boolean;
   value: Value | null;
   onChange(value: Value): void;
 }
 
-export function Choice<Value extends string>({ label, options, titleOf, value, onChange }: Props<Value>) {
+export function Choice<Value extends string>(props: Props<Value>) {
+  const { label, options, titleOf, noteOf, isDisabled, value, onChange } = props;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isChosen = option === value;
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-label={titleOf(option)}
-            aria-checked={isChosen}
-            onPress={() => !isChosen && onChange(option)}
-            style={[Surfaces.row, styles.option, isChosen && styles.chosen]}
-          >
-            <Icon
-              name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
-              size={20}
-              color={isChosen ? Colors.control : Colors.muted}
-            />
-            <Words>{titleOf(option)}</Words>
-          </Touchable>
-        );
-      })}
-    </View>
+    <OptionGroup role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Option
+          key={option}
+          role="radio"
+          title={titleOf(option)}
+          note={noteOf?.(option)}
+          isChosen={option === value}
+          disabled={isDisabled?.(option)}
+          onPress={() => option !== value && onChange(option)}
+        />
+      ))}
+    </OptionGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.small },
-  option: {
-    paddingLeft: Space.medium,
-    paddingRight: Space.large,
-    borderRadius: 22,
-    backgroundColor: Colors.ground,
-  },
-  chosen: { backgroundColor: Colors.controlTint },
-});

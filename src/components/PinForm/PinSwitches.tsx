@@ -3,7 +3,7 @@ import { unavailableOn } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { honours } from '../../model/abilities';
 import { SWITCHES_IN_MODE, type PinSwitch } from '../../model/pins';
-import type { PinConfig, PinMode } from '../../model/types';
+import type { Behaviour, PinConfig, PinMode } from '../../model/types';
 import { selectAbilities } from '../../reducers/selectors';
 import { Section } from '../Common/Section';
 import { SettingSwitch } from '../Common/SettingSwitch';
@@ -24,18 +24,29 @@ const WORDING: Record<PinSwitch, { label: string; hint: string }> = {
   },
 };
 
+const FIXED_FAIL_SAFE: Partial<Record<Behaviour, { value: boolean; hint: string }>> = {
+  HOLD: { value: true, hint: 'Always on for a Hold.' },
+  PULSE: { value: false, hint: 'Not for a Pulse, which the board ends on time even with no link.' },
+};
+
 interface Props {
   control: PinFormControl;
   pin: PinConfig;
   mode: PinMode;
+  behaviour: Behaviour;
 }
 
-export function PinSwitches({ control, pin, mode }: Props) {
+export function PinSwitches({ control, pin, mode, behaviour }: Props) {
   const abilities = useAppSelector((state) => selectAbilities(state, pin.boardId));
   if (SWITCHES_IN_MODE[mode].length === 0) return null;
   return (
     <Section title="Options">
       {SWITCHES_IN_MODE[mode].map((name) => {
+        const fixed = name === 'failSafe' && mode === 'OUTPUT' && FIXED_FAIL_SAFE[behaviour];
+        if (fixed)
+          return (
+            <SettingSwitch key={name} label={WORDING[name].label} {...fixed} disabled onChange={() => {}} />
+          );
         const isAvailable = honours(abilities, name, mode);
         return (
           <Controller
@@ -47,7 +58,7 @@ export function PinSwitches({ control, pin, mode }: Props) {
                 label={WORDING[name].label}
                 hint={isAvailable ? WORDING[name].hint : unavailableOn(abilities)}
                 value={field.value}
-                disabled={!isAvailable && !pin[name]}
+                disabled={!isAvailable && !pin[name] && !field.value}
                 onChange={field.onChange}
               />
             )}

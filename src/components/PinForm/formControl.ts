@@ -1,5 +1,4 @@
 import type { Control } from 'react-hook-form';
-import type { z } from 'zod';
-import type { PinEdits, pinForm } from '../../model/fields';
+import type { PinEdits, TypedPin } from '../../model/fields';
 
-export type PinFormControl = Control<z.input<typeof pinForm>, unknown, PinEdits>;
+export type PinFormControl = Control<TypedPin, unknown, PinEdits>;

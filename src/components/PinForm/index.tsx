@@ -1,12 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 import { MODE_TITLES } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { LIMITS, pinForm, type PinEdits } from '../../model/fields';
-import { allowedModes, SWITCHES_OFF, type PinSwitch } from '../../model/pins';
+import { LIMITS, pinForm, type PinEdits, type TypedPin } from '../../model/fields';
+import { editsFor, typedPinOf, withoutHidden } from '../../model/pinEdits';
+import { allowedModes } from '../../model/pins';
 import type { PinConfig, PinMode } from '../../model/types';
-import { selectIsRadioPin } from '../../reducers/selectors';
+import type { RootState } from '../../reducers';
+import { selectIsRadioPin, selectPins } from '../../reducers/selectors';
 import { editPin } from '../../store/boardActions';
 import { Identity } from '../Common/Identity';
 import { Section } from '../Common/Section';
@@ -15,58 +19,55 @@ import { Choice } from '../Form/Choice';
 import { FormPage, type Commit } from '../Form/FormPage';
 import { TextField } from '../Form/TextField';
 import { AnalogFields } from './AnalogFields';
+import { BehaviourFields } from './BehaviourFields';
+import { CountReset } from './CountReset';
+import { OtherPins } from './OtherPins';
 import { PinSwitches } from './PinSwitches';
+import { saveWarning } from './saveWarning';
+import { WordFields } from './WordFields';
 
-const LEAVING_ACTIVE_LOW = {
-  title: 'Leave active-low Output?',
-  text: 'This pin is held high to keep its load off. In another mode it may go low, which switches the load on. Disconnect the load first.',
-  verb: 'Change mode',
-};
+const validate = zodResolver(pinForm);
 
 const capabilitiesOf = ({ kind, pwmCapable }: PinConfig) =>
   kind === 'ANALOG' ? 'Analog input' : pwmCapable ? 'Digital, with PWM' : 'Digital';
+
+const selectOthersFor = (state: RootState, { boardId, pinKey }: PinConfig, mode: PinMode) =>
+  selectPins(state, boardId).filter(
+    (other) =>
+      other.pinKey !== pinKey &&
+      allowedModes(other).includes(mode) &&
+      !selectIsRadioPin(state, boardId, other.pinKey),
+  );
 
 export function PinForm({ pin }: { pin: PinConfig }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isTaken = useAppSelector((state) => selectIsRadioPin(state, pin.boardId, pin.pinKey));
-  const { label, mode: savedMode, pullUp, activeLow, failSafe, displayType } = pin;
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(pinForm),
-    defaultValues: {
-      label,
-      mode: savedMode,
-      pullUp,
-      activeLow,
-      failSafe,
-      displayType,
-      vRef: String(pin.vRef),
-      windowSize: String(pin.windowSize),
-    },
+  const saved = typedPinOf(pin);
+  // A change of mode touches no option here: the save drops those that the new mode lacks.
+  const { control, handleSubmit, setValue, formState } = useForm<TypedPin, unknown, PinEdits>({
+    resolver: (typed, ...rest) => validate(withoutHidden(typed, saved), ...rest),
+    defaultValues: saved,
   });
-  const mode = useWatch({ control, name: 'mode' });
-
-  const chooseMode = (chosen: PinMode) => {
-    setValue('mode', chosen, { shouldDirty: true });
-    // Coming back to the saved mode is no change of mode, and must not drop Active low.
-    const switches = chosen === savedMode ? pin : SWITCHES_OFF;
-    for (const name of Object.keys(SWITCHES_OFF) as PinSwitch[])
-      setValue(name, switches[name], { shouldDirty: true });
-  };
+  const [mode, behaviour] = useWatch({ control, name: ['mode', 'behaviour'] });
+  const offered = useAppSelector((state) => selectOthersFor(state, pin, mode), shallowEqual);
+  const [chosen, setChosen] = useState<string[]>([]);
+  const others = offered.filter(({ pinKey }) => chosen.includes(pinKey));
 
   const save = (commit: Commit) => (edits: PinEdits) =>
     commit(
       () => {
         dispatch(editPin(pin, edits));
+        for (const other of others) dispatch(editPin(other, editsFor(other, edits)));
         navigation.goBack();
       },
-      savedMode === 'OUTPUT' && activeLow && edits.mode !== 'OUTPUT' ? LEAVING_ACTIVE_LOW : null,
+      saveWarning([pin, ...others], edits),
     );
 
   return (
     <FormPage
       top={<Identity icon="electric-switch" title={`Pin ${pin.pinKey}`} detail={capabilitiesOf(pin)} />}
-      isDirty={formState.isDirty}
+      isDirty={formState.isDirty || others.length > 0}
       onSubmit={(commit) => void handleSubmit(save(commit))()}
     >
       <TextField control={control} name="label" label="Label" hint={`1 to ${LIMITS.label} characters.`} />
@@ -79,12 +80,20 @@ export function PinForm({ pin }: { pin: PinConfig }) {
             options={allowedModes(pin)}
             titleOf={(option) => MODE_TITLES[option]}
             value={mode}
-            onChange={chooseMode}
+            onChange={(option) => setValue('mode', option, { shouldDirty: true })}
           />
         )}
       </Section>
-      {!isTaken && <PinSwitches control={control} pin={pin} mode={mode} />}
-      {mode === 'ANALOG' && <AnalogFields control={control} />}
+      {!isTaken && (
+        <>
+          {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
+          <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />
+          {mode === 'INPUT' && <WordFields control={control} />}
+          {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
+          {mode === 'ANALOG' && <AnalogFields control={control} />}
+          <OtherPins offered={offered} chosen={chosen} onChange={setChosen} />
+        </>
+      )}
     </FormPage>
   );
 }

@@ -1,0 +1,45 @@
+import { useController } from 'react-hook-form';
+import { unavailableOn } from '../../constants/Wording';
+import { useAppSelector } from '../../hooks/useStore';
+import { canBehave } from '../../model/abilities';
+import { LIMITS } from '../../model/fields';
+import { BEHAVIOURS, type Behaviour, type PinConfig } from '../../model/types';
+import { selectAbilities } from '../../reducers/selectors';
+import { Section } from '../Common/Section';
+import { Choice } from '../Form/Choice';
+import { TextField } from '../Form/TextField';
+import type { PinFormControl } from './formControl';
+
+const WORDING: Record<Behaviour, { title: string; note: string }> = {
+  SWITCH: { title: 'Switch', note: 'Stays on or off until tapped again.' },
+  HOLD: { title: 'Hold', note: 'On only while a finger is on it.' },
+  PULSE: { title: 'Pulse', note: 'A tap turns it on for a set time.' },
+};
+
+export function BehaviourFields({ control, pin }: { control: PinFormControl; pin: PinConfig }) {
+  const abilities = useAppSelector((state) => selectAbilities(state, pin.boardId));
+  const { field } = useController({ control, name: 'behaviour' });
+  const { min, max } = LIMITS.pulseSeconds;
+  return (
+    <Section title="Behaviour">
+      <Choice<Behaviour>
+        label="Behaviour"
+        options={BEHAVIOURS}
+        titleOf={(option) => WORDING[option].title}
+        noteOf={(option) => (canBehave(abilities, option) ? WORDING[option].note : unavailableOn(abilities))}
+        isDisabled={(option) => !canBehave(abilities, option) && option !== pin.behaviour}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      {field.value === 'PULSE' && (
+        <TextField
+          control={control}
+          name="pulseMs"
+          label="Pulse length"
+          hint={`In seconds, ${min} to ${max}.`}
+          inputMode="decimal"
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { unavailableOn } from '../../constants/Wording';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { has } from '../../model/abilities';
+import type { PinConfig } from '../../model/types';
+import { selectAbilities, selectPhase } from '../../reducers/selectors';
+import { resetCount } from '../../store/controlActions';
+import { ActionRow } from '../Common/ActionRow';
+import { Section } from '../Common/Section';
+import { Words } from '../Common/Words';
+import { InputTally } from '../PinTile/InputTally';
+
+export function CountReset({ pin }: { pin: PinConfig }) {
+  const dispatch = useAppDispatch();
+  const abilities = useAppSelector((state) => selectAbilities(state, pin.boardId));
+  const isConnected = useAppSelector((state) => selectPhase(state, pin.boardId).name === 'connected');
+  if (!has(abilities, 'counts'))
+    return (
+      <Section title="Count">
+        <Words kind="note">{unavailableOn(abilities)}</Words>
+      </Section>
+    );
+  return (
+    <Section title="Count">
+      <InputTally pin={pin} />
+      {isConnected ? (
+        <ActionRow icon="restart" label="Reset count" onPress={() => dispatch(resetCount(pin))} />
+      ) : (
+        <Words kind="note">The board keeps the count. Connect to reset it.</Words>
+      )}
+    </Section>
+  );
+}
