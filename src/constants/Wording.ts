@@ -134,3 +134,5 @@ export const moduleIdOf = ({ address, deviceId }: { address: string | null; devi
 /** How a pin is named to a screen reader: its label may be anything, so the id goes with it. */
 export const spokenNameOf = ({ label, pinKey }: { label: string; pinKey: string }) =>
   label === pinKey ? pinKey : `${label}, ${pinKey}`;
+
+export const BEHAVIOUR_TITLES = { SWITCH: 'Switch', HOLD: 'Hold', PULSE: 'Pulse' };

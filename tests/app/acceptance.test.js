@@ -1,7 +1,6 @@
 // The specification's twelve checks, from the screens to the pins of the compiled sketch.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { control, onDashboard, sees, TestApp, tile, tileKeys } from '../support/app';
 import { pulsesOn } from '../support/terminal';
 
@@ -58,12 +57,9 @@ test('5. Set a PWM value: the last write is W,D9,128', async () => {
   await app.settle();
   fireEvent(control('adjustable', 'D9'), 'layout', { nativeEvent: { layout: { width: 275 } } });
   await app.run(0);
-  act(() =>
-    fireGestureHandler(
-      getByGestureTestId('drag-D9'),
-      [10, 20, 50, 90, 138, 138].map((x) => ({ x })),
-    ),
-  );
+  const finger = await app.touch('D9', 10);
+  for (const x of [20, 50, 90, 138]) await finger.moveTo(x);
+  await finger.lift(138);
   await app.settle();
   expect(board.takeLines().findLast((line) => line.startsWith('W,'))).toBe('W,D9,128');
   expect(tile('D9').getByText('128')).toBeVisible();

@@ -14,6 +14,8 @@ const BOARDS = [
     name: LONGEST_NAME,
     deviceId: FAKE_MODULE.deviceId,
     pins: {
+      D4: { label: 'Winch', mode: 'OUTPUT', behaviour: 'HOLD', failSafe: true, order: -11 },
+      D5: { label: 'Garage', mode: 'OUTPUT', behaviour: 'PULSE', pulseMs: 59_950, order: -10 },
       D7: { label: 'Porch lamp', mode: 'OUTPUT', activeLow: true, order: -9 },
       D2: { label: 'Door', pullUp: true, order: -8 },
       D9: { label: 'Fan', mode: 'PWM', failSafe: true, order: -7 },
@@ -119,6 +121,12 @@ describe.each([
       await page.waitForTimeout(250);
     }
     await look('dashboard', 'Confirmed');
+    await press(/^Pulse Garage/);
+    await look('pulse', 'Running');
+    await press('All off');
+    await page.waitForTimeout(600);
+    await page.screenshot({ path: `build/screens/${width}-all-off.png` });
+    await press('Close');
     await press('Settings for Porch lamp, D7');
     await look('pin-output', 'Active low');
     await press('Back');
@@ -136,7 +144,7 @@ describe.each([
   test('a board in trouble is whole and accessible', async () => {
     const { page, press, look, see, simulate } = await open({ saved: savedEntries(BOARDS) });
     await press(/^Greenhouse/);
-    await see('2.50 V');
+    await see('Confirmed');
     await press('Increase Fan, D9');
     await page.waitForTimeout(200);
     await simulate('setSilent(true)');

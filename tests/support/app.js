@@ -1,6 +1,8 @@
 import { setTimeout as realPause } from 'node:timers/promises';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
+import { PointerType, State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Rig } from '../../rig/rig';
 import { savedEntries } from '../../rig/savedBoards';
 import { Shell } from '../../src/components/Shell';
@@ -12,6 +14,7 @@ import { createRuntime } from '../../src/store/runtime';
 import { MemoryStorage } from './memoryStorage';
 
 const STEP_MS = 100;
+const TOUCH_EVENTS = { down: 1, move: 2, up: 3, cancel: 4 };
 
 export const sees = (text) => screen.queryAllByText(text).length > 0;
 export const control = (role, name) => screen.getByRole(role, { name });
@@ -93,6 +96,22 @@ export class TestApp {
   async press(name, role = 'button') {
     fireEvent.press(control(role, name));
     await this.run(0);
+  }
+
+  /** Puts a finger on the control of that name, and rests it there for long enough to hold. */
+  async touch(name, startX = 20) {
+    const { handlerTag } = getByGestureTestId(name);
+    const send = async (type, x = startX) => {
+      const changedTouches = [{ id: 0, x, y: 20, absoluteX: x, absoluteY: 20 }];
+      const event = { handlerTag, changedTouches, state: State.BEGAN, pointerType: PointerType.TOUCH };
+      act(() =>
+        DeviceEventEmitter.emit('onGestureHandlerEvent', { ...event, eventType: TOUCH_EVENTS[type] }),
+      );
+      await this.run(0);
+    };
+    await send('down');
+    await act(() => realPause(100));
+    return { moveTo: (x) => send('move', x), lift: (x) => send('up', x), cancel: () => send('cancel') };
   }
 
   async type(label, text) {

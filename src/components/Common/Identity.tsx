@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   detail: string;
   action?: ReactNode;
@@ -16,9 +16,11 @@ interface Props {
 export function Identity({ icon, title, detail, action }: Props) {
   return (
     <View style={[Surfaces.row, styles.block]}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={28} />
-      </View>
+      {icon && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={28} />
+        </View>
+      )}
       <View style={Surfaces.fill}>
         <Words kind="title">{title}</Words>
         <Words kind="note">{detail}</Words>

@@ -3,18 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Space } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { PinConfig, PinMode, PinStatus } from '../../model/types';
-import { selectView } from '../../reducers/selectors';
+import { canBehave } from '../../model/abilities';
+import type { Behaviour, PinConfig, PinMode, PinStatus } from '../../model/types';
+import { selectAbilities, selectView } from '../../reducers/selectors';
 import { requestValue } from '../../store/controlActions';
 import { AnalogDisplay } from './AnalogDisplay';
 import type { ControlProps } from './controlProps';
+import { HoldButton } from './HoldButton';
 import { InputLamp } from './InputLamp';
 import { OutputSwitch } from './OutputSwitch';
+import { PulseButton } from './PulseButton';
 import { Status } from './Status';
 import { ValueSlider } from './ValueSlider';
 
-const CONTROLS: Record<PinMode, ComponentType<ControlProps>> = {
-  OUTPUT: OutputSwitch,
+const CONTROLS: Record<Exclude<PinMode, 'OUTPUT'> | Behaviour, ComponentType<ControlProps>> = {
+  SWITCH: OutputSwitch,
+  HOLD: HoldButton,
+  PULSE: PulseButton,
   PWM: ValueSlider,
   SERVO: ValueSlider,
   INPUT: InputLamp,
@@ -27,13 +32,14 @@ const GREYED: PinStatus[] = ['offline', 'unconfirmed', 'refused'];
 export function PinControl({ pin }: { pin: PinConfig }) {
   const dispatch = useAppDispatch();
   const view = useAppSelector((state) => selectView(state, pin), shallowEqual);
-  const Control = CONTROLS[pin.mode];
+  const isAble = useAppSelector((state) => canBehave(selectAbilities(state, pin.boardId), pin.behaviour));
+  const Control = CONTROLS[pin.mode === 'OUTPUT' ? pin.behaviour : pin.mode];
   return (
     <View style={styles.control}>
       <Control
         pin={pin}
         value={view.value}
-        isLive={!GREYED.includes(view.status)}
+        isLive={isAble && !GREYED.includes(view.status)}
         isUnknown={view.status === 'unknown'}
         onRequest={(value) => dispatch(requestValue(pin, value))}
       />

@@ -1,6 +1,7 @@
 import { Colors } from '../../constants/Colors';
+import { BEHAVIOUR_TITLES } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
-import { honours } from '../../model/abilities';
+import { canBehave, honours } from '../../model/abilities';
 import type { PinConfig } from '../../model/types';
 import type { RootState } from '../../reducers';
 import { selectAbilities, selectPinState, selectView } from '../../reducers/selectors';
@@ -12,6 +13,8 @@ const OPTIONS = Object.keys(TITLES) as (keyof typeof TITLES)[];
 
 /** A saved setting that the board does not hold, in words. */
 function selectShortfall(state: RootState, pin: PinConfig): string | null {
+  if (!canBehave(selectAbilities(state, pin.boardId), pin.behaviour))
+    return `${BEHAVIOUR_TITLES[pin.behaviour]} needs a newer sketch`;
   const lacking = OPTIONS.find(
     (name) => pin[name] && !honours(selectAbilities(state, pin.boardId), name, pin.mode),
   );

@@ -36,6 +36,8 @@ interface Props extends Omit<PinView, 'value'> {
 
 function OfflineStatus({ pin, status, reason }: Props) {
   const age = useAge(useAppSelector((state) => selectPinState(state, pin)?.updatedAt));
+  if (reason === 'pulseUnknown' || (status === 'unconfirmed' && pin.behaviour === 'PULSE'))
+    return <Badge {...REASONS.pulseUnknown} />;
   if (status === 'unconfirmed')
     return <Badge icon="history" text={age ? `Not confirmed, ${age}` : 'Not confirmed'} />;
   if (reason === 'failSafe') return <Badge {...REASONS.failSafe} text={`${REASONS.failSafe.text}, ${age}`} />;

@@ -1,16 +1,16 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Colors } from '../../constants/Colors';
 import { TOUCH_SIZE } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
 import { MAX_VALUE } from '../../model/pins';
 import { IconAction } from '../Common/Actions';
+import { useFinger } from '../Common/touch/useFinger';
 import { Words } from '../Common/Words';
 import { NO_VALUE, type ControlProps } from './controlProps';
 
-const SLOP = 8;
 const THUMB_RADIUS = 10;
 // A screen reader's swipe lands on the round values, and the two buttons reach the rest.
 const SWIPE_STEPS = { PWM: 16, SERVO: 15 };
@@ -25,22 +25,14 @@ export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: Contro
   const text = isUnknown ? '?' : value === null ? NO_VALUE : `${value}${isServo ? '°' : ''}`;
 
   const request = (wanted: number) => isLive && onRequest(wanted);
-  const follow = ({ x }: { x: number }) => request(((x - THUMB_RADIUS) / (width - 2 * THUMB_RADIUS)) * max);
+  const follow = (x: number) => request(((x - THUMB_RADIUS) / (width - 2 * THUMB_RADIUS)) * max);
   const swipe = (isUp: boolean) => {
     const step = isServo ? SWIPE_STEPS.SERVO : SWIPE_STEPS.PWM;
     request(step * (isUp ? Math.floor(position / step) + 1 : Math.ceil(position / step) - 1));
   };
 
   // The slider only draws. On its own it takes any touch, also one that is scrolling the grid.
-  const drag = Gesture.Pan()
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
-    .onStart(follow)
-    .onUpdate(follow)
-    .withTestId(`drag-${pin.pinKey}`);
-  const tap = Gesture.Tap()
-    .maxDistance(SLOP)
-    .onEnd((event, isTap) => isTap && follow(event));
+  const { gesture } = useFinger(name, isLive ? { onTap: follow, onDrag: follow } : null);
   const color = isLive ? Colors.control : Colors.inactive;
   return (
     <View>
@@ -63,7 +55,7 @@ export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: Contro
           onPress={() => request(position + 1)}
         />
       </View>
-      <GestureDetector gesture={Gesture.Race(drag.runOnJS(true), tap.runOnJS(true))} touchAction="pan-y">
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
           collapsable={false}

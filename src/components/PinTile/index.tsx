@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Space, Surfaces } from '../../constants/Layout';
-import { MODE_TITLES, spokenNameOf } from '../../constants/Wording';
+import { BEHAVIOUR_TITLES, MODE_TITLES, spokenNameOf } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import type { PinConfig } from '../../model/types';
 import { selectIsRadioPin } from '../../reducers/selectors';
@@ -16,6 +16,7 @@ export const PinTile = memo(function PinTile({ pin }: { pin: PinConfig }) {
   const navigation = useNavigation();
   const { boardId, pinKey } = pin;
   const isTaken = useAppSelector((state) => selectIsRadioPin(state, boardId, pinKey));
+  const kind = pin.behaviour === 'SWITCH' ? MODE_TITLES[pin.mode] : BEHAVIOUR_TITLES[pin.behaviour];
   return (
     <View testID={`tile-${pinKey}`} style={[Surfaces.tile, Surfaces.fill]}>
       <View style={styles.top}>
@@ -30,7 +31,7 @@ export const PinTile = memo(function PinTile({ pin }: { pin: PinConfig }) {
       </View>
       <View style={styles.body}>
         <View>
-          <Words kind="code">{`${pinKey} · ${isTaken ? 'Radio' : MODE_TITLES[pin.mode]}`}</Words>
+          <Words kind="code">{`${pinKey} · ${isTaken ? 'Radio' : kind}`}</Words>
           <PinOptions pin={pin} />
         </View>
         {/* The key ends a press or a drag when the list hands this tile to another pin. */}

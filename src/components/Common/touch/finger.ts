@@ -1,0 +1,108 @@
+import { PointerType, type TouchData } from 'react-native-gesture-handler';
+import type { ScrollArea } from './scrollArea';
+
+// Phones start to scroll at 8 to 10 points.
+const SCROLL_SLOP = 8;
+// A thumb that sets out to scroll often drifts sideways first.
+const DRAG_SLOP = 16;
+const HOLD_DELAY_MS = 80;
+// The system reports the same touch as a press, a little later.
+const ECHO_MS = 400;
+
+export interface FingerHandlers {
+  onTap?(x: number): void;
+  onDrag?(x: number): void;
+  /** Every true is followed by a false, however the touch ends. */
+  onHold?(isHeld: boolean): void;
+}
+
+/** Decides whether a touch on one control is a tap, a drag, a hold, or belongs to the scrolling list. */
+export class Finger {
+  isHeld = false;
+  /** Whether a press that the system reports now is this finger's. */
+  isRecent = false;
+  private handlers: FingerHandlers | null = null;
+  private pointer = PointerType.TOUCH;
+  private start: TouchData | null = null;
+  private holdTimer?: ReturnType<typeof setTimeout>;
+  private echoTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly area: ScrollArea,
+    private readonly showPressed: (isPressed: boolean) => void,
+  ) {}
+
+  /** Null disables the control. */
+  setHandlers(handlers: FingerHandlers | null): void {
+    if (!handlers) this.cancel();
+    this.handlers = handlers;
+  }
+
+  down([touch]: TouchData[], pointer: PointerType): void {
+    const stopsScroll = pointer !== PointerType.MOUSE && pointer !== PointerType.KEY && this.area.isMoving();
+    clearTimeout(this.echoTimer);
+    this.isRecent = true;
+    if (!touch || this.start || !this.handlers || stopsScroll) return;
+    this.start = touch;
+    this.pointer = pointer;
+    this.area.report(this, true);
+    this.showPressed(true);
+    if (this.handlers.onHold) this.holdTimer = setTimeout(() => this.hold(), HOLD_DELAY_MS);
+  }
+
+  move(touches: TouchData[]): void {
+    const touch = this.ownOf(touches);
+    if (!touch || !this.start) return;
+    if (!this.isHeld) {
+      if (Math.abs(touch.absoluteY - this.start.absoluteY) > SCROLL_SLOP) return this.cancel();
+      if (Math.abs(touch.absoluteX - this.start.absoluteX) <= DRAG_SLOP) return;
+      if (!this.handlers?.onDrag) return this.cancel();
+      this.hold();
+    }
+    this.handlers?.onDrag?.(touch.x);
+  }
+
+  up(touches: TouchData[]): void {
+    const touch = this.ownOf(touches);
+    if (!touch) return;
+    this.move(touches);
+    if (this.start && !this.isHeld) {
+      if (this.handlers?.onHold) this.hold();
+      else this.handlers?.onTap?.(touch.x);
+    }
+    this.cancel();
+  }
+
+  /** The last touch has left the control, or the system has taken it. */
+  end(): void {
+    this.cancel();
+    clearTimeout(this.echoTimer);
+    if (this.isRecent) this.echoTimer = setTimeout(() => (this.isRecent = false), ECHO_MS);
+  }
+
+  /** A key that is lifted in another window is never heard of. */
+  blur(): void {
+    if (this.pointer === PointerType.KEY) this.end();
+  }
+
+  cancel(): void {
+    if (!this.start) return;
+    const wasHeld = this.isHeld;
+    clearTimeout(this.holdTimer);
+    this.start = null;
+    this.isHeld = false;
+    this.area.report(this, false);
+    this.showPressed(false);
+    if (wasHeld) this.handlers?.onHold?.(false);
+  }
+
+  private hold(): void {
+    this.isHeld = true;
+    this.area.report(this, true);
+    this.handlers?.onHold?.(true);
+  }
+
+  private ownOf(touches: TouchData[]): TouchData | undefined {
+    return touches.find(({ id }) => id === this.start?.id);
+  }
+}

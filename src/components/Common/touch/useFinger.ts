@@ -1,0 +1,31 @@
+import { useContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { Finger, type FingerHandlers } from './finger';
+import { ScrollArea, ScrollAreaContext } from './scrollArea';
+
+const NEVER = 1e9;
+
+/** It only watches: a gesture that became active would cancel the other fingers' touches. */
+const gestureOf = (finger: Finger, name: string) =>
+  Gesture.LongPress()
+    .minDuration(NEVER)
+    .maxDistance(NEVER)
+    .shouldCancelWhenOutside(false)
+    .runOnJS(true)
+    .onTouchesDown((event) => finger.down(event.changedTouches, event.pointerType))
+    .onTouchesMove((event) => finger.move(event.changedTouches))
+    .onTouchesUp((event) => finger.up(event.changedTouches))
+    .onTouchesCancelled(() => finger.end())
+    .onFinalize(() => finger.end())
+    .withTestId(name);
+
+/** Gives a control a finger of its own, where React Native has one responder for the whole app. */
+export function useFinger(name: string, handlers: FingerHandlers | null) {
+  const area = useContext(ScrollAreaContext);
+  const [isPressed, setIsPressed] = useState(false);
+  const [finger] = useState(() => new Finger(area ?? new ScrollArea(), setIsPressed));
+  const gesture = useMemo(() => gestureOf(finger, name), [finger, name]);
+  useLayoutEffect(() => finger.setHandlers(handlers));
+  useEffect(() => () => finger.cancel(), [finger]);
+  return { finger, gesture, isPressed };
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { spokenNameOf } from '../../constants/Wording';
+import { isOn, levelFor } from '../../model/pins';
+import type { ControlProps } from './controlProps';
+import { PushButton } from './PushButton';
+
+export function PulseButton({ pin, value, isLive, isUnknown, onRequest }: ControlProps) {
+  const length = `${pin.pulseMs / 1000} s`;
+  return (
+    <PushButton
+      aria-label={`Pulse ${spokenNameOf(pin)} for ${length}`}
+      icon="square-wave"
+      text={length}
+      isOn={!isUnknown && value !== null && isOn(pin, value)}
+      disabled={!isLive}
+      onPress={() => onRequest(levelFor(pin, true))}
+      style={styles.pill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: 36 },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { Space, Surfaces } from '../../constants/Layout';
+import { Icon, type IconName } from '../Common/Icon';
+import { Touchable, type TouchableProps } from '../Common/Touchable';
+import { Words } from '../Common/Words';
+
+interface Props extends TouchableProps {
+  icon: IconName;
+  text: string;
+  isOn: boolean;
+}
+
+/** The face of a Hold or a Pulse. Its height never changes, so nothing moves under a finger. */
+export function PushButton({ icon, text, isOn, style, ...props }: Props) {
+  const color = props.disabled ? Colors.muted : isOn ? Colors.text : Colors.button;
+  return (
+    <Touchable
+      style={[Surfaces.row, styles.button, style, isOn && styles.on, props.disabled && styles.disabled]}
+      {...props}
+    >
+      <Icon name={icon} color={color} />
+      <Words kind="strong" color={color}>
+        {text}
+      </Words>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 72,
+    marginTop: Space.tiny,
+    paddingHorizontal: Space.small,
+    gap: Space.tiny,
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: Colors.control,
+    backgroundColor: Colors.controlTint,
+  },
+  on: { backgroundColor: Colors.on, borderColor: Colors.onText },
+  disabled: { backgroundColor: Colors.ground, borderColor: Colors.rule },
+});
