@@ -15,12 +15,12 @@ export function CountReset({ pin }: { pin: PinConfig }) {
   const isConnected = useAppSelector((state) => selectPhase(state, pin.boardId).name === 'connected');
   if (!has(abilities, 'counts'))
     return (
-      <Section title="Count">
+      <Section title="Activity">
         <Words kind="note">{unavailableOn(abilities)}</Words>
       </Section>
     );
   return (
-    <Section title="Count">
+    <Section title="Activity">
       <InputTally pin={pin} />
       {isConnected ? (
         <ActionRow icon="restart" label="Reset count" onPress={() => dispatch(resetCount(pin))} />

@@ -7,7 +7,7 @@ import { Words } from '../Common/Words';
 import { NO_VALUE, type ControlProps } from './controlProps';
 import { InputTally } from './InputTally';
 
-const SHORT_WORD = 7;
+const SHORT_WORD = 6;
 
 export function InputLamp({ pin, value, isLive }: ControlProps) {
   const isLit = value !== null && isOn(pin, value);

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAge } from '../../hooks/useAge';
 import { useAppSelector } from '../../hooks/useStore';
@@ -23,13 +23,26 @@ export const InputTally = memo(function InputTally({ pin }: { pin: PinConfig }) 
   const tally = useAppSelector((state) => selectView(state, pin).tally, shallowEqual);
   const canCount = useAppSelector((state) => has(selectAbilities(state, pin.boardId), 'counts'));
   const age = useAge(tally?.changedAt);
-  if (!canCount) return <Words kind="note">{'Not counted\nby this sketch'}</Words>;
+  if (!canCount)
+    return (
+      <Words kind="note" style={styles.line}>
+        {'Not counted\nby this sketch'}
+      </Words>
+    );
   const count = tally ? `Count ${tally.isLowerBound ? 'at least ' : ''}${tally.count}` : 'No count yet';
   const change = tally?.changedAt ? `Changed ${briefAgeOf(tally.changedAt)}` : 'No change seen';
   return (
     <View accessible role="img" aria-label={`${count}. ${age ? `Changed ${age}` : change}`}>
-      <Words kind="note">{count}</Words>
-      <Words kind="note">{change}</Words>
+      <Words kind="note" style={styles.line}>
+        {count}
+      </Words>
+      <Words kind="note" style={styles.line}>
+        {change}
+      </Words>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  line: { fontSize: 12 },
 });
