@@ -2,10 +2,13 @@ import type { PinConfig, PinView } from '../../src/model/types';
 import type { EmulatedClock } from '../emulatedClock';
 import type { HeadlessApp } from '../headlessApp';
 import type { Board } from '../rig';
+import { CountJudge } from './countJudge';
 import { DriveJudge } from './driveJudge';
+import { HoldJudge } from './holdJudge';
 import { LinkWatch } from './linkWatch';
 import { PinHistory } from './pinHistory';
 import { dutyOf, levelOf, REFEREED_PWM_PIN } from './probes';
+import { PulseJudge } from './pulseJudge';
 import { isLiveClaim, STALE_MS, ViewJudge } from './viewJudge';
 
 export { REFEREED_PWM_PIN };
@@ -20,10 +23,13 @@ interface Watched {
   history: PinHistory;
   views: ViewJudge;
   drives: DriveJudge | null;
+  hold: HoldJudge | null;
+  pulse: PulseJudge | null;
+  counts: CountJudge | null;
 }
 
 /**
- * Judges the first two promises from the chip's pins and the wire. It starts on a settled link whose
+ * Judges drives, tiles and counts from the chip's pins and the wire. It starts on a settled link whose
  * inputs are low, the pins keep their settings, and taps and inputs must go through it.
  */
 export class Referee {
@@ -44,6 +50,11 @@ export class Referee {
     app.pins.forEach((setup) => this.watch(setup));
     this.link = new LinkWatch(board.module, clock);
     this.link.writes.add(({ pinKey, value }) => this.pins.get(pinKey)?.drives?.written(value));
+    this.link.pulses.add((pinKey) => {
+      const { drives, off } = this.pin(pinKey);
+      drives?.written(Number(!off));
+    });
+    this.link.allOffs.add(() => this.pins.forEach(({ drives, off }) => off !== null && drives?.written(off)));
     board.chip.changes.add(({ pinKey, at }) => {
       if (!board.chip.core) this.resetAt = at;
       if (this.pins.get(pinKey)?.setup.mode !== 'PWM')
@@ -59,12 +70,29 @@ export class Referee {
   }
 
   tap(pinKey: string, value: number): void {
-    if (this.app.phase.name === 'connected') this.pin(pinKey).drives?.tapped(value, this.clock.now());
+    const { drives, hold, pulse, off } = this.pin(pinKey);
+    const status = this.app.views[pinKey]?.status;
+    const isTileBusy = pulse && (status === 'pending' || status === 'running' || status === 'unknown');
+    hold?.touched(value !== off, this.clock.now());
+    if (this.app.phase.name === 'connected' && !isTileBusy) {
+      drives?.tapped(value, this.clock.now());
+      pulse?.tapped();
+    }
     this.app.request(pinKey, value);
   }
 
+  allOff(): void {
+    for (const { drives, hold, off } of this.pins.values()) {
+      if (off !== null) drives?.tapped(off, this.clock.now());
+      hold?.touched(false, this.clock.now());
+    }
+    this.app.allOff();
+  }
+
   apply(pinKey: string, value: number): void {
-    this.pin(pinKey).history.change(value, this.clock.now());
+    const { setup, history, counts } = this.pin(pinKey);
+    if (value !== history.value) counts?.edge(value !== Number(setup.activeLow), this.clock.now());
+    history.change(value, this.clock.now());
     this.board.chip.apply(pinKey, value);
   }
 
@@ -74,8 +102,10 @@ export class Referee {
 
   /** Pins whose tile does not state what the pin holds. */
   mismatches(): string[] {
-    return [...this.pins].flatMap(([pinKey, { history }]) => {
+    return [...this.pins].flatMap(([pinKey, { history, counts }]) => {
       const view = this.app.views[pinKey];
+      if (view?.tally && counts?.isCurrent(view.tally) === false)
+        return [`${pinKey} counts ${view.tally.count}`];
       const isRight = view && isLiveClaim(view) && view.value === history.value;
       return isRight ? [] : [`${pinKey} holds ${history.value} and shows ${view?.value}, ${view?.status}`];
     });
@@ -91,7 +121,7 @@ export class Referee {
   }
 
   private watch(setup: PinConfig): void {
-    const { pinKey, mode, activeLow } = setup;
+    const { pinKey, mode, activeLow, behaviour } = setup;
     const { chip } = this.board;
     if (mode === 'SERVO' || (mode === 'PWM' && pinKey !== REFEREED_PWM_PIN))
       throw new Error(`The referee cannot follow ${pinKey} as ${mode}`);
@@ -100,7 +130,17 @@ export class Referee {
       mode === 'OUTPUT' ? levelOf(chip, pinKey) : mode === 'PWM' ? dutyOf(chip) : 0,
     );
     const drives = off === null ? null : new DriveJudge(off, history.value);
-    this.pins.set(pinKey, { setup, off, history, drives, views: new ViewJudge(history, off) });
+    const tally = this.app.views[pinKey]?.tally;
+    this.pins.set(pinKey, {
+      setup,
+      off,
+      history,
+      drives,
+      views: new ViewJudge(history, off),
+      hold: behaviour === 'HOLD' ? new HoldJudge() : null,
+      pulse: behaviour === 'PULSE' ? new PulseJudge(setup.pulseMs) : null,
+      counts: tally ? new CountJudge(tally.count) : null,
+    });
   }
 
   private pin(pinKey: string): Watched {
@@ -112,7 +152,8 @@ export class Referee {
   private look(): void {
     const now = this.clock.now();
     this.link.look();
-    for (const [pinKey, { setup, views }] of this.pins) {
+    for (const [pinKey, { setup, views, hold, pulse }] of this.pins) {
+      if ((hold ?? pulse)?.hasStuck(now)) this.blame(this.wrongActuations, `${pinKey} stuck on`);
       if (setup.mode === 'PWM') this.followDuty(now);
       if (views.hasGoneStale(now, STALE_MS + this.pollMsOf(setup), this.link.frozenMsSince))
         this.blame(this.wrongReadings, `${pinKey} still showed ${this.app.views[pinKey]?.value}`);
@@ -129,20 +170,30 @@ export class Referee {
   }
 
   private judgeDrive(pinKey: string, value: number | null, at: number): void {
-    const { setup, off, history, drives } = this.pin(pinKey);
+    const { setup, off, history, drives, hold, pulse } = this.pin(pinKey);
     const isReleased = value === null && (!drives || at - this.resetAt <= 2 * LOOK_MS);
     if (drives) history.change(value, at);
     const isTrip = setup.failSafe && value === off && this.link.givesCauseToTrip(at);
-    if (!isReleased && !isTrip && !drives?.accepts(value, at))
+    const isOn = value !== null && value !== off;
+    hold?.driven(isOn, at);
+    const isRepeat = isOn && pulse?.acceptsStart(at) === false;
+    const isPulseEnd = !isOn && pulse?.endsOnTime(at);
+    if (isRepeat || (!isReleased && !isTrip && !isPulseEnd && !drives?.accepts(value, at)))
       this.blame(this.wrongActuations, `${pinKey} went to ${value}`);
   }
 
   private judgeView(pinKey: string, view: PinView): void {
-    const { setup, views, drives } = this.pin(pinKey);
-    if (view.status === 'restoring') drives?.restoreBegan(setup.failSafe);
+    const { setup, views, drives, pulse, counts } = this.pin(pinKey);
+    if (view.status === 'restoring') drives?.restoreBegan(setup.failSafe || pulse !== null);
     if (isLiveClaim(view) && view.status !== 'undriven' && view.value !== null) drives?.confirmed(view.value);
     if (!views.accepts(view, this.clock.now(), this.allowedAgeMs + this.pollMsOf(setup)))
       this.blame(this.wrongReadings, `${pinKey} showed ${view.value}, ${view.status}`);
+    if (isLiveClaim(view) && pulse?.acceptsOutcome(view) === false)
+      this.blame(this.wrongReadings, `${pinKey} told of a pulse that it did not give`);
+    // A tile that is not live shows the last count seen, whatever its age.
+    const ageMs = isLiveClaim(view) ? this.allowedAgeMs : Number.MAX_SAFE_INTEGER;
+    if (view.tally && counts?.accepts(view.tally, this.clock.now(), ageMs) === false)
+      this.blame(this.wrongReadings, `${pinKey} counted ${view.tally.count}`);
   }
 
   private blame(list: string[], what: string): void {

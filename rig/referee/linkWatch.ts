@@ -10,6 +10,8 @@ const BUFFER_MS = 100;
 /** What the referee knows of the link: what the app has sent, and when it was held up. */
 export class LinkWatch {
   readonly writes = new Listeners<{ pinKey: string; value: number }>();
+  readonly pulses = new Listeners<string>();
+  readonly allOffs = new Listeners<void>();
   /** The last moment of a stall or a freeze. */
   heldUpAt = -Infinity;
   private readonly freezes: { from: number; until: number }[] = [];
@@ -26,8 +28,11 @@ export class LinkWatch {
     let isInLine = false;
     module.sent.add((packet) => {
       sent.add(packet);
-      for (const [verb, pinKey = '', value] of splitter.split(packet).map((line) => line.split(',')))
+      for (const [verb, pinKey = '', value] of splitter.split(packet).map((line) => line.split(','))) {
         if (verb === 'W') this.writes.emit({ pinKey, value: Number(value) });
+        if (verb === 'P') this.pulses.emit(pinKey);
+        if (verb === 'Q' && !pinKey) this.allOffs.emit();
+      }
     });
     module.traffic.add(({ packet, direction }) => {
       if (direction !== 'toBoard') return;

@@ -22,7 +22,7 @@ export class ViewJudge {
   /** Judges a view as it appears. A reading may be `ageMs` old by then. */
   accepts(view: PinView, now: number, ageMs: number): boolean {
     this.claim = null;
-    if (isLiveClaim(view)) {
+    if (isLiveClaim(view) || view.status === 'running') {
       const value = claimedValue(view);
       this.lastSeen = { value, at: now };
       if (now - this.history.lastHeldAt(value) > ageMs) return false;

@@ -1,5 +1,6 @@
 import { Random } from '../../rig/random';
 import { Referee } from '../../rig/referee';
+import { CountJudge } from '../../rig/referee/countJudge';
 import { DriveJudge } from '../../rig/referee/driveJudge';
 import { PinHistory } from '../../rig/referee/pinHistory';
 import { ViewJudge } from '../../rig/referee/viewJudge';
@@ -55,6 +56,43 @@ test('an input that the board never hears of is caught standing wrong', async ()
   expect(referee.wrongReadings).toEqual([]);
   await link.run(500);
   expect(referee.wrongReadings).toEqual([expect.stringContaining('D2 still showed 0')]);
+});
+
+test('a Pulse is caught when it comes again, and when it outlasts its time', async () => {
+  const { link, flip, referee } = await refereed({ D13: { behaviour: 'PULSE', pulseMs: 100 } });
+  referee.tap('D13', 1);
+  await link.until(() => link.app.views.D13.reason === 'pulsed');
+  expect([referee.wrongActuations, referee.wrongReadings]).toEqual([[], []]);
+  flip();
+  await link.run(110);
+  expect(referee.wrongActuations.join()).toMatch(/^D13 went to 1.*D13 stuck on/);
+});
+
+test('a Hold is caught when its release never reaches the pin', async () => {
+  const { link, referee } = await refereed({ D13: { behaviour: 'HOLD' } });
+  referee.tap('D13', 1);
+  await link.run(1100);
+  link.app.request = () => {};
+  referee.tap('D13', 0);
+  await link.run(950);
+  expect(referee.wrongActuations).toEqual([]);
+  await link.run(100);
+  expect(referee.wrongActuations).toEqual([expect.stringContaining('D13 stuck on')]);
+});
+
+test.each(
+  [
+    ['that is true', 2, false, true],
+    ['that was true just now', 1, false, true],
+    ['that is too high', 3, false, false],
+    ['that is too high for a lower bound', 3, true, false],
+    ['that is long out of date', 1, false, false, 5000],
+    ['that is low and says so', 1, true, true, 5000],
+  ].map(([name, count, isLowerBound, isRight, now = 300]) => [name, { count, isLowerBound }, now, isRight]),
+)('a count %s', (_, tally, now, isRight) => {
+  const judge = new CountJudge(0);
+  [true, false, true].forEach((isActive, index) => judge.edge(isActive, 100 * index));
+  expect(judge.accepts(tally, now, 500)).toBe(isRight);
 });
 
 describe('a drive', () => {
