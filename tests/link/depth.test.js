@@ -41,6 +41,16 @@ describe('a Pulse', () => {
     expect(link.sent.filter((line) => line.startsWith('P,'))).toHaveLength(3);
   });
 
+  test('is not called running for long after its end, if the board cannot be asked', async () => {
+    const { link } = await pulsing();
+    link.module.tamper = (packet) => (packet.includes('R,D7') ? [] : [packet]);
+    await link.run(3200);
+    expect(link.app.views.D7.status).toBe('unknown');
+    link.block(null);
+    await link.settle();
+    expect(link.app.views.D7.reason).toBe('pulsed');
+  });
+
   test('is neither cut short nor repeated by a reconnect', async () => {
     const { link, pulses } = await pulsing();
     link.module.dropLink();

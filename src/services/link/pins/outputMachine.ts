@@ -12,6 +12,8 @@ import { isStopping, requestOf, SETTLED, write, type OutputState, type Request }
 import { takePulseReport, tapPulse, type PulseReport } from './pulseTransitions';
 
 export const CONFIRM_MS = 2000;
+/** How long after its end a pulse may be called running, while the board's word is awaited. */
+export const PULSE_GRACE_MS = 500;
 
 export interface Start {
   how: 'restore' | 'readBack' | 'leaveUndriven';
@@ -23,7 +25,7 @@ export type OutputEvent =
   | ({ type: 'start'; canRead: boolean } & Start)
   | { type: 'ask'; value: number; now: number }
   | { type: 'allOff'; now: number }
-  | { type: 'pulse'; report: PulseReport; now: number }
+  | { type: 'pulse'; report: PulseReport; now: number; isLate: boolean }
   | { type: 'written'; request: Request; isProven: boolean }
   /** Null if the pin is not driven. */
   | { type: 'read'; value: number | null; mayFloat: boolean }
@@ -142,6 +144,7 @@ function written(state: OutputState, done: Request, isProven: boolean): OutputSt
 
 function passTime(state: OutputState, now: number, canRead: boolean): OutputState {
   const { phase } = state;
+  if (phase.name === 'pulsing' && now >= phase.endsAt + PULSE_GRACE_MS) return readAgain(state);
   if (phase.name === 'pulsing')
     return now < phase.endsAt || phase.isOver ? state : { ...state, phase: { ...phase, isOver: true } };
   if (phase.name !== 'writing' || phase.isLate || now < (phase.request.askedAt ?? Infinity) + CONFIRM_MS)
@@ -165,8 +168,12 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
       );
     case 'written':
       return written(state, event.request, event.isProven);
-    case 'pulse':
-      return request && !request.pulseSerial ? state : takePulseReport(state, event.report, event.now);
+    case 'pulse': {
+      if (request && !request.pulseSerial) return state;
+      const told = takePulseReport(state, event.report, event.now);
+      // A stall may have held the report for longer than the pulse had left.
+      return event.isLate && told.phase.name === 'pulsing' ? readAgain(told) : told;
+    }
     case 'read':
       return read(state, event.value, event.mayFloat);
     case 'time':

@@ -5,7 +5,7 @@ import type { PinMemory, PinSetup, PinView } from '../../../model/types';
 import type { Command } from '../../protocol/commands';
 import type { Reading } from '../../protocol/reports';
 import { LAPSE_MS } from '../session/timing';
-import { CONFIRM_MS, nextOutput, type OutputEvent, type Start } from './outputMachine';
+import { CONFIRM_MS, nextOutput, PULSE_GRACE_MS, type OutputEvent, type Start } from './outputMachine';
 import {
   isStopping,
   outputViewOf,
@@ -15,6 +15,7 @@ import {
   type Request,
 } from './outputState';
 import { Pin, type PinContext, type Step, type WriteLane } from './pin';
+import type { PulseReport } from './pulseTransitions';
 
 const THROTTLE_MS = 50;
 // Sent within this time, a write arrives before it expires or else meets a closed session.
@@ -41,7 +42,7 @@ export class OutputPin extends Pin {
   }
 
   get deadlines(): number[] {
-    if (this.phase.name === 'pulsing') return [this.phase.endsAt];
+    if (this.phase.name === 'pulsing') return [this.phase.endsAt, this.phase.endsAt + PULSE_GRACE_MS];
     const request = requestOf(this.state);
     return request ? [(request.askedAt ?? Infinity) + CONFIRM_MS, this.lastWriteAt + THROTTLE_MS] : [];
   }
@@ -138,8 +139,7 @@ export class OutputPin extends Pin {
         this.inFlight.delete(request);
         this.takeRefusal(answer);
         if (answer.kind === 'ignored') this.forgetSetup();
-        if (answer.kind === 'pulse')
-          this.handle({ type: 'pulse', report: answer, now: this.context.clock.now() });
+        if (answer.kind === 'pulse') this.takePulse(answer);
         if (answer.kind === 'done') this.handle({ type: 'written', request, isProven: answer.isProven });
       },
     };
@@ -150,8 +150,7 @@ export class OutputPin extends Pin {
     const isOutdated = this.isReadingEarly || this.inFlight.size > 0;
     this.isReadingEarly = false;
     if (isOutdated) return;
-    if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE')
-      return this.handle({ type: 'pulse', report: reading, now: this.context.clock.now() });
+    if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE') return this.takePulse(reading);
     // Another profile may have pulsed it.
     const value = reading.kind === 'pulse' ? levelFor(this.setup, reading.msLeft > 0) : reading.value;
     const mayFloat = !this.context.dialect.tellsUndriven;
@@ -167,6 +166,11 @@ export class OutputPin extends Pin {
 
   private get state(): OutputState {
     return { setup: this.setup, memory: this.memory, phase: this.phase, pulseSerial: this.pulseSerial };
+  }
+
+  private takePulse(report: PulseReport): void {
+    const { clock, isSilent } = this.context;
+    this.handle({ type: 'pulse', report, now: clock.now(), isLate: isSilent() });
   }
 
   private laneFor({ askedAt, isPartOfAllOff }: Request): WriteLane {
