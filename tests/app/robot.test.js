@@ -38,7 +38,7 @@ describe('a robot with two motors', () => {
     const { app, board, drive, motorsAfter } = await openRobot();
     await drive();
     board.module.isReachable = false;
-    act(() => board.module.dropLink());
+    await act(async () => board.module.dropLink());
     expect(await motorsAfter(2000)).toEqual(['low', 'low']);
     board.module.isReachable = true;
     await app.settle(15_000);
@@ -96,8 +96,8 @@ describe('a garage door', () => {
   });
 
   test.each([
-    ['a reset', ({ chip }) => chip.reset()],
-    ['a reconnect', ({ board }) => act(() => board.module.dropLink())],
+    ['a reset', ({ chip }) => act(async () => chip.reset())],
+    ['a reconnect', ({ board }) => act(async () => board.module.dropLink())],
     ['a restart of the app', ({ app }) => app.restart()],
   ])('is not pulsed again by %s in mid-pulse', async (_, interrupt) => {
     const door = await openDoor();
@@ -115,7 +115,7 @@ describe('a garage door', () => {
     board.module.isReachable = false;
     await app.press(PULSE);
     await app.run(100);
-    act(() => board.module.dropLink());
+    await act(async () => board.module.dropLink());
     await app.see('Pulse unknown');
     expect(control('button', PULSE)).toBeDisabled();
   });
