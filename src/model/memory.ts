@@ -1,6 +1,7 @@
 // Every rule for what is remembered of a pin. The link, the store and the saved format only call these.
 import { changesMeaning, isNearerOff, isWritable, offValueOf, staysOff } from './pins';
-import type { PinMemory, PinSetup, PinState, PinView } from './types';
+import { fromZero } from './tally';
+import type { PinMemory, PinSetup, PinState, PinView, Tally } from './types';
 
 export const blankMemory = (setup: PinSetup): PinMemory => ({
   reported: null,
@@ -66,8 +67,10 @@ export const afterFailSafe = (setup: PinSetup, memory: PinMemory): PinMemory =>
     ? { ...memory, reported: offValueOf(setup), wanted: offValueOf(setup), asked: null, reason: 'failSafe' }
     : memory;
 
-export const restartsCount = (before: PinSetup, after: PinSetup) =>
-  before.pullUp !== after.pullUp || before.activeLow !== after.activeLow;
+function tallyAfterEdit(before: PinSetup, after: PinSetup, tally: Tally | null): Tally | null {
+  if (!tally || before.pullUp !== after.pullUp) return null;
+  return before.activeLow === after.activeLow ? tally : fromZero(tally);
+}
 
 export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory): PinMemory {
   const off = offValueOf(after);
@@ -77,7 +80,7 @@ export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory):
     return { ...blankMemory(after), reported, asked: off, isEditPending: true };
   }
   const isForBoard = before.failSafe !== after.failSafe || before.pullUp !== after.pullUp;
-  const tally = restartsCount(before, after) ? null : memory.tally;
+  const tally = tallyAfterEdit(before, after, memory.tally);
   return { ...memory, tally, isEditPending: memory.isEditPending || isForBoard };
 }
 

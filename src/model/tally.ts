@@ -28,3 +28,5 @@ export function afterCount(
   const isLowerBound = tally.isLowerBound || !continues || (edgesSinceChatter ?? Infinity) < newEdges;
   return { count: tally.count + activations, isLowerBound, changedAt, edges, epoch };
 }
+
+export const fromZero = (tally: Tally): Tally => ({ ...tally, count: 0, isLowerBound: false });

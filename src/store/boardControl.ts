@@ -1,12 +1,12 @@
 import type { BoardProfile } from '../model/types';
 import { phaseChanged } from '../reducers/connection';
 import { allOffRemembered, haltChanged, moduleChosenAgain } from '../reducers/events';
-import { noticeRaised } from '../reducers/notice';
 import { selectBoards, selectIsLoaded, selectPins } from '../reducers/selectors';
 import { Connection } from '../services/connection/connection';
 import { isAttempt, type Presence, type Problem } from '../services/connection/machine';
 import { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Samples } from '../services/samples';
+import { allOffNotice } from './allOffNotice';
 import { BoardFeed } from './boardFeed';
 import type { Environment, StoreAccess } from './types';
 
@@ -117,9 +117,7 @@ export class BoardControl {
   allOff(boardId: string): void {
     if (this.current?.boardId === boardId && this.current.connection.allOff()) return;
     this.store.dispatch(allOffRemembered(selectPins(this.store.getState(), boardId)));
-    this.store.dispatch(
-      noticeRaised({ text: 'Not connected. Every output goes off at the next connection.', tone: 'error' }),
-    );
+    this.store.dispatch(allOffNotice('remembered'));
   }
 
   resetCount(boardId: string, pinKey: string): void {

@@ -11,6 +11,7 @@ import type { Phase } from '../services/connection/machine';
 import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Remembered } from '../services/link/publisher';
 import type { Samples } from '../services/samples';
+import { allOffNotice } from './allOffNotice';
 import { reasonNotice } from './reasonNotice';
 import { timestamp } from './timestamp';
 import type { StoreAccess } from './types';
@@ -56,7 +57,7 @@ export class BoardFeed {
       },
       onRemember: (pins) => this.remember(pins),
       dateOf: timestamp,
-      onAllOff: () => store.dispatch(noticeRaised({ text: 'All outputs are off.', tone: 'success' })),
+      onAllOff: (outcome) => store.dispatch(allOffNotice(outcome)),
       onRefusal: (pinKey, text) => this.raiseError(`${pinKey}: ${text}`),
       onBoardError: (text) => this.raiseError(text),
       onRoundTrip: (ms) => diagnostics.addRoundTrip(ms),

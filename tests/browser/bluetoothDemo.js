@@ -6,6 +6,8 @@ import { launchBrowser } from '../../scripts/lib/browser';
 import { serveDemo } from '../../scripts/lib/demoSite';
 import { controlsOf, watch } from './demo';
 
+// So that D13's tile is on the screen.
+export const TALL = 1400;
 const PATIENCE_MS = 20_000;
 
 /** Waits in real time for a truthy value, and returns it. */
@@ -89,6 +91,9 @@ export function setUpBluetoothDemo() {
     browser = await launchBrowser(hasWebBluetooth ? ['--enable-features=WebBluetooth'] : [], {
       DBUS_SYSTEM_BUS_ADDRESS: bluez.address,
     });
-    return { rig, ...(await tabOf(await newDemoPage(browser, site.url, options), query)) };
+    return {
+      rig,
+      ...(await tabOf(await newDemoPage(browser, site.url, { height: TALL, ...options }), query)),
+    };
   };
 }

@@ -164,7 +164,12 @@ test('a touch that stops a fling works nothing, and the next one does', async ()
     await stop.lift();
     if (await page.evaluate('stoppedOnHold')) {
       expect([...seen, ...(await changes())]).toEqual([]);
-      await touchAt(100, 400 + 35 * attempt);
+      await page.waitForFunction('performance.now() - window.scrolledAt > 700');
+      const boxes = await page
+        .locator('[aria-label^=Hold]')
+        .evaluateAll((all) => all.map((hold) => hold.getBoundingClientRect().toJSON()));
+      const { x, y } = boxes.find((box) => box.y > 300 && box.y < 700);
+      await touchAt(x + 20, y + 20);
       expect(await changes()).toEqual([expect.stringMatching(/=1$/)]);
       return;
     }

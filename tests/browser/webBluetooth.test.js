@@ -1,7 +1,7 @@
 // The built app, Chromium's own Web Bluetooth and the compiled sketch. Only BlueZ and the modules are stand-ins.
 import { hm10Gatt, NORDIC_GATT } from '../../rig/radio/gatt';
 import { savedEntries } from '../../rig/savedBoards';
-import { setUpBluetoothDemo, until } from './bluetoothDemo';
+import { setUpBluetoothDemo, TALL, until } from './bluetoothDemo';
 
 const onLinux = (title, tests) =>
   process.platform === 'linux'
@@ -78,7 +78,7 @@ onLinux('over Web Bluetooth', () => {
     const board = rig.addBoard('uno');
     await press('Use a real board', 'link');
     await page.waitForURL(/\?radio=bluetooth$/);
-    await page.setViewportSize({ width: 390, height: 844 });
+    await page.setViewportSize({ width: 390, height: TALL });
     await addBoard(demo, board);
     await switchD13(demo, board, 'high');
     await readD2(demo, board);

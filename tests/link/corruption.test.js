@@ -36,7 +36,7 @@ describe.each([
   test('shows nothing wrong after any lost byte or changed bit, and comes right', async () => {
     const link = await settled(linkToFake({ pins }));
     const wrong = [];
-    link.app.viewChanges.add(
+    link.onShown(
       (view) =>
         view.status === 'confirmed' &&
         view.value !== link.fake.pins.get(view.pinKey).value &&
@@ -80,7 +80,7 @@ test('random bytes into the app change no reading, and the next command works', 
   const link = await settled(linkToSketch());
   const before = structuredClone(link.app.views);
   const changed = [];
-  link.app.viewChanges.add((view) => view.value !== before[view.pinKey].value && changed.push(view));
+  link.onShown((view) => view.value !== before[view.pinKey].value && changed.push(view));
   for (let count = 0; count < 600; count++) {
     const byte = () =>
       random.chance(0.7) ? random.pick([...'\n\n,,DAKZ0123']) : String.fromCharCode(random.int(0, 255));

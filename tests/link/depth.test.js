@@ -60,6 +60,19 @@ describe('a Pulse', () => {
     expect([pulses, link.app.views.D7.reason]).toEqual([[3000], 'pulsed']);
   });
 
+  test.each([true, false])(
+    'is ended by an All off from out of range (restore %s)',
+    async (restoreOnConnect) => {
+      const link = await settled(linkToFake({ pins: PULSE, restoreOnConnect }));
+      link.tap('D7', 0);
+      await link.run(200);
+      link.module.dropLink();
+      link.app.allOff();
+      await link.run(2200);
+      expect(driven(link, 'D7')).toEqual([1]);
+    },
+  );
+
   test('that a reset has cut is unknown, and is not restored', async () => {
     const { link, pulses } = await pulsing();
     link.fake.reset();
@@ -187,6 +200,30 @@ test('a count goes on through a reset as a lower bound, and is exact again once 
   await press();
   expect(link.app.views.D2.tally).toMatchObject({ count: 2, isLowerBound: true });
   link.app.control.resetCount('board-1', 'D2');
+  await link.run(200);
   await press();
+  expect(link.app.views.D2.tally).toMatchObject({ count: 1, isLowerBound: false });
+});
+
+test('a count that is reset drops what a hidden pin had not yet reported, and an offline edit loses none', async () => {
+  const link = await settled(linkToFake({ pins: { D2: { visible: false } } }));
+  const press = async () => {
+    for (const level of [1, 0]) {
+      await link.run(400);
+      link.fake.apply('D2', level);
+    }
+  };
+  await link.run(1000);
+  await press();
+  link.app.control.resetCount('board-1', 'D2');
+  await link.run(500);
+  link.app.change('D2', { visible: true });
+  await link.run(1000);
+  expect(link.app.views.D2.tally.count).toBe(0);
+  link.app.disconnect();
+  link.app.change('D2', { activeLow: true });
+  await press();
+  link.app.reconnect();
+  await link.run(4000);
   expect(link.app.views.D2.tally).toMatchObject({ count: 1, isLowerBound: false });
 });

@@ -29,9 +29,7 @@ describe.each(SERIAL_BUILDS)('on %s', (build, boardType) => {
     await link.settle();
     keysOf('ANALOG').forEach((pinKey, index) => expect(link.app.views[pinKey].value).toBe(1023 - 60 * index));
     const raised = [];
-    link.app.viewChanges.add(
-      ({ pinKey, value }) => pinKey.startsWith('D') && raised.push(`${pinKey} ${value}`),
-    );
+    link.onShown(({ pinKey, value }) => pinKey.startsWith('D') && raised.push(`${pinKey} ${value}`));
     for (const pinKey of digital) {
       link.chip.apply(pinKey, 1);
       await link.until(() => link.app.views[pinKey].value === 1, 100);

@@ -60,7 +60,8 @@ test('an output that a reset has stopped says so, even if the reply that told of
   link.app.disconnect();
   await link.run(1000);
   link.fake.reset();
-  link.module.tamper = (packet) => [packet.replace(/V,UNO,\d+/, '')];
+  let lost = 0;
+  link.module.port.tamper = (text) => text.replace(/V,UNO,\d+/, (reply) => (lost++ ? reply : ''));
   link.app.reconnect();
   await link.settle();
   expect(link.app.views.D7).toEqual({ value: 0, status: 'confirmed', reason: 'changedOnBoard' });

@@ -18,7 +18,7 @@ test('a press of 50 ms, 60 ms after a release, lights the lamp', async () => {
   link.chip.apply('D2', 1);
   await link.run(500);
   const shown = [];
-  link.app.viewChanges.add(({ pinKey, value }) => pinKey === 'D2' && shown.push([value, link.clock.now()]));
+  link.onShown(({ pinKey, value }) => pinKey === 'D2' && shown.push([value, link.clock.now()]));
   for (const [level, ms] of [
     [0, 60],
     [1, 50],

@@ -22,6 +22,15 @@ function start(rig, module, boardType, options) {
     module,
     /** Every line that has reached the board. */
     sent,
+    /** Changes of a tile's value or status, without those of its count alone. */
+    onShown(listener) {
+      const shown = { ...app.views };
+      app.viewChanges.add((view) => {
+        const before = shown[view.pinKey];
+        shown[view.pinKey] = view;
+        if (view.value !== before.value || view.status !== before.status) listener(view);
+      });
+    },
     until,
     run: (ms) => rig.clock.run(ms),
     settle: (limitMs) => until(() => app.isSettled, limitMs),

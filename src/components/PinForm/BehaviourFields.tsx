@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { unavailableOn } from '../../constants/Wording';
+import { BEHAVIOUR_TITLES, unavailableOn } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { canBehave } from '../../model/abilities';
 import { LIMITS } from '../../model/fields';
@@ -10,10 +10,10 @@ import { Choice } from '../Form/Choice';
 import { TextField } from '../Form/TextField';
 import type { PinFormControl } from './formControl';
 
-const WORDING: Record<Behaviour, { title: string; note: string }> = {
-  SWITCH: { title: 'Switch', note: 'Stays on or off until tapped again.' },
-  HOLD: { title: 'Hold', note: 'On only while a finger is on it.' },
-  PULSE: { title: 'Pulse', note: 'A tap turns it on for a set time.' },
+const NOTES: Record<Behaviour, string> = {
+  SWITCH: 'Stays on or off until tapped again.',
+  HOLD: 'On only while a finger is on it.',
+  PULSE: 'A tap turns it on for a set time.',
 };
 
 export function BehaviourFields({ control, pin }: { control: PinFormControl; pin: PinConfig }) {
@@ -25,8 +25,8 @@ export function BehaviourFields({ control, pin }: { control: PinFormControl; pin
       <Choice<Behaviour>
         label="Behaviour"
         options={BEHAVIOURS}
-        titleOf={(option) => WORDING[option].title}
-        noteOf={(option) => (canBehave(abilities, option) ? WORDING[option].note : unavailableOn(abilities))}
+        titleOf={(option) => BEHAVIOUR_TITLES[option]}
+        noteOf={(option) => (canBehave(abilities, option) ? NOTES[option] : unavailableOn(abilities))}
         isDisabled={(option) => !canBehave(abilities, option) && option !== pin.behaviour}
         value={field.value}
         onChange={field.onChange}

@@ -1,6 +1,8 @@
 import type { OutputPin } from './pins/outputPin';
 import type { Step } from './pins/pin';
 
+export type AllOffOutcome = 'done' | 'servoLeft' | 'remembered';
+
 /**
  * One command in place of every output's own off. The board goes by the off levels that it holds and
  * spares no pin, so this needs every output set up, and none asked for anything else since.

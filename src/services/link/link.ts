@@ -3,7 +3,7 @@ import { changesMeaning, isWritable, offValueOf } from '../../model/pins';
 import type { Abilities, PinMemory, PinSetup } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Transport } from '../transport/types';
-import { allOffStep } from './allOff';
+import { allOffStep, type AllOffOutcome } from './allOff';
 import { Epoch } from './pins/counter';
 import { InputPin } from './pins/inputPin';
 import type { Start } from './pins/outputMachine';
@@ -31,7 +31,7 @@ export interface LinkOwner
   config(): LinkConfig;
   memoryOf(setup: PinSetup): PinMemory;
   onBoardError(text: string): void;
-  onAllOff(): void;
+  onAllOff(outcome: AllOffOutcome): void;
 }
 
 interface LinkParts {
@@ -191,6 +191,7 @@ export class Link {
 
   stop(): void {
     this.remember();
+    if (this.awaitsAllOff) this.parts.owner.onAllOff('remembered');
     this.session.stop();
     this.subscriptions.forEach((cancel) => cancel());
     this.alarm.clear();
@@ -250,7 +251,10 @@ export class Link {
     session.keepAlive();
     if (!this.awaitsAllOff || this.outputs.some((pin) => pin.hasOff && pin.hasWork)) return;
     this.awaitsAllOff = false;
-    this.parts.owner.onAllOff();
+    const hasLeftServo = this.outputs.some(
+      (pin) => pin.setup.failSafe && !pin.hasOff && pin.memory.reported !== null,
+    );
+    this.parts.owner.onAllOff(hasLeftServo ? 'servoLeft' : 'done');
   }
 
   private nextDeadline(now: number): number {

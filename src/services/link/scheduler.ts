@@ -4,8 +4,10 @@ import type { Pin, Step, WriteLane } from './pins/pin';
 import { PollRound } from './pollRound';
 import type { Session } from './session/session';
 
-const POLLS_PER_DOUBLE_CHECK = 3;
+// A Mega's many pins need the larger share to come round within seconds.
+const pollsPerDoubleCheck = (pins: Pin[]) => (pins.length > 30 ? 2 : 6);
 const READS_PER_HEARTBEAT = 4;
+const POLLS_PER_COUNT = 4;
 const DOUBTS_PER_POLL = 4;
 // A lane that has been passed over this often goes next, after any off or press.
 const STARVED_TURNS = 4;
@@ -38,6 +40,7 @@ export class Scheduler {
   private readonly passedOver = { off: 0, press: 0, gesture: 0, restore: 0, read: 0 };
   private turnAt = Infinity;
   private pollCount = 0;
+  private countedAtPoll = 0;
   private readsInARow = 0;
   private doubtsInARow = 0;
 
@@ -102,9 +105,10 @@ export class Scheduler {
     const doubtful =
       pins.find((pin) => !(pin instanceof InputPin) && isReadable(pin)) ?? pins.find(isReadable);
     const poll = this.poll(pins);
-    const urgent = doubtful?.nextRead() ?? this.count(pins);
-    if (!urgent || (poll && this.doubtsInARow >= DOUBTS_PER_POLL)) return poll;
-    return followedBy(urgent, () => this.doubtsInARow++);
+    if (doubtful && !(poll && this.doubtsInARow >= DOUBTS_PER_POLL))
+      return followedBy(doubtful.nextRead(), () => this.doubtsInARow++);
+    const count = (!poll || this.pollCount >= this.countedAtPoll + POLLS_PER_COUNT) && this.count(pins);
+    return count ? followedBy(count, () => (this.countedAtPoll = this.pollCount)) : poll;
   }
 
   private count(pins: Pin[]): Step | undefined {
@@ -116,7 +120,7 @@ export class Scheduler {
 
   private poll(pins: Pin[]): Step | undefined {
     const rounds = [this.polls, this.doubleChecks];
-    if (this.pollCount % (POLLS_PER_DOUBLE_CHECK + 1) === POLLS_PER_DOUBLE_CHECK) rounds.reverse();
+    if ((this.pollCount + 1) % (pollsPerDoubleCheck(pins) + 1) === 0) rounds.reverse();
     for (const round of rounds) {
       const pin = round.peek(pins, this.pollMs, this.clock.now());
       if (!pin) continue;

@@ -1,4 +1,4 @@
-import { afterCount } from '../../../model/tally';
+import { afterCount, fromZero } from '../../../model/tally';
 import type { PinSetup, Tally } from '../../../model/types';
 import type { PinContext, Step } from './pin';
 
@@ -31,6 +31,8 @@ export class Counter {
   private gapMs = CALM_GAP_MS;
   private hasChanged = true;
   private isAsking = false;
+  /** What the board has counted so far is not wanted. */
+  private isRestarting = false;
 
   constructor(
     public tally: Tally | null,
@@ -40,6 +42,17 @@ export class Counter {
   get dueAt(): number {
     if (this.isAsking || this.context.epoch.isAsking) return Infinity;
     return this.askedAt + (this.hasChanged ? this.gapMs : SWEEP_MS);
+  }
+
+  /** Asked for even while the pin is hidden. */
+  get needsBaseline(): boolean {
+    return this.tally === null || this.isRestarting;
+  }
+
+  restart(): void {
+    this.tally &&= fromZero(this.tally);
+    this.isRestarting = true;
+    this.askedAt = -Infinity;
   }
 
   noteChange(): void {
@@ -61,7 +74,9 @@ export class Counter {
         this.isAsking = false;
         if (answer.kind !== 'count') return this.noteChange();
         this.gapMs = answer.edgesSinceChatter === 0 ? CHATTER_GAP_MS : CALM_GAP_MS;
-        this.tally = afterCount(setup, this.tally, answer, value, dateOf(1000 * answer.secondsAgo));
+        const tally = afterCount(setup, this.tally, answer, value, dateOf(1000 * answer.secondsAgo));
+        this.tally = this.isRestarting ? fromZero(tally) : tally;
+        this.isRestarting = false;
       },
     };
   }

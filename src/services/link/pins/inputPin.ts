@@ -1,5 +1,4 @@
 import { has } from '../../../model/abilities';
-import { restartsCount } from '../../../model/memory';
 import type { PinMemory, PinSetup, PinView } from '../../../model/types';
 import type { Reading } from '../../protocol/reports';
 import { Counter } from './counter';
@@ -41,7 +40,10 @@ export class InputPin extends Pin {
   }
 
   private get countDueAt(): number {
-    return this.counter && this.isSetUp && this.setup.visible ? this.counter.dueAt : Infinity;
+    const { counter } = this;
+    return counter && this.isSetUp && (this.setup.visible || counter.needsBaseline)
+      ? counter.dueAt
+      : Infinity;
   }
 
   /** A request for its count, if one is due. */
@@ -50,7 +52,7 @@ export class InputPin extends Pin {
   }
 
   resetCount(): void {
-    if (this.counter?.tally) this.counter.tally = { ...this.counter.tally, count: 0, isLowerBound: false };
+    this.counter?.restart();
     this.rememberReading();
   }
 
@@ -71,7 +73,9 @@ export class InputPin extends Pin {
 
   override edit(setup: PinSetup, memory: PinMemory): void {
     if (setup.visible !== this.setup.visible || setup.pullUp !== this.setup.pullUp) this.markUnread();
-    if (this.counter && restartsCount(this.setup, setup)) this.counter = new Counter(null, this.context);
+    // The board starts its own count over with the pull-up.
+    if (this.counter && setup.pullUp !== this.setup.pullUp) this.counter = new Counter(null, this.context);
+    if (setup.activeLow !== this.setup.activeLow) this.counter?.restart();
     super.edit(setup, memory);
   }
 

@@ -30,6 +30,8 @@ export function takePulseReport(
   const { setup, memory } = state;
   const [on, off] = [levelFor(setup, true), levelFor(setup, false)];
   const told = { ...state, pulseSerial: serial };
+  // All off was pressed while the board was out of reach.
+  if (msLeft > 0 && memory.asked === off) return write(told, { value: off, askedAt: now });
   if (msLeft > 0) {
     const phase = { name: 'pulsing', endsAt: now + msLeft, isOver: false } as const;
     return { ...told, memory: afterRequest(setup, memory, on), phase };
