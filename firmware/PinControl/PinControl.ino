@@ -24,15 +24,22 @@
 
 #include "Commands.h"
 #include "Inputs.h"
+#include "Jumper.h"
 #include "LineReader.h"
+#include "Memory.h"
 #include "Outbox.h"
 #include "Pins.h"
 #include "Pulses.h"
 #include "Session.h"
+#include "StartUp.h"
 #include "Uptime.h"
 
 void setup() {
+  const bool clears = jumper::isFitted();
   pulses::begin();
+  memory::begin();
+  if (clears) memory::clear();
+  startUp::begin(clears);
   radio::begin();
   outbox::add(NO_TAG, Reply::Hello);
 }
@@ -40,6 +47,8 @@ void setup() {
 void loop() {
   pins::endDuePulses();
   uptime::advance();
+  memory::service();
+  startUp::service();
   radio::service();
   // Before any line is read, so that a write held up by a stalled radio meets a closed session.
   session::closeIfSilent();

@@ -4,6 +4,7 @@
 #include "Inputs.h"
 #include "Pulses.h"
 #include "Records.h"
+#include "StartUp.h"
 
 namespace pins {
 namespace {
@@ -15,8 +16,8 @@ PinState &at(uint8_t pin) { return states[pin - FIRST_DIGITAL]; }
 uint8_t optionsAllowedIn(Mode mode) {
   switch (mode) {
     case Mode::Input: return OPTION_PULL_UP | OPTION_MUTED;
-    case Mode::Output: return OPTION_FAIL_SAFE | OPTION_OFF_IS_HIGH;
-    case Mode::Pwm:
+    case Mode::Output: return OPTION_FAIL_SAFE | OPTION_OFF_IS_HIGH | OPTION_LAST_VALUE;
+    case Mode::Pwm: return OPTION_FAIL_SAFE | OPTION_LAST_VALUE;
     case Mode::Servo: return OPTION_FAIL_SAFE;
     default: return 0;
   }
@@ -34,7 +35,8 @@ void release(uint8_t pin) {
 
 void drive(uint8_t pin, uint8_t value) {
   PinState &state = at(pin);
-  if (state.mode == Mode::Output) digitalWrite(pin, value);
+  const bool startsFull = state.mode == Mode::Pwm && !state.isDriven && value == UINT8_MAX;
+  if (state.mode == Mode::Output || startsFull) digitalWrite(pin, value);
   // Level before direction, so that the pin never shows the other level on its way.
   pinMode(pin, OUTPUT);
   if (state.mode == Mode::Pwm) pulses::writePwm(pin, state.value, value);
@@ -63,10 +65,13 @@ const PinState &stateOf(uint8_t pin) { return at(pin); }
 Refusal setMode(uint8_t pin, Mode mode) {
   const bool needsTimer = mode == Mode::Pwm || mode == Mode::Servo;
   if (mode == Mode::Analog || (needsTimer && !digitalPinHasPWM(pin))) return Refusal::ModeNotOnPin;
-  if (at(pin).mode == mode) return Refusal::None;
-  release(pin);
-  at(pin) = {mode, 0, false, false, false, 0};
-  inputs::watch(pin, mode == Mode::Input);
+  const bool isChange = at(pin).mode != mode;
+  if (isChange) {
+    release(pin);
+    at(pin) = {mode, 0, false, false, false, 0};
+    inputs::watch(pin, mode == Mode::Input);
+  }
+  startUp::noteSetUp(pin, isChange);
   return Refusal::None;
 }
 
@@ -84,6 +89,7 @@ Refusal setOptions(uint8_t pin, uint8_t options) {
     inputs::restartCount(pin);
   }
   if (changed & OPTION_MUTED) inputs::mute(pin, options & OPTION_MUTED);
+  startUp::noteSetUp(pin, changed);
   return Refusal::None;
 }
 
@@ -93,6 +99,7 @@ Refusal write(uint8_t pin, uint8_t value) {
   if (value > largestValueIn(state.mode)) return Refusal::OutOfRange;
   drive(pin, value);
   state.hasPulse = false;
+  startUp::noteWrite(pin);
   return Refusal::None;
 }
 
@@ -104,6 +111,7 @@ Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial) {
   drive(pin, !offLevelOf(pin));
   pulse = {micros() + ms * 1000UL, serial};
   state.hasPulse = state.isPulsing = isAnyPulsing = true;
+  startUp::noteWrite(pin);
   return Refusal::None;
 }
 
@@ -127,6 +135,7 @@ void turnOff(uint8_t pin) {
   PinState &state = at(pin);
   if (state.mode == Mode::Servo ? state.options & OPTION_FAIL_SAFE : state.isOutput()) stop(pin);
   state.hasPulse = false;
+  if (state.isOutput()) startUp::noteWrite(pin);
 }
 
 void turnAllOff() {

@@ -10,10 +10,11 @@ constexpr uint8_t OPTION_PULL_UP = 1;
 constexpr uint8_t OPTION_MUTED = 2;
 constexpr uint8_t OPTION_FAIL_SAFE = 4;
 constexpr uint8_t OPTION_OFF_IS_HIGH = 8;
+constexpr uint8_t OPTION_LAST_VALUE = 16;
 
 struct PinState {
   Mode mode;
-  uint8_t options : 4;
+  uint8_t options : 5;
   bool isDriven : 1;
   // A timed pulse was the last thing asked of the pin, so its record holds that pulse.
   bool hasPulse : 1;

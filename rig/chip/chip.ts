@@ -3,6 +3,7 @@ import type { Build } from '../../scripts/lib/firmware';
 import { Listeners } from '../../src/services/listeners';
 import type { EmulatedClock } from '../emulatedClock';
 import { Core, RESET_CAUSE } from './core';
+import { Eeprom } from './eeprom';
 import { Flash } from './flash';
 import { HARDWARE } from './layouts';
 
@@ -35,6 +36,9 @@ export class Chip {
   readonly changes = new Listeners<PinChange>();
   readonly starts = new Listeners<Core>();
   readonly flash: Flash;
+  readonly eeprom: Eeprom;
+  /** A wire from D0 to D1, as the pins see it; the UART is not looped back. Set it before a reset. */
+  isJumpered = false;
   core: Core | null = null;
   private readonly pins: Map<string, Pin>;
   private readonly analog = new Map<string, number>();
@@ -53,6 +57,7 @@ export class Chip {
     }));
     this.pins = new Map(pins.map((pin) => [pin.pinKey, pin]));
     this.flash = new Flash(build);
+    this.eeprom = new Eeprom(HARDWARE[build].layout.eepromBytes);
     clock.chips.add(this);
   }
 
@@ -68,6 +73,7 @@ export class Chip {
   }
 
   powerOff(): void {
+    this.eeprom.cutPower();
     this.cancelBoot();
     this.core = null;
     for (const pin of this.pins.values()) this.setDrive(pin, 'released');
@@ -75,6 +81,7 @@ export class Chip {
 
   /** Starts the sketch after the time that a bootloader would take. */
   reset(bootloaderMs = 0): void {
+    this.eeprom.finishWrite();
     this.powerOff();
     this.cancelBoot = this.clock.wireAfter(bootloaderMs, () => this.start(this.clock.now()));
   }
@@ -85,6 +92,7 @@ export class Chip {
     const address = this.flash.burn(bootloader);
     const boot = (cause: number) => {
       const { now } = this;
+      this.eeprom.finishWrite();
       this.powerOff();
       this.start(now).enterBootloader(address, cause, () => boot(RESET_CAUSE.watchdog));
     };
@@ -110,15 +118,30 @@ export class Chip {
   }
 
   private start(at: number): Core {
-    const core = new Core(this.build, this.flash, at, (index) => this.analog.get(`A${index}`) ?? 0);
+    const core = new Core(
+      this.build,
+      this.flash,
+      this.eeprom,
+      at,
+      (index) => this.analog.get(`A${index}`) ?? 0,
+    );
     this.core = core;
     for (const [name, port] of core.ports) {
       const pins = [...this.pins.values()].filter((pin) => pin.port === name);
       pins.forEach((pin) => this.feed(pin));
       port.addListener(() => pins.forEach((pin) => this.setDrive(pin, DRIVES[port.pinState(pin.bit)])));
     }
+    this.wireSerialPins(core);
     this.starts.emit(core);
     return core;
+  }
+
+  private wireSerialPins(core: Core): void {
+    const { port: name, receive, send } = HARDWARE[this.build].layout.serialPins;
+    const port = core.ports.get(name);
+    // An idle line is high.
+    port?.setPin(receive, true);
+    if (this.isJumpered) port?.addListener(() => port.setPin(receive, port.pinState(send) !== PinState.Low));
   }
 
   private setDrive(pin: Pin, drive: Drive): void {

@@ -1,5 +1,6 @@
 import * as avr from 'avr8js';
 import type { Build } from '../../scripts/lib/firmware';
+import type { Eeprom } from './eeprom';
 import type { Flash } from './flash';
 import { HARDWARE, PORTS } from './layouts';
 import { Uart } from './uart';
@@ -25,6 +26,7 @@ export class Core {
   constructor(
     build: Build,
     flash: Flash,
+    eeprom: Eeprom,
     private readonly startMs: number,
     sampleAnalog: (index: number) => number,
   ) {
@@ -59,6 +61,7 @@ export class Core {
     };
 
     flash.allowWritesFrom(cpu);
+    eeprom.attach(cpu, this.cyclesPerMs);
     if (layout.hasUsbPll) {
       cpu.writeHooks[PLLCSR] = (value) => {
         cpu.data[PLLCSR] = value & PLL_ENABLE ? value | PLL_LOCKED : value;

@@ -21,6 +21,9 @@ interface Layout {
   flashBytes: number;
   pageBytes: number;
   lastRamAddress: number;
+  eepromBytes: number;
+  /** The port of D0 and D1, and the bit of each. */
+  serialPins: { port: string; receive: number; send: number };
   /** The port bit of D2, D3 and so on. */
   digital: string[];
   /** The multiplexer input of A0, A1 and so on. */
@@ -91,6 +94,8 @@ const ATMEGA328P: Layout = {
   flashBytes: 0x8000,
   pageBytes: 128,
   lastRamAddress: 0x8ff,
+  eepromBytes: 1024,
+  serialPins: { port: 'D', receive: 0, send: 1 },
   digital: bits('D2 D3 D4 D5 D6 D7 B0 B1 B2 B3 B4 B5'),
   analog: [0, 1, 2, 3, 4, 5, 6, 7],
   timers: [avr.timer0Config, avr.timer1Config, avr.timer2Config],
@@ -103,6 +108,8 @@ const ATMEGA2560: Layout = {
   flashBytes: 0x40000,
   pageBytes: 256,
   lastRamAddress: 0x21ff,
+  eepromBytes: 4096,
+  serialPins: { port: 'E', receive: 0, send: 1 },
   digital: bits(`
     E4 E5 G5 E3 H3 H4 H5 H6 B4 B5 B6 B7 J1 J0 H1 H0 D3 D2 D1 D0 A0 A1 A2 A3 A4 A5 A6 A7
     C7 C6 C5 C4 C3 C2 C1 C0 D7 G2 G1 G0 L7 L6 L5 L4 L3 L2 L1 L0 B3 B2 B1 B0`),
@@ -125,6 +132,8 @@ const ATMEGA32U4: Layout = {
   flashBytes: 0x8000,
   pageBytes: 128,
   lastRamAddress: 0xaff,
+  eepromBytes: 1024,
+  serialPins: { port: 'D', receive: 2, send: 3 },
   digital: bits('D1 D0 D4 C6 D7 E6 B4 B5 B6 B7 D6 C7'),
   analog: [7, 6, 5, 4, 1, 0],
   timers: [
