@@ -2,7 +2,10 @@ require('tsx/cjs/api').require('./scripts/lib/carried.ts', __filename).writeCarr
 
 const BLE_DOUBLE = { '^react-native-ble-plx$': '<rootDir>/rig/phone/blePlx.ts' };
 
+const MODULES_ONLY = ['@noble', '@scure'];
+
 const UNTRANSPILED = [
+  ...MODULES_ONLY,
   '(jest-)?react-native.*',
   '@react-native.*',
   'expo.*',
@@ -36,6 +39,7 @@ module.exports = {
           },
         ],
       },
+      transformIgnorePatterns: [`node_modules/(?!(${MODULES_ONLY.join('|')})/)`],
       ...SHARED,
     },
     {

@@ -2,7 +2,15 @@ import { configureStore } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { blankMemory } from '../src/model/memory';
 import { editedPin, isWritable } from '../src/model/pins';
-import type { AppSettings, BoardType, PinConfig, PinMemory, PinSetup, PinView } from '../src/model/types';
+import type {
+  AppSettings,
+  BoardProfile,
+  BoardType,
+  PinConfig,
+  PinMemory,
+  PinSetup,
+  PinView,
+} from '../src/model/types';
 import { rootReducer } from '../src/reducers';
 import { pinEdited } from '../src/reducers/events';
 import { selectPhase, selectPins, selectView } from '../src/reducers/selectors';
@@ -21,6 +29,8 @@ export interface HeadlessOptions extends Partial<AppSettings> {
   pins?: Record<string, Partial<PinSetup>>;
   remembered?: Record<string, number>;
   transport?: Transport;
+  /** The board is locked with it, unless it already is. */
+  key?: string | null;
 }
 
 const BOARD_ID = 'board-1';
@@ -42,12 +52,12 @@ export class HeadlessApp {
   private lastNotice: unknown = null;
 
   constructor(clock: Clock, deviceId: string, boardType: BoardType, options: HeadlessOptions = {}) {
-    const { pins, remembered: values, transport, ...settings } = options;
+    const { pins, remembered: values, transport, key = null, ...settings } = options;
     this.transport =
       transport ?? new BleTransport(new PlxAdapter(Phone.current.os, async () => null, clock), clock);
     this.store = configureStore({
       reducer: rootReducer,
-      preloadedState: savedData([{ deviceId, boardType, pins, values }], settings),
+      preloadedState: savedData([{ deviceId, boardType, pins, values, key }], settings),
       middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     });
     const samples = new Samples();
@@ -60,6 +70,10 @@ export class HeadlessApp {
         .of(id)
         .subscribe(() => this.samples.emit({ pinKey, value: samples.of(id).newest()?.value ?? NaN }));
     }
+  }
+
+  get profile(): BoardProfile | undefined {
+    return this.store.getState().boards[BOARD_ID];
   }
 
   get pins(): PinConfig[] {

@@ -52,6 +52,7 @@ export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFoun
     title: 'Too many scans',
     advice: 'Android allows five scans in 30 seconds. Wait half a minute, then retry.',
   },
+  locked: { title: 'This board is locked', advice: 'Enter its key, or clear the board by hand.' },
   scanFailed: { title: 'The scan failed', advice: 'Switch Bluetooth off and on, then retry.' },
   notInRange: {
     title: 'Board not in range',

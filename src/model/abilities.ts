@@ -2,7 +2,7 @@ import type { PinSwitch } from './pins';
 import type { Abilities, Behaviour, Feature, PinMode, PinSetup } from './types';
 
 /** A sketch that knows only H, M, W and R. */
-export const BASIC_SKETCH: Abilities = { features: [], lowVoltage: false, radioPins: [] };
+export const BASIC_SKETCH: Abilities = { features: [], isLocked: false, lowVoltage: false, radioPins: [] };
 
 /** A board that has not been met yet is given the benefit of the doubt. */
 export const has = (abilities: Abilities | null, feature: Feature) =>
@@ -27,4 +27,5 @@ export const honouredSetup = (setup: PinSetup, abilities: Abilities): PinSetup =
   ...setup,
   pullUp: setup.pullUp && honours(abilities, 'pullUp', setup.mode),
   failSafe: setup.failSafe && honours(abilities, 'failSafe', setup.mode),
+  startUp: setup.startUp === 'LAST' && !has(abilities, 'identity') ? 'OFF' : setup.startUp,
 });

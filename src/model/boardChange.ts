@@ -22,7 +22,13 @@ export function pinsAfterChange(current: PinConfig[], profile: BoardProfile): Bo
       change.pins.push({ ...pin, pwmCapable: fresh.pwmCapable });
     } else {
       change.demoted.push(pin.pinKey);
-      change.pins.push({ ...pin, ...SWITCHES_OFF, pwmCapable: fresh.pwmCapable, mode: 'INPUT' });
+      change.pins.push({
+        ...pin,
+        ...SWITCHES_OFF,
+        pwmCapable: fresh.pwmCapable,
+        mode: 'INPUT',
+        startUp: 'OFF',
+      });
     }
   }
   change.pins = [...change.pins, ...added.values()].map((pin, order) => ({ ...pin, order }));

@@ -58,8 +58,17 @@ export function afterAllOff(setup: PinSetup, memory: PinMemory): PinMemory {
   return off === null ? memory : afterRequest(setup, memory, off);
 }
 
-export const afterReset = (setup: PinSetup, memory: PinMemory): PinMemory =>
-  isWritable(setup.mode) ? { ...afterUndriven(setup, memory), hasFailSafe: false } : memory;
+export function afterReset(setup: PinSetup, memory: PinMemory): PinMemory {
+  // At its last value, a pin still owes any off that was asked of it.
+  if (!isWritable(setup.mode) || setup.startUp === 'LAST') return memory;
+  const wanted = setup.startUp === 'STAY_OFF' ? offValueOf(setup) : memory.wanted;
+  return { ...afterUndriven(setup, memory), wanted, hasFailSafe: false };
+}
+
+/** A halt has kept it from its value. */
+export const isHeldBack = (setup: PinSetup, { reported, wanted, asked }: PinMemory) =>
+  asked === null &&
+  (reported === null || (reported === offValueOf(setup) && reported !== (wanted ?? reported)));
 
 /** The session has ended. Only a fail-safe that the board had confirmed is taken to have acted. */
 export const afterFailSafe = (setup: PinSetup, memory: PinMemory): PinMemory =>
@@ -79,7 +88,10 @@ export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory):
     const reported = before.mode === after.mode ? memory.reported : null;
     return { ...blankMemory(after), reported, asked: off, isEditPending: true };
   }
-  const isForBoard = before.failSafe !== after.failSafe || before.pullUp !== after.pullUp;
+  const isForBoard =
+    before.failSafe !== after.failSafe ||
+    before.pullUp !== after.pullUp ||
+    (before.startUp === 'LAST') !== (after.startUp === 'LAST');
   const tally = tallyAfterEdit(before, after, memory.tally);
   return { ...memory, tally, isEditPending: memory.isEditPending || isForBoard };
 }
@@ -97,12 +109,15 @@ export const afterSetUp = (taken: PinSetup, memory: PinMemory): PinMemory => ({
   isEditPending: false,
 });
 
-/** The module may be on another machine, so nothing is asked of it before it has been read. */
-export const afterChosenAgain = <Memory extends PinMemory>(memory: Memory): Memory => ({
-  ...memory,
+/** It is, or may be, another machine, so nothing is asked of it before it has been read. */
+export const onAnotherBoard = ({ isEditPending }: PinMemory): PinMemory => ({
+  reported: null,
   wanted: null,
   asked: null,
   hasFailSafe: false,
+  isEditPending,
+  reason: null,
+  tally: null,
 });
 
 export function offlineView(setup: PinSetup, state: PinState | undefined): PinView {

@@ -74,6 +74,7 @@ export function defaultPins({
     label: pin.pinKey,
     behaviour: 'SWITCH',
     pulseMs: PULSE_MS.usual,
+    startUp: 'OFF',
     activeWord: '',
     idleWord: '',
     mode: pin.kind === 'ANALOG' ? 'ANALOG' : pin.pinKey === 'D13' ? 'OUTPUT' : 'INPUT',
@@ -102,9 +103,10 @@ export function editedPin(before: PinConfig, edits: Partial<PinConfig>): PinConf
   const edited = { ...before, ...edits };
   const kept = SWITCHES_IN_MODE[edited.mode].map((name) => [name, edited[name]]);
   const pin: PinConfig = { ...edited, ...SWITCHES_OFF, ...Object.fromEntries(kept) };
-  if (pin.mode !== 'OUTPUT') return { ...pin, behaviour: 'SWITCH' };
+  if (pin.mode !== 'OUTPUT') pin.behaviour = 'SWITCH';
   // A Hold must stop with the link, and a Pulse must end on time without it.
-  return pin.behaviour === 'SWITCH' ? pin : { ...pin, failSafe: pin.behaviour === 'HOLD' };
+  if (pin.behaviour !== 'SWITCH') pin.failSafe = pin.behaviour === 'HOLD';
+  return offValueOf(pin) === null || staysOff(pin) ? { ...pin, startUp: 'OFF' } : pin;
 }
 
 /** Names in a sentence, cut short if there are many. */

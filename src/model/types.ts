@@ -5,11 +5,17 @@ export const PIN_MODES = ['OUTPUT', 'PWM', 'SERVO', 'INPUT', 'ANALOG'] as const;
 export const BEHAVIOURS = ['SWITCH', 'HOLD', 'PULSE'] as const;
 export const DISPLAY_TYPES = ['CHART', 'GAUGE', 'METER'] as const;
 /** What a sketch can do beyond the basic lines. `checks` brings confirmations, pushes, pull-ups and the fail-safe. */
-export const FEATURES = ['checks', 'servoFailSafe', 'pulse', 'allOff', 'counts'] as const;
+export const FEATURES = ['checks', 'servoFailSafe', 'pulse', 'allOff', 'counts', 'identity', 'lock'] as const;
+/** What an Output or PWM pin does when the board starts. `OFF` lasts until the app restores it. */
+export const START_UPS = ['OFF', 'STAY_OFF', 'LAST'] as const;
+/** `ask` puts the question to the user, once the board can lock. */
+export const LOCK_WISHES = ['lock', 'unlock', 'ask'] as const;
 /** What has become of an output's last gesture, where its value alone does not say. */
 export const REASONS = ['failSafe', 'notCarriedOut', 'changedOnBoard', 'pulsed', 'pulseUnknown'] as const;
 
 export type Feature = (typeof FEATURES)[number];
+export type StartUp = (typeof START_UPS)[number];
+export type LockWish = (typeof LOCK_WISHES)[number];
 export type Reason = (typeof REASONS)[number];
 export type BoardType = (typeof BOARD_TYPES)[number];
 export type ModuleFamily = (typeof MODULE_FAMILIES)[number];
@@ -20,6 +26,7 @@ export type DisplayType = (typeof DISPLAY_TYPES)[number];
 /** What a board's sketch says about itself. */
 export interface Abilities {
   features: Feature[];
+  isLocked: boolean;
   lowVoltage: boolean;
   radioPins: string[];
 }
@@ -38,6 +45,14 @@ export interface BoardProfile {
   abilities: Abilities | null;
   /** The board kept resetting, so its outputs stay undriven until the user says otherwise. */
   areOutputsHalted: boolean;
+  /** In hex. It outlives an unlock, which may not have reached the board. */
+  key: string | null;
+  /** Carried out once, when the board can. */
+  lockWish: LockWish | null;
+  /** Of the board that the remembered values came from. */
+  identity: string | null;
+  /** The module has been chosen anew, and no board has answered through it since. */
+  isUnproven: boolean;
   lastConnectedAt: string | null;
   createdAt: string;
 }
@@ -52,6 +67,7 @@ export interface PinSetup {
   failSafe: boolean;
   behaviour: Behaviour;
   pulseMs: number;
+  startUp: StartUp;
 }
 
 export interface PinConfig extends PinSetup {

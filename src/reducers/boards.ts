@@ -1,4 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
+import { afterIdentified, wishAfterGreeting } from '../model/lock';
 import type { SavedData } from '../model/types';
 import {
   allDataDeleted,
@@ -6,8 +7,10 @@ import {
   boardDeleted,
   boardEdited,
   boardGreeted,
+  boardIdentified,
   boardLeft,
   haltChanged,
+  lockEdited,
   moduleChosenAgain,
   moduleReached,
 } from './events';
@@ -18,7 +21,15 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
     .addCase(boardEdited, (state, { payload: { profile } }) => void (state[profile.id] = profile))
     .addCase(moduleChosenAgain, (state, { payload: { boardId, deviceId } }) => {
       const profile = state[boardId];
-      if (profile) profile.deviceId = deviceId;
+      if (profile) state[boardId] = { ...profile, deviceId, isUnproven: true };
+    })
+    .addCase(lockEdited, (state, { payload: { boardId, ...lock } }) => {
+      const profile = state[boardId];
+      if (profile) Object.assign(profile, lock);
+    })
+    .addCase(boardIdentified, (state, { payload: { boardId, identity } }) => {
+      const profile = state[boardId];
+      if (profile) Object.assign(profile, afterIdentified(profile, identity));
     })
     .addCase(moduleReached, (state, { payload: { boardId, moduleFamily } }) => {
       const profile = state[boardId];
@@ -26,7 +37,13 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
     })
     .addCase(boardGreeted, (state, { payload: { boardId, abilities, at } }) => {
       const profile = state[boardId];
-      if (profile) state[boardId] = { ...profile, abilities, lastConnectedAt: at };
+      if (profile)
+        state[boardId] = {
+          ...profile,
+          abilities,
+          lockWish: wishAfterGreeting(profile, abilities),
+          lastConnectedAt: at,
+        };
     })
     .addCase(haltChanged, (state, { payload: { boardId, areOutputsHalted } }) => {
       const profile = state[boardId];

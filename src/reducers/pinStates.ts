@@ -1,5 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterAllOff, afterChosenAgain, afterEdit, blankMemory } from '../model/memory';
+import { afterAllOff, afterEdit, blankMemory, onAnotherBoard } from '../model/memory';
 import { pinIdOf } from '../model/pins';
 import type { SavedData } from '../model/types';
 import {
@@ -8,7 +8,7 @@ import {
   boardAdded,
   boardDeleted,
   boardEdited,
-  moduleChosenAgain,
+  boardIdentified,
   pinEdited,
   pinsRemembered,
 } from './events';
@@ -16,9 +16,10 @@ import {
 export const pinStates = createReducer<SavedData['pinStates']>({}, (builder) =>
   builder
     .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = {}))
-    .addCase(moduleChosenAgain, (state, { payload }) => {
-      for (const pin of Object.values(state[payload.boardId] ?? {}))
-        Object.assign(pin, afterChosenAgain(pin));
+    .addCase(boardIdentified, (state, { payload: { boardId, isOwn } }) => {
+      if (isOwn) return;
+      for (const pin of Object.values(state[boardId] ?? {}))
+        Object.assign(pin, onAnotherBoard(pin), { updatedAt: null });
     })
     .addCase(pinsRemembered, (state, { payload: { boardId, pins } }) => {
       const states = state[boardId];

@@ -6,7 +6,7 @@ import { addBoard, type BoardEdits } from '../store/boardActions';
 export function AddBoardScreen({ navigation, route }: ScreenProps<'AddBoard'>) {
   const dispatch = useAppDispatch();
   const add = (edits: BoardEdits) => {
-    const boardId = dispatch(addBoard(edits));
+    const boardId = dispatch(addBoard(edits, true));
     navigation.reset({
       index: 1,
       routes: [{ name: 'Boards' }, { name: 'Dashboard', params: { boardId } }],

@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { pinsAfterChange } from '../model/boardChange';
 import type { PinEdits } from '../model/fields';
+import { newKey } from '../model/key';
 import { editedPin } from '../model/pins';
 import type { BoardProfile, PinConfig } from '../model/types';
 import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited } from '../reducers/events';
@@ -12,7 +13,7 @@ export type ModuleChoice = Pick<BoardProfile, 'deviceId' | 'address' | 'moduleFa
 export type BoardEdits = ModuleChoice & Pick<BoardProfile, 'name' | 'boardType' | 'autoConnect'>;
 
 export const addBoard =
-  (edits: BoardEdits): Thunk<string> =>
+  (edits: BoardEdits, locks: boolean): Thunk<string> =>
   (dispatch, _, { board }) => {
     const id = uuid();
     dispatch(
@@ -21,6 +22,10 @@ export const addBoard =
         id,
         abilities: null,
         areOutputsHalted: false,
+        key: locks ? newKey() : null,
+        lockWish: locks ? 'lock' : null,
+        identity: null,
+        isUnproven: false,
         lastConnectedAt: null,
         createdAt: timestamp(),
       }),
@@ -34,16 +39,14 @@ export const editBoard =
   (dispatch, getState, { board }) => {
     const before = getState().boards[boardId];
     if (!before) return;
-    const profile = { ...before, ...edits };
+    const isOtherModule = (edits.deviceId ?? before.deviceId) !== before.deviceId;
+    const profile = { ...before, ...edits, isUnproven: before.isUnproven || isOtherModule };
     const current = selectPins(getState(), boardId);
     const { pins, dropped, demoted } = pinsAfterChange(current, profile);
-    const isOtherModule = profile.deviceId !== before.deviceId;
     const isRetargeted = isOtherModule || profile.boardType !== before.boardType;
     const mustReconnect = isRetargeted && selectPhase(getState(), boardId).name !== 'idle';
     if (mustReconnect) board.release();
-    // Another module may sit on another machine, which must not inherit outputs that were on.
-    const forgotten = isOtherModule ? current.map(({ pinKey }) => pinKey) : [...dropped, ...demoted];
-    dispatch(boardEdited({ profile, pins, forgotten }));
+    dispatch(boardEdited({ profile, pins, forgotten: [...dropped, ...demoted] }));
     if (mustReconnect) board.connect(boardId);
   };
 

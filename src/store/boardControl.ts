@@ -2,9 +2,11 @@ import type { BoardProfile } from '../model/types';
 import { phaseChanged } from '../reducers/connection';
 import { allOffRemembered, haltChanged, moduleChosenAgain } from '../reducers/events';
 import { selectBoards, selectIsLoaded, selectPins } from '../reducers/selectors';
+import { Alarm } from '../services/clock';
 import { Connection } from '../services/connection/connection';
 import { isAttempt, type Presence, type Problem } from '../services/connection/machine';
 import { Diagnostics } from '../services/diagnostics/diagnostics';
+import { Listeners } from '../services/listeners';
 import type { Samples } from '../services/samples';
 import { allOffNotice } from './allOffNotice';
 import { BoardFeed } from './boardFeed';
@@ -12,6 +14,8 @@ import type { Environment, StoreAccess } from './types';
 
 // Pairing times out after 30 s.
 const LONGEST_PROMPT_MS = 35_000;
+// Enough for a command and a new greeting on the slowest radio.
+const LONGEST_WAIT_MS = 10_000;
 
 interface Current {
   boardId: string;
@@ -28,6 +32,7 @@ export class BoardControl {
   private readonly chosen = new Set<string>();
   /** Its module may not advertise its service, so the next chooser lists every device. */
   private lastCancelled: string | null = null;
+  private readonly storeChanges = new Listeners<void>();
   private userDisconnected = false;
   private presence: Presence = 'active';
   /** When the app last lost the screen during an attempt, which is how a PIN dialog looks on Android. */
@@ -142,12 +147,27 @@ export class BoardControl {
     if (isReturn && now - this.promptedAt > LONGEST_PROMPT_MS) this.autoConnect();
   }
 
-  /** Passes edits of pins and settings on to the link. */
+  /** Until the store shows that, or the board has had its time. */
+  waitFor(isDone: () => boolean): Promise<void> {
+    return new Promise((resolve) => {
+      const limit = new Alarm(this.environment.clock);
+      const stopListening = this.storeChanges.add(() => isDone() && finish());
+      const finish = () => {
+        limit.clear();
+        stopListening();
+        resolve();
+      };
+      limit.set(isDone() ? 0 : LONGEST_WAIT_MS, finish);
+    });
+  }
+
+  /** Passes edits of pins, settings and the lock on to the link. */
   followStore(): void {
+    this.storeChanges.emit();
     const { current } = this;
     if (!current) return;
-    const { pins, settings } = this.store.getState();
-    const parts = [pins[current.boardId], settings];
+    const { boards, pins, settings, storage } = this.store.getState();
+    const parts = [pins[current.boardId], settings, boards[current.boardId]?.lockWish, storage.unsavedKeys];
     if (parts.every((part, index) => part === current.told[index])) return;
     current.told = parts;
     current.connection.refreshConfig();

@@ -1,10 +1,19 @@
+import { isOwnBoard, keyToSet } from '../model/lock';
 import { afterFailSafe, afterReset, blankMemory, mayBeOn } from '../model/memory';
 import { isWritable, pinIdOf } from '../model/pins';
-import type { BoardProfile, PinMemory, PinSetup } from '../model/types';
+import type { Abilities, BoardProfile, PinMemory, PinSetup } from '../model/types';
 import { phaseChanged, viewsChanged } from '../reducers/connection';
-import { boardGreeted, boardLeft, haltChanged, moduleReached, pinsRemembered } from '../reducers/events';
+import {
+  boardGreeted,
+  boardIdentified,
+  boardLeft,
+  haltChanged,
+  lockEdited,
+  moduleReached,
+  pinsRemembered,
+} from '../reducers/events';
 import { noticeRaised } from '../reducers/notice';
-import { selectPhase, selectPins } from '../reducers/selectors';
+import { selectBoards, selectPhase, selectPins } from '../reducers/selectors';
 import { Alarm, type Clock } from '../services/clock';
 import type { BoardSource, Reset } from '../services/connection/connection';
 import type { Phase } from '../services/connection/machine';
@@ -48,6 +57,14 @@ export class BoardFeed {
         areOutputsHalted: profile()?.areOutputsHalted ?? false,
       }),
       memoryOf: (setup) => this.memoryOf(setup),
+      key: () => profile()?.key ?? null,
+      keyToSet: (abilities) => this.keyToSet(abilities),
+      onLockRefused: (text) => {
+        store.dispatch(lockEdited({ boardId, key: this.source.key(), lockWish: null }));
+        this.raise(text);
+      },
+      onSecrets: ({ fromBoard }) => (diagnostics.log.secret = fromBoard),
+      onIdentity: (identity) => this.onIdentity(identity),
       onModule: (moduleFamily) => store.dispatch(moduleReached({ boardId, moduleFamily })),
       onPhase: (phase) => this.onPhase(phase),
       onViews: (views) => store.dispatch(viewsChanged(views)),
@@ -76,6 +93,26 @@ export class BoardFeed {
 
   private memoryOf(setup: PinSetup): PinMemory {
     return this.store.getState().pinStates[this.boardId]?.[setup.pinKey] ?? blankMemory(setup);
+  }
+
+  private keyToSet(abilities: Abilities): string | null | undefined {
+    const { boards, storage } = this.store.getState();
+    const profile = boards[this.boardId];
+    const key = profile && keyToSet(profile, abilities);
+    // A key that a crash could still lose would lock its owner out.
+    return key && storage.unsavedKeys.includes(key) ? undefined : key;
+  }
+
+  private onIdentity(identity: string | null): boolean {
+    const { boardId, store } = this;
+    const profile = store.getState().boards[boardId];
+    if (!profile) return false;
+    const isAnothers = (other: BoardProfile) =>
+      other.identity === identity && other.deviceId !== profile.deviceId;
+    if (identity !== null && identity !== profile.identity && selectBoards(store.getState()).some(isAnothers))
+      return false;
+    store.dispatch(boardIdentified({ boardId, identity, isOwn: isOwnBoard(profile, identity) }));
+    return true;
   }
 
   private onPhase(phase: Phase): void {

@@ -2,7 +2,7 @@ import { persistReducer, type PersistConfig } from 'redux-persist';
 import type { SavedData } from '../model/types';
 import { rootReducer, type RootState } from '../reducers';
 import { selectIsLoaded } from '../reducers/selectors';
-import { readProblemChanged, saveEnded } from '../reducers/storage';
+import { keysSaved, readProblemChanged, saveEnded } from '../reducers/storage';
 import { Archive, emptyData, type KeyValueStore, type Reading } from '../services/storage/archive';
 import type { StoreAccess } from './types';
 
@@ -72,6 +72,8 @@ export class Persistence {
       () => false,
       () => true,
     );
+    const { unsavedKeys } = state.storage;
+    if (!failed && unsavedKeys.length > 0) this.store.dispatch(keysSaved(unsavedKeys));
     if (failed !== this.store.getState().storage.saveFailed) this.store.dispatch(saveEnded({ failed }));
   }
 }

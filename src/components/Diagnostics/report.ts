@@ -16,6 +16,8 @@ const FEATURE_TITLES: Record<Feature, string> = {
   pulse: 'pulses',
   allOff: 'all off',
   counts: 'counts',
+  identity: 'start-up',
+  lock: 'lock',
 };
 
 function sketchOf(abilities: Abilities | null): string {
@@ -24,6 +26,7 @@ function sketchOf(abilities: Abilities | null): string {
   const { features, lowVoltage, radioPins } = abilities;
   return [
     ...features.map((feature) => FEATURE_TITLES[feature]),
+    abilities.isLocked && 'locked',
     lowVoltage && '3.3 V',
     radioPins.length > 0 && `radio on ${radioPins.join(' ')}`,
   ]

@@ -33,6 +33,8 @@ export interface BoardSource extends LinkOwner {
   boardType: BoardType;
   lastAbilities(): Abilities | null;
   onReset(reset: Reset): void;
+  /** False if it is another profile's board. */
+  onIdentity(identity: string | null): boolean;
   onModule(moduleFamily: ModuleFamily): void;
   onPhase(phase: Phase): void;
 }
@@ -41,7 +43,9 @@ export interface BoardSource extends LinkOwner {
 export class Connection {
   private phase: Phase = IDLE;
   private link: Link | null = null;
-  private greeting: Greeting | null = null;
+  /** A link that has yet to learn which board it has reached, or to set its lock. */
+  private opening: Link | null = null;
+  private hasGreeted = false;
   private stopHandshake: Cancel = () => {};
   private stopListening: Cancel = () => {};
   private hasLinked = false;
@@ -63,7 +67,7 @@ export class Connection {
     this.stopListening = this.transport.onState((event) => {
       if (event.type === 'connected') this.board.onModule(event.moduleFamily);
       // A module that has served this connection has not lost its service; the phone has lost sight of it.
-      const isPassing = this.greeting && event.type === 'failed' && event.problem === 'noSerialService';
+      const isPassing = this.hasGreeted && event.type === 'failed' && event.problem === 'noSerialService';
       this.handle(isPassing ? { type: 'dropped' } : event);
     });
     this.handle({ type: 'open' });
@@ -77,8 +81,7 @@ export class Connection {
     const [wasAway, isAway] = [this.presence === 'background', presence === 'background'];
     this.presence = presence;
     // Time under a prompt or away counts toward no limit, and no output is restored meanwhile.
-    this.stopWaiting();
-    this.startWaiting();
+    this.waitAfresh();
     if (presence !== 'active') this.link?.releaseHolds();
     if (isAway === wasAway) return;
     if (isAway) this.link?.suspend();
@@ -122,10 +125,11 @@ export class Connection {
   }
 
   private leave(before: Phase, next: Phase): void {
-    if (next.name !== 'noSketch') this.stopWaiting();
     const { link } = this;
+    this.link = next.name === 'connected' ? this.opening : null;
+    if (this.link) this.opening = null;
+    if (next.name !== 'noSketch') this.stopWaiting();
     const lingerMs = link && next === IDLE ? link.sayGoodbye() : 0;
-    this.link = null;
     link?.stop();
     if (link) this.resets.linkEnded(link);
     if (holdsLink(before) && !holdsLink(next)) this.transport.disconnect(lingerMs);
@@ -134,7 +138,7 @@ export class Connection {
 
   private enter(phase: Phase): void {
     if (phase.name === 'connecting') this.transport.connect(this.board.deviceId);
-    if (phase.name === 'connected' && this.greeting) this.startLink(this.greeting);
+    if (phase.name === 'connected') this.startLink();
     if (phase.name !== 'noSketch' && this.phase === phase) this.startWaiting();
   }
 
@@ -150,6 +154,11 @@ export class Connection {
       deadline.set(RETRY_DELAYS_MS[phase.retry - 1] ?? 0, () => this.handle({ type: 'retryDue' }));
   }
 
+  private waitAfresh(): void {
+    this.stopWaiting();
+    this.startWaiting();
+  }
+
   private keepRemembering(): void {
     this.deadline.set(REMEMBER_EVERY_MS, () => {
       this.link?.remember();
@@ -160,6 +169,8 @@ export class Connection {
   private stopWaiting(): void {
     this.deadline.clear();
     this.stopHandshake();
+    this.opening?.stop();
+    this.opening = null;
   }
 
   private greet(): void {
@@ -171,12 +182,9 @@ export class Connection {
     this.stopHandshake = startHandshake(this.transport, this.clock, expected, {
       onSilence: (heard) => this.handle({ type: 'silence', heard }),
       onGreeting: (greeting) => {
-        this.greeting = greeting;
-        this.handle(
-          isSameChip(this.board.boardType, greeting.board)
-            ? { type: 'greeted', abilities: greeting.abilities }
-            : { type: 'wrongBoard', reported: greeting.board },
-        );
+        this.hasGreeted = true;
+        if (isSameChip(this.board.boardType, greeting.board)) this.openLink(greeting);
+        else this.handle({ type: 'wrongBoard', reported: greeting.board });
       },
     });
   }
@@ -187,21 +195,33 @@ export class Connection {
     this.isFresh = true;
   }
 
-  private startLink({ abilities, fresh }: Greeting): void {
+  private openLink({ abilities, fresh }: Greeting): void {
     const { transport, clock, board: owner } = this;
+    const greetAgain = (type: 'reset' | 'changed') =>
+      this.opening ? this.waitAfresh() : this.handle({ type });
     if (fresh) this.noteReset();
-    const { isFresh } = this;
-    this.link = new Link({
+    this.opening = new Link({
       transport,
       clock,
       abilities,
       owner,
+      onIdentity: (identity) => {
+        if (!owner.onIdentity(identity)) this.handle({ type: 'failed', problem: 'anotherBoards' });
+        else if (owner.keyToSet(abilities) === undefined) this.handle({ type: 'greeted', abilities });
+      },
+      onLockedOut: () => this.handle({ type: 'failed', problem: 'locked' }),
       onLost: () => this.handle({ type: 'dropped' }),
-      // It may have been given another sketch, so it is greeted again.
-      onReset: () => this.handle({ type: 'reset' }),
+      onChanged: () => greetAgain('changed'),
+      // It may have been given another sketch.
+      onReset: () => greetAgain('reset'),
     });
+    this.opening.open();
+  }
+
+  private startLink(): void {
+    const { isFresh } = this;
     this.hasLinked = true;
     this.isFresh = false;
-    this.link.start(isFresh);
+    this.link?.start(isFresh);
   }
 }

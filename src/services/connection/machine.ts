@@ -4,7 +4,7 @@ import { isRadioProblem, type ConnectProblem, type RadioProblem } from '../trans
 export const ATTEMPT_MS = 10_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 
-export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards';
+export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards' | 'locked';
 
 /** iOS tells a prompt over the app from leaving it. Android reports both as the background. */
 export type Presence = 'active' | 'covered' | 'background';
@@ -28,24 +28,32 @@ export type Phase =
   | { name: 'parked' };
 
 export type ConnectionEvent =
-  | { type: 'open' | 'close' | 'connected' | 'retryDue' | 'dropped' | 'reset' }
+  | { type: 'open' | 'close' | 'connected' | 'retryDue' | 'dropped' | 'reset' | 'changed' }
   | { type: 'radioOn' | 'radioOff' | 'background' | 'foreground' }
   | { type: 'silence'; heard: Heard }
-  | { type: 'failed'; problem: ConnectProblem }
+  | { type: 'failed'; problem: Problem }
   | { type: 'greeted'; abilities: Abilities }
   | { type: 'wrongBoard'; reported: string };
 
 export const IDLE: Phase = { name: 'idle', problem: null };
 
-const NEEDS_THE_USER: Problem[] = ['forgotten', 'noSerialService', 'mustChoose', 'notPaired'];
+const NEEDS_THE_USER: Problem[] = [
+  'forgotten',
+  'noSerialService',
+  'mustChoose',
+  'notPaired',
+  'anotherBoards',
+  'locked',
+];
 
 function afterFailure(phase: Phase, problem: Problem, inBackground: boolean): Phase {
   if (isRadioProblem(problem)) return { name: 'blocked', problem };
+  if (NEEDS_THE_USER.includes(problem) && (isAttempt(phase) || !inBackground))
+    return { name: 'idle', problem };
   // An attempt keeps its count, or each return from a cancelled PIN dialog would raise the next.
   if (inBackground && !isAttempt(phase)) return { name: 'parked' };
   const retry = (isAttempt(phase) ? phase.retry : 0) + 1;
-  if (retry > RETRY_DELAYS_MS.length) return { name: 'idle', problem };
-  return NEEDS_THE_USER.includes(problem) ? { name: 'idle', problem } : { name: 'waiting', retry, problem };
+  return retry > RETRY_DELAYS_MS.length ? { name: 'idle', problem } : { name: 'waiting', retry, problem };
 }
 
 export const isAttempt = (phase: Phase) => phase.name === 'connecting' || phase.name === 'greeting';
@@ -69,6 +77,7 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
     case 'connected':
       return phase.name === 'connecting' ? { name: 'greeting', retry: phase.retry } : phase;
     case 'reset':
+    case 'changed':
       return phase.name === 'connected' ? { name: 'greeting', retry: 0 } : phase;
     case 'silence':
       return isGreeting(phase) ? { name: 'noSketch', heard: event.heard } : phase;

@@ -8,7 +8,9 @@ const LONGEST_LINE = 60;
 
 const POLL_OR_HEARTBEAT = /^([RN],|B$)/;
 const THEIR_REPLY = /^[ADUBY],[!-~]+$/;
-const NEVER_BARE = /^[ABDJKTUVYZ](,|$)/;
+const NEVER_BARE = /^[ABDJKSTUVXYZ](,|$)/;
+// Also as an echo, cut or damaged. A challenge has 16 digits.
+const KEY = /(?<=L,)[0-9A-F].*|[0-9A-F]{17,}/;
 
 export interface LoggedLine {
   direction: Traffic['direction'];
@@ -25,11 +27,13 @@ const ring = () => new Denque<LoggedLine>([], { capacity: LINES_EACH_WAY });
 // Two rings, or a few seconds of polls would push out everything worth reading.
 const oneWay = () => ({ notable: ring(), routine: ring(), check: null as string | null, partial: '' });
 
-/** The latest lines in each direction, exactly as they crossed the radio. */
+/** The latest lines in each direction, as they crossed the radio, but for a key. */
 export class TrafficLog {
   failedChecks = 0;
   /** Until then every line is news. */
   isConnected = false;
+  /** Where the checks of a locked board's latest session start. */
+  secret: number | undefined;
   private readonly ways = { sent: oneWay(), received: oneWay() };
   private expectsChecks = false;
   private count = 0;
@@ -62,9 +66,12 @@ export class TrafficLog {
   }
 
   private entry(direction: Traffic['direction'], check: string | null, bytes: string): LoggedLine {
-    const isDamaged =
-      direction === 'received' && check !== null && checkLineFor(check.charAt(0), bytes) !== check;
-    return { direction, number: this.count++, at: this.lastAt, check, bytes, isDamaged };
+    const isGood = (secret?: number) =>
+      check === null || checkLineFor(check.charAt(0), bytes, secret) === check;
+    const isDamaged = direction === 'received' && !isGood(this.secret) && !isGood();
+    const line = { direction, number: this.count++, at: this.lastAt, check, bytes, isDamaged };
+    // The check would give away 16 bits of the key.
+    return KEY.test(bytes) ? { ...line, check: null, bytes: bytes.replace(KEY, '(key)') } : line;
   }
 
   private finishLine(direction: Traffic['direction']): void {

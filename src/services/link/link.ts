@@ -1,4 +1,5 @@
 import { has } from '../../model/abilities';
+import { isHeldBack } from '../../model/memory';
 import { changesMeaning, isWritable, offValueOf } from '../../model/pins';
 import type { Abilities, PinMemory, PinSetup } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
@@ -12,7 +13,8 @@ import type { Pin, PinContext } from './pins/pin';
 import { Publisher, type PublisherListener } from './publisher';
 import { Scheduler } from './scheduler';
 import { dialectFor } from './session/dialect';
-import { Session, type ChannelListener } from './session/session';
+import type { OpenerListener } from './session/opener';
+import { Session, type ChannelListener, type Exchange } from './session/session';
 
 // A timer that fires this late shows that the app itself has stood still.
 const FREEZE_MS = 100;
@@ -27,20 +29,26 @@ export interface LinkConfig {
 
 /** The saved board behind a link. The first two give its present state. */
 export interface LinkOwner
-  extends PublisherListener, ChannelListener, Pick<PinContext, 'onSample' | 'onRefusal' | 'dateOf'> {
+  extends
+    PublisherListener,
+    ChannelListener,
+    Pick<OpenerListener, 'key' | 'onSecrets'>,
+    Pick<PinContext, 'onSample' | 'onRefusal' | 'dateOf'> {
   config(): LinkConfig;
   memoryOf(setup: PinSetup): PinMemory;
+  /** Null unlocks. Undefined if the lock is as wished. */
+  keyToSet(abilities: Abilities): string | null | undefined;
+  onLockRefused(text: string): void;
   onBoardError(text: string): void;
   onAllOff(outcome: AllOffOutcome): void;
 }
 
-interface LinkParts {
+interface LinkParts extends Omit<OpenerListener, 'key' | 'onSecrets'> {
   transport: Pick<Transport, 'write' | 'isWriting' | 'onWritten' | 'onLine'>;
   clock: Clock;
   abilities: Abilities;
   owner: LinkOwner;
   onReset(): void;
-  onLost(): void;
 }
 
 /** Keeps a greeted board's pins and the app in step, until it is stopped or the board restarts. */
@@ -59,10 +67,11 @@ export class Link {
   private dueAt = Infinity;
   private isRestoring = false;
   private awaitsAllOff = false;
+  private isSettingKey = false;
   private isUpdating = false;
 
   constructor(private readonly parts: LinkParts) {
-    const { transport, clock, abilities, owner, onReset, onLost } = parts;
+    const { transport, clock, abilities, owner, onReset } = parts;
     const dialect = dialectFor(abilities);
     this.context = {
       ...owner,
@@ -73,10 +82,9 @@ export class Link {
       epoch: new Epoch(),
       isSilent: () => this.session.isSilent,
     };
-    this.session = new Session(transport, clock, dialect, {
+    this.session = new Session(transport, clock, abilities, dialect, {
       ...owner,
-      onReset,
-      onLost,
+      ...parts,
       onReading: (reading) => this.pin(reading.pinKey)?.take(reading),
       onLapse: () => this.outputs.forEach((pin) => pin.lapse()),
       onMissedPushes: () => this.inputs.forEach((pin) => pin.isPushed && pin.markUnread()),
@@ -90,10 +98,9 @@ export class Link {
     this.aliveAt = clock.now();
   }
 
-  start(isFresh: boolean): void {
-    const { transport, abilities, owner } = this.parts;
-    const setups = owner.config().pins.filter(({ pinKey }) => !abilities.radioPins.includes(pinKey));
-    this.pins = setups.map((setup) => this.createPin(setup));
+  /** Touches no pin: first it must be known which board this is. */
+  open(): void {
+    const { transport } = this.parts;
     this.subscriptions = [
       transport.onWritten(() => this.update()),
       transport.onLine((line) => {
@@ -101,13 +108,22 @@ export class Link {
         this.update();
       }),
     ];
-    this.restore(this.outputs, isFresh);
+    this.session.start();
+    this.update();
+  }
+
+  start(isFresh: boolean): void {
+    const { abilities, owner } = this.parts;
+    const setups = owner.config().pins.filter(({ pinKey }) => !abilities.radioPins.includes(pinKey));
+    this.pins = setups.map((setup) => this.createPin(setup));
+    // A board with a start-up record drives its pins as it starts.
+    this.restore(this.outputs, isFresh && !has(abilities, 'identity'));
   }
 
   /** Starts the outputs that a halt has left undriven. */
   resumeOutputs(): void {
     this.restore(
-      this.outputs.filter(({ memory }) => memory.reported === null && memory.asked === null),
+      this.outputs.filter(({ setup, memory }) => isHeldBack(setup, memory)),
       false,
     );
   }
@@ -247,7 +263,8 @@ export class Link {
     if (!session.isSilent) this.aliveAt = session.lastReplyAt;
     if (this.isRestoring) this.restoredAt = this.aliveAt;
     this.isRestoring &&= this.pins.some((pin) => pin.hasWork);
-    this.scheduler.fill(this.pins);
+    this.setKey();
+    if (!this.isSettingKey && this.pins.length > 0) this.scheduler.fill(this.pins);
     session.keepAlive();
     if (!this.awaitsAllOff || this.outputs.some((pin) => pin.hasOff && pin.hasWork)) return;
     this.awaitsAllOff = false;
@@ -255,6 +272,23 @@ export class Link {
       (pin) => pin.setup.failSafe && !pin.hasOff && pin.memory.reported !== null,
     );
     this.parts.owner.onAllOff(hasLeftServo ? 'servoLeft' : 'done');
+  }
+
+  /** Whatever comes of it, only a new greeting can tell how the board stands. */
+  private setKey(): void {
+    const { abilities, owner, clock, onChanged } = this.parts;
+    const key = this.isSettingKey ? undefined : owner.keyToSet(abilities);
+    const isWishWithdrawn = !this.isSettingKey && this.pins.length === 0 && !this.session.isSilent;
+    if (key === undefined) return isWishWithdrawn ? onChanged() : undefined;
+    const exchange: Exchange = {
+      command: { verb: 'L', hex: key ?? undefined },
+      onAnswer: (answer) => {
+        if (answer.kind === 'error') owner.onLockRefused(answer.text);
+        onChanged();
+      },
+    };
+    this.isSettingKey = this.session.turnAt(exchange, 'press') <= clock.now();
+    if (this.isSettingKey) this.session.send(exchange);
   }
 
   private nextDeadline(now: number): number {

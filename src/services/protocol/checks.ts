@@ -7,12 +7,15 @@ export const COMMAND_TAGS = BOARD_TAGS.replace('d', '');
 export const PUSH_TAGS = '0123456789';
 
 const CHECK_LINE = /^[a-z0-9][0-9A-F]{4}$/;
+// These come before there is a secret, or say that there is none.
+const NEVER_KEYED = /^[VIFSZ](,|$)/;
 const encoder = new TextEncoder();
 
 export const isCheckLine = (line: string) => CHECK_LINE.test(line);
 
-export function checkLineFor(tag: string, line: string): string {
-  const crc = crc16ccitt(encoder.encode(tag + line));
+/** In a locked board's session the CRC starts from a secret. */
+export function checkLineFor(tag: string, line: string, secret?: number): string {
+  const crc = crc16ccitt(encoder.encode(tag + line), NEVER_KEYED.test(line) ? undefined : secret);
   return tag + crc.toString(16).toUpperCase().padStart(4, '0');
 }
 
@@ -27,12 +30,12 @@ export class FrameReader {
   private heldCheck: string | null = null;
 
   /** Null for a check line, and for a line whose check fails. */
-  read(line: string): Frame | null {
+  read(line: string, secret?: number): Frame | null {
     const check = this.heldCheck;
     this.heldCheck = isCheckLine(line) ? line : null;
     if (this.heldCheck) return null;
     if (check === null) return { line, tag: null };
     const tag = check.charAt(0);
-    return checkLineFor(tag, line) === check ? { line, tag } : null;
+    return checkLineFor(tag, line, secret) === check ? { line, tag } : null;
   }
 }

@@ -5,6 +5,8 @@ export type Command =
   | { verb: 'R' | 'N'; pinKey: string }
   /** Off: that pin, or all. */
   | { verb: 'Q'; pinKey?: string }
+  /** An identity to take, a proof, or a key. */
+  | { verb: 'I' | 'F' | 'L'; hex?: string }
   | { verb: 'G'; proposal: number }
   | { verb: 'P'; pinKey: string; ms: number; serial: number }
   | { verb: 'M'; pinKey: string; mode: PinMode }
@@ -19,7 +21,7 @@ export const MODE_LETTERS: Record<PinMode, string> = {
   ANALOG: 'A',
 };
 
-export const OPTION = { pullUp: 1, muted: 2, failSafe: 4, offIsHigh: 8 } as const;
+export const OPTION = { pullUp: 1, muted: 2, failSafe: 4, offIsHigh: 8, startsAtLast: 16 } as const;
 
 export function encodeCommand(command: Command): string {
   switch (command.verb) {
@@ -27,6 +29,10 @@ export function encodeCommand(command: Command): string {
     case 'N':
     case 'Q':
       return command.pinKey ? `${command.verb},${command.pinKey}` : command.verb;
+    case 'I':
+    case 'F':
+    case 'L':
+      return command.hex ? `${command.verb},${command.hex}` : command.verb;
     case 'G':
       return `G,${command.proposal}`;
     case 'P':
@@ -41,7 +47,11 @@ export function encodeCommand(command: Command): string {
   }
 }
 
-export function optionsOf({ mode, visible, pullUp, activeLow, failSafe }: PinSetup): number {
+export function optionsOf({ mode, visible, pullUp, activeLow, failSafe, startUp }: PinSetup): number {
   if (mode === 'INPUT') return (pullUp ? OPTION.pullUp : 0) | (visible ? 0 : OPTION.muted);
-  return (failSafe ? OPTION.failSafe : 0) | (activeLow ? OPTION.offIsHigh : 0);
+  return (
+    (failSafe ? OPTION.failSafe : 0) |
+    (activeLow ? OPTION.offIsHigh : 0) |
+    (startUp === 'LAST' ? OPTION.startsAtLast : 0)
+  );
 }

@@ -12,13 +12,24 @@ export type Report =
   | { kind: 'hello'; board: string }
   | { kind: 'error'; text: string }
   | { kind: 'opened'; board: string; fresh: boolean; abilities: Abilities }
+  | { kind: 'identity'; identity: string; challenge: string | null }
   | { kind: 'done'; options: number }
   | ({ kind: 'count'; secondsAgo: number } & Count)
   | { kind: 'epoch'; epoch: number }
   | { kind: 'beat'; nextPush: number }
   | { kind: 'closed'; fresh: boolean };
 
-export const FLAG = { fresh: 1, lowVoltage: 2, servoFailSafe: 4, pulse: 8, allOff: 16, counts: 32 } as const;
+export const FLAG = {
+  fresh: 1,
+  lowVoltage: 2,
+  servoFailSafe: 4,
+  pulse: 8,
+  allOff: 16,
+  counts: 32,
+  identity: 64,
+  lock: 128,
+  locked: 256,
+} as const;
 
 // A later sketch may add fields to the end of these replies.
 const extensible = (shape: RegExp) => new RegExp(`^${shape.source}((?:,[^,]*)*)$`);
@@ -58,6 +69,10 @@ const RULES: Rule[] = [
       edgesSinceChatter: sinceChatter ? Number(sinceChatter) : null,
     }),
   ],
+  [
+    extensible(/S,([0-9A-F]{8})(?:,([0-9A-F]{16}))?/),
+    (identity, challenge) => ({ kind: 'identity', identity, challenge: challenge || null }),
+  ],
   [extensible(/J,(\d{1,4})/), (epoch) => ({ kind: 'epoch', epoch: Number(epoch) })],
   [extensible(/B,(\d)/), (nextPush) => ({ kind: 'beat', nextPush: Number(nextPush) })],
   [extensible(/Z,([01])/), (fresh) => ({ kind: 'closed', fresh: fresh === '1' })],
@@ -69,6 +84,7 @@ const RULES: Rule[] = [
       fresh: (Number(flags) & FLAG.fresh) !== 0,
       abilities: {
         features: FEATURES.filter((feature) => offers(Number(flags), feature)),
+        isLocked: (Number(flags) & FLAG.locked) !== 0,
         lowVoltage: (Number(flags) & FLAG.lowVoltage) !== 0,
         radioPins: more.split(',').filter((field) => /^D\d{1,2}$/.test(field)),
       },

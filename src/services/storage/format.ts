@@ -9,9 +9,11 @@ import {
   DEFAULT_SETTINGS,
   DISPLAY_TYPES,
   FEATURES,
+  LOCK_WISHES,
   MODULE_FAMILIES,
   PIN_MODES,
   REASONS,
+  START_UPS,
   type AppSettings,
   type BoardProfile,
   type PinConfig,
@@ -38,6 +40,7 @@ const OMITTED = {
   failSafe: false,
   behaviour: 'SWITCH' as const,
   pulseMs: 500,
+  startUp: 'OFF' as const,
   activeWord: '',
   idleWord: '',
   displayType: null,
@@ -80,6 +83,7 @@ const pinRecord = z.object({
   failSafe: z.boolean().default(OMITTED.failSafe),
   behaviour: z.enum(BEHAVIOURS).default(OMITTED.behaviour),
   pulseMs: within(PULSE_MS).default(OMITTED.pulseMs),
+  startUp: z.enum(START_UPS).default(OMITTED.startUp),
   activeWord: z.string().default(OMITTED.activeWord),
   idleWord: z.string().default(OMITTED.idleWord),
   displayType: z.enum(DISPLAY_TYPES).nullable().default(OMITTED.displayType),
@@ -100,11 +104,20 @@ const boardRecord = z.object({
     abilities: z
       .object({
         features: z.array(z.enum(FEATURES)),
+        isLocked: z.boolean().default(false),
         lowVoltage: z.boolean(),
         radioPins: z.array(z.string()),
       })
       .nullable(),
     areOutputsHalted: z.boolean().default(false),
+    key: z
+      .string()
+      .regex(/^[0-9A-F]{20}$/)
+      .nullable()
+      .default(null),
+    lockWish: z.enum(LOCK_WISHES).nullable().default('ask'),
+    identity: z.string().nullable().default(null),
+    isUnproven: z.boolean().default(false),
     lastConnectedAt: z.string().nullable(),
     createdAt: z.string(),
   }),

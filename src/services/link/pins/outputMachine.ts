@@ -5,6 +5,7 @@ import {
   afterRequest,
   afterUndriven,
   isAboveAsked,
+  isHeldBack,
   mayBeOn,
 } from '../../../model/memory';
 import { clampValue, offValueOf, staysOff } from '../../../model/pins';
@@ -59,18 +60,28 @@ function trip(state: OutputState, off: number): OutputState {
 
 function start(before: OutputState, { how, isFresh, canRead }: Start & { canRead: boolean }): OutputState {
   const state = { ...before, memory: afterFailSafe(before.setup, before.memory) };
-  const { asked } = state.memory;
+  const { asked, reported } = state.memory;
+  const { startUp } = state.setup;
   const off = offValueOf(state.setup);
   const wanted = staysOff(state.setup) ? off : state.memory.wanted;
+  // The board has started it as it was told to, and the app must not contradict that.
+  const followsBoard =
+    canRead && startUp !== 'OFF' && (reported === null || !isHeldBack(state.setup, state.memory));
   if (how !== 'leaveUndriven') {
     if (state.setup.failSafe && off !== null) return trip(state, off);
     // An unconfirmed request for more may have been carried out, so that pin is read first if it can be.
     // So is a Pulse, which may be running.
     const isPlain =
-      how === 'restore' && (asked === wanted || (asked === null && state.setup.behaviour !== 'PULSE'));
+      how === 'restore' &&
+      !followsBoard &&
+      (asked === wanted || (asked === null && state.setup.behaviour !== 'PULSE'));
     if (wanted !== null && (isPlain || (!canRead && asked !== null))) return restore(state, wanted);
   }
-  const ifUndriven = { restore: wanted ?? off, readBack: off, leaveUndriven: null }[how];
+  const ifUndriven = {
+    restore: startUp === 'STAY_OFF' ? off : (wanted ?? off),
+    readBack: off,
+    leaveUndriven: null,
+  }[how];
   const reading: OutputState = { ...state, phase: { name: 'reading', isFirst: canRead, ifUndriven } };
   return isFresh ? read(reading, null, false) : reading;
 }
@@ -98,6 +109,9 @@ function read(state: OutputState, value: number | null, mayFloat: boolean): Outp
   // No finger and no timer stands behind this on.
   if (setup.behaviour !== 'SWITCH' && off !== null && value !== off) return restore(seen, off);
   const isFirst = phase.name === 'reading' && phase.isFirst;
+  // The board's own off during a halt is no reason to forget what the pin is to have afterwards.
+  if (isFirst && phase.ifUndriven === null && value === off)
+    return { ...seen, memory: { ...seen.memory, asked: null }, phase: SETTLED };
   if (isFirst && memory.wanted !== null && isAboveAsked(setup, memory, value))
     return restore(seen, memory.wanted);
   const isSurprise = value !== (memory.asked ?? memory.reported ?? value);

@@ -3,6 +3,7 @@ import { has } from '../../../model/abilities';
 import type { Abilities, PinMode } from '../../../model/types';
 import { checkLineFor, COMMAND_TAGS, FrameReader, isCheckLine, PUSH_TAGS } from '../../protocol/checks';
 import { encodeCommand, type Command } from '../../protocol/commands';
+import { unmasked, type Secrets } from '../../protocol/lock';
 import { parseReport, type Reading, type Report } from '../../protocol/reports';
 
 export type Answer =
@@ -39,6 +40,8 @@ export interface Dialect {
   readonly hasSessions: boolean;
   /** Otherwise an output that is not driven reads as whatever floats on it. */
   readonly tellsUndriven: boolean;
+  /** Of a locked board's latest session. */
+  secrets?: Secrets;
   canRead(mode: PinMode): boolean;
   /** `count` is the number of commands before it. */
   encode(command: Command, count: number): Outgoing;
@@ -69,14 +72,15 @@ function checkedDialect(): Dialect {
       // The handshake has used the first tag.
       const ownTag = COMMAND_TAGS.charAt((count + 1) % COMMAND_TAGS.length);
       return {
-        lines: [checkLineFor(ownTag, line), line],
+        lines: [checkLineFor(ownTag, line, this.secrets?.toBoard), line],
         answerIn: ({ tag, report }) =>
           tag !== ownTag ? null : report?.kind === 'done' ? { ...report, isProven: true } : report,
       };
     },
     decode(text) {
-      const frame = frames.read(text);
-      const [report, tag] = [frame && parseReport(frame.line), frame?.tag ?? null];
+      const { secrets } = this;
+      const { line = '', tag = null } = frames.read(text, secrets?.fromBoard) ?? {};
+      const report = parseReport(secrets && tag ? unmasked(line, Number(tag), secrets) : line);
       return { report, tag, news: newsIn(report, tag) };
     },
   };

@@ -1,8 +1,11 @@
+import { has } from '../../../model/abilities';
+import type { Abilities } from '../../../model/types';
 import type { Clock } from '../../clock';
 import type { Reading } from '../../protocol/reports';
 import type { Transport } from '../../transport/types';
 import { Channel, type ChannelListener, type Exchange } from './channel';
 import type { Answer, Dialect, News } from './dialect';
+import { Opener, type OpenerListener } from './opener';
 import { PushCounter } from './pushCounter';
 import { Timing, type Urgency } from './timing';
 
@@ -13,7 +16,7 @@ const WIRE_MS = 100;
 // The most pushes that the sketch sends ahead of our commands.
 const PUSH_CREDIT = 4;
 
-export interface SessionListener extends ChannelListener {
+export interface SessionListener extends ChannelListener, OpenerListener {
   /** A reading that nobody asked for. */
   onReading(reading: Reading): void;
   onBoardError(text: string): void;
@@ -24,12 +27,14 @@ export interface SessionListener extends ChannelListener {
   onSilenceOver(): void;
   /** The board has restarted, perhaps with another sketch. */
   onReset(): void;
-  onLost(): void;
 }
 
 /** Keeps the board's session alive, opens it again after a lapse, and tells when there is room to send. */
 export class Session {
-  private phase: 'open' | 'reopening' | 'suspended' | 'stopped' = 'open';
+  private phase: 'open' | 'opening' | 'suspended' | 'stopped' = 'open';
+  /** A locked board calls itself fresh until then. */
+  private hasOpened = false;
+  private readonly opener: Opener;
   private readonly channel: Channel;
   private readonly timing: Timing;
   private readonly pushes: PushCounter;
@@ -42,6 +47,7 @@ export class Session {
   constructor(
     private readonly transport: Pick<Transport, 'write' | 'isWriting'>,
     private readonly clock: Clock,
+    private readonly abilities: Abilities,
     private readonly dialect: Dialect,
     private readonly listener: SessionListener,
   ) {
@@ -49,10 +55,29 @@ export class Session {
     this.timing = new Timing(this.channel);
     this.pushes = new PushCounter(listener.onMissedPushes);
     this.beatAt = clock.now();
+    this.opener = new Opener(
+      abilities,
+      (exchange) => this.send(exchange),
+      () => this.takeOpen(),
+      {
+        ...listener,
+        onSecrets: (secrets) => {
+          dialect.secrets = secrets;
+          listener.onSecrets(secrets);
+        },
+      },
+    );
+  }
+
+  /** Finds out which board this is. The greeting has opened the session of one that is not locked. */
+  start(): void {
+    if (has(this.abilities, 'identity')) return this.reopen();
+    this.takeOpen();
+    this.listener.onIdentity(null);
   }
 
   get isRunning(): boolean {
-    return this.phase === 'open' || this.phase === 'reopening';
+    return this.phase === 'open' || this.phase === 'opening';
   }
 
   get isStopped(): boolean {
@@ -81,11 +106,17 @@ export class Session {
 
   /** When that may be sent. All but an off wait here rather than in the write queue, where nothing overtakes. */
   turnAt({ command }: Exchange, urgency: Urgency): number {
-    const isWaiting = this.phase !== 'open' || (this.transport.isWriting && urgency !== 'press');
-    return isWaiting && urgency !== 'off' ? Infinity : this.timing.turnAt(command, urgency, this.clock.now());
+    const { phase, opener } = this;
+    const isOff = urgency === 'off';
+    // What follows the opening may be obeyed however late, which does no harm to an off or a first mode.
+    const isEarly = phase === 'opening' && opener.isOpening && !this.hasOpened && command.verb === 'M';
+    const isAllowed = phase === 'open' || isEarly || (isOff && (phase !== 'opening' || opener.isOpening));
+    const isQueueing = this.transport.isWriting && urgency !== 'press' && !isOff;
+    return isAllowed && !isQueueing ? this.timing.turnAt(command, urgency, this.clock.now()) : Infinity;
   }
 
   send(exchange: Exchange): void {
+    if (this.isStopped) return;
     if (exchange.command.verb === 'B') this.beatAt = this.clock.now();
     this.creditOwed = Math.max(0, this.creditOwed - 1);
     this.channel.send({
@@ -113,7 +144,8 @@ export class Session {
 
   keepAlive(): void {
     const isDue = this.clock.now() >= this.timing.heartbeatAt() && !this.transport.isWriting;
-    if (isDue || this.needsReopening) this.send(this.heartbeat());
+    if (this.phase === 'opening' && this.opener.isIdle) this.opener.attempt();
+    else if (isDue) this.send(this.heartbeat());
   }
 
   /** Closes the board's session, and returns how long that may take to reach it. */
@@ -130,17 +162,11 @@ export class Session {
     if (this.dialect.hasSessions) this.channel.giveUp();
     // Time in the background is not silence.
     this.channel.lastHeardAt = this.clock.now();
-    this.phase = 'reopening';
-    this.keepAlive();
+    this.reopen();
   }
 
   stop(): void {
     this.phase = 'stopped';
-  }
-
-  /** One C at a time: a second, held up by the radio, would open the way for a late write behind it. */
-  private get needsReopening(): boolean {
-    return this.phase === 'reopening' && !this.channel.unanswered.some(({ command }) => command.verb === 'C');
   }
 
   /** A sketch without sessions would obey a late write, and only ending the link empties the phone's queue. */
@@ -152,9 +178,7 @@ export class Session {
   }
 
   private heartbeat(): Exchange {
-    return this.needsReopening
-      ? { command: { verb: 'C' }, onAnswer: (answer) => this.takeReopening(answer) }
-      : { command: { verb: 'B' }, onAnswer: (answer) => this.takeBeat(answer) };
+    return { command: { verb: 'B' }, onAnswer: (answer) => this.takeBeat(answer) };
   }
 
   private takeBeat(answer: Answer): void {
@@ -164,18 +188,23 @@ export class Session {
     this.heldError = null;
   }
 
-  private takeReopening({ kind }: Answer): void {
-    if (this.phase !== 'reopening' || kind === 'lost' || kind === 'closed') return;
+  private reopen(): void {
+    this.phase = 'opening';
+    this.keepAlive();
+  }
+
+  private takeOpen(): void {
+    this.hasOpened = true;
+    if (this.phase !== 'opening') return;
     this.phase = 'open';
     this.heldError = null;
     this.pushes.restart();
   }
 
   private takeClosed(hasRestarted: boolean): void {
-    if (hasRestarted && this.isRunning) return this.listener.onReset();
+    if (hasRestarted && this.isRunning && this.hasOpened) return this.listener.onReset();
     if (this.phase !== 'open') return;
-    this.phase = 'reopening';
-    this.keepAlive();
+    this.reopen();
     this.listener.onLapse();
   }
 

@@ -1,0 +1,31 @@
+import { newKey } from '../model/key';
+import { lockEdited } from '../reducers/events';
+import { selectPhase } from '../reducers/selectors';
+import type { Thunk } from './types';
+
+/** Carried out when the board can. A key is never replaced or dropped here, since the board may hold it. */
+export const wishLock =
+  (boardId: string, lockWish: 'lock' | 'unlock' | null): Thunk =>
+  (dispatch, getState) => {
+    const key = getState().boards[boardId]?.key ?? (lockWish === 'lock' ? newKey() : null);
+    dispatch(lockEdited({ boardId, key, lockWish }));
+  };
+
+export const enterKey =
+  (boardId: string, key: string): Thunk =>
+  (dispatch, getState, { board }) => {
+    dispatch(lockEdited({ boardId, key, lockWish: getState().boards[boardId]?.lockWish ?? null }));
+    board.connect(boardId);
+  };
+
+/** True once the connected board has said that it is unlocked. */
+export const unlockNow =
+  (boardId: string): Thunk<Promise<boolean>> =>
+  async (dispatch, getState, { board }) => {
+    const isUnlocked = () => !getState().boards[boardId]?.abilities?.isLocked;
+    if (selectPhase(getState(), boardId).name !== 'connected') return false;
+    dispatch(wishLock(boardId, isUnlocked() ? null : 'unlock'));
+    await board.waitFor(isUnlocked);
+    dispatch(wishLock(boardId, null));
+    return isUnlocked();
+  };
