@@ -52,7 +52,11 @@ export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFoun
     title: 'Too many scans',
     advice: 'Android allows five scans in 30 seconds. Wait half a minute, then retry.',
   },
-  locked: { title: 'This board is locked', advice: 'Enter its key, or clear the board by hand.' },
+  locked: {
+    title: 'This board is locked',
+    advice:
+      'Type its key, which Edit board shows on a phone that has it. Or clear the board: unplug the module, join pin 0 to pin 1 with a jumper, and press reset.',
+  },
   scanFailed: { title: 'The scan failed', advice: 'Switch Bluetooth off and on, then retry.' },
   notInRange: {
     title: 'Board not in range',
@@ -63,7 +67,7 @@ export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFoun
   mustChoose: {
     title: 'Choose the module again',
     advice:
-      'A browser forgets it at a reload. Pick it in the browser’s list, which Reconnect opens. Its outputs are then read, not restored.',
+      'A browser forgets it at a reload. Pick it in the browser’s list, which Reconnect opens. Only the same board’s outputs are restored.',
   },
   anotherBoards: {
     title: 'That is another board’s module',
@@ -95,6 +99,8 @@ export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFoun
   },
   linkLost: { title: 'Connection lost', advice: 'Check that the board has power and is nearby.' },
 };
+
+export const LOCK_PURPOSE = 'A locked board obeys only this phone, and phones that you give its key.';
 
 const noSketch = (advice: string): Explanation => ({ title: 'Sketch not detected', advice });
 

@@ -1,7 +1,8 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
+import { keyIn } from './key';
 import { PULSE_MS } from './pins';
-import { BEHAVIOURS, BOARD_TYPES, DISPLAY_TYPES, PIN_MODES } from './types';
+import { BEHAVIOURS, BOARD_TYPES, DISPLAY_TYPES, PIN_MODES, START_UPS } from './types';
 
 export const LIMITS = {
   name: 40,
@@ -94,6 +95,17 @@ export const nameForm = z.object({ name: text('name', LIMITS.name) });
 
 export const boardForm = nameForm.extend({ boardType: z.enum(BOARD_TYPES), autoConnect: z.boolean() });
 
+export const keyForm = z.object({
+  key: z.string().transform((typed, context) => {
+    const key = keyIn(typed);
+    if (key) return key;
+    context.addIssue(
+      typed.trim() ? 'There is a typing slip. Compare each group with the key.' : 'Enter the key.',
+    );
+    return z.NEVER;
+  }),
+});
+
 export const pinForm = z.object({
   label: text('label', LIMITS.label),
   mode: z.enum(PIN_MODES),
@@ -102,6 +114,7 @@ export const pinForm = z.object({
   failSafe: z.boolean(),
   behaviour: z.enum(BEHAVIOURS),
   pulseMs: pulseLength,
+  startUp: z.enum(START_UPS),
   activeWord: optionalText('word', LIMITS.word),
   idleWord: optionalText('word', LIMITS.word),
   displayType: z.enum(DISPLAY_TYPES).nullable(),

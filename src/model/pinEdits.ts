@@ -10,6 +10,7 @@ export const typedPinOf = (pin: PinConfig): TypedPin => ({
   failSafe: pin.failSafe,
   behaviour: pin.behaviour,
   pulseMs: String(pin.pulseMs / 1000),
+  startUp: pin.startUp,
   activeWord: pin.activeWord,
   idleWord: pin.idleWord,
   displayType: pin.displayType,

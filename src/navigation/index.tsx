@@ -2,13 +2,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BoardList } from '../components/BoardList';
 import { HeaderAction } from '../components/Common/HeaderAction';
-import { SketchGuide } from '../components/SketchGuide';
+import { ClearingGuide, SketchGuide } from '../components/SketchGuide';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
 import { AddBoardScreen } from '../screens/AddBoardScreen';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { EditBoardScreen } from '../screens/EditBoardScreen';
+import { EnterKeyScreen } from '../screens/EnterKeyScreen';
 import { PinSettingsScreen } from '../screens/PinSettingsScreen';
 import { RenameBoardScreen } from '../screens/RenameBoardScreen';
 import { ScanScreen } from '../screens/ScanScreen';
@@ -57,10 +58,12 @@ export function Navigation() {
         <Stack.Screen name="AddBoard" component={AddBoardScreen} options={{ title: 'Scan & Add' }} />
         <Stack.Screen name="EditBoard" component={EditBoardScreen} options={{ title: 'Edit board' }} />
         <Stack.Screen name="RenameBoard" component={RenameBoardScreen} options={{ title: 'Rename board' }} />
+        <Stack.Screen name="EnterKey" component={EnterKeyScreen} options={{ title: 'Type the key' }} />
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
         <Stack.Screen name="PinSettings" component={PinSettingsScreen} options={{ title: 'Pin Settings' }} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="SketchHelp" component={SketchGuide} options={{ title: 'Sketch Help' }} />
+        <Stack.Screen name="ClearBoard" component={ClearingGuide} options={{ title: 'Sketch Help' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,10 +9,12 @@ export type Routes = {
   AddBoard: { module: ModuleChoice };
   EditBoard: { boardId: string; boardType?: BoardType; module?: ModuleChoice };
   RenameBoard: { boardId: string };
+  EnterKey: { boardId: string };
   Dashboard: { boardId: string };
   PinSettings: { boardId: string; pinKey: string };
   Diagnostics: { boardId: string };
   SketchHelp: undefined;
+  ClearBoard: undefined;
   Settings: undefined;
 };
 

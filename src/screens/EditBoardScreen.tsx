@@ -1,5 +1,6 @@
 import { BoardForm } from '../components/BoardForm';
 import { typeChangeWarning } from '../components/BoardForm/typeChangeWarning';
+import { LockControls } from '../components/BoardLock/LockControls';
 import { ActionRow } from '../components/Common/ActionRow';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
@@ -21,6 +22,7 @@ export function EditBoardScreen({ navigation, route }: ScreenProps<'EditBoard'>)
       initial={{ ...board, boardType: boardType ?? board.boardType }}
       module={module ?? board}
       hasOtherChanges={module !== undefined && module.deviceId !== board.deviceId}
+      lock={<LockControls board={board} />}
       onSave={(edits, commit) => commit(() => save(edits), typeChangeWarning(pins, { ...board, ...edits }))}
     >
       <ActionRow

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { selectLockWarning, unlockBeforeDeleting } from '../components/BoardLock/deletion';
 import { ActionRow } from '../components/Common/ActionRow';
 import { Confirm, type Question } from '../components/Common/Prompt';
 import { Section } from '../components/Common/Section';
@@ -14,13 +15,16 @@ import { LIMITS, pollForm } from '../model/fields';
 import type { AppSettings } from '../model/types';
 import type { ScreenProps } from '../navigation/routes';
 import { noticeRaised } from '../reducers/notice';
+import { selectBoards } from '../reducers/selectors';
 import { settingsChanged } from '../reducers/settings';
 import { deleteAllData } from '../store/boardActions';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const dispatch = useAppDispatch();
   const { autoConnect, restoreOnConnect, pollMs } = useAppSelector((state) => state.settings);
-  const [question, setQuestion] = useState<Question | null>(null);
+  const boards = useAppSelector(selectBoards);
+  const lockWarning = useAppSelector((state) => selectLockWarning(state, boards));
+  const [isDeleting, setIsDeleting] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(pollForm),
     values: { pollMs: String(pollMs) },
@@ -30,17 +34,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     change(edits);
     navigation.goBack();
   };
-  const askToDelete = () =>
-    setQuestion({
-      title: 'Delete all data?',
-      text: 'Every board, with its pins and last values, and these settings. This cannot be undone.',
-      verb: 'Delete',
-      onConfirm: () => {
-        dispatch(deleteAllData());
-        dispatch(noticeRaised({ text: 'All data deleted.', tone: 'success' }));
-        navigation.goBack();
-      },
-    });
+  const question: Question = {
+    title: 'Delete all data?',
+    text: `Every board, with its pins and last values, and these settings. This cannot be undone.${lockWarning}`,
+    verb: 'Delete',
+    onConfirm: async () => {
+      if (!(await dispatch(unlockBeforeDeleting(boards)))) return;
+      dispatch(deleteAllData());
+      dispatch(noticeRaised({ text: 'All data deleted.', tone: 'success' }));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  };
 
   return (
     <FormPage
@@ -78,12 +82,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </Section>
       <Section title="Your data">
         <Words kind="note">Boards and settings stay on this device. The app collects nothing.</Words>
-        <ActionRow icon="trash-can-outline" label="Delete all data" destroys onPress={askToDelete} />
+        <ActionRow
+          icon="trash-can-outline"
+          label="Delete all data"
+          destroys
+          onPress={() => setIsDeleting(true)}
+        />
       </Section>
       <Section title="About">
         <Words>{`Arduino Pin Control ${APP_VERSION}`}</Words>
       </Section>
-      <Confirm question={question} onClose={() => setQuestion(null)} />
+      <Confirm question={isDeleting ? question : null} onClose={() => setIsDeleting(false)} />
     </FormPage>
   );
 }

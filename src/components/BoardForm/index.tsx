@@ -18,6 +18,8 @@ interface Props {
   module: ModuleChoice;
   hasOtherChanges?: boolean;
   onSave(edits: BoardEdits, commit: Commit): void;
+  /** The body of the Lock section. */
+  lock: ReactNode;
   children?: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function BoardForm({
   module,
   hasOtherChanges = false,
   onSave,
+  lock,
   children,
 }: Props) {
   const { control, handleSubmit, formState } = useForm({
@@ -78,6 +81,7 @@ export function BoardForm({
         />
         {children}
       </Section>
+      <Section title="Lock">{lock}</Section>
     </FormPage>
   );
 }

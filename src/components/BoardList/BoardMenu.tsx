@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { BoardProfile } from '../../model/types';
 import { deleteBoard } from '../../store/boardActions';
+import { selectLockWarning, unlockBeforeDeleting } from '../BoardLock/deletion';
 import { ActionRow } from '../Common/ActionRow';
 import { Confirm, Prompt } from '../Common/Prompt';
 
@@ -10,13 +11,16 @@ export function BoardMenu({ board, onClose }: { board: BoardProfile; onClose(): 
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isDeleting, setIsDeleting] = useState(false);
+  const lockWarning = useAppSelector((state) => selectLockWarning(state, [board]));
 
   if (isDeleting) {
     const question = {
       title: `Delete ${board.name}?`,
-      text: 'Its pins, labels and last values are deleted too. This cannot be undone.',
+      text: `Its pins, labels and last values are deleted too. This cannot be undone.${lockWarning}`,
       verb: 'Delete',
-      onConfirm: () => dispatch(deleteBoard(board.id)),
+      onConfirm: async () => {
+        if (await dispatch(unlockBeforeDeleting([board]))) dispatch(deleteBoard(board.id));
+      },
     };
     return <Confirm question={question} onClose={onClose} />;
   }

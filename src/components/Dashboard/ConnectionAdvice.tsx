@@ -5,6 +5,7 @@ import { BOARDS, boardTypeNamed } from '../../model/boards';
 import type { BoardProfile } from '../../model/types';
 import { selectPhase } from '../../reducers/selectors';
 import { disconnect, resumeOutputs } from '../../store/controlActions';
+import { LockQuestion } from '../BoardLock/LockQuestion';
 import type { Action } from '../Common/Actions';
 import { DockedCallout } from '../Common/Callout';
 import { OPEN_LOCATION_SETTINGS, OPEN_SETTINGS } from '../Common/settingsActions';
@@ -28,6 +29,8 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
       />
     );
   }
+
+  if (phase.name === 'connected') return <LockQuestion board={board} />;
 
   const stop: Action = {
     label: phase.name === 'waiting' ? 'Stop trying' : 'Disconnect',
@@ -65,6 +68,10 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     mustChoose: [],
     notPaired: [],
     anotherBoards: [edit],
+    locked: [
+      { label: 'Clear the board', onPress: () => navigation.navigate('ClearBoard') },
+      { label: 'Type the key', onPress: () => navigation.navigate('EnterKey', { boardId: board.id }) },
+    ],
     linkLost: phase.name === 'waiting' ? [stop, traffic] : [traffic],
   };
   return (

@@ -12,6 +12,8 @@ interface Props<Typed extends FieldValues, Parsed> {
   label: string;
   hint: string;
   inputMode?: InputModeOptions;
+  /** Typed in capitals, and mended in place: a tap must not select it all. */
+  isCode?: boolean;
 }
 
 export function TextField<Typed extends FieldValues, Parsed>({
@@ -20,6 +22,7 @@ export function TextField<Typed extends FieldValues, Parsed>({
   label,
   hint,
   inputMode,
+  isCode,
 }: Props<Typed, Parsed>) {
   const {
     field: { ref, value, onChange, onBlur },
@@ -38,7 +41,9 @@ export function TextField<Typed extends FieldValues, Parsed>({
         error={Boolean(error)}
         inputMode={inputMode}
         autoCorrect={false}
-        selectTextOnFocus
+        autoCapitalize={isCode ? 'characters' : undefined}
+        autoComplete={isCode ? 'off' : undefined}
+        selectTextOnFocus={!isCode}
         style={styles.input}
       />
       {error ? (

@@ -24,6 +24,7 @@ import { CountReset } from './CountReset';
 import { OtherPins } from './OtherPins';
 import { PinSwitches } from './PinSwitches';
 import { saveWarning } from './saveWarning';
+import { StartUpFields } from './StartUpFields';
 import { WordFields } from './WordFields';
 
 const validate = zodResolver(pinForm);
@@ -88,6 +89,7 @@ export function PinForm({ pin }: { pin: PinConfig }) {
         <>
           {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
           <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />
+          {(mode === 'OUTPUT' || mode === 'PWM') && <StartUpFields control={control} pin={pin} />}
           {mode === 'INPUT' && <WordFields control={control} />}
           {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
           {mode === 'ANALOG' && <AnalogFields control={control} />}

@@ -4,7 +4,7 @@ import { FoldedTopic } from './FoldedTopic';
 import { Points } from './Points';
 import { SketchLocation } from './SketchLocation';
 import { TakeSketch } from './TakeSketch';
-import { ADVICE, NEEDS, OTHER_MODULES, STEPS, type Topic } from './topics';
+import { ADVICE, CLEARING, NEEDS, OTHER_MODULES, STEPS, type Topic } from './topics';
 import { WiringDrawing } from './WiringDrawing';
 
 const sectionOf = (topic: Topic) => (
@@ -12,6 +12,9 @@ const sectionOf = (topic: Topic) => (
     <Points topic={topic} />
   </Section>
 );
+
+/** The one topic that a locked-out owner needs, with nothing to scroll past. */
+export const ClearingGuide = () => <Page>{sectionOf(CLEARING)}</Page>;
 
 export function SketchGuide() {
   return (

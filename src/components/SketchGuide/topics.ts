@@ -68,6 +68,17 @@ export const OTHER_MODULES: Topic[] = [
   },
 ];
 
+export const CLEARING: Topic = {
+  title: 'Clear a board',
+  isOrdered: true,
+  points: [
+    'Unplug the module from pins 0 and 1. Disconnect any load that must not start: clearing erases the key and what the pins do at start-up.',
+    'Join pin 0 to pin 1 with a jumper wire.',
+    'Press the board’s reset button, and wait ten seconds.',
+    'Remove the jumper, plug the module in again, and connect.',
+  ],
+};
+
 export const ADVICE: Topic[] = [
   {
     title: 'If nothing connects',
@@ -80,11 +91,13 @@ export const ADVICE: Topic[] = [
     ],
   },
   {
-    title: 'Who else can connect',
+    title: 'The lock',
     points: [
-      'As these modules ship, anyone in range can connect to one and switch its pins.',
-      'A genuine HM-10 can demand a PIN. With no phone connected, send it AT+PASS followed by six digits, then AT+TYPE2, from a serial terminal with no line ending.',
-      'That is reported to lock up some clones. Without a PIN, wire nothing that would be dangerous in a stranger’s hands.',
+      'A locked board obeys only phones that have its key. Edit board shows the key, and can unlock.',
+      'For a class set, set ALLOW_LOCK to 0 at the top of the sketch. Nobody can then lock that board.',
+      'A stranger can still occupy the module, or send it AT commands.',
+      'The lock does not stop someone who listens to the radio while the key is set, or who listens and then injects commands in the same session.',
     ],
   },
+  CLEARING,
 ];
