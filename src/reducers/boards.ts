@@ -25,7 +25,7 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
     })
     .addCase(lockEdited, (state, { payload: { boardId, ...lock } }) => {
       const profile = state[boardId];
-      if (profile) Object.assign(profile, lock);
+      if (profile) state[boardId] = { ...profile, ...lock };
     })
     .addCase(boardIdentified, (state, { payload: { boardId, identity } }) => {
       const profile = state[boardId];
