@@ -30,7 +30,7 @@ class Journal {
   uint8_t nextNumber = 0;
   uint8_t step = IDLE;
 
-  uint8_t *slotOf(uint8_t number) const;
+  uint16_t slotOf(uint8_t number) const;
   uint8_t byteAt(uint8_t offset) const;
-  bool isWhole(const uint8_t *slot) const;
+  bool isWhole(uint16_t slot) const;
 };
