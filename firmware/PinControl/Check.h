@@ -7,8 +7,13 @@ constexpr char NO_TAG = 0;
 constexpr uint8_t CHECK_LENGTH = 5;
 
 namespace check {
+// Where the CRC starts, except in a locked board's session.
+constexpr uint16_t PLAIN = 0xFFFF;
+
+// The digit for the low four bits.
+char hexDigit(uint8_t value);
 // True if the text has the shape of a command's check line.
 bool isCheckLine(const char *text, uint8_t length);
 // Fills CHECK_LENGTH characters.
-void compose(char *into, char tag, const char *line, uint8_t length);
+void compose(char *into, char tag, const char *line, uint8_t length, uint16_t start);
 }

@@ -1,11 +1,13 @@
 #include "Commands.h"
 
+#include "Lock.h"
 #include "Noise.h"
 #include "Outbox.h"
 #include "Parser.h"
 #include "Pins.h"
 #include "Records.h"
 #include "Session.h"
+#include "StartUp.h"
 
 namespace commands {
 namespace {
@@ -55,17 +57,58 @@ void turnOff(const Command &command) {
   else pins::turnOff(command.pin);
 }
 
+void startOver(char tag) {
+  // Whoever starts over has not asked for what the last session left running.
+  if (session::isOpen()) pins::tripFailSafes();
+  startUp::follow(false);
+  lock::endSession();
+  outbox::add(tag, Reply::Abilities, 0, session::isFresh());
+  if (!lock::isLocked()) session::open(tag);
+}
+
+void identify(char tag, const Command &command) {
+  if (lock::isLocked()) {
+    lock::endSession();
+    lock::makeChallenge();
+  } else {
+    lock::offerId(command.bytes);
+    startUp::follow(true);
+  }
+  outbox::add(tag, Reply::Identity, 0, lock::isLocked());
+}
+
+void prove(char tag, const Command &command) {
+  if (!lock::acceptsProof(command.bytes)) return outbox::add(tag, Reply::Closed, 0, session::isFresh());
+  session::open(tag);
+  startUp::follow(true);
+  outbox::add(tag, Reply::Done);
+}
+
+Refusal changeKey(char tag, const Command &command) {
+  if (command.hasBytes && !lock::isAllowed()) return Refusal::LockForbidden;
+  if (command.hasBytes && !lock::hasId()) return Refusal::NoIdentity;
+  // Queued first, to carry the check of the session that asked.
+  outbox::add(tag, Reply::Saved);
+  session::close();
+  lock::setKey(command.hasBytes ? command.bytes : nullptr);
+  return Refusal::None;
+}
+
 Refusal run(char tag, const Command &command) {
   switch (command.verb) {
     case 'H':
       outbox::add(tag, Reply::Hello);
       return Refusal::None;
     case 'V':
-      // Whoever starts over has not asked for what the last session left running.
-      if (session::isOpen()) pins::tripFailSafes();
-      outbox::add(tag, Reply::Abilities, 0, session::isFresh());
-      session::open(tag);
+      startOver(tag);
       return Refusal::None;
+    case 'I':
+      identify(tag, command);
+      return Refusal::None;
+    case 'F':
+      prove(tag, command);
+      return Refusal::None;
+    case 'L': return changeKey(tag, command);
     case 'C':
       session::open(tag);
       outbox::add(tag, Reply::Done);
@@ -118,6 +161,25 @@ bool admit(char tag, char verb) {
   outbox::add(tag, Reply::Closed, 0, session::isFresh());
   return false;
 }
+
+bool admitWhileLocked(const Line &line, char verb) {
+  if (line.tag == NO_TAG) {
+    if (verb != 'H' && !session::isOpen()) outbox::add(NO_TAG, Reply::Error, 0, uint8_t(Refusal::Locked));
+    return verb == 'H';
+  }
+  requiresChecks = true;
+  const bool isGreeting = verb == 'V' || verb == 'I' || verb == 'F';
+  if (isGreeting && line.isPlain) return true;
+  if (!session::isOpen()) {
+    outbox::add(line.tag, Reply::Closed, 0, session::isFresh());
+  } else if (isGreeting || !line.isKeyed) {
+    lock::noteFailedCheck();
+  } else if (admit(line.tag, verb)) {
+    lock::noteGoodCommand();
+    return true;
+  }
+  return false;
+}
 }
 
 void handle(const Line &line) {
@@ -128,9 +190,12 @@ void handle(const Line &line) {
   } else if (line.tag != NO_TAG || !noise::mayAnswer()) {
     // A good check on something that is no command marks the board's own reply, come back.
     // It says nothing of the app, so it must not hold off the fail-safe.
+    if (line.tag != NO_TAG && !line.isKeyed) lock::noteFailedCheck();
     return;
   }
-  if (!admit(line.tag, refusal == Refusal::None ? command.verb : 0)) return;
+  const char verb = refusal == Refusal::None ? command.verb : 0;
+  const bool isGuarded = lock::isLocked() && isCommand(refusal);
+  if (!(isGuarded ? admitWhileLocked(line, verb) : admit(line.tag, verb))) return;
   if (refusal == Refusal::None) refusal = run(line.tag, command);
   if (refusal != Refusal::None) outbox::add(line.tag, Reply::Error, 0, uint8_t(refusal));
 }

@@ -1,5 +1,6 @@
 #include "LineReader.h"
 
+#include "Lock.h"
 #include "Radio.h"
 
 namespace lineReader {
@@ -38,7 +39,16 @@ void append(char byte) {
   }
   // A NUL would hide the rest of the line from the parser.
   text[length++] = byte ? byte : '?';
-  if (endsWithModuleNotice()) clearLine();
+  if (!endsWithModuleNotice()) return;
+  clearLine();
+  // Whoever is there now has not answered a challenge.
+  lock::endSession();
+}
+
+bool passesCheck(uint16_t start) {
+  char expected[CHECK_LENGTH];
+  check::compose(expected, heldCheck[0], text, length, start);
+  return !isTooLong && !memcmp(expected, heldCheck, CHECK_LENGTH);
 }
 
 bool finishLine(Line &line) {
@@ -47,14 +57,13 @@ bool finishLine(Line &line) {
     memcpy(heldCheck, text, CHECK_LENGTH);
     return false;
   }
-  line = {text, heldCheck[0], isTooLong};
+  line = {text, heldCheck[0], isTooLong, false, false};
   if (line.tag == NO_TAG) return !isModuleChatter();
 
-  char expected[CHECK_LENGTH];
-  check::compose(expected, line.tag, text, length);
-  const bool isIntact = !isTooLong && !memcmp(expected, heldCheck, CHECK_LENGTH);
+  line.isPlain = passesCheck(check::PLAIN);
+  line.isKeyed = lock::isInSession() && passesCheck(lock::checkStartToBoard());
   heldCheck[0] = NO_TAG;
-  return isIntact;
+  return line.isPlain || lock::isLocked();
 }
 }
 

@@ -2,6 +2,7 @@
 
 #include "Board.h"
 #include "Inputs.h"
+#include "Lock.h"
 #include "Radio.h"
 #include "Session.h"
 
@@ -32,13 +33,23 @@ void send(const Message &message) {
   radio::write(frame, composeFrame(frame, message));
 }
 
+bool awaitsMemory(Reply reply) { return (reply == Reply::Identity || reply == Reply::Saved) && lock::isSaving(); }
+
+// What the owner asked about a pin is not told to whoever has come since.
+bool isOrphan(const Message &message) {
+  const Reply reply = message.reply;
+  const bool tellsNothing = reply == Reply::Done || reply == Reply::Saved || reply == Reply::Closed;
+  return message.isKeyed && !tellsNothing && !lock::isInSession();
+}
+
 // Busy pins leave credit over, so that a button's first edge need not wait for the next command.
 uint8_t creditsNeeded(uint8_t pin, bool chattering) { return chattering ? 3 : inputs::isQuiet(pin) ? 1 : 2; }
 
 bool push(bool chattering) {
   const uint8_t pin = inputs::nextWithNews(chattering);
   if (pin == NO_PIN || session::pushCredits() < creditsNeeded(pin, chattering)) return false;
-  send({session::pushTag(), Reply::DigitalInput, pin, 0});
+  const bool isKeyed = lock::isInSession();
+  send({session::pushTag(), isKeyed ? Reply::MaskedInput : Reply::DigitalInput, isKeyed, pin, 0});
   session::countPush();
   pushDebtMs += PUSH_COST_MS;
   if (chattering) chatterDebtMs = CHATTER_GAP_MS;
@@ -49,7 +60,8 @@ bool push(bool chattering) {
 // When full, the reply is dropped. Pausing the input instead would overflow the UART's buffer,
 // and a byte lost there can turn one pin's name into another's.
 void add(char tag, Reply reply, uint8_t pin, uint8_t value) {
-  if (count < QUEUE_SIZE) queue[(first + count++) % QUEUE_SIZE] = {tag, reply, pin, value};
+  const bool isKeyed = tag != NO_TAG && lock::isInSession();
+  if (count < QUEUE_SIZE) queue[(first + count++) % QUEUE_SIZE] = {tag, reply, isKeyed, pin, value};
 }
 
 void sendNext() {
@@ -58,7 +70,8 @@ void sendNext() {
   const bool mayPush = session::pushCredits() > 0 && pushDebtMs <= PUSH_BURST_MS;
   if (mayPush && push(false)) return;
   if (count > 0) {
-    send(queue[first]);
+    if (awaitsMemory(queue[first].reply)) return;
+    if (!isOrphan(queue[first])) send(queue[first]);
     first = (first + 1) % QUEUE_SIZE;
     count--;
   } else if (mayPush && pushDebtMs == 0 && chatterDebtMs == 0) {

@@ -1,5 +1,6 @@
 // Reads a command out of a line. Letter case and spaces around fields do not matter.
 #pragma once
+#include "Lock.h"
 #include "Refusal.h"
 
 struct Command {
@@ -10,6 +11,9 @@ struct Command {
   // The mode letter of M, the value of W, the options of O, the length of P or the epoch of G.
   uint16_t argument;
   uint8_t serial;
+  // The id of I, the proof of F or the key of L.
+  bool hasBytes;
+  uint8_t bytes[lock::KEY_BYTES];
 };
 
 // Verbs beyond H, M, W and R exist only behind a check line.

@@ -6,6 +6,8 @@
 #define MODULE SERIAL_MODULE
 // A serial module's speed: 9600 for most, 57600 for BLE Mini, 115200 for some clones.
 #define BAUD_RATE 9600
+// 0 keeps every phone from locking this board, as for a class set.
+#define ALLOW_LOCK 1
 // -----------------------------------------------------------------------------
 
 #define SERIAL_MODULE 1
@@ -26,6 +28,7 @@
 #include "Inputs.h"
 #include "Jumper.h"
 #include "LineReader.h"
+#include "Lock.h"
 #include "Memory.h"
 #include "Outbox.h"
 #include "Pins.h"
@@ -33,6 +36,8 @@
 #include "Session.h"
 #include "StartUp.h"
 #include "Uptime.h"
+
+bool lock::isAllowed() { return ALLOW_LOCK; }
 
 void setup() {
   const bool clears = jumper::isFitted();

@@ -15,6 +15,9 @@ PGM_P describe(Refusal refusal) {
     case Refusal::OutOfRange: return PSTR("value out of range");
     case Refusal::OptionNotInMode: return PSTR("mode lacks that option");
     case Refusal::Unchecked: return PSTR("checks are on until reset");
+    case Refusal::Locked: return PSTR("board is locked");
+    case Refusal::LockForbidden: return PSTR("locking is forbidden");
+    case Refusal::NoIdentity: return PSTR("set an identity first");
     default: return PSTR("malformed line");
   }
 }

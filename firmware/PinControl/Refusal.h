@@ -18,6 +18,9 @@ enum class Refusal : uint8_t {
   OutOfRange,
   OptionNotInMode,
   Unchecked,
+  Locked,
+  LockForbidden,
+  NoIdentity,
 };
 
 // The text for the E line, in flash.

@@ -3,6 +3,8 @@
 #include "Board.h"
 #include "Check.h"
 #include "Inputs.h"
+#include "Lock.h"
+#include "Memory.h"
 #include "Pins.h"
 #include "Radio.h"
 #include "Records.h"
@@ -17,8 +19,11 @@ constexpr uint8_t FLAG_SERVO_FAIL_SAFE = 4;
 constexpr uint8_t FLAG_PULSE = 8;
 constexpr uint8_t FLAG_ALL_OFF = 16;
 constexpr uint8_t FLAG_COUNTS = 32;
-constexpr uint8_t ABILITY_FLAGS =
-    FLAG_SERVO_FAIL_SAFE | FLAG_PULSE | FLAG_ALL_OFF | FLAG_COUNTS | (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
+constexpr uint8_t FLAG_IDENTITY = 64;
+constexpr uint8_t FLAG_LOCKABLE = 128;
+constexpr uint16_t FLAG_LOCKED = 256;
+constexpr uint8_t ABILITY_FLAGS = FLAG_SERVO_FAIL_SAFE | FLAG_PULSE | FLAG_ALL_OFF | FLAG_COUNTS | FLAG_IDENTITY |
+                                  (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
 
 struct Writer {
   char *end;
@@ -34,6 +39,14 @@ struct Writer {
   }
 
   Writer &field(uint32_t value) { return text(PSTR(",")).number(value); }
+
+  void hexField(const uint8_t *bytes, uint8_t count) {
+    *end++ = ',';
+    for (uint8_t i = 0; i < count; i++) {
+      *end++ = check::hexDigit(bytes[i] >> 4);
+      *end++ = check::hexDigit(bytes[i]);
+    }
+  }
 };
 
 uint16_t sampleAnalog(uint8_t channel) {
@@ -43,7 +56,8 @@ uint16_t sampleAnalog(uint8_t channel) {
 }
 
 void writeAbilities(Writer &out, bool isFresh) {
-  out.text(PSTR("V," BOARD_NAME)).field(ABILITY_FLAGS | (isFresh ? FLAG_FRESH : 0));
+  const uint16_t lockFlags = (lock::isAllowed() ? FLAG_LOCKABLE : 0) | (lock::isLocked() ? FLAG_LOCKED : 0);
+  out.text(PSTR("V," BOARD_NAME)).field(ABILITY_FLAGS | lockFlags | (isFresh ? FLAG_FRESH : 0));
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
     if (radio::owns(pin)) out.text(PSTR(",D")).number(pin);
   }
@@ -65,11 +79,24 @@ void writePulse(Writer &out, uint8_t pin, uint8_t serial) {
   out.text(PSTR("T,D")).number(pin).field(serial).field(isLatest ? pins::pulseMsLeft(pin) : 0);
 }
 
+void writeIdentity(Writer &out, bool hasChallenge) {
+  uint8_t id[lock::ID_BYTES];
+  memory::readId(id);
+  out.text(PSTR("S")).hexField(id, sizeof id);
+  if (hasChallenge) out.hexField(lock::challenge(), lock::CHALLENGE_BYTES);
+}
+
+void writeMaskedInput(Writer &out, uint8_t pin, uint8_t pushNumber) {
+  const uint8_t masked = (2 * pin + inputs::takeLevel(pin)) ^ lock::padFor(pushNumber);
+  out.text(PSTR("X")).hexField(&masked, 1);
+}
+
 void writeLine(Writer &out, const Message &message) {
   const uint8_t pin = message.pin;
   switch (message.reply) {
     case Reply::Hello: out.text(PSTR("OK," BOARD_NAME)); break;
     case Reply::Abilities: writeAbilities(out, message.value); break;
+    case Reply::Saved:
     case Reply::Done:
       out.text(PSTR("K"));
       if (message.value) out.field(message.value);
@@ -85,6 +112,8 @@ void writeLine(Writer &out, const Message &message) {
     case Reply::Undriven: out.text(PSTR("U,D")).number(pin); break;
     case Reply::Pulse: writePulse(out, pin, message.value); break;
     case Reply::Epoch: out.text(PSTR("J")).field(session::epoch()); break;
+    case Reply::MaskedInput: writeMaskedInput(out, pin, message.tag - '0'); break;
+    case Reply::Identity: writeIdentity(out, message.value); break;
   }
 }
 }
@@ -94,7 +123,8 @@ uint8_t composeFrame(char *frame, const Message &message) {
   Writer out = {line};
   writeLine(out, message);
   if (message.tag != NO_TAG) {
-    check::compose(frame, message.tag, line, out.end - line);
+    const bool isKeyed = message.isKeyed && message.reply != Reply::Closed;
+    check::compose(frame, message.tag, line, out.end - line, isKeyed ? lock::checkStartFromBoard() : check::PLAIN);
     frame[CHECK_LENGTH] = '\n';
   }
   *out.end++ = '\n';

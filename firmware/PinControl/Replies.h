@@ -18,12 +18,18 @@ enum class Reply : uint8_t {
   Undriven,
   Pulse,
   Epoch,
+  MaskedInput,
+  // These two wait for the EEPROM.
+  Identity,
+  Saved,
 };
 
 struct Message {
   char tag;
   Reply reply;
-  uint8_t pin;
+  // True if it belongs to a locked board's session.
+  bool isKeyed : 1;
+  uint8_t pin : 7;
   uint8_t value;
 };
 

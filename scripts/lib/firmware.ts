@@ -39,6 +39,7 @@ export const TARGETS = {
 export const TEST_TARGETS = {
   'uno-57600': { board: 'uno', settings: { BAUD_RATE: '57600' } },
   'uno-115200': { board: 'uno', settings: { BAUD_RATE: '115200' } },
+  'uno-lockless': { board: 'uno', settings: { ALLOW_LOCK: '0' } },
   'mega-spi': { board: TARGETS.mega.board, settings: SPI },
   'uno-1.0.0': { board: 'uno', commit: '73d445b' },
 } satisfies Record<string, Target>;

@@ -9,9 +9,12 @@ const QUIET_MS = 8;
 
 function terminalOn(clock, send, read) {
   const frames = new FrameReader();
+  const secrets = { current: null };
   let tagCount = 0;
   const terminal = {
     clock,
+    /** Set `secrets.current` to speak as the holder of a locked board's session. */
+    secrets,
     /** Types the text, and resolves to the lines that come back. */
     async type(text) {
       let output = await send(text);
@@ -23,12 +26,12 @@ function terminalOn(clock, send, read) {
     },
     frame(line) {
       const tag = COMMAND_TAGS[tagCount++ % COMMAND_TAGS.length];
-      return `${checkLineFor(tag, line)}\n${line}\n`;
+      return `${checkLineFor(tag, line, secrets.current?.toBoard)}\n${line}\n`;
     },
     /** Checked replies come as `tag:line`. */
     async typeChecked(text) {
       return (await terminal.type(text))
-        .map((line) => frames.read(line))
+        .map((line) => frames.read(line, secrets.current?.fromBoard))
         .filter(Boolean)
         .map(({ tag, line }) => (tag ? `${tag}:${line}` : line));
     },
@@ -67,6 +70,13 @@ export async function sketchTerminal(build = 'uno') {
     level: (pinKey) => ({ high: 1, low: 0 })[chip.drive(pinKey)] ?? null,
     apply: (pinKey, value) => chip.apply(pinKey, value),
     reset: () => chip.reset(),
+    async clear() {
+      chip.isJumpered = true;
+      chip.reset();
+      await clock.run(500);
+      chip.isJumpered = false;
+      chip.reset();
+    },
   };
 }
 
@@ -89,6 +99,7 @@ export async function fakeTerminal({ isBasic = false } = {}) {
     level: (pinKey) => board.pins.get(pinKey).driven,
     apply: (pinKey, value) => board.apply(pinKey, value),
     reset: () => board.reset(),
+    clear: async () => board.clear(),
   };
 }
 
