@@ -170,6 +170,48 @@ describe.each([
     await look('no-sketch', 'Sketch not detected');
   });
 
+  test('the lock is whole and accessible', async () => {
+    const { page, press, look, see } = await open({
+      saved: savedEntries([{ ...BOARDS[0], lockWish: 'ask' }]),
+    });
+    const show = (text) => page.getByText(text, { exact: true }).scrollIntoViewIfNeeded();
+    await press(/^Greenhouse/);
+    await look('lock-question', 'Lock this board?');
+    await press('Lock');
+    await press('Settings for Porch lamp, D7');
+    await show('Last value');
+    await look('start-up', 'When the board starts');
+    await press('Back');
+    await press('Back');
+    await press(`Options for ${LONGEST_NAME}`);
+    await press('Edit');
+    await show('Unlock');
+    await look('lock-key', /^Locked$/);
+    await press('Back');
+    await press(/^Greenhouse/);
+    await press('Disconnect');
+    await press('Back');
+    await press(`Options for ${LONGEST_NAME}`);
+    await press('Delete');
+    await look('lock-delete', 'left locked');
+    await press('Delete');
+    await press('Add board');
+    await press(/^Simulated board/);
+    await page.getByLabel('Name', { exact: true }).fill('Garage');
+    await show('Lock this board');
+    await look('lock-add', 'Lock this board');
+    await press('Save');
+    await look('locked-out', 'This board is locked');
+    await press('Clear the board');
+    await look('lock-clear', 'Join pin 0 to pin 1');
+    await press('Back');
+    await press('Type the key');
+    await see('Five groups');
+    await page.getByLabel('Key', { exact: true }).fill('7KQ2 M9');
+    await press('Save');
+    await look('lock-slip', 'typing slip');
+  });
+
   test('unreadable storage is whole and accessible', async () => {
     const { look } = await open({ saved: [['pin-control/board/damaged', '{"version":1,"prof']] });
     await look('unreadable', 'Could not read your boards');
