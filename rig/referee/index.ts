@@ -16,6 +16,7 @@ export { REFEREED_PWM_PIN };
 // A reading may be this old when it is shown: the lamp's holds, and the way to the phone.
 const JUST_NOW_MS = 500;
 const LOOK_MS = 2;
+const START_UP_MS = 20;
 
 interface Watched {
   setup: PinConfig;
@@ -38,6 +39,7 @@ export class Referee {
   private readonly pins = new Map<string, Watched>();
   private readonly link: LinkWatch;
   private resetAt = -Infinity;
+  private startedAt = -Infinity;
   private lastDuty: number | null = null;
 
   /** `inputPollMs` is for a basic sketch, on which nothing can tell of an edge before the next poll. */
@@ -48,13 +50,14 @@ export class Referee {
     private readonly inputPollMs = 0,
   ) {
     app.pins.forEach((setup) => this.watch(setup));
-    this.link = new LinkWatch(board.module, clock);
+    this.link = new LinkWatch(board.module, clock, app.profile?.abilities?.isLocked ?? false);
     this.link.writes.add(({ pinKey, value }) => this.pins.get(pinKey)?.drives?.written(value));
     this.link.pulses.add((pinKey) => {
       const { drives, off } = this.pin(pinKey);
       drives?.written(Number(!off));
     });
     this.link.allOffs.add(() => this.pins.forEach(({ drives, off }) => off !== null && drives?.written(off)));
+    board.chip.starts.add(() => (this.startedAt = board.chip.now));
     board.chip.changes.add(({ pinKey, at }) => {
       if (!board.chip.core) this.resetAt = at;
       if (this.pins.get(pinKey)?.setup.mode !== 'PWM')
@@ -174,11 +177,12 @@ export class Referee {
     const isReleased = value === null && (!drives || at - this.resetAt <= 2 * LOOK_MS);
     if (drives) history.change(value, at);
     const isTrip = setup.failSafe && value === off && this.link.givesCauseToTrip(at);
+    const isStartUp = value === off && at - this.startedAt <= START_UP_MS;
     const isOn = value !== null && value !== off;
     hold?.driven(isOn, at);
     const isRepeat = isOn && pulse?.acceptsStart(at) === false;
     const isPulseEnd = !isOn && pulse?.endsOnTime(at);
-    if (isRepeat || (!isReleased && !isTrip && !isPulseEnd && !drives?.accepts(value, at)))
+    if (isRepeat || (!isReleased && !isStartUp && !isTrip && !isPulseEnd && !drives?.accepts(value, at)))
       this.blame(this.wrongActuations, `${pinKey} went to ${value}`);
   }
 

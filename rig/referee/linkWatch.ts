@@ -1,4 +1,5 @@
 import { Listeners } from '../../src/services/listeners';
+import { isCheckLine } from '../../src/services/protocol/checks';
 import { LineSplitter } from '../../src/services/transport/lineSplitter';
 import type { EmulatedClock } from '../emulatedClock';
 import type { RadioModule } from '../radio/radioModule';
@@ -6,6 +7,7 @@ import type { RadioModule } from '../radio/radioModule';
 // The sketch waits 900 ms from the end of a line, and a packet may lie this long in the module's buffer.
 const LAPSE_MS = 900;
 const BUFFER_MS = 100;
+const MOST_FAILED_CHECKS = 8;
 
 /** What the referee knows of the link: what the app has sent, and when it was held up. */
 export class LinkWatch {
@@ -22,10 +24,13 @@ export class LinkWatch {
   constructor(
     private readonly module: RadioModule,
     private readonly clock: EmulatedClock,
+    isLocked: boolean,
   ) {
     const splitter = new LineSplitter();
     const sent = new Set<string>();
     let isInLine = false;
+    let spoiltChecks = 0;
+    const closing = isLocked ? /^[XVIL](,\w+)?$/m : /^[XVL](,\w+)?$/m;
     module.sent.add((packet) => {
       sent.add(packet);
       for (const [verb, pinKey = '', value] of splitter.split(packet).map((line) => line.split(','))) {
@@ -39,9 +44,11 @@ export class LinkWatch {
       // A packet that has lost its line end spoils the next one too.
       const isIntact = sent.delete(packet) && !isInLine;
       isInLine = !packet.endsWith('\n');
+      spoiltChecks = isIntact ? 0 : spoiltChecks + packet.split('\n').filter(isCheckLine).length;
+      if (isLocked && spoiltChecks >= MOST_FAILED_CHECKS) this.closedAt = clock.now();
       if (!isIntact) return;
       this.intactAt.push(clock.now());
-      if (/^[XV]$/m.test(packet)) this.closedAt = clock.now();
+      if (closing.test(packet)) this.closedAt = clock.now();
     });
     this.intactAt.push(clock.now());
   }
@@ -60,7 +67,7 @@ export class LinkWatch {
   frozenMsSince = (at: number): number =>
     this.freezes.reduce((sum, { from, until }) => sum + Math.max(0, until - Math.max(from, at)), 0);
 
-  /** True if the board has cause to end its session: it was told to, or has heard nothing. */
+  /** True if the board has cause to end its session: it was told to, or has heard nothing or only damage. */
   givesCauseToTrip(at: number): boolean {
     const heardAt = this.intactAt.findLast((time) => time < at - BUFFER_MS) ?? -Infinity;
     return at - heardAt >= LAPSE_MS || at - this.closedAt <= BUFFER_MS;
