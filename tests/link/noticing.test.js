@@ -96,8 +96,13 @@ describe('a reply to V', () => {
   }
 
   test('with fields that the app does not know connects', async () => {
-    const link = await settled(answering('V,UNO,129,D4,later=1'));
-    expect(link.app.phase.abilities).toEqual({ features: ['checks'], lowVoltage: false, radioPins: ['D4'] });
+    const link = await settled(answering('V,UNO,4097,D4,later=1'));
+    expect(link.app.phase.abilities).toEqual({
+      features: ['checks'],
+      isLocked: false,
+      lowVoltage: false,
+      radioPins: ['D4'],
+    });
   });
 
   test('that makes no sense ends the handshake with a message', async () => {
