@@ -1,0 +1,151 @@
+import { HeadlessApp } from '../../rig/headlessApp';
+import { Random } from '../../rig/random';
+import { lockEdited } from '../../src/reducers/events';
+import { linkToFake, linkToSketch, settled } from '../support/link';
+
+const KEY = '0123456789ABCDEF0A1B';
+const OTHER_KEY = 'FEDCBA9876543210C2D3';
+const LOCKED_OUT = { name: 'idle', problem: 'locked' };
+
+const locked = (options) => settled(linkToSketch({ key: KEY, ...options }), 15_000);
+const isLocked = ({ app }) => app.phase.abilities?.isLocked;
+
+/** Another copy of the app, once the first has let go. */
+async function secondPhone(link, options) {
+  link.app.disconnect();
+  await link.run(2000);
+  const app = new HeadlessApp(link.clock, link.module.identity.id, 'UNO', options);
+  await link.until(() => app.isSettled || app.phase.name === 'idle', 10_000);
+  return app;
+}
+
+test('a new board is locked before any pin is set, and then works as ever', async () => {
+  const link = await locked();
+  expect([isLocked(link), link.app.profile.lockWish, link.app.notices]).toEqual([true, null, []]);
+  expect(link.sent.indexOf(`L,${KEY}`)).toBeLessThan(link.sent.findIndex((line) => line.startsWith('M,')));
+  link.tap('D13', 1);
+  link.chip.apply('D2', 1);
+  await link.run(200);
+  expect([link.chip.drive('D13'), link.app.views.D13.status, link.app.views.D2.value]).toEqual([
+    'high',
+    'confirmed',
+    1,
+  ]);
+  expect(link.app.control.diagnosticsOf('board-1').log.failedChecks).toBe(0);
+});
+
+test('the fake board locks as the sketch does', async () => {
+  const link = await settled(linkToFake({ key: KEY }));
+  expect(isLocked(link)).toBe(true);
+  expect((await secondPhone(link)).phase).toEqual(LOCKED_OUT);
+});
+
+test.each([null, OTHER_KEY])(
+  'a phone with the key %s moves and reads nothing, and is told why',
+  async (key) => {
+    const link = await locked();
+    link.changes.length = 0;
+    const stranger = await secondPhone(link, { key, remembered: { D13: 1 } });
+    expect([stranger.phase, stranger.views.D2.value, stranger.profile.identity, link.changes]).toEqual([
+      LOCKED_OUT,
+      null,
+      null,
+      [],
+    ]);
+    expect(link.sent.join()).not.toContain(OTHER_KEY);
+  },
+);
+
+test('a second phone with the key works', async () => {
+  const link = await locked();
+  const friend = await secondPhone(link, { key: KEY, remembered: { D13: 1 } });
+  expect([friend.isSettled, link.chip.drive('D13')]).toEqual([true, 'high']);
+});
+
+test('a lost phone’s board is cleared with the jumper, and locks to a new key', async () => {
+  const link = await locked();
+  link.app.disconnect();
+  link.chip.isJumpered = true;
+  link.chip.reset();
+  await link.run(2000);
+  link.chip.isJumpered = false;
+  link.chip.reset();
+  const owner = await secondPhone(link, { key: OTHER_KEY });
+  expect([owner.isSettled, owner.phase.abilities.isLocked]).toEqual([true, true]);
+  owner.disconnect();
+  await link.run(2000);
+  link.app.reconnect();
+  await link.until(() => link.app.phase.problem === 'locked');
+});
+
+test('the key is in no line of Diagnostics, even behind a module that echoes', async () => {
+  const link = await locked();
+  const { log } = link.app.control.diagnosticsOf('board-1');
+  log.add({ direction: 'received', bytes: `L,${KEY}\n?${KEY.slice(2)}\n` }, 0);
+  const text = JSON.stringify(log.lines(true));
+  expect(text).toContain('L,(key)');
+  expect(text).not.toContain(KEY.slice(4, 12));
+});
+
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  'a fault at any moment of locking leaves the owner in (seed %i)',
+  async (seed) => {
+    const random = new Random(seed);
+    const link = linkToSketch({ key: KEY });
+    await link.until(() => link.sent.includes(`L,${KEY}`));
+    await link.run(random.between(0, 90));
+    if (seed % 4 === 0) link.module.dropLink();
+    else if (seed % 4 === 1) link.block('toPhone');
+    else link.board.powerOff();
+    await link.run(400);
+    link.block(null);
+    if (seed % 4 > 1) link.board.powerOn();
+    await link.until(() => link.app.isSettled && isLocked(link), 20_000);
+  },
+);
+
+test('unlocking lets a phone without the key in, even if its confirmation is lost', async () => {
+  const link = await locked();
+  link.block('toPhone');
+  link.app.store.dispatch(lockEdited({ boardId: 'board-1', key: KEY, lockWish: 'unlock' }));
+  await link.run(400);
+  link.block(null);
+  await link.until(() => link.app.isSettled && !isLocked(link), 15_000);
+  expect(link.app.profile).toMatchObject({ key: KEY, lockWish: null });
+  expect((await secondPhone(link)).isSettled).toBe(true);
+});
+
+test('after a stall the session is opened again, with the fail-safe tripped and nothing else moved', async () => {
+  const link = await locked({ pins: { D7: { mode: 'OUTPUT', failSafe: true } }, remembered: { D13: 1 } });
+  link.tap('D7', 1);
+  await link.run(200);
+  link.changes.length = 0;
+  link.block('toBoard');
+  await link.run(1500);
+  link.block(null);
+  await link.run(1000);
+  await link.settle();
+  expect(link.changes).toMatchObject([{ pinKey: 'D7', drive: 'low' }]);
+  expect([link.app.views.D7.reason, link.app.resets]).toEqual(['failSafe', []]);
+});
+
+test('a reset in the background is noticed, though its boot line is lost', async () => {
+  const link = await locked({ remembered: { D13: 1 } });
+  link.app.setPresence('background');
+  await link.run(500);
+  link.block('toPhone');
+  link.chip.reset();
+  await link.run(500);
+  link.block(null);
+  link.app.setPresence('active');
+  await link.until(() => link.app.resets.length === 1);
+  await link.settle();
+  expect(link.chip.drive('D13')).toBe('high');
+});
+
+test.each([200, 400])('a locked board works on a radio of %i ms and one packet', async (intervalMs) => {
+  const link = await settled(linkToSketch({ key: KEY, module: { intervalMs, packetsPerEvent: 1 } }), 60_000);
+  link.tap('D13', 1);
+  await link.until(() => link.app.views.D13.status === 'confirmed' && link.chip.drive('D13') === 'high');
+  expect(isLocked(link)).toBe(true);
+});

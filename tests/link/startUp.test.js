@@ -1,0 +1,90 @@
+import { moduleChosenAgain } from '../../src/reducers/events';
+import { linkToSketch, settled } from '../support/link';
+
+const RELAYS = ['D2', 'D3', 'D4', 'D5', 'D6', 'D7', 'D8', 'D9'];
+const relay = (startUp) => ({ mode: 'OUTPUT', activeLow: true, startUp });
+const drives = (link, pinKeys) => pinKeys.map((pinKey) => link.chip.drive(pinKey));
+
+async function cutPowerWithNoPhone(link) {
+  await link.run(3000);
+  link.app.disconnect();
+  await link.run(500);
+  link.board.powerOff();
+  await link.run(500);
+  link.changes.length = 0;
+  link.board.powerOn();
+  await link.run(20);
+}
+
+async function reconnect(link) {
+  link.app.reconnect();
+  await link.run(100);
+  await link.settle();
+}
+
+test('eight active-low relays come through a power cut as set, and the app contradicts none', async () => {
+  const startUps = ['OFF', 'OFF', 'STAY_OFF', 'STAY_OFF', 'LAST', 'LAST', 'LAST', 'LAST'];
+  const pins = Object.fromEntries(RELAYS.map((pinKey, index) => [pinKey, relay(startUps[index])]));
+  const link = await settled(linkToSketch({ pins, key: '0123456789ABCDEF0A1B' }));
+  for (const pinKey of ['D2', 'D4', 'D6', 'D8']) link.tap(pinKey, 0);
+  await cutPowerWithNoPhone(link);
+  expect(drives(link, RELAYS)).toEqual(['high', 'high', 'high', 'high', 'low', 'high', 'low', 'high']);
+  expect(RELAYS.filter((pinKey) => link.drivesOf(pinKey).includes('low'))).toEqual(['D6', 'D8']);
+  expect(['D6', 'D8'].flatMap(link.drivesOf)).toEqual(['low', 'low']);
+  link.changes.length = 0;
+  await reconnect(link);
+  expect(link.changes).toMatchObject([{ pinKey: 'D2', drive: 'low' }]);
+  expect(RELAYS.map((pinKey) => link.app.views[pinKey].value)).toEqual([0, 1, 1, 1, 0, 1, 0, 1]);
+});
+
+test('Stay off and Last value keep what they hold through a mere reconnection', async () => {
+  const link = await settled(
+    linkToSketch({ pins: { D2: relay('STAY_OFF'), D3: { mode: 'PWM', startUp: 'LAST' } } }),
+  );
+  link.tap('D2', 0);
+  link.tap('D3', 255);
+  await link.run(300);
+  link.changes.length = 0;
+  link.module.dropLink();
+  await link.run(100);
+  await link.settle();
+  expect([link.changes, link.app.views.D2.value, link.app.views.D3.value]).toEqual([[], 0, 255]);
+});
+
+test('an All off made offline reaches a pin that has started at its last value', async () => {
+  const link = await settled(linkToSketch({ pins: { D2: relay('LAST') } }));
+  link.tap('D2', 0);
+  await cutPowerWithNoPhone(link);
+  link.app.allOff();
+  expect(link.chip.drive('D2')).toBe('low');
+  await reconnect(link);
+  expect([link.chip.drive('D2'), link.app.views.D2.value]).toEqual(['high', 1]);
+});
+
+describe('through a module that is new to the profile', () => {
+  async function afterChoice(isSameBoard) {
+    const link = await settled(linkToSketch({ remembered: { D13: 1 } }));
+    await cutPowerWithNoPhone(link);
+    link.board.powerOff();
+    const other = link.rig.addBoard('uno', { id: 'other' });
+    if (isSameBoard) other.chip.eeprom.bytes.set(link.chip.eeprom.bytes);
+    other.chip.reset();
+    link.app.store.dispatch(moduleChosenAgain({ boardId: 'board-1', deviceId: 'other' }));
+    await reconnect(link);
+    return [other.chip.drive('D13'), link.app.profile.lockWish];
+  }
+
+  test('the same board is restored', async () => expect(await afterChoice(true)).toEqual(['high', null]));
+
+  test('another board is not', async () => expect(await afterChoice(false)).toEqual(['low', 'ask']));
+});
+
+test('another board behind the same module is not restored either', async () => {
+  const link = await settled(linkToSketch({ remembered: { D13: 1 } }));
+  link.board.powerOff();
+  link.chip.eeprom.bytes.fill(0xff);
+  link.board.powerOn();
+  await link.run(100);
+  await link.settle();
+  expect([link.chip.drive('D13'), link.app.views.D13.value]).toEqual(['low', 0]);
+});
