@@ -112,8 +112,8 @@ test('field case 9: a motor that resets the Uno each time is restored three time
   await app.press('D13', 'switch');
   await app.see('Check the power supply', 8000);
   await app.run(1500);
-  expect([starts, chip.drive('D13')]).toEqual([1 + 3, 'released']);
-  expect(tile('D13').getByText('Not driven')).toBeVisible();
+  expect([starts, chip.drive('D13')]).toEqual([1 + 3, 'low']);
+  expect(control('switch', 'D13')).not.toBeChecked();
   stop();
   await app.press('Restore outputs');
   await app.settle();
