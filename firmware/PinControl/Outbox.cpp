@@ -1,6 +1,6 @@
 #include "Outbox.h"
 
-#include "Board.h"
+#include "Check.h"
 #include "Inputs.h"
 #include "Lock.h"
 #include "Radio.h"
