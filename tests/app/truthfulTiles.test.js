@@ -89,7 +89,8 @@ test('outputs stopped after repeated resets stay off through Disconnect and a re
   await app.restart();
   await app.press(/^Desk lamp/);
   await app.settle();
-  expect([chip.drive('D13'), sees('Not driven')]).toEqual(['released', true]);
+  expect(chip.drive('D13')).toBe('low');
+  expect(control('switch', 'D13')).not.toBeChecked();
   await app.press('Restore outputs');
   await app.settle();
   expect(chip.drive('D13')).toBe('high');
