@@ -1,4 +1,5 @@
 import { newKey } from '../model/key';
+import { keyToSet } from '../model/lock';
 import { lockEdited } from '../reducers/events';
 import { selectPhase } from '../reducers/selectors';
 import type { Thunk } from './types';
@@ -23,7 +24,9 @@ export const unlockNow =
   (boardId: string): Thunk<Promise<boolean>> =>
   async (dispatch, getState, { board }) => {
     const isUnlocked = () => !getState().boards[boardId]?.abilities?.isLocked;
-    if (selectPhase(getState(), boardId).name !== 'connected') return false;
+    const [profile, phase] = [getState().boards[boardId], selectPhase(getState(), boardId)];
+    // A key that is on its way would lock it after all.
+    if (!profile || phase.name !== 'connected' || keyToSet(profile, phase.abilities)) return false;
     dispatch(wishLock(boardId, isUnlocked() ? null : 'unlock'));
     await board.waitFor(isUnlocked);
     dispatch(wishLock(boardId, null));

@@ -37,6 +37,11 @@ test('eight active-low relays come through a power cut as set, and the app contr
   expect(RELAYS.map((pinKey) => link.app.views[pinKey].value)).toEqual([0, 1, 1, 1, 0, 1, 0, 1]);
 });
 
+test('a board that is met for the first time is greeted once', async () => {
+  const link = await settled(linkToSketch({ build: 'pro8' }));
+  expect(link.sent.filter((line) => line === 'V')).toHaveLength(1);
+});
+
 test('Stay off and Last value keep what they hold through a mere reconnection', async () => {
   const link = await settled(
     linkToSketch({ pins: { D2: relay('STAY_OFF'), D3: { mode: 'PWM', startUp: 'LAST' } } }),

@@ -45,6 +45,8 @@ export class Connection {
   private link: Link | null = null;
   /** A link that has yet to learn which board it has reached, or to set its lock. */
   private opening: Link | null = null;
+  /** Lets it in, unless its lock is still to be set. */
+  private admit = () => {};
   private hasGreeted = false;
   private stopHandshake: Cancel = () => {};
   private stopListening: Cancel = () => {};
@@ -104,6 +106,7 @@ export class Connection {
   }
 
   refreshConfig(): void {
+    if (this.opening) this.admit();
     this.link?.refreshConfig();
   }
 
@@ -199,6 +202,7 @@ export class Connection {
     const { transport, clock, board: owner } = this;
     const greetAgain = (type: 'reset' | 'changed') =>
       this.opening ? this.waitAfresh() : this.handle({ type });
+    this.admit = () => {};
     if (fresh) this.noteReset();
     this.opening = new Link({
       transport,
@@ -206,8 +210,10 @@ export class Connection {
       abilities,
       owner,
       onIdentity: (identity) => {
-        if (!owner.onIdentity(identity)) this.handle({ type: 'failed', problem: 'anotherBoards' });
-        else if (owner.keyToSet(abilities) === undefined) this.handle({ type: 'greeted', abilities });
+        if (!owner.onIdentity(identity)) return this.handle({ type: 'failed', problem: 'anotherBoards' });
+        this.admit = () =>
+          owner.keyToSet(abilities) === undefined && this.handle({ type: 'greeted', abilities });
+        this.admit();
       },
       onLockedOut: () => this.handle({ type: 'failed', problem: 'locked' }),
       onLost: () => this.handle({ type: 'dropped' }),

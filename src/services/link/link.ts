@@ -278,8 +278,7 @@ export class Link {
   private setKey(): void {
     const { abilities, owner, clock, onChanged } = this.parts;
     const key = this.isSettingKey ? undefined : owner.keyToSet(abilities);
-    const isWishWithdrawn = !this.isSettingKey && this.pins.length === 0 && !this.session.isSilent;
-    if (key === undefined) return isWishWithdrawn ? onChanged() : undefined;
+    if (key === undefined) return;
     const exchange: Exchange = {
       command: { verb: 'L', hex: key ?? undefined },
       onAnswer: (answer) => {
