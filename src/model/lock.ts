@@ -17,6 +17,12 @@ export function wishAfterGreeting({ lockWish }: BoardProfile, { isLocked }: Abil
   return isLocked === (lockWish === 'unlock') ? lockWish : null;
 }
 
+/** A board that has been met may have taken its key without the app hearing so. */
+export const mayHoldKey = ({ abilities, identity, key, lockWish }: BoardProfile) =>
+  key !== null &&
+  (Boolean(abilities?.isLocked) ||
+    (identity !== null && has(abilities, 'lock') && (lockWish === 'lock' || lockWish === 'unlock')));
+
 /** The key that the board is to hold from now on, null for none, or undefined if it is as wished. */
 export function keyToSet({ key, lockWish }: BoardProfile, abilities: Abilities): string | null | undefined {
   if (abilities.isLocked) return lockWish === 'unlock' ? null : undefined;

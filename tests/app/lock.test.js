@@ -79,6 +79,35 @@ test('adding a board locks it; a second phone is told so, and works once the cod
   await switchesLed(app, chip);
 });
 
+test('a board gets no key that the phone has not saved', async () => {
+  const app = new TestApp();
+  const board = app.addBoard('pro8');
+  await app.launch();
+  app.storage.before = async (kind) => {
+    if (kind === 'write') throw new Error('The disk is full');
+  };
+  await add(app);
+  await app.saved();
+  await app.settle();
+  expect(board.takeLines().filter((line) => line.startsWith('L'))).toEqual([]);
+  app.storage.before = async () => {};
+  await app.press('D13', 'switch');
+  await app.saved();
+  expect(app.storage.text).toContain(profileOf(app).key);
+  await untilLocked(app);
+});
+
+test('a key that may have reached the board is shown, and deleting it is warned of', async () => {
+  const key = newKey();
+  const app = new TestApp();
+  await app.launch([{ name: 'Desk lamp', key, identity: '1A2B3C4D' }], { autoConnect: false });
+  await choose(app, 'Delete');
+  expect(sees(/left locked: Desk lamp/)).toBe(true);
+  await app.press('Cancel');
+  await choose(app, 'Edit');
+  expect(sees(codeOf(key))).toBe(true);
+});
+
 test('a lost phone’s board is recovered by the jumper', async () => {
   const { app, chip } = await lockedBoard();
   await addOnAnotherPhone(app);

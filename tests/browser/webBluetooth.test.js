@@ -117,6 +117,20 @@ onLinux('over Web Bluetooth', () => {
     await switchD13(demo, board, 'low');
   });
 
+  test('the same board chosen after a reload and a restart is restored', async () => {
+    const demo = await openWithD13On();
+    const { board, press, chooser } = demo;
+    await reload(demo);
+    board.chip.reset();
+    await until(() => board.chip.drive('D13') !== 'high');
+
+    await press(/^Lamp, /);
+    await chooser.pick(board);
+    await until(() => board.chip.drive('D13') === 'high');
+    await confirmedD13(demo);
+    expect(await demo.find('switch', 'D13').isChecked()).toBe(true);
+  });
+
   test('another module chosen after a reload does not get the first one’s outputs', async () => {
     const demo = await openWithD13On();
     const { rig, board, press, find, see, chooser } = demo;

@@ -3,6 +3,7 @@ import { LOCK_PURPOSE, unavailableOn } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { has } from '../../model/abilities';
 import { codeOf } from '../../model/key';
+import { mayHoldKey } from '../../model/lock';
 import type { BoardProfile } from '../../model/types';
 import { selectPhase } from '../../reducers/selectors';
 import { wishLock } from '../../store/lockActions';
@@ -14,7 +15,8 @@ import { selectLockState, type LockState } from './lockState';
 const FORBIDDEN = 'Its sketch forbids it: ALLOW_LOCK is 0.';
 const KEEP_IT = 'Type this key on another phone to let it in. Keep a copy, in case this phone is lost.';
 
-export function LockControls({ board: { id, key, abilities } }: { board: BoardProfile }) {
+export function LockControls({ board }: { board: BoardProfile }) {
+  const { id, key, abilities } = board;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const state = useAppSelector((root) => selectLockState(root, id));
@@ -41,7 +43,7 @@ export function LockControls({ board: { id, key, abilities } }: { board: BoardPr
         {title}
       </Words>
       <Words kind="note">{note}</Words>
-      {key && (state === 'locked' || state === 'unlocking') && <CopyBox text={codeOf(key)} />}
+      {key && state !== 'keyless' && mayHoldKey(board) && <CopyBox text={codeOf(key)} />}
       {state === 'locked' && wish('unlock', 'Unlock')}
       {state === 'unlocking' && wish('lock', 'Keep it locked')}
       {/* Unlock, not no wish: the key may have reached the board just before a drop. */}

@@ -1,4 +1,5 @@
 // Deleting a profile deletes its key, so the board is unlocked first, or the question says what that costs.
+import { mayHoldKey } from '../../model/lock';
 import { listOf } from '../../model/pins';
 import type { BoardProfile } from '../../model/types';
 import type { RootState } from '../../reducers';
@@ -9,11 +10,9 @@ import type { Thunk } from '../../store/types';
 import { selectLockState } from './lockState';
 
 function lockedAmong(state: RootState, boards: BoardProfile[]) {
-  const locked = boards.filter(({ id, abilities }) => {
-    const lock = selectLockState(state, id);
-    // A board that has been met may have taken its key without the app hearing so.
-    return lock === 'locking' ? abilities !== null : lock !== 'open' && lock !== 'unable';
-  });
+  const locked = boards.filter(
+    (board) => mayHoldKey(board) || selectLockState(state, board.id) === 'keyless',
+  );
   const connected = locked.find(({ id }) => selectPhase(state, id).name === 'connected');
   return { connected, others: locked.filter((board) => board !== connected) };
 }
