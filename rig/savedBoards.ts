@@ -31,6 +31,8 @@ export function savedData(boards: BoardSeed[], settings: Partial<AppSettings> = 
       abilities: null,
       areOutputsHalted: false,
       key: null,
+      typedKey: null,
+      formerKeys: [],
       lockWish: overrides.key ? 'lock' : null,
       identity: null,
       isUnproven: false,

@@ -23,6 +23,7 @@ struct Entry {
 
   Mode mode() const { return kind == AS_INPUT ? Mode::Input : kind == AS_OUTPUT ? Mode::Output : Mode::Pwm; }
   uint8_t offValue() const { return options & OPTION_OFF_IS_HIGH ? HIGH : LOW; }
+  bool isOn() const { return value != offValue(); }
 };
 
 Entry entries[DIGITAL_COUNT];
@@ -47,9 +48,14 @@ Entry entryFor(const PinState &state) {
 
 void record(uint8_t pin, Entry entry) {
   if (!hasBegun || !memcmp(&entryOf(pin), &entry, sizeof entry)) return;
+  // An off does not wait, or a power cut would switch the load back on.
+  const bool isStop = entryOf(pin).isOn() && !entry.isOn();
   entryOf(pin) = entry;
   changedAt = millis();
-  if (journal.isSaving()) return journal.save();
+  if (isStop || journal.isSaving()) {
+    isWaiting = false;
+    return journal.save();
+  }
   if (!isWaiting) waitingSince = changedAt;
   isWaiting = true;
 }
@@ -61,7 +67,7 @@ bool apply(bool thoseOn, bool mayBeOn) {
     const Entry entry = entryOf(pin);
     // The sketch may have been uploaded again for another module.
     if (entry.kind == ABSENT || radio::owns(pin)) continue;
-    if ((entry.value != entry.offValue()) != thoseOn) {
+    if (entry.isOn() != thoseOn) {
       hasOthers = true;
       continue;
     }

@@ -7,10 +7,28 @@ export function isOwnBoard(profile: BoardProfile, identity: string | null): bool
   return profile.identity === null ? !profile.isUnproven : profile.identity === identity;
 }
 
-export function afterIdentified(profile: BoardProfile, identity: string | null): BoardProfile {
-  // A wish was meant for the board that the user had in mind.
+export const keysOf = ({ key, typedKey, formerKeys }: BoardProfile) =>
+  [key, typedKey, ...formerKeys].filter((held) => held !== null);
+
+/** `provenKey` has opened the board, and is null if it is not locked. No key that a board may hold is lost. */
+export function afterIdentified(
+  profile: BoardProfile,
+  identity: string | null,
+  provenKey: string | null,
+): BoardProfile {
   const isAnother = profile.identity !== null && profile.identity !== identity;
-  return { ...profile, identity, isUnproven: false, lockWish: isAnother ? 'ask' : profile.lockWish };
+  const key = provenKey ?? (isAnother ? null : profile.key);
+  const leftBehind = isAnother && profile.key && mayHoldKey(profile) ? [profile.key] : [];
+  return {
+    ...profile,
+    identity,
+    isUnproven: false,
+    key,
+    typedKey: null,
+    formerKeys: [...profile.formerKeys, ...leftBehind].filter((former) => former !== key),
+    // A wish was meant for the board that the user had in mind.
+    lockWish: isAnother ? 'ask' : profile.lockWish,
+  };
 }
 
 export function wishAfterGreeting({ lockWish }: BoardProfile, { isLocked }: Abilities) {

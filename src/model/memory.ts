@@ -58,11 +58,13 @@ export function afterAllOff(setup: PinSetup, memory: PinMemory): PinMemory {
   return off === null ? memory : afterRequest(setup, memory, off);
 }
 
-export function afterReset(setup: PinSetup, memory: PinMemory): PinMemory {
-  // At its last value, a pin still owes any off that was asked of it.
-  if (!isWritable(setup.mode) || setup.startUp === 'LAST') return memory;
-  const wanted = setup.startUp === 'STAY_OFF' ? offValueOf(setup) : memory.wanted;
-  return { ...afterUndriven(setup, memory), wanted, hasFailSafe: false };
+/** The board may have lost power before it had recorded an off. `wasInUse` rules out another phone's later on. */
+export function afterReset(setup: PinSetup, memory: PinMemory, wasInUse: boolean): PinMemory {
+  const off = offValueOf(setup);
+  if (!isWritable(setup.mode)) return memory;
+  if (setup.startUp === 'LAST') return wasInUse && memory.wanted === off ? { ...memory, asked: off } : memory;
+  const restarted = { ...afterUndriven(setup, memory), hasFailSafe: false };
+  return setup.startUp === 'STAY_OFF' ? { ...restarted, wanted: off, asked: off } : restarted;
 }
 
 /** A halt has kept it from its value. */

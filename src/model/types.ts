@@ -47,6 +47,10 @@ export interface BoardProfile {
   areOutputsHalted: boolean;
   /** In hex. It outlives an unlock, which may not have reached the board. */
   key: string | null;
+  /** Not yet known to open anything. */
+  typedKey: string | null;
+  /** Of boards that this profile has had before, which may still be locked. */
+  formerKeys: string[];
   /** Carried out once, when the board can. */
   lockWish: LockWish | null;
   /** Of the board that the remembered values came from. */

@@ -27,9 +27,9 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
       const profile = state[boardId];
       if (profile) state[boardId] = { ...profile, ...lock };
     })
-    .addCase(boardIdentified, (state, { payload: { boardId, identity } }) => {
+    .addCase(boardIdentified, (state, { payload: { boardId, identity, provenKey } }) => {
       const profile = state[boardId];
-      if (profile) Object.assign(profile, afterIdentified(profile, identity));
+      if (profile) state[boardId] = afterIdentified(profile, identity, provenKey);
     })
     .addCase(moduleReached, (state, { payload: { boardId, moduleFamily } }) => {
       const profile = state[boardId];

@@ -19,13 +19,16 @@ export const moduleChosenAgain = createAction<{ boardId: string; deviceId: strin
 
 export const moduleReached = createAction<{ boardId: string; moduleFamily: ModuleFamily }>('moduleReached');
 
-export const lockEdited = createAction<{ boardId: string } & Pick<BoardProfile, 'key' | 'lockWish'>>(
-  'lockEdited',
-);
+export const lockEdited = createAction<
+  { boardId: string } & Partial<Pick<BoardProfile, 'key' | 'typedKey' | 'lockWish'>>
+>('lockEdited');
 
-export const boardIdentified = createAction<{ boardId: string; identity: string | null; isOwn: boolean }>(
-  'boardIdentified',
-);
+export const boardIdentified = createAction<{
+  boardId: string;
+  identity: string | null;
+  provenKey: string | null;
+  isOwn: boolean;
+}>('boardIdentified');
 
 export const boardGreeted = createAction<{
   boardId: string;

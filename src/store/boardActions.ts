@@ -23,6 +23,8 @@ export const addBoard =
         abilities: null,
         areOutputsHalted: false,
         key: locks ? newKey() : null,
+        typedKey: null,
+        formerKeys: [],
         lockWish: locks ? 'lock' : null,
         identity: null,
         isUnproven: false,

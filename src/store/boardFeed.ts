@@ -1,4 +1,4 @@
-import { isOwnBoard, keyToSet } from '../model/lock';
+import { isOwnBoard, keysOf, keyToSet } from '../model/lock';
 import { afterFailSafe, afterReset, blankMemory, mayBeOn } from '../model/memory';
 import { isWritable, pinIdOf } from '../model/pins';
 import type { Abilities, BoardProfile, PinMemory, PinSetup } from '../model/types';
@@ -57,14 +57,14 @@ export class BoardFeed {
         areOutputsHalted: profile()?.areOutputsHalted ?? false,
       }),
       memoryOf: (setup) => this.memoryOf(setup),
-      key: () => profile()?.key ?? null,
+      keys: () => selectBoards(store.getState()).flatMap(keysOf),
       keyToSet: (abilities) => this.keyToSet(abilities),
       onLockRefused: (text) => {
-        store.dispatch(lockEdited({ boardId, key: this.source.key(), lockWish: null }));
+        store.dispatch(lockEdited({ boardId, lockWish: null }));
         this.raise(text);
       },
       onSecrets: ({ fromBoard }) => (diagnostics.log.secret = fromBoard),
-      onIdentity: (identity) => this.onIdentity(identity),
+      onIdentity: (identity, provenKey) => this.onIdentity(identity, provenKey),
       onModule: (moduleFamily) => store.dispatch(moduleReached({ boardId, moduleFamily })),
       onPhase: (phase) => this.onPhase(phase),
       onViews: (views) => store.dispatch(viewsChanged(views)),
@@ -103,7 +103,7 @@ export class BoardFeed {
     return key && storage.unsavedKeys.includes(key) ? undefined : key;
   }
 
-  private onIdentity(identity: string | null): boolean {
+  private onIdentity(identity: string | null, provenKey: string | null): boolean {
     const { boardId, store } = this;
     const profile = store.getState().boards[boardId];
     if (!profile) return false;
@@ -111,7 +111,7 @@ export class BoardFeed {
       other.identity === identity && other.deviceId !== profile.deviceId;
     if (identity !== null && identity !== profile.identity && selectBoards(store.getState()).some(isAnothers))
       return false;
-    store.dispatch(boardIdentified({ boardId, identity, isOwn: isOwnBoard(profile, identity) }));
+    store.dispatch(boardIdentified({ boardId, identity, provenKey, isOwn: isOwnBoard(profile, identity) }));
     return true;
   }
 
@@ -131,7 +131,7 @@ export class BoardFeed {
 
   private onReset({ wasInUse, isOneTooMany }: Reset): void {
     const hadOutputOn = this.pins.some((pin) => isWritable(pin.mode) && mayBeOn(pin, this.memoryOf(pin)));
-    this.apply(afterReset);
+    this.apply((setup, memory) => afterReset(setup, memory, wasInUse));
     if (wasInUse) this.diagnostics.resets++;
     if (isOneTooMany) this.store.dispatch(haltChanged({ boardId: this.boardId, areOutputsHalted: true }));
     else if (wasInUse || hadOutputOn) this.raise('The board restarted.');

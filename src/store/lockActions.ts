@@ -12,10 +12,11 @@ export const wishLock =
     dispatch(lockEdited({ boardId, key, lockWish }));
   };
 
+/** It becomes the profile's key only once it has opened the board. */
 export const enterKey =
-  (boardId: string, key: string): Thunk =>
-  (dispatch, getState, { board }) => {
-    dispatch(lockEdited({ boardId, key, lockWish: getState().boards[boardId]?.lockWish ?? null }));
+  (boardId: string, typedKey: string): Thunk =>
+  (dispatch, _, { board }) => {
+    dispatch(lockEdited({ boardId, typedKey }));
     board.connect(boardId);
   };
 

@@ -181,7 +181,7 @@ test('a board that does not confirm the unlocking keeps its profile and key', as
   await choose(app, 'Delete');
   chip.powerOff();
   await app.press('Delete');
-  await app.see(/Could not unlock Desk lamp, so nothing was deleted/, 20_000);
+  await app.see(/Desk lamp has not confirmed that it is unlocked, so nothing was deleted/, 20_000);
   expect(profileOf(app).key).toBe(key);
 });
 

@@ -78,6 +78,25 @@ test('a lost phone’s board is cleared with the jumper, and locks to a new key'
   await link.until(() => link.app.phase.problem === 'locked');
 });
 
+test('a profile that meets other boards, and is given their keys, still opens its own', async () => {
+  const link = await locked();
+  const own = link.chip.eeprom.bytes.slice();
+  const meet = async (bytes) => {
+    link.app.disconnect();
+    link.board.powerOff();
+    link.chip.eeprom.bytes.set(bytes);
+    link.board.powerOn();
+    await link.run(2000);
+    link.app.reconnect();
+    await link.settle();
+  };
+  link.app.store.dispatch(lockEdited({ boardId: 'board-1', typedKey: OTHER_KEY }));
+  await meet(own.map(() => 0xff));
+  expect(link.app.profile).toMatchObject({ key: null, formerKeys: [KEY], lockWish: 'ask' });
+  await meet(own);
+  expect(link.app.profile).toMatchObject({ key: KEY, formerKeys: [], lockWish: null });
+});
+
 test('the key is in no line of Diagnostics, even behind a module that echoes', async () => {
   const link = await locked();
   const { log } = link.app.control.diagnosticsOf('board-1');

@@ -66,6 +66,32 @@ test('an All off made offline reaches a pin that has started at its last value',
   expect([link.chip.drive('D2'), link.app.views.D2.value]).toEqual(['high', 1]);
 });
 
+test.each([0, 20, 150])('a confirmed off outlasts a power cut %i ms later', async (laterMs) => {
+  const link = await settled(linkToSketch({ pins: { D2: relay('LAST') } }));
+  link.tap('D2', 0);
+  await link.run(3000);
+  link.tap('D2', 1);
+  await link.until(() => link.app.views.D2.status === 'confirmed');
+  await link.run(laterMs);
+  link.board.powerOff();
+  link.changes.length = 0;
+  link.board.powerOn();
+  await link.run(100);
+  await link.settle();
+  expect([link.chip.drive('D2'), link.app.views.D2.value]).toEqual(['high', 1]);
+  // By then the board has recorded it, and needs no phone.
+  if (laterMs === 150) expect(link.drivesOf('D2')).not.toContain('low');
+});
+
+test('Stay off chosen offline puts right a pin that has started at its last value', async () => {
+  const link = await settled(linkToSketch({ pins: { D2: relay('LAST') } }));
+  link.tap('D2', 0);
+  await cutPowerWithNoPhone(link);
+  link.app.change('D2', { startUp: 'STAY_OFF' });
+  await reconnect(link);
+  expect(link.chip.drive('D2')).toBe('high');
+});
+
 describe('through a module that is new to the profile', () => {
   async function afterChoice(isSameBoard) {
     const link = await settled(linkToSketch({ remembered: { D13: 1 } }));

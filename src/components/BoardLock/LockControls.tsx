@@ -13,6 +13,7 @@ import { Words } from '../Common/Words';
 import { selectLockState, type LockState } from './lockState';
 
 const FORBIDDEN = 'Its sketch forbids it: ALLOW_LOCK is 0.';
+const FORMER = 'Earlier keys, in case a board that you used here before is still locked:';
 const KEEP_IT = 'Type this key on another phone to let it in. Keep a copy, in case this phone is lost.';
 
 export function LockControls({ board }: { board: BoardProfile }) {
@@ -36,6 +37,10 @@ export function LockControls({ board }: { board: BoardProfile }) {
     locking: [isConnected ? 'Locking…' : 'Will be locked at the next connection', LOCK_PURPOSE],
     open: ['Not locked', 'Anyone in range can switch and read its pins.'],
   };
+  const heldKeys = key && mayHoldKey(board) ? [key] : [];
+  const [ownKeys, formerKeys] =
+    state === 'keyless' ? [[], [...heldKeys, ...board.formerKeys]] : [heldKeys, board.formerKeys];
+  const codes = (keys: string[]) => keys.map((held) => <CopyBox key={held} text={codeOf(held)} />);
   const [title, note] = wording[state];
   return (
     <>
@@ -43,7 +48,7 @@ export function LockControls({ board }: { board: BoardProfile }) {
         {title}
       </Words>
       <Words kind="note">{note}</Words>
-      {key && state !== 'keyless' && mayHoldKey(board) && <CopyBox text={codeOf(key)} />}
+      {codes(ownKeys)}
       {state === 'locked' && wish('unlock', 'Unlock')}
       {state === 'unlocking' && wish('lock', 'Keep it locked')}
       {/* Unlock, not no wish: the key may have reached the board just before a drop. */}
@@ -56,6 +61,8 @@ export function LockControls({ board }: { board: BoardProfile }) {
           onPress={() => navigation.navigate('EnterKey', { boardId: id })}
         />
       )}
+      {formerKeys.length > 0 && <Words kind="note">{FORMER}</Words>}
+      {codes(formerKeys)}
     </>
   );
 }

@@ -25,6 +25,8 @@ export function selectLockWarning(state: RootState, boards: BoardProfile[]): str
     connected && `${connected.name} is unlocked first.`,
     others.length > 0 &&
       `Not connected, and so left locked: ${names}. To use a locked board again you need its key, which Edit board shows until you delete it, or a jumper from pin 0 to pin 1 at reset.`,
+    boards.some(({ formerKeys }) => formerKeys.length > 0) &&
+      'The earlier keys that Edit board shows are deleted too.',
   ]
     .map((paragraph) => (paragraph ? `\n\n${paragraph}` : ''))
     .join('');
@@ -36,7 +38,7 @@ export const unlockBeforeDeleting =
   async (dispatch, getState) => {
     const { connected } = lockedAmong(getState(), boards);
     if (!connected || (await dispatch(unlockNow(connected.id)))) return true;
-    const text = `Could not unlock ${connected.name}, so nothing was deleted. Try again.`;
+    const text = `${connected.name} has not confirmed that it is unlocked, so nothing was deleted. Try again.`;
     dispatch(noticeRaised({ text, tone: 'error' }));
     return false;
   };

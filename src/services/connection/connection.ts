@@ -34,7 +34,7 @@ export interface BoardSource extends LinkOwner {
   lastAbilities(): Abilities | null;
   onReset(reset: Reset): void;
   /** False if it is another profile's board. */
-  onIdentity(identity: string | null): boolean;
+  onIdentity(identity: string | null, provenKey: string | null): boolean;
   onModule(moduleFamily: ModuleFamily): void;
   onPhase(phase: Phase): void;
 }
@@ -209,8 +209,9 @@ export class Connection {
       clock,
       abilities,
       owner,
-      onIdentity: (identity) => {
-        if (!owner.onIdentity(identity)) return this.handle({ type: 'failed', problem: 'anotherBoards' });
+      onIdentity: (identity, provenKey) => {
+        if (!owner.onIdentity(identity, provenKey))
+          return this.handle({ type: 'failed', problem: 'anotherBoards' });
         this.admit = () =>
           owner.keyToSet(abilities) === undefined && this.handle({ type: 'greeted', abilities });
         this.admit();

@@ -32,7 +32,7 @@ export interface LinkOwner
   extends
     PublisherListener,
     ChannelListener,
-    Pick<OpenerListener, 'key' | 'onSecrets'>,
+    Pick<OpenerListener, 'keys' | 'onSecrets'>,
     Pick<PinContext, 'onSample' | 'onRefusal' | 'dateOf'> {
   config(): LinkConfig;
   memoryOf(setup: PinSetup): PinMemory;
@@ -43,7 +43,7 @@ export interface LinkOwner
   onAllOff(outcome: AllOffOutcome): void;
 }
 
-interface LinkParts extends Omit<OpenerListener, 'key' | 'onSecrets'> {
+interface LinkParts extends Omit<OpenerListener, 'keys' | 'onSecrets'> {
   transport: Pick<Transport, 'write' | 'isWriting' | 'onWritten' | 'onLine'>;
   clock: Clock;
   abilities: Abilities;

@@ -92,6 +92,8 @@ const pinRecord = z.object({
   state: stateRecord.optional(),
 });
 
+const key = z.string().regex(/^[0-9A-F]{20}$/);
+
 const boardRecord = z.object({
   profile: z.object({
     id: z.string(),
@@ -110,11 +112,9 @@ const boardRecord = z.object({
       })
       .nullable(),
     areOutputsHalted: z.boolean().default(false),
-    key: z
-      .string()
-      .regex(/^[0-9A-F]{20}$/)
-      .nullable()
-      .default(null),
+    key: key.nullable().default(null),
+    typedKey: key.nullable().default(null),
+    formerKeys: z.array(key).default([]),
     lockWish: z.enum(LOCK_WISHES).nullable().default('ask'),
     identity: z.string().nullable().default(null),
     isUnproven: z.boolean().default(false),

@@ -10,9 +10,10 @@ import type { Answer } from './dialect';
 const MOST_FAILED_PROOFS = 5;
 
 export interface OpenerListener {
-  key(): string | null;
+  /** A challenge shows which of them is the board's, so none is given away by trying. */
+  keys(): string[];
   /** Told once, and on a locked board only if the key is right. Null for a sketch without one. */
-  onIdentity(identity: string | null): void;
+  onIdentity(identity: string | null, provenKey: string | null): void;
   onSecrets(secrets: Secrets): void;
   onLockedOut(): void;
   /** The board is not as it was at the greeting. */
@@ -80,17 +81,14 @@ export class Opener {
     const { identity, challenge } = answer;
     if (identity === NO_IDENTITY) return void (this.proposal ??= newIdentity());
     if (identity !== (this.identity ?? identity)) return listener.onChanged();
-    if (challenge === null) {
-      this.onOpen();
-    } else {
-      const key = listener.key();
-      const secrets = key && secretsFor(key, identity, challenge);
-      if (!secrets) return listener.onLockedOut();
-      this.prove(secrets);
-    }
+    const key = challenge && listener.keys().find((held) => secretsFor(held, identity, challenge));
+    const secrets = key && secretsFor(key, identity, challenge);
+    if (secrets) this.prove(secrets);
+    else if (challenge) return listener.onLockedOut();
+    else this.onOpen();
     if (this.identity !== null) return;
     this.identity = identity;
-    listener.onIdentity(identity);
+    listener.onIdentity(identity, key ?? null);
   }
 
   private prove(secrets: Secrets): void {

@@ -73,7 +73,7 @@ export class Session {
   start(): void {
     if (has(this.abilities, 'identity')) return this.reopen();
     this.takeOpen();
-    this.listener.onIdentity(null);
+    this.listener.onIdentity(null, null);
   }
 
   get isRunning(): boolean {
