@@ -64,7 +64,8 @@ export function afterReset(setup: PinSetup, memory: PinMemory, wasInUse: boolean
   if (!isWritable(setup.mode)) return memory;
   if (setup.startUp === 'LAST') return wasInUse && memory.wanted === off ? { ...memory, asked: off } : memory;
   const restarted = { ...afterUndriven(setup, memory), hasFailSafe: false };
-  return setup.startUp === 'STAY_OFF' ? { ...restarted, wanted: off, asked: off } : restarted;
+  const owesOff = setup.startUp === 'STAY_OFF' || (off !== null && memory.wanted === off);
+  return owesOff ? { ...restarted, wanted: off, asked: off } : restarted;
 }
 
 /** A halt has kept it from its value. */

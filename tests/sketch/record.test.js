@@ -69,8 +69,10 @@ test.each([
   }
   await board.save(2000);
   await board.connect();
-  await board.ask('W,D2,0', 'W,D7,1', 'W,D12,1');
-  const images = await cutsDuring(board, board.save, (value) => [0, 0xff, value + 16, value]);
+  // The off starts the save, so it comes last.
+  await board.ask('W,D7,1', 'W,D12,1');
+  const stop = () => board.ask('W,D2,0').then(() => board.save());
+  const images = await cutsDuring(board, stop, (value) => [0, 0xff, value + 16, value]);
   const outcomes = [];
   for (const image of images) {
     await board.powerCycle(image, 10);

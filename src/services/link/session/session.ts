@@ -123,6 +123,8 @@ export class Session {
       ...exchange,
       onAnswer: (answer) => {
         exchange.onAnswer(answer);
+        // Losses come in bursts, so a push may have gone with it.
+        if (answer.kind === 'lost') this.beatAt = -Infinity;
         if (answer.kind === 'closed') this.takeClosed(answer.fresh);
       },
     });
@@ -182,6 +184,7 @@ export class Session {
   }
 
   private takeBeat(answer: Answer): void {
+    if (answer.kind === 'lost') this.listener.onMissedPushes();
     if (answer.kind !== 'beat' || this.phase !== 'open') return;
     if (answer.nextPush !== null) this.pushes.compare(answer.nextPush);
     if (this.heldError) this.listener.onBoardError(this.heldError);
