@@ -7,7 +7,7 @@ const KEY = '0123456789ABCDEF0A1B';
 const OTHER_KEY = 'FEDCBA9876543210C2D3';
 const LOCKED_OUT = { name: 'idle', problem: 'locked' };
 
-const locked = (options) => settled(linkToSketch({ key: KEY, ...options }), 15_000);
+const locked = (options) => settled(linkToSketch({ build: 'pro8', key: KEY, ...options }), 15_000);
 const isLocked = ({ app }) => app.phase.abilities?.isLocked;
 
 /** Another copy of the app, once the first has let go. */
@@ -167,4 +167,18 @@ test.each([200, 400])('a locked board works on a radio of %i ms and one packet',
   link.tap('D13', 1);
   await link.until(() => link.app.views.D13.status === 'confirmed' && link.chip.drive('D13') === 'high');
   expect(isLocked(link)).toBe(true);
+});
+
+test('an input is in doubt as soon as the heartbeat that would show its lost push is lost too', async () => {
+  const link = await settled(linkToFake({ key: KEY, pollMs: 5000 }));
+  await link.run(2000);
+  link.block('toPhone');
+  link.fake.apply('D2', 1);
+  const sentBefore = link.sent.length;
+  await link.until(() => link.sent.slice(sentBefore).includes('B'));
+  await link.run(100);
+  link.block(null);
+  link.tap('D13', 1);
+  await link.until(() => link.app.views.D13.status === 'confirmed');
+  expect(link.app.views.D2).not.toMatchObject({ value: 0, status: 'confirmed' });
 });
