@@ -34,7 +34,7 @@ async function openRobot(pins = PINS) {
   const demo = await openDemo({ saved, hasTouch: true, query: 'panel=off' });
   const { page } = demo;
   await demo.press(/^Robot/);
-  await page.getByTestId('tile-D7').getByText('Confirmed').waitFor();
+  await page.getByTestId('tile-D7').getByText('Confirmed', { exact: true }).waitFor();
   await page.waitForTimeout(300);
   await page.evaluate(recordChanges, Object.keys(pins));
   const session = await page.context().newCDPSession(page);
