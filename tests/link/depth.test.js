@@ -27,6 +27,21 @@ describe('a Pulse', () => {
     return { link, pulses };
   }
 
+  test('is not lost to a reading of the pulse before it', async () => {
+    const { link, pulses } = await pulsing();
+    await link.run(3000);
+    const stop = link.app.transport.onTraffic(({ bytes }) => {
+      if (!bytes.includes('T,D7')) return;
+      stop();
+      // The radio is busy, so the tap has to wait.
+      Object.defineProperty(link.app.transport, 'isWriting', { value: true, configurable: true });
+      link.tap('D7', 0);
+      link.clock.radioAfter(5, () => delete link.app.transport.isWriting);
+    });
+    await link.run(6000);
+    expect(pulses).toEqual([3000, 3000]);
+  });
+
   test('runs once when its reply is lost, is not lengthened by a tap, and is then said to be done', async () => {
     let lost = 0;
     const lose = (text) => text.replace(/.{5}\nT,D7.*\n/, (reply) => (lost++ < 2 ? '' : reply));

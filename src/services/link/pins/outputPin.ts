@@ -150,7 +150,11 @@ export class OutputPin extends Pin {
     const isOutdated = this.isReadingEarly || this.inFlight.size > 0;
     this.isReadingEarly = false;
     if (isOutdated) return;
-    if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE') return this.takePulse(reading);
+    if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE') {
+      // Word of the pulse before says nothing about a tap that still waits for its turn.
+      const awaited = requestOf(this.state)?.pulseSerial ?? reading.serial;
+      return awaited === reading.serial ? this.takePulse(reading) : undefined;
+    }
     // Another profile may have pulsed it.
     const value = reading.kind === 'pulse' ? levelFor(this.setup, reading.msLeft > 0) : reading.value;
     const mayFloat = !this.context.dialect.tellsUndriven;
