@@ -1,6 +1,7 @@
-import { FaultInjector, flipBit, loseByte } from '../../rig/faults';
+import { flipBit, loseByte } from '../../rig/faults';
 import { Random } from '../../rig/random';
 import { Referee } from '../../rig/referee';
+import { playFaultBurst } from '../support/faultBurst';
 import { linkToFake, linkToSketch, settled } from '../support/link';
 
 // D12 and D13 are one lost byte away from D2 and D3.
@@ -61,18 +62,9 @@ describe.each([
 });
 
 test('a burst of every kind of fault moves no wrong pin and leaves no mismatch', async () => {
-  const random = new Random(11);
   const link = await settled(linkToSketch({ pins }));
-  const referee = new Referee(link.board, link.app, link.clock);
-  const injector = Object.assign(new FaultInjector(random, 0.4), { remaining: 150 });
-  link.module.tamper = injector.tamper;
-  while (injector.remaining > 0) {
-    referee.tap(random.pick(['D3', 'D13']), random.int(0, 1));
-    referee.apply(random.pick(['D2', 'D12']), random.int(0, 1));
-    await link.run(random.between(40, 160));
-  }
-  await link.run(2000);
-  expect([referee.wrongActuations, referee.wrongReadings, referee.mismatches()]).toEqual([[], [], []]);
+  const faults = { seed: 11, share: 0.4, count: 150 };
+  expect(await playFaultBurst(link, faults)).toEqual([[], [], []]);
 });
 
 test('random bytes into the app change no reading, and the next command works', async () => {
