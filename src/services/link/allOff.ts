@@ -1,5 +1,5 @@
 import type { OutputPin } from './pins/outputPin';
-import type { Step } from './pins/pin';
+import type { Step } from './session/step';
 
 export type AllOffOutcome = 'done' | 'servoLeft' | 'remembered';
 

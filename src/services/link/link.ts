@@ -5,7 +5,7 @@ import type { Abilities, PinMemory, PinSetup } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Transport } from '../transport/types';
 import { allOffStep, type AllOffOutcome } from './allOff';
-import { Epoch } from './pins/counter';
+import { Epoch } from './pins/epoch';
 import { InputPin } from './pins/inputPin';
 import type { Start } from './pins/outputMachine';
 import { OutputPin } from './pins/outputPin';

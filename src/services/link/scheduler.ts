@@ -1,8 +1,9 @@
 import type { Clock } from '../clock';
 import { InputPin } from './pins/inputPin';
-import type { Pin, Step, WriteLane } from './pins/pin';
+import type { Pin, WriteLane } from './pins/pin';
 import { PollRound } from './pollRound';
 import type { Session } from './session/session';
+import type { Step } from './session/step';
 
 // A Mega's many pins need the larger share to come round within seconds.
 const pollsPerDoubleCheck = (pins: Pin[]) => (pins.length > 30 ? 2 : 6);

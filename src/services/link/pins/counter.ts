@@ -1,29 +1,13 @@
 import { afterCount, fromZero } from '../../../model/tally';
 import type { PinSetup, Tally } from '../../../model/types';
-import type { PinContext, Step } from './pin';
+import type { Step } from '../session/step';
+import type { PinContext } from './pin';
 
 const CALM_GAP_MS = 150;
 // A floating pin would otherwise take the wire for a count that means nothing.
 const CHATTER_GAP_MS = 20_000;
 // Finds a pulse that the board counted but had no room to push.
 const SWEEP_MS = 30_000;
-
-/** The number by which a board tells one run of its counters from the next. Asked once per link. */
-export class Epoch {
-  value: number | null = null;
-  isAsking = false;
-
-  nextStep(): Step {
-    return {
-      command: { verb: 'G', proposal: 1000 + Math.floor(9000 * Math.random()) },
-      begin: () => (this.isAsking = true),
-      onAnswer: (answer) => {
-        this.isAsking = false;
-        if (answer.kind === 'epoch') this.value = answer.epoch;
-      },
-    };
-  }
-}
 
 /** Keeps one input's tally up with the board's count. */
 export class Counter {

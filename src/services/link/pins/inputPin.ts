@@ -1,9 +1,10 @@
 import { has } from '../../../model/abilities';
 import type { PinMemory, PinSetup, PinView } from '../../../model/types';
 import type { Reading } from '../../protocol/reports';
+import type { Step } from '../session/step';
 import { Counter } from './counter';
 import { inputViewOf, latestOf, nextInput, type InputEvent, type InputState } from './inputMachine';
-import { Pin, type PinContext, type Step } from './pin';
+import { Pin, type PinContext } from './pin';
 
 /** A digital or analog input. */
 export class InputPin extends Pin {

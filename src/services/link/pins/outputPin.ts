@@ -4,6 +4,7 @@ import { isOn, levelFor, offValueOf, staysOff } from '../../../model/pins';
 import type { PinMemory, PinSetup, PinView } from '../../../model/types';
 import type { Command } from '../../protocol/commands';
 import type { Reading } from '../../protocol/reports';
+import type { Step } from '../session/step';
 import { LAPSE_MS } from '../session/timing';
 import { CONFIRM_MS, nextOutput, PULSE_GRACE_MS, type OutputEvent, type Start } from './outputMachine';
 import {
@@ -14,7 +15,7 @@ import {
   type OutputState,
   type Request,
 } from './outputState';
-import { Pin, type PinContext, type Step, type WriteLane } from './pin';
+import { Pin, type PinContext, type WriteLane } from './pin';
 import type { PulseReport } from './pulseTransitions';
 
 const THROTTLE_MS = 50;

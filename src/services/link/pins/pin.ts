@@ -6,8 +6,8 @@ import type { Clock } from '../../clock';
 import { optionsOf, type Command } from '../../protocol/commands';
 import type { Reading } from '../../protocol/reports';
 import type { Answer, Dialect } from '../session/dialect';
-import type { Exchange } from '../session/session';
-import type { Epoch } from './counter';
+import type { Step } from '../session/step';
+import type { Epoch } from './epoch';
 
 export interface PinContext {
   clock: Clock;
@@ -21,11 +21,6 @@ export interface PinContext {
   onRefusal(pinKey: string, text: string): void;
   /** An output has changed on a board that has no other way to show a reset. */
   onReset(): void;
-}
-
-/** An exchange that could go on the wire next. `begin` is called only if it does. */
-export interface Step extends Exchange {
-  begin(): void;
 }
 
 /** The scheduler's lanes for writes, most urgent first. */
