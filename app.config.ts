@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   name: 'Arduino Pin Control',
   slug: 'arduino-pin-control',
   version,
-  orientation: 'portrait',
+  orientation: 'default',
   userInterfaceStyle: 'light',
   icon: './src/assets/icon.png',
   updates: { enabled: false },

@@ -4,9 +4,27 @@ import { Colors } from './Colors';
 
 export const MONO_FONT = 'SpaceMono';
 
+// Text wraps in a row, where it would otherwise push its neighbours off the screen.
+const BODY = { fontSize: 16, flexShrink: 1, minWidth: 0 };
+const NOTE = { ...BODY, fontSize: 13, color: Colors.muted };
+
+const TEXT_VARIANTS = {
+  default: { ...BODY, fontWeight: '400' },
+  strong: { ...BODY, fontWeight: '700' },
+  title: { ...BODY, fontSize: 19, fontWeight: '700' },
+  note: NOTE,
+  caption: { ...NOTE, fontSize: 12 },
+  code: { ...NOTE, fontFamily: MONO_FONT },
+  state: { ...BODY, fontSize: 20, fontWeight: '500' },
+  reading: { ...BODY, fontSize: 20, fontFamily: MONO_FONT },
+} as const;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
 export const paperTheme = {
   ...MD3LightTheme,
   roundness: 2,
+  fonts: { ...MD3LightTheme.fonts, ...TEXT_VARIANTS },
   colors: {
     ...MD3LightTheme.colors,
     primary: Colors.control,

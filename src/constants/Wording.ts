@@ -1,6 +1,8 @@
 import { has } from '../model/abilities';
-import type { Abilities, DisplayType, ModuleFamily, PinConfig, PinMode } from '../model/types';
-import type { Heard, Problem } from '../services/connection/machine';
+import { BOARDS, boardTypeNamed } from '../model/boards';
+import type { PinSwitch } from '../model/pins';
+import type { Abilities, BoardType, DisplayType, ModuleFamily, PinConfig, PinMode } from '../model/types';
+import type { Heard, Phase, Problem } from '../services/connection/machine';
 import type { ChooserProblem, ScanProblem } from '../services/transport/types';
 
 export const MODE_TITLES: Record<PinMode, string> = {
@@ -104,7 +106,7 @@ export const LOCK_PURPOSE = 'A locked board obeys only this phone, and phones th
 
 const noSketch = (advice: string): Explanation => ({ title: 'Sketch not detected', advice });
 
-export const NO_SKETCH: Record<Heard, Explanation> = {
+const NO_SKETCH: Record<Heard, Explanation> = {
   nothing: noSketch(
     'Nothing came from the board. Check that the sketch is uploaded, and that TX and RX are crossed. Then press the board’s reset button, and watch this message.',
   ),
@@ -120,6 +122,18 @@ export const NO_SKETCH: Record<Heard, Explanation> = {
     'The board sends text, but not this app’s. Another sketch is running: upload the app’s own.',
   ),
 };
+
+/** Why a board of that type cannot be used in that phase, if there is a reason. */
+export function troubleOf(phase: Phase, savedType: BoardType): Explanation | null {
+  if (phase.name === 'noSketch') return NO_SKETCH[phase.heard];
+  if (phase.name !== 'wrongBoard')
+    return 'problem' in phase && phase.problem ? PROBLEMS[phase.problem] : null;
+  const boardType = boardTypeNamed(phase.reported);
+  return {
+    title: `This board says it is ${boardType === 'UNO' ? 'an' : 'a'} ${boardType ? BOARDS[boardType].title : phase.reported}`,
+    advice: `It is saved as ${BOARDS[savedType].title}, whose pins differ, so nothing has been sent to it.`,
+  };
+}
 
 export const unavailableOn = (abilities: Abilities | null) =>
   `Not available: this board’s sketch ${has(abilities, 'checks') ? 'is too old' : 'knows only the basic commands'}. Upload the app’s own sketch.`;
@@ -143,3 +157,12 @@ export const spokenNameOf = ({ label, pinKey }: { label: string; pinKey: string 
   label === pinKey ? pinKey : `${label}, ${pinKey}`;
 
 export const BEHAVIOUR_TITLES = { SWITCH: 'Switch', HOLD: 'Hold', PULSE: 'Pulse' };
+
+export const SWITCH_TITLES: Record<PinSwitch, string> = {
+  pullUp: 'Pull-up',
+  activeLow: 'Active low',
+  failSafe: 'Fail-safe',
+};
+
+export const kindTitleOf = ({ mode, behaviour }: Pick<PinConfig, 'mode' | 'behaviour'>) =>
+  behaviour === 'SWITCH' ? MODE_TITLES[mode] : BEHAVIOUR_TITLES[behaviour];

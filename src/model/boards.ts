@@ -58,3 +58,11 @@ export function isSameChip(boardType: BoardType, reportedName: string): boolean 
   const reported = boardTypeNamed(reportedName);
   return reported !== undefined && BOARDS[reported].chip === BOARDS[boardType].chip;
 }
+
+/** "My Uno", numbered if that is taken. */
+export function suggestedName(boardType: BoardType, taken: string[]): string {
+  const plain = `My ${BOARDS[boardType].title}`;
+  let name = plain;
+  for (let number = 2; taken.includes(name); number++) name = `${plain} ${number}`;
+  return name;
+}

@@ -16,7 +16,8 @@ export const LIMITS = {
 
 // No emoji is longer, so text past this many code units a character is refused without counting.
 const LONGEST_CHARACTER = 32;
-const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060\ufe0f]*$/;
+// Nothing that has ink of its own. The last two are the blanks of Braille and of musical notation.
+const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\p{Mark}\u2800\u{1d159}]*$/u;
 
 function optionalText(what: string, max: number) {
   return z
@@ -128,8 +129,12 @@ export const pinForm = z.object({
   }),
 });
 
-export const pollForm = z.object({
-  pollMs: number({ ...LIMITS.pollMs, unit: 'ms', typedUnit: MILLISECONDS, isWhole: true, example: '500' }),
+export const pollInterval = number({
+  ...LIMITS.pollMs,
+  unit: 'ms',
+  typedUnit: MILLISECONDS,
+  isWhole: true,
+  example: '500',
 });
 
 export type TypedPin = z.input<typeof pinForm>;

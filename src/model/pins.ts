@@ -3,6 +3,9 @@ import type { BoardProfile, PinConfig, PinMode, PinSetup } from './types';
 
 export const ANALOG_MAX = 1023;
 
+/** It has the board's own LED, and so is the one thing that a new board can switch. */
+export const LED_PIN = 'D13';
+
 export const PULSE_MS = { min: 50, max: 60_000, usual: 500 };
 
 export const defaultVRef = (lowVoltage: boolean) => (lowVoltage ? 3.3 : 5);
@@ -26,6 +29,8 @@ export const SWITCHES_IN_MODE: Record<PinMode, PinSwitch[]> = {
 };
 
 export const SWITCHES_OFF: Record<PinSwitch, boolean> = { pullUp: false, activeLow: false, failSafe: false };
+
+export const switchesOn = (pin: PinSetup) => SWITCHES_IN_MODE[pin.mode].filter((name) => pin[name]);
 
 export const pinIdOf = (boardId: string, pinKey: string) => `${boardId}:${pinKey}`;
 
@@ -66,7 +71,9 @@ export function defaultPins({
   boardType,
   abilities,
 }: Pick<BoardProfile, 'id' | 'boardType' | 'abilities'>): PinConfig[] {
-  return catalogueOf(boardType).map((pin, order) => ({
+  const isLed = ({ pinKey }: CataloguePin) => pinKey === LED_PIN;
+  const ledFirst = [...catalogueOf(boardType)].sort((a, b) => Number(isLed(b)) - Number(isLed(a)));
+  return ledFirst.map((pin, order) => ({
     ...pin,
     ...SWITCHES_OFF,
     id: pinIdOf(boardId, pin.pinKey),
@@ -77,7 +84,7 @@ export function defaultPins({
     startUp: 'OFF',
     activeWord: '',
     idleWord: '',
-    mode: pin.kind === 'ANALOG' ? 'ANALOG' : pin.pinKey === 'D13' ? 'OUTPUT' : 'INPUT',
+    mode: pin.kind === 'ANALOG' ? 'ANALOG' : isLed(pin) ? 'OUTPUT' : 'INPUT',
     visible: true,
     order,
     displayType: pin.kind === 'ANALOG' ? 'CHART' : null,

@@ -11,6 +11,7 @@ export type Routes = {
   RenameBoard: { boardId: string };
   EnterKey: { boardId: string };
   Dashboard: { boardId: string };
+  EditLayout: { boardId: string };
   PinSettings: { boardId: string; pinKey: string };
   Diagnostics: { boardId: string };
   SketchHelp: undefined;
@@ -19,6 +20,12 @@ export type Routes = {
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** That board's Dashboard, with only Boards behind it. */
+export const freshDashboard = (boardId: string) => ({
+  index: 1,
+  routes: [{ name: 'Boards' as const }, { name: 'Dashboard' as const, params: { boardId } }],
+});
 
 declare global {
   namespace ReactNavigation {

@@ -7,16 +7,23 @@ const slice = createSlice({
   name: 'pins',
   initialState: {} as SavedData['pins'],
   reducers: {
-    pinMoved(state, { payload }: PayloadAction<{ boardId: string; pinKey: string; by: number }>) {
-      const ordered = inOrder(state[payload.boardId]);
-      const from = ordered.findIndex(({ pinKey }) => pinKey === payload.pinKey);
+    /** `to` counts the shown pins. A hidden one keeps its place for when it is shown again. */
+    pinMoved(state, { payload }: PayloadAction<{ boardId: string; pinKey: string; to: number }>) {
+      const shown = inOrder(state[payload.boardId]).filter(({ visible }) => visible);
+      const places = shown.map(({ order }) => order);
+      const from = shown.findIndex(({ pinKey }) => pinKey === payload.pinKey);
       if (from < 0) return;
-      ordered.splice(Math.max(0, from + payload.by), 0, ...ordered.splice(from, 1));
-      ordered.forEach((pin, order) => (pin.order = order));
+      shown.splice(Math.max(0, payload.to), 0, ...shown.splice(from, 1));
+      shown.forEach((pin, index) => (pin.order = places[index] ?? pin.order));
     },
-    pinVisibilityToggled(state, { payload }: PayloadAction<{ boardId: string; pinKey: string }>) {
-      const pin = state[payload.boardId]?.[payload.pinKey];
-      if (pin) pin.visible = !pin.visible;
+    visibilitySet(
+      state,
+      { payload }: PayloadAction<{ boardId: string; pinKeys: string[]; visible: boolean }>,
+    ) {
+      for (const pinKey of payload.pinKeys) {
+        const pin = state[payload.boardId]?.[pinKey];
+        if (pin) pin.visible = payload.visible;
+      }
     },
   },
   extraReducers: (builder) =>
@@ -38,5 +45,5 @@ const slice = createSlice({
       .addCase(allDataDeleted, () => ({})),
 });
 
-export const { pinMoved, pinVisibilityToggled } = slice.actions;
+export const { pinMoved, visibilitySet } = slice.actions;
 export const pins = slice.reducer;

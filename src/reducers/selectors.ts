@@ -12,6 +12,9 @@ export const selectBoards = createSelector([(state: RootState) => state.boards],
   Object.values(boards).sort((a, b) => Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt)),
 );
 
+export const selectBoardOnModule = (state: RootState, deviceId: string) =>
+  selectBoards(state).find((board) => board.deviceId === deviceId);
+
 export const selectPins = createSelector(
   [(state: RootState, boardId: string) => state.pins[boardId]],
   (pins) => inOrder(pins),

@@ -1,23 +1,28 @@
-import { useLayoutEffect, useState } from 'react';
-import { HeaderAction } from '../components/Common/HeaderAction';
-import { Dashboard } from '../components/Dashboard';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { ScrollArea } from '../components/Common/touch/scrollArea';
+import { BoardHeading } from '../components/Dashboard/BoardHeading';
+import { ConnectionAdvice } from '../components/Dashboard/ConnectionAdvice';
+import { PinGrid } from '../components/Dashboard/PinGrid';
+import { StateStrip } from '../components/Dashboard/StateStrip';
+import { Surfaces } from '../constants/Layout';
 import { useAppSelector } from '../hooks/useStore';
+import { useTileGrid } from '../hooks/useTileGrid';
 import type { ScreenProps } from '../navigation/routes';
 
 export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>) {
   const board = useAppSelector((state) => state.boards[route.params.boardId]);
-  const [isEditing, setIsEditing] = useState(false);
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title: isEditing ? 'Edit layout' : 'Dashboard',
-      headerRight: () => (
-        <HeaderAction
-          icon={isEditing ? 'check' : 'view-dashboard-edit-outline'}
-          label={isEditing ? 'Done' : 'Edit layout'}
-          onPress={() => setIsEditing(!isEditing)}
-        />
-      ),
-    });
-  }, [navigation, isEditing]);
-  return board ? <Dashboard board={board} isEditing={isEditing} /> : null;
+  const { grid, across, onLayout } = useTileGrid();
+  const [area] = useState(() => new ScrollArea());
+  useEffect(() => navigation.addListener('blur', area.cancelTouches), [navigation, area]);
+  if (!board) return null;
+  return (
+    <View style={Surfaces.fill} onLayout={onLayout}>
+      {/* A finger still on a slider would turn its pin on again. */}
+      <StateStrip boardId={board.id} across={across} onAllOff={area.cancelTouches} />
+      <PinGrid boardId={board.id} area={area} {...grid} top={<BoardHeading board={board} />} />
+      {/* Below the grid: above it, its going would move the switches just as they come alive. */}
+      <ConnectionAdvice board={board} />
+    </View>
+  );
 }

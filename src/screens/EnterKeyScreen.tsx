@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Words } from '../components/Common/Words';
+import { Text } from '../components/Common/Text';
 import { FormPage } from '../components/Form/FormPage';
 import { TextField } from '../components/Form/TextField';
 import { useAppDispatch } from '../hooks/useStore';
@@ -23,7 +23,7 @@ export function EnterKeyScreen({ navigation, route }: ScreenProps<'EnterKey'>) {
       isDirty={formState.isDirty}
       onSubmit={(commit) => void handleSubmit(({ key }) => commit(() => save(key)))()}
     >
-      <Words>On a phone that can use this board, Edit board shows its key.</Words>
+      <Text>On a phone that can use this board, Edit board shows its key.</Text>
       <TextField
         control={control}
         name="key"

@@ -1,27 +1,32 @@
 import Denque from 'denque';
 import { LIMITS } from '../model/fields';
+import type { TracePoint } from '../model/trace';
 import type { AnalogSample } from '../model/types';
 import { Listeners } from './listeners';
 
 /** The latest readings of one analog pin. */
 export class SampleTrack {
-  private readonly ring = new Denque<AnalogSample>([], { capacity: LIMITS.windowSize.max });
+  private readonly ring = new Denque<TracePoint>([], { capacity: LIMITS.windowSize.max });
   private readonly listeners = new Listeners<void>();
+  private isInterrupted = true;
 
   readonly subscribe = this.listeners.add;
   readonly newest = () => this.ring.peekBack();
 
   add(sample: AnalogSample): void {
-    this.ring.push(sample);
+    this.ring.push({ ...sample, followsGap: this.isInterrupted });
+    this.isInterrupted = false;
     this.listeners.emit();
   }
 
+  /** Nobody knows what the pin does from now until its next reading. */
+  interrupt(): void {
+    this.isInterrupted = true;
+  }
+
   /** Oldest first. */
-  lastValues(count: number): number[] {
-    return this.ring
-      .toArray()
-      .slice(-count)
-      .map(({ value }) => value);
+  last(count: number): TracePoint[] {
+    return this.ring.toArray().slice(-count);
   }
 }
 
@@ -33,6 +38,14 @@ export class Samples {
     const track = this.tracks.get(pinId) ?? new SampleTrack();
     this.tracks.set(pinId, track);
     return track;
+  }
+
+  interrupt(pinId: string): void {
+    this.tracks.get(pinId)?.interrupt();
+  }
+
+  interruptAll(): void {
+    for (const track of this.tracks.values()) track.interrupt();
   }
 
   keepOnly(isWanted: (pinId: string) => boolean): void {

@@ -2,12 +2,14 @@ import { v4 as uuid } from 'uuid';
 import { pinsAfterChange } from '../model/boardChange';
 import type { PinEdits } from '../model/fields';
 import { newKey } from '../model/key';
+import { unusedPins } from '../model/layout';
 import { editedPin } from '../model/pins';
 import type { BoardProfile, PinConfig } from '../model/types';
 import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited } from '../reducers/events';
+import { visibilitySet } from '../reducers/pins';
 import { selectPhase, selectPins } from '../reducers/selectors';
 import { timestamp } from './timestamp';
-import type { Thunk } from './types';
+import type { Thunk } from './thunk';
 
 export type ModuleChoice = Pick<BoardProfile, 'deviceId' | 'address' | 'moduleFamily'>;
 export type BoardEdits = ModuleChoice & Pick<BoardProfile, 'name' | 'boardType' | 'autoConnect'>;
@@ -16,6 +18,8 @@ export const addBoard =
   (edits: BoardEdits, locks: boolean): Thunk<string> =>
   (dispatch, _, { board }) => {
     const id = uuid();
+    // First, so that the board that is left does not count as used after this one.
+    board.release();
     dispatch(
       boardAdded({
         ...edits,
@@ -46,7 +50,9 @@ export const editBoard =
     const current = selectPins(getState(), boardId);
     const { pins, dropped, demoted } = pinsAfterChange(current, profile);
     const isRetargeted = isOtherModule || profile.boardType !== before.boardType;
-    const mustReconnect = isRetargeted && selectPhase(getState(), boardId).name !== 'idle';
+    const phase = selectPhase(getState(), boardId);
+    const mustReconnect =
+      phase.name === 'idle' ? phase.problem !== null && 'deviceId' in edits : isRetargeted;
     if (mustReconnect) board.release();
     dispatch(boardEdited({ profile, pins, forgotten: [...dropped, ...demoted] }));
     if (mustReconnect) board.connect(boardId);
@@ -59,11 +65,14 @@ export const deleteBoard =
     dispatch(boardDeleted(boardId));
   };
 
+/** True once it has gone from the storage too. */
 export const deleteAllData =
-  (): Thunk =>
-  (dispatch, _, { board }) => {
+  (): Thunk<Promise<boolean>> =>
+  async (dispatch, getState, { board, persistence }) => {
     board.release();
     dispatch(allDataDeleted());
+    await persistence.save();
+    return !getState().storage.saveFailed;
   };
 
 export const editPin =
@@ -71,4 +80,14 @@ export const editPin =
   (dispatch, getState) => {
     const before = getState().pins[boardId]?.[pinKey];
     if (before) dispatch(pinEdited({ before, after: editedPin(before, edits) }));
+  };
+
+export const hideUnusedPins =
+  (boardId: string): Thunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const profile = state.boards[boardId];
+    if (!profile) return;
+    const unused = unusedPins(profile, selectPins(state, boardId), state.pinStates[boardId]);
+    dispatch(visibilitySet({ boardId, pinKeys: unused.map(({ pinKey }) => pinKey), visible: false }));
   };

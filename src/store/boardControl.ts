@@ -1,7 +1,7 @@
 import type { BoardProfile } from '../model/types';
 import { phaseChanged } from '../reducers/connection';
 import { allOffRemembered, haltChanged, moduleChosenAgain } from '../reducers/events';
-import { selectBoards, selectIsLoaded, selectPins } from '../reducers/selectors';
+import { selectBoardOnModule, selectBoards, selectIsLoaded, selectPins } from '../reducers/selectors';
 import { Alarm } from '../services/clock';
 import { Connection } from '../services/connection/connection';
 import { isAttempt, type Presence, type Problem } from '../services/connection/machine';
@@ -10,7 +10,7 @@ import { Listeners } from '../services/listeners';
 import type { Samples } from '../services/samples';
 import { allOffNotice } from './allOffNotice';
 import { BoardFeed } from './boardFeed';
-import type { Environment, StoreAccess } from './types';
+import type { Environment, StoreAccess } from './environment';
 
 // Pairing times out after 30 s.
 const LONGEST_PROMPT_MS = 35_000;
@@ -65,8 +65,8 @@ export class BoardControl {
       this.store.dispatch(phaseChanged({ boardId, phase: { name: 'idle', problem } }));
     if (typeof outcome === 'string') return refuse(outcome);
     const { deviceId } = outcome;
-    const isTaken = selectBoards(this.store.getState()).some((board) => board.deviceId === deviceId);
-    if (isTaken && deviceId !== ownId) return refuse('anotherBoards');
+    if (deviceId !== ownId && selectBoardOnModule(this.store.getState(), deviceId))
+      return refuse('anotherBoards');
     this.store.dispatch(moduleChosenAgain({ boardId, deviceId }));
     this.connect(boardId);
   }
@@ -105,8 +105,8 @@ export class BoardControl {
     // A cancelled PIN is the user's no, as Disconnect is.
     const isBusy = phase.name !== 'idle' || phase.problem === 'notPaired';
     if (!selectIsLoaded(state) || !state.settings.autoConnect || this.userDisconnected || isBusy) return;
-    const lastUsed = ({ lastConnectedAt }: BoardProfile) => lastConnectedAt ?? '';
-    const latest = Object.values(state.boards)
+    const lastUsed = ({ lastConnectedAt, createdAt }: BoardProfile) => lastConnectedAt ?? createdAt;
+    const latest = selectBoards(state)
       .filter(({ autoConnect }) => autoConnect)
       .reduce<BoardProfile | null>(
         (best, next) => (best && lastUsed(best) > lastUsed(next) ? best : next),

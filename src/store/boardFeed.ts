@@ -1,7 +1,7 @@
 import { isOwnBoard, keysOf, keyToSet } from '../model/lock';
 import { afterFailSafe, afterReset, blankMemory, mayBeOn } from '../model/memory';
 import { isWritable, pinIdOf } from '../model/pins';
-import type { Abilities, BoardProfile, PinMemory, PinSetup } from '../model/types';
+import type { Abilities, BoardProfile, PinMemory, PinSetup, PinView } from '../model/types';
 import { phaseChanged, viewsChanged } from '../reducers/connection';
 import {
   boardGreeted,
@@ -23,7 +23,7 @@ import type { Samples } from '../services/samples';
 import { allOffNotice } from './allOffNotice';
 import { reasonNotice } from './reasonNotice';
 import { timestamp } from './timestamp';
-import type { StoreAccess } from './types';
+import type { StoreAccess } from './environment';
 
 // By then the board has closed its session, whatever was still on its way.
 const FAIL_SAFE_MS = 1000;
@@ -41,7 +41,7 @@ export class BoardFeed {
     { id: boardId, deviceId, boardType }: BoardProfile,
     private readonly store: StoreAccess,
     private readonly clock: Clock,
-    samples: Samples,
+    private readonly samples: Samples,
     private readonly diagnostics: Diagnostics,
   ) {
     this.boardId = boardId;
@@ -67,7 +67,7 @@ export class BoardFeed {
       onIdentity: (identity, provenKey) => this.onIdentity(identity, provenKey),
       onModule: (moduleFamily) => store.dispatch(moduleReached({ boardId, moduleFamily })),
       onPhase: (phase) => this.onPhase(phase),
-      onViews: (views) => store.dispatch(viewsChanged(views)),
+      onViews: (views) => this.onViews(views),
       onSample: (pinKey, value) => {
         const pinId = pinIdOf(boardId, pinKey);
         samples.of(pinId).add({ pinId, value, t: Date.now() });
@@ -119,6 +119,7 @@ export class BoardFeed {
     const { boardId, store, isConnected: wasConnected } = this;
     this.diagnostics.log.isConnected = phase.name === 'connected';
     store.dispatch(phaseChanged({ boardId, phase }));
+    this.samples.interruptAll();
     if (phase.name === 'connected') {
       const wasLowVoltage = store.getState().boards[boardId]?.abilities?.lowVoltage ?? false;
       store.dispatch(boardGreeted({ boardId, abilities: phase.abilities, wasLowVoltage, at: timestamp() }));
@@ -127,6 +128,12 @@ export class BoardFeed {
       if (this.pins.some((pin) => afterFailSafe(pin, this.memoryOf(pin)).reason === 'failSafe'))
         this.failSafe.set(FAIL_SAFE_MS, () => this.isConnected || this.apply(afterFailSafe));
     }
+  }
+
+  private onViews(views: Record<string, PinView>): void {
+    for (const [pinKey, { status }] of Object.entries(views))
+      if (status !== 'confirmed') this.samples.interrupt(pinIdOf(this.boardId, pinKey));
+    this.store.dispatch(viewsChanged(views));
   }
 
   private onReset({ wasInUse, isOneTooMany }: Reset): void {

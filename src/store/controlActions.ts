@@ -5,7 +5,7 @@ import { settingsChanged } from '../reducers/settings';
 import { holdsLink } from '../services/connection/machine';
 import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Chooser } from '../services/transport/types';
-import type { Controls, Thunk } from './types';
+import type { Controls, Thunk } from './thunk';
 
 const using =
   (use: (controls: Controls) => unknown): Thunk =>

@@ -2,7 +2,7 @@ import { newKey } from '../model/key';
 import { keyToSet } from '../model/lock';
 import { lockEdited } from '../reducers/events';
 import { selectPhase } from '../reducers/selectors';
-import type { Thunk } from './types';
+import type { Thunk } from './thunk';
 
 /** Carried out when the board can. A key is never replaced or dropped here, since the board may hold it. */
 export const wishLock =

@@ -4,7 +4,7 @@ import { rootReducer, type RootState } from '../reducers';
 import { selectIsLoaded } from '../reducers/selectors';
 import { keysSaved, readProblemChanged, saveEnded } from '../reducers/storage';
 import { Archive, emptyData, type KeyValueStore, type Reading } from '../services/storage/archive';
-import type { StoreAccess } from './types';
+import type { StoreAccess } from './environment';
 
 /**
  * The storage engine under redux-persist. Left alone, that library answers a slow or failed read

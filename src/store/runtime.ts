@@ -2,9 +2,10 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { Samples } from '../services/samples';
 import { BoardControl } from './boardControl';
+import type { Environment, StoreAccess } from './environment';
 import { Persistence } from './persistence';
 import { ScanControl } from './scanControl';
-import type { Controls, Environment, StoreAccess } from './types';
+import type { Controls } from './thunk';
 
 /** Builds the store and its services, reads the saved data and auto-connects. */
 export function createRuntime(environment: Environment) {

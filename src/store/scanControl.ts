@@ -3,7 +3,7 @@ import type { Cancel } from '../services/clock';
 import type { Presence } from '../services/connection/machine';
 import { startScan } from '../services/scanner';
 import { isRadioProblem } from '../services/transport/types';
-import type { Environment, StoreAccess } from './types';
+import type { Environment, StoreAccess } from './environment';
 
 /** Runs scans for the scan screen, and starts again by itself once an obstacle is gone. */
 export class ScanControl {

@@ -36,7 +36,7 @@ test('3. Add a board: the Dashboard shows D2-D13 and A0-A5, and reaches CONNECTE
   await app.press('Save');
   await app.see('State: Connected');
   expect(sees('Desk lamp')).toBe(true);
-  expect(tileKeys().join(' ')).toBe('D2 D3 D4 D5 D6 D7 D8 D9 D10 D11 D12 D13 A0 A1 A2 A3 A4 A5');
+  expect(tileKeys().join(' ')).toBe('D13 D2 D3 D4 D5 D6 D7 D8 D9 D10 D11 D12 A0 A1 A2 A3 A4 A5');
 });
 
 test('4. Toggle an output: the board receives W,D13,1 and its LED lights', async () => {
@@ -123,7 +123,7 @@ test('11. Connection drop: after 5 retries the Dashboard is greyed out, shows th
   chip.apply('A0', 700);
   await app.see('700');
   board.powerOff();
-  await app.see('Waiting for retry 1 of 5');
+  await app.see('Retry 1 of 5 soon');
   expect(control('switch', 'D13')).toBeDisabled();
   for (const retry of [1, 2, 3, 4, 5]) await app.see(`Retry ${retry} of 5`, 20_000);
   await app.run(11_000);

@@ -165,7 +165,7 @@ test('options that a basic board cannot honour are disabled, with the reason', a
   await app.press(/^Board 1/);
   await app.settle();
   await app.press('Settings for D13');
-  expect(control('switch', 'Turn off if the link is lost')).toBeDisabled();
+  expect(control('switch', 'Fail-safe')).toBeDisabled();
   expect(control('switch', 'Active low')).toBeEnabled();
   expect(sees(/knows only the basic commands/)).toBe(true);
 });

@@ -88,7 +88,7 @@ test('order and hidden pins are remembered, and a hidden pin is neither polled n
   await app.restart();
   await app.press(/^Desk lamp/);
   await app.settle();
-  expect(tileKeys().slice(0, 3)).toEqual(['D3', 'D2', 'D5']);
+  expect(tileKeys().slice(0, 4)).toEqual(['D13', 'D3', 'D2', 'D5']);
   board.takeLines();
   chip.apply('D4', 1);
   await app.run(1500);
@@ -139,7 +139,6 @@ test('a new polling interval applies to the running link', async () => {
   await app.press('Back');
   await app.press('Settings');
   await app.type('Analog polling interval', '5 000 ms');
-  await app.press('Save');
   await app.run(600);
   board.takeLines();
   await app.run(3000);

@@ -33,7 +33,7 @@ test('a two-motor robot with a servo that goes out of range', async () => {
   for (const motor of ['D5', 'D10']) {
     await app.editPin(motor, async () => {
       await app.press('PWM', 'radio');
-      await app.press('Turn off if the link is lost', 'switch');
+      await app.press('Fail-safe', 'switch');
     });
     await app.press(`Increase ${motor}`);
   }

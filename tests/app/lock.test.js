@@ -199,9 +199,9 @@ test('Last value is applied to other pins, and comes back with no phone; a fail-
   const { app, chip } = await onDashboard({ build: 'pro8' });
   await app.editPin('D7', async () => {
     await app.press('Output', 'radio');
-    await app.press('Turn off if the link is lost', 'switch');
+    await app.press('Fail-safe', 'switch');
     expect([sees(/never starts on/), sees('Last value')]).toEqual([true, false]);
-    await app.press('Turn off if the link is lost', 'switch');
+    await app.press('Fail-safe', 'switch');
     await app.press('Last value', 'radio');
     await app.press('Apply to other pins');
     await app.press('D8', 'checkbox');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BASIC_SKETCH } from '../../src/model/abilities';
 import { control, onDashboard, sees, TestApp, tile } from '../support/app';
 
-const FAIL_SAFE = 'Turn off if the link is lost';
+const FAIL_SAFE = 'Fail-safe';
 const pinsOf = (app) => app.state.pins['board-1'];
 
 test('eight active-low relays are set up in 15 taps or fewer, and none is ever low', async () => {
@@ -37,7 +37,10 @@ test('Apply asks once for every load at risk, and copies a Pulse', async () => {
     await app.press('Apply to other pins');
     for (const other of ['D4', 'D5', 'D7', 'D8']) await app.press(other, 'checkbox');
   });
-  expect([sees(/^D4, D7 will leave.*D5 will no longer/s), pinsOf(app).D8.mode]).toEqual([true, 'INPUT']);
+  expect([sees(/^D4, D7 will leave.*D5 will have no fail-safe/s), pinsOf(app).D8.mode]).toEqual([
+    true,
+    'INPUT',
+  ]);
   await app.press('Save anyway');
   for (const pinKey of ['D13', 'D4', 'D5', 'D7', 'D8'])
     expect(pinsOf(app)[pinKey]).toMatchObject({
@@ -72,6 +75,47 @@ test('options that both modes have are kept, and dropping a fail-safe asks', asy
   expect(sees('This drops the fail-safe')).toBe(true);
   await app.press('Cancel');
   expect(pinsOf(app).D3).toMatchObject({ mode: 'SERVO', failSafe: true });
+});
+
+test('Active low ticked on an Input outlasts the change to Output, and unticking it asks first', async () => {
+  const { app, chip } = await onDashboard({ build: 'pro8' });
+  const drives = [];
+  chip.changes.add(({ pinKey, drive }) => pinKey === 'D7' && drives.push(drive));
+  await app.editPin('D7', async () => {
+    await app.press('Active low', 'switch');
+    await app.press('Output', 'radio');
+  });
+  await app.settle();
+  await app.editPin('D7', () => app.press('Active low', 'switch'));
+  await app.run(300);
+  expect([sees('This may switch a load on'), chip.drive('D7'), drives.includes('low')]).toEqual([
+    true,
+    'high',
+    false,
+  ]);
+});
+
+test('the fail-safe outlasts the change from Output to PWM', async () => {
+  const { app } = await onDashboard({ connects: false, pins: { D9: { mode: 'OUTPUT', failSafe: true } } });
+  await app.editPin('D9', () => app.press('PWM', 'radio'));
+  expect(pinsOf(app).D9).toMatchObject({ mode: 'PWM', failSafe: true });
+  await app.press('Settings for D9');
+  expect(control('switch', FAIL_SAFE)).toBeChecked();
+});
+
+test('the fields warn of the LED on D13 and of AREF', async () => {
+  const { app } = await onDashboard({ connects: false, pins: { D13: { mode: 'INPUT' } } });
+  const hints = [];
+  for (const pinKey of ['D13', 'D12', 'A0']) {
+    await app.press(`Settings for ${pinKey}`);
+    hints.push([sees(/LED holds D13 low/), sees(/Leave AREF unwired/)]);
+    await app.press('Back');
+  }
+  expect(hints).toEqual([
+    [true, false],
+    [false, false],
+    [false, true],
+  ]);
 });
 
 test('a bad pulse length is kept with its message, and blocks nothing once hidden', async () => {

@@ -107,7 +107,7 @@ test('a module that was just in use is not blamed for several empty discoveries'
   app.rig.phone.mishaps.push('noServices', 'noServices', 'noServices');
   app.rig.clock.radioAfter(0, () => app.rig.phone.setState('PoweredOff'));
   app.rig.clock.radioAfter(50, () => app.rig.phone.setState('PoweredOn'));
-  await app.see('Waiting for retry 1 of 5');
+  await app.see('Retry 1 of 5 soon');
   expect(sees('Not a supported module')).toBe(false);
   await app.settle();
 });
@@ -129,11 +129,11 @@ test('Android is asked for a short connection interval', async () => {
 test('a board without the sketch that appears on the fifth retry gets all its retries after a power cycle', async () => {
   const { app, board } = await onAndroid();
   board.powerOff();
-  await app.see('Waiting for retry 5 of 5', 70_000);
+  await app.see('Retry 5 of 5 soon', 70_000);
   board.module.isReachable = true;
   await app.see('Sketch not detected', 15_000);
   app.rig.clock.radioAfter(0, () => board.powerOn());
-  await app.see('Waiting for retry 1 of 5');
+  await app.see('Retry 1 of 5 soon');
   await app.settle();
 });
 

@@ -142,7 +142,7 @@ test('field case 16: modules of one name can be told apart, stay in place, and s
   await app.run(1200);
   expect(rowLabels()).toEqual([
     'HMSoft, A8:10:87:00:00:01, HM-10, -95 dBm',
-    'HMSoft, A8:10:87:00:00:02, HM-10, -52 dBm, Saved as Table 2',
+    'HMSoft, A8:10:87:00:00:02, HM-10, Saved as Table 2, -52 dBm',
     'HMSoft, 00000003-AAAA, HM-10, -30 dBm',
     'Unnamed module, F0:00:00:00:00:04, Nordic UART, -60 dBm',
     'Biscuit, F0:00:00:00:00:05, RedBear, -60 dBm',

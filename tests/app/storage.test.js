@@ -150,3 +150,16 @@ test('Delete all data removes every board for good', async () => {
     false,
   ]);
 });
+
+test('Delete all data that the storage refuses shows only the failure, and Retry finishes it', async () => {
+  const app = await launchOn(twoBoards());
+  app.storage.before = async () => Promise.reject(new Error('refused'));
+  await app.press('Settings');
+  await app.press('Delete all data');
+  await app.press('Delete');
+  await app.saved();
+  expect([sees('Changes not saved'), sees('All data deleted.')]).toEqual([true, false]);
+  app.storage.before = async () => {};
+  await app.press('Retry saving');
+  expect([sees('Changes not saved'), app.storage.text.includes('Robot')]).toEqual([false, false]);
+});

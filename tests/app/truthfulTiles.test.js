@@ -3,7 +3,7 @@ import { FakeBoard } from '../../src/services/transport/fake/fakeBoard';
 import { requestValue } from '../../src/store/controlActions';
 import { control, onDashboard, sees, TestApp, tile } from '../support/app';
 
-const FAIL_SAFE = 'Turn off if the link is lost';
+const FAIL_SAFE = 'Fail-safe';
 const onPro = (options) => onDashboard({ build: 'pro8', ...options });
 const mark = (app) => app.editPin('D13', () => app.press(FAIL_SAFE, 'switch'));
 

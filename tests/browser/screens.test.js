@@ -1,8 +1,8 @@
-// Visits every screen and state at three widths, checks it, and leaves its picture in build/screens.
-import axe from 'axe-core';
+// Visits every screen and state upright and on its side, on phones and a tablet.
 import { savedEntries } from '../../rig/savedBoards';
 import { FAKE_MODULE } from '../../src/services/transport/fake/fakeTransport';
 import { setUpDemo } from './demo';
+import { lookAt } from './look';
 
 const openDemo = setUpDemo();
 
@@ -30,190 +30,173 @@ const BOARDS = [
   { name: 'W'.repeat(40), boardType: 'MEGA', autoConnect: false },
 ];
 
-/** Runs in the page. */
-function layoutFaults() {
-  const faults = [];
-  const roles = ['button', 'switch', 'radio', 'checkbox', 'slider'].map((role) => `[role=${role}]`).join(',');
-  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
-  for (const control of [...document.querySelectorAll(`${roles},input`)].filter(isShown)) {
-    const { width, height } = control.getBoundingClientRect();
-    if (Math.min(width, height) < 43.5)
-      faults.push(`small target: ${control.ariaLabel ?? control.textContent}`);
-  }
-  for (const text of [...document.querySelectorAll('[dir=auto]')].filter(isShown)) {
-    const { left, right } = text.getBoundingClientRect();
-    const isCut = text.scrollWidth > text.clientWidth + 1 || left < -1 || right > window.innerWidth + 1;
-    if (isCut && text.textContent.trim()) faults.push(`clipped: ${text.textContent}`);
-  }
-  return faults;
+async function open(options) {
+  const demo = await openDemo({ query: 'panel=off', ...options });
+  return {
+    ...demo,
+    look: (name, text, sizes) => lookAt(demo, name, text, sizes),
+    simulate: (code) => demo.page.evaluate(`void (simulation.${code})`),
+  };
 }
 
-describe.each([
+// For a state that passes in seconds.
+const NARROW = [
   [320, 568],
-  [390, 844],
-  [800, 1100],
-])('at %i points wide', (width, height) => {
-  async function open(options) {
-    const demo = await openDemo({ width, height, query: 'panel=off', ...options });
-    const { page } = demo;
-    await page.evaluate(axe.source);
-    const look = async (name, text) => {
-      await demo.see(text);
-      // Dialogs fade in.
-      await page.waitForTimeout(350);
-      await page.screenshot({ path: `build/screens/${width}-${name}.png` });
-      const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
-      const serious = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-      expect({ name, faults: [...serious, ...(await page.evaluate(layoutFaults))] }).toEqual({
-        name,
-        faults: [],
-      });
-    };
-    return { ...demo, look, simulate: (code) => page.evaluate(`void (simulation.${code})`) };
+  [568, 320],
+];
+
+test('the way to a first board is whole and accessible', async () => {
+  const { page, press, look, simulate } = await open();
+  await look('empty', 'No boards yet');
+  await press('Get the sketch');
+  await look('help', 'Upload it');
+  await press('Back');
+  await press('Add board');
+  await look('explanation', 'Allow Bluetooth');
+  await simulate('transport.setRadioProblem("denied")');
+  await press('Continue');
+  await look('denied', 'Bluetooth permission denied');
+  await simulate('transport.setRadioProblem("bluetoothOff")');
+  await look('bluetooth-off', 'Bluetooth is off');
+  await simulate('transport.setRadioProblem(null)');
+  await look('scanning', 'Modules nearby: 1');
+  await press('Scan for modules', 'switch');
+  await look('scan-ended', 'Not sure which is yours?');
+  await press(/^Simulated board/);
+  await look('add', 'Board type');
+  await page.getByLabel('Name', { exact: true }).fill('');
+  await press('Save');
+  await look('add-error', 'Enter a name.', NARROW);
+  await page.getByLabel('Name', { exact: true }).fill('My Uno');
+  await press('Save');
+  await look('first-dashboard', 'Confirmed');
+  await press('Disconnect');
+  await press('Back');
+  await press('Add board');
+  await press(/^Simulated board/);
+  await look('already-saved', 'Already saved as');
+});
+
+test('a board in use is whole and accessible', async () => {
+  const { page, press, look, simulate } = await open({ saved: savedEntries(BOARDS, { pollMs: 100 }) });
+  await look('boards', /^Connected$/);
+  await press(`Options for ${LONGEST_NAME}`);
+  await look('board-menu', 'Rename');
+  await press('Rename');
+  await look('rename', 'Rename board');
+  await press('Back');
+  await press(`Options for ${LONGEST_NAME}`);
+  await press('Edit');
+  await look('edit-board', 'Choose another module');
+  await press('Back');
+  await press('Settings');
+  await look('settings', 'Restore last pin states');
+  await press('Delete all data');
+  await look('confirm', 'Delete all data?');
+  await press('Cancel');
+  await press('Back');
+  await press(/^Greenhouse/);
+  await simulate('board.apply("A2", 700)');
+  for (const value of [300, 620, 480, 900]) {
+    await simulate(`board.apply("A1", ${value})`);
+    await page.waitForTimeout(250);
   }
+  await look('dashboard', 'Confirmed');
+  await press(/^Pulse Garage/);
+  await look('pulse', 'Running');
+  await press('All off');
+  await look('all-off', 'All outputs are off.', NARROW);
+  await press('Close');
+  await press('Settings for Porch lamp, D7');
+  await look('pin-output', 'Active low');
+  await press('Back');
+  await press('Diagnostics');
+  await look('diagnostics', 'Round trip');
+  await press('Back');
+  await press('Edit layout');
+  await look('layout', 'Drag a pin');
+  await press('Hide unused');
+  await look('layout-hidden', 'Hidden');
+  await press('Done');
+  await page.getByTestId('tile-A1').scrollIntoViewIfNeeded();
+  await look('analog', /^Last \d+ s$/);
+  await press('Settings for Soil, A0');
+  await look('pin-analog', 'Reference voltage');
+});
 
-  test('the way to a first board is whole and accessible', async () => {
-    const { press, look, simulate } = await open();
-    await look('empty', 'No boards yet');
-    await press('Get the sketch');
-    await look('help', 'Upload it');
-    await press('Back');
-    await press('Add board');
-    await look('explanation', 'Allow Bluetooth');
-    await simulate('transport.setRadioProblem("denied")');
-    await press('Continue');
-    await look('denied', 'Bluetooth permission denied');
-    await simulate('transport.setRadioProblem("bluetoothOff")');
-    await look('bluetooth-off', 'Bluetooth is off');
-    await simulate('transport.setRadioProblem(null)');
-    await look('scanning', 'Modules nearby: 1');
-    await press('Scan for modules', 'switch');
-    await look('scan-ended', 'Not sure which is yours?');
-    await press(/^Simulated board/);
-    await press('Save');
-    await look('add', 'Enter a name.');
-  });
+test('a board in trouble is whole and accessible', async () => {
+  const { page, press, look, see, simulate } = await open({ saved: savedEntries(BOARDS) });
+  await press(/^Greenhouse/);
+  await see('Confirmed');
+  await press('Increase Fan, D9');
+  await page.waitForTimeout(200);
+  await simulate('setSilent(true)');
+  await see('No answer');
+  await page.screenshot({ path: 'build/screens/390-silent.png' });
+  await simulate('setSilent(false)');
+  await look('tripped', 'Off by fail-safe', NARROW);
+  await press('Close');
+  await simulate('transport.setPowered(false)');
+  await look('connecting', /^Retry 1 of 5/);
+  await press('Disconnect');
+  await press('Settings for Porch lamp, D7');
+  await press('Fail-safe', 'switch');
+  await press('Save');
+  await look('offline', 'Fail-safe not on the board yet');
+  await simulate('transport.setPowered(true)');
+  await simulate('swapBoard("MEGA", false)');
+  await press('Reconnect');
+  await look('wrong-board', 'This board says it is');
+  await simulate('setSilent(true)');
+  await press('Reconnect');
+  await look('no-sketch', 'Sketch not detected');
+  await press('Back');
+  await look('boards-why', 'Disconnected: Sketch not detected');
+});
 
-  test('a board in use is whole and accessible', async () => {
-    const { page, press, look, simulate } = await open({ saved: savedEntries(BOARDS, { pollMs: 100 }) });
-    await look('boards', /^Connected$/);
-    await press(`Options for ${LONGEST_NAME}`);
-    await look('board-menu', 'Rename');
-    await press('Rename');
-    await look('rename', 'Rename board');
-    await press('Back');
-    await press(`Options for ${LONGEST_NAME}`);
-    await press('Edit');
-    await look('edit-board', 'Choose another module');
-    await press('Back');
-    await press('Settings');
-    await look('settings', 'Restore last pin states');
-    await press('Delete all data');
-    await look('confirm', 'Delete all data?');
-    await press('Cancel');
-    await press('Back');
-    await press(/^Greenhouse/);
-    await simulate('board.apply("A2", 700)');
-    for (const value of [300, 620, 480, 900]) {
-      await simulate(`board.apply("A1", ${value})`);
-      await page.waitForTimeout(250);
-    }
-    await look('dashboard', 'Confirmed');
-    await press(/^Pulse Garage/);
-    await look('pulse', 'Running');
-    await press('All off');
-    await page.waitForTimeout(600);
-    await page.screenshot({ path: `build/screens/${width}-all-off.png` });
-    await press('Close');
-    await press('Settings for Porch lamp, D7');
-    await look('pin-output', 'Active low');
-    await press('Back');
-    await press('Diagnostics');
-    await look('diagnostics', 'Round trip');
-    await press('Back');
-    await press('Edit layout');
-    await look('layout', 'Drag a pin');
-    await press('Done');
-    await page.getByTestId('tile-D3').scrollIntoViewIfNeeded();
-    await press('Settings for Soil, A0');
-    await look('pin-analog', 'Reference voltage');
+test('the lock is whole and accessible', async () => {
+  const { page, press, look, see } = await open({
+    saved: savedEntries([{ ...BOARDS[0], lockWish: 'ask' }]),
   });
+  const show = (text) => page.getByText(text, { exact: true }).scrollIntoViewIfNeeded();
+  await press(/^Greenhouse/);
+  await look('lock-question', 'Lock this board?');
+  await press('Lock');
+  await press('Settings for Porch lamp, D7');
+  await show('Last value');
+  await look('start-up', 'When the board starts');
+  await press('Back');
+  await press('Back');
+  await press(`Options for ${LONGEST_NAME}`);
+  await press('Edit');
+  await show('Unlock');
+  await look('lock-key', /^Locked$/);
+  await press('Back');
+  await press(/^Greenhouse/);
+  await press('Disconnect');
+  await press('Back');
+  await press(`Options for ${LONGEST_NAME}`);
+  await press('Delete');
+  await look('lock-delete', 'left locked');
+  await press('Delete');
+  await press('Add board');
+  await press(/^Simulated board/);
+  await page.getByLabel('Name', { exact: true }).fill('Garage');
+  await show('Lock this board');
+  await look('lock-add', 'Lock this board');
+  await press('Save');
+  await look('locked-out', 'This board is locked');
+  await press('Clear the board');
+  await look('lock-clear', 'Join pin 0 to pin 1');
+  await press('Back');
+  await press('Type the key');
+  await see('Five groups');
+  await page.getByLabel('Key', { exact: true }).fill('7KQ2 M9');
+  await press('Save');
+  await look('lock-slip', 'typing slip');
+});
 
-  test('a board in trouble is whole and accessible', async () => {
-    const { page, press, look, see, simulate } = await open({ saved: savedEntries(BOARDS) });
-    await press(/^Greenhouse/);
-    await see('Confirmed');
-    await press('Increase Fan, D9');
-    await page.waitForTimeout(200);
-    await simulate('setSilent(true)');
-    await see('No answer');
-    await page.screenshot({ path: `build/screens/${width}-silent.png` });
-    await simulate('setSilent(false)');
-    await see('Off by fail-safe');
-    await page.screenshot({ path: `build/screens/${width}-tripped.png` });
-    await press('Close');
-    await simulate('transport.setPowered(false)');
-    await look('connecting', /^Retry 1 of 5/);
-    await press('Disconnect');
-    await press('Settings for Porch lamp, D7');
-    await press('Turn off if the link is lost', 'switch');
-    await press('Save');
-    await look('offline', 'Fail-safe not on the board yet');
-    await simulate('transport.setPowered(true)');
-    await simulate('swapBoard("MEGA", false)');
-    await press('Reconnect');
-    await look('wrong-board', 'This board says it is');
-    await simulate('setSilent(true)');
-    await press('Reconnect');
-    await look('no-sketch', 'Sketch not detected');
-  });
-
-  test('the lock is whole and accessible', async () => {
-    const { page, press, look, see } = await open({
-      saved: savedEntries([{ ...BOARDS[0], lockWish: 'ask' }]),
-    });
-    const show = (text) => page.getByText(text, { exact: true }).scrollIntoViewIfNeeded();
-    await press(/^Greenhouse/);
-    await look('lock-question', 'Lock this board?');
-    await press('Lock');
-    await press('Settings for Porch lamp, D7');
-    await show('Last value');
-    await look('start-up', 'When the board starts');
-    await press('Back');
-    await press('Back');
-    await press(`Options for ${LONGEST_NAME}`);
-    await press('Edit');
-    await show('Unlock');
-    await look('lock-key', /^Locked$/);
-    await press('Back');
-    await press(/^Greenhouse/);
-    await press('Disconnect');
-    await press('Back');
-    await press(`Options for ${LONGEST_NAME}`);
-    await press('Delete');
-    await look('lock-delete', 'left locked');
-    await press('Delete');
-    await press('Add board');
-    await press(/^Simulated board/);
-    await page.getByLabel('Name', { exact: true }).fill('Garage');
-    await show('Lock this board');
-    await look('lock-add', 'Lock this board');
-    await press('Save');
-    await look('locked-out', 'This board is locked');
-    await press('Clear the board');
-    await look('lock-clear', 'Join pin 0 to pin 1');
-    await press('Back');
-    await press('Type the key');
-    await see('Five groups');
-    await page.getByLabel('Key', { exact: true }).fill('7KQ2 M9');
-    await press('Save');
-    await look('lock-slip', 'typing slip');
-  });
-
-  test('unreadable storage is whole and accessible', async () => {
-    const { look } = await open({ saved: [['pin-control/board/damaged', '{"version":1,"prof']] });
-    await look('unreadable', 'Could not read your boards');
-  });
+test('unreadable storage is whole and accessible', async () => {
+  const { look } = await open({ saved: [['pin-control/board/damaged', '{"version":1,"prof']] });
+  await look('unreadable', 'Could not read your boards');
 });

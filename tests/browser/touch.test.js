@@ -1,74 +1,8 @@
-// Real touches, as Chromium's own input pipeline delivers them, on the simulated board.
-import { savedEntries } from '../../rig/savedBoards';
-import { FAKE_MODULE } from '../../src/services/transport/fake/fakeTransport';
 import { setUpDemo } from './demo';
+import { HOLD, withFingers } from './fingers';
 
 const openDemo = setUpDemo();
-
-const HOLD = { mode: 'OUTPUT', behaviour: 'HOLD', failSafe: true };
-const PINS = {
-  D2: HOLD,
-  D3: HOLD,
-  D4: { mode: 'OUTPUT' },
-  D5: { mode: 'PWM' },
-  D6: { mode: 'OUTPUT' },
-  D7: { mode: 'OUTPUT', behaviour: 'PULSE' },
-};
-
-/** Runs in the page: notes each change of a pin, so that a blip is not missed. */
-function recordChanges(pinKeys) {
-  window.changes = [];
-  for (const pinKey of pinKeys) {
-    const pin = window.simulation.board.pins.get(pinKey);
-    let { driven } = pin;
-    const set = (value) => {
-      if (value !== driven) window.changes.push(`${pinKey}=${value}`);
-      driven = value;
-    };
-    Object.defineProperty(pin, 'driven', { get: () => driven, set });
-  }
-}
-
-async function openRobot(pins = PINS) {
-  const saved = savedEntries([{ name: 'Robot', deviceId: FAKE_MODULE.deviceId, pins }]);
-  const demo = await openDemo({ saved, hasTouch: true, query: 'panel=off' });
-  const { page } = demo;
-  await demo.press(/^Robot/);
-  await page.getByTestId('tile-D7').getByText('Confirmed', { exact: true }).waitFor();
-  await page.waitForTimeout(300);
-  await page.evaluate(recordChanges, Object.keys(pins));
-  const session = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  let count = 0;
-  const fingers = new Set();
-
-  async function touchAt(x, y) {
-    const point = { id: count++, x, y };
-    await send('touchStart', [...fingers.add(point)]);
-    return {
-      move(dx, dy) {
-        Object.assign(point, { x: point.x + dx, y: point.y + dy });
-        return send('touchMove', [...fingers]);
-      },
-      lift: () => fingers.delete(point) && send('touchEnd', [point]),
-      cancel: () => fingers.delete(point) && send('touchCancel', []),
-    };
-  }
-  const boxOf = (name) => page.getByLabel(name, { exact: true }).boundingBox();
-  return {
-    ...demo,
-    touchAt,
-    async touch(name) {
-      const { x, y, width, height } = await boxOf(name);
-      return touchAt(x + width / 2, y + height / 2);
-    },
-    topOf: async (name) => (await boxOf(name)).y,
-    async changes() {
-      await page.waitForTimeout(350);
-      return page.evaluate('changes.splice(0)');
-    },
-  };
-}
+const openRobot = (pins) => withFingers(openDemo, pins);
 
 test('several fingers work Holds, switches, a slider and its buttons at once, and All off too', async () => {
   const { touch, changes } = await openRobot();
@@ -142,38 +76,90 @@ test.each(['Hold D2', 'D4', 'D5', 'Increase D5', 'Pulse D7 for 0.5 s'])(
   },
 );
 
-test('a touch that stops a fling works nothing, and the next one does', async () => {
-  const everyPin = Array.from({ length: 12 }, (_, index) => [`D${index + 2}`, HOLD]);
-  const { page, touchAt, changes } = await openRobot(Object.fromEntries(everyPin));
+test.each([
+  ['Hold', HOLD, '[aria-label^=Hold]'],
+  ['servo’s track', { mode: 'SERVO' }, '[aria-valuemax="180"]'],
+])('a touch that stops a fling on a %s works nothing, and the next one does', async (_, setup, selector) => {
+  const everyPin = Array.from({ length: 11 }, (_, index) => [`D${index + 2}`, setup]);
+  const { page, touchAt, changes } = await withFingers(openDemo, Object.fromEntries(everyPin), {
+    boardType: 'MEGA',
+  });
   // Where the fling has got to is chance, so try until the touch lands on a moving button.
-  await page.evaluate(() => {
+  await page.evaluate((css) => {
     addEventListener('scroll', () => (window.scrolledAt = performance.now()), true);
     const note = ({ target }) => {
-      window.stoppedOnHold =
-        performance.now() - window.scrolledAt < 100 && !!target.closest('[aria-label^=Hold]');
+      window.stoppedOnOne = performance.now() - window.scrolledAt < 100 && !!target.closest(css);
     };
     addEventListener('pointerdown', note, true);
-  });
-  for (let attempt = 0; attempt < 12; attempt++) {
+  }, selector);
+  for (let attempt = 0; attempt < 24; attempt++) {
     const thumb = await touchAt(195, 500);
     for (let step = 0; step < 4; step++) await thumb.move(0, attempt % 2 ? 25 : -25);
     await thumb.lift();
     await page.waitForTimeout(40);
-    const stop = await touchAt(100, 400 + 35 * attempt);
+    const stop = await touchAt(100, 300 + 35 * (attempt % 12));
     const seen = await changes();
     await stop.lift();
-    if (await page.evaluate('stoppedOnHold')) {
+    if (await page.evaluate('stoppedOnOne')) {
       expect([...seen, ...(await changes())]).toEqual([]);
       await page.waitForFunction('performance.now() - window.scrolledAt > 700');
       const boxes = await page
-        .locator('[aria-label^=Hold]')
+        .locator(selector)
         .evaluateAll((all) => all.map((hold) => hold.getBoundingClientRect().toJSON()));
       const { x, y } = boxes.find((box) => box.y > 300 && box.y < 700);
-      await touchAt(x + 20, y + 20);
-      expect(await changes()).toEqual([expect.stringMatching(/=1$/)]);
+      await (await touchAt(x + 20, y + 20)).lift();
+      expect((await changes())[0]).toMatch(/=[1-9]/);
       return;
     }
     await changes();
   }
-  throw new Error('No touch landed on a Hold during a fling');
+  throw new Error('No touch landed on one during a fling');
+});
+
+test('no curve of a thumb that sets out to scroll moves a servo, and a true drag does', async () => {
+  const { touchAt, boxOf, changes, press } = await openRobot({ D3: { mode: 'SERVO' } });
+  await press('Increase D3');
+  await press('Decrease D3');
+  expect((await changes()).at(-1)).toBe('D3=90');
+  const touchTrack = async (share) => {
+    const { x, y, width } = await boxOf('D3');
+    return touchAt(x + width * share, y + 22);
+  };
+  for (const [share, drift, way] of [
+    [0.85, 9, -1],
+    [0.85, -20, 1],
+    [0.5, 30, -1],
+    [0.2, 18, 1],
+    [0.8, -34, -1],
+  ]) {
+    const thumb = await touchTrack(share);
+    const steps = [
+      [drift / 2, 0],
+      [drift / 2, way * 2],
+      [0, way * 10],
+      [0, way * 20],
+    ];
+    await Promise.all(steps.map((step) => thumb.move(...step)));
+    expect(await changes()).toEqual([]);
+    await thumb.lift();
+    expect([drift, await changes()]).toEqual([drift, []]);
+  }
+  const thumb = await touchTrack(0.5);
+  await thumb.move(20, 1);
+  expect(Number((await changes()).at(-1).slice(3))).toBeGreaterThan(105);
+  await thumb.lift();
+});
+
+test('a held + repeats until the finger lifts, a tap is one step, and a held − ends at 0', async () => {
+  const { page, touch, changes } = await openRobot();
+  await (await touch('Increase D5')).lift();
+  expect(await changes()).toEqual(['D5=1']);
+  const finger = await touch('Increase D5');
+  await page.waitForFunction('changes.length >= 5');
+  await finger.lift();
+  const steps = await changes();
+  expect(steps).toEqual(steps.map((_, index) => `D5=${index + 2}`));
+  expect(await changes()).toEqual([]);
+  await touch('Decrease D5');
+  await page.waitForFunction('changes.at(-1) === "D5=0"');
 });

@@ -113,5 +113,5 @@ test('a dragged order and a hidden pin are remembered', async () => {
   await page.reload();
   await press(/^Robot/);
   await see('Confirmed');
-  expect((await tileOrder(page)).slice(0, 4)).toEqual(['D3', 'D5', 'D2', 'D6']);
+  expect((await tileOrder(page)).slice(0, 5)).toEqual(['D13', 'D3', 'D5', 'D2', 'D6']);
 });

@@ -179,7 +179,7 @@ onLinux('over Web Bluetooth', () => {
     const board = rig.addBoard('uno');
     await addBoard(demo, board);
     await press(/^Settings for D13/);
-    await press('Turn off if the link is lost', 'switch');
+    await press('Fail-safe', 'switch');
     await press('Save');
     await switchD13(demo, board, 'high');
     await demo.page.waitForTimeout(2000);

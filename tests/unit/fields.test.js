@@ -1,4 +1,4 @@
-import { nameForm, pinForm, pollForm } from '../../src/model/fields';
+import { nameForm, pinForm, pollInterval } from '../../src/model/fields';
 
 function read(schema, typed) {
   const { data, error } = schema.safeParse(typed);
@@ -38,7 +38,7 @@ test.each([
 test.each(['1000', ' 1000 ms', '1,000', '1.000', '1 000', '1\u202f000', "1'000", '١٠٠٠'])(
   '%s is 1000 ms',
   (typed) => {
-    expect(read(pollForm.shape.pollMs, typed)).toBe(1000);
+    expect(read(pollInterval, typed)).toBe(1000);
   },
 );
 
@@ -49,7 +49,7 @@ test.each([
   ['99', /100 to 5000/],
   ['5001', /100 to 5000/],
 ])('the interval "%s" is refused with its cause', (typed, message) => {
-  expect(read(pollForm.shape.pollMs, typed)).toMatch(message);
+  expect(read(pollInterval, typed)).toMatch(message);
 });
 
 test.each(['x', '👩‍👩‍👧‍👦', '🇩🇪', 'e\u0301', '한', 'कि'])('%s counts as one character of a name', (character) => {
@@ -91,4 +91,22 @@ test('a word may be blank, and has twelve characters at most', () => {
     read(pinForm.shape.idleWord, typed),
   );
   expect(words).toEqual(['', '🇩🇪'.repeat(12), 'Too long: a word has 12 characters at most.']);
+});
+
+test.each([
+  '\u3164',
+  '\u115f\u1160',
+  '\uffa0 \u2800',
+  '\u202e\u2066',
+  '\u034f',
+  '\u180e',
+  '\u{e0020}',
+  '\u0301',
+  '\0',
+])('a label of only %j is blank', (typed) => {
+  expect(read(pinForm.shape.label, typed)).toBe('Enter a label.');
+});
+
+test.each(['ㄱ', '⠁', '❤️', 'é', '#️⃣', '.'])('%s is a label', (typed) => {
+  expect(read(pinForm.shape.label, typed)).toBe(typed);
 });

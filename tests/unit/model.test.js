@@ -42,7 +42,7 @@ test('volts are value / 1023 × vRef, to two decimals', () => {
 test('a pin keeps its last 300 samples and no more', () => {
   const track = new Samples().of('pin');
   for (let value = 1; value <= 1000; value++) track.add({ pinId: 'pin', value, t: value });
-  expect([track.lastValues(3), track.lastValues(1000).length]).toEqual([[998, 999, 1000], 300]);
+  expect([track.last(3).map(({ value }) => value), track.last(1000).length]).toEqual([[998, 999, 1000], 300]);
 });
 
 describe('a key’s code', () => {

@@ -17,6 +17,8 @@ interface Props {
   initial: Omit<BoardEdits, keyof ModuleChoice>;
   module: ModuleChoice;
   hasOtherChanges?: boolean;
+  /** The name follows the board type, until the user types one. */
+  suggestName?(boardType: BoardType): string;
   onSave(edits: BoardEdits, commit: Commit): void;
   /** The body of the Lock section. */
   lock: ReactNode;
@@ -27,14 +29,20 @@ export function BoardForm({
   initial: { name, boardType, autoConnect },
   module,
   hasOtherChanges = false,
+  suggestName,
   onSave,
   lock,
   children,
 }: Props) {
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
     resolver: zodResolver(boardForm),
     defaultValues: { name, boardType, autoConnect },
   });
+  const changeType = (next: BoardType) => {
+    const [typedName, current] = getValues(['name', 'boardType']);
+    if (suggestName && typedName === suggestName(current)) setValue('name', suggestName(next));
+    setValue('boardType', next, { shouldDirty: true });
+  };
   const { deviceId, address, moduleFamily } = module;
   return (
     <FormPage
@@ -61,7 +69,7 @@ export function BoardForm({
               options={BOARD_TYPES}
               titleOf={(type: BoardType) => BOARDS[type].title}
               value={field.value}
-              onChange={field.onChange}
+              onChange={changeType}
             />
           )}
         />
@@ -73,7 +81,7 @@ export function BoardForm({
           render={({ field }) => (
             <SettingSwitch
               label="Auto-connect"
-              hint="When the app opens, if this board was used last."
+              hint="When the app opens, it connects to the most recently used board that has this on."
               value={field.value}
               onChange={field.onChange}
             />

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { moduleIdOf } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { BoardProfile } from '../../model/types';
 import { deleteBoard } from '../../store/boardActions';
 import { selectLockWarning, unlockBeforeDeleting } from '../BoardLock/deletion';
 import { ActionRow } from '../Common/ActionRow';
 import { Confirm, Prompt } from '../Common/Prompt';
+import { Text } from '../Common/Text';
 
 export function BoardMenu({ board, onClose }: { board: BoardProfile; onClose(): void }) {
   const navigation = useNavigation();
@@ -31,6 +33,7 @@ export function BoardMenu({ board, onClose }: { board: BoardProfile; onClose(): 
   };
   return (
     <Prompt title={board.name} onCancel={onClose}>
+      <Text variant="code">{moduleIdOf(board)}</Text>
       <ActionRow icon="form-textbox" label="Rename" onPress={goTo('RenameBoard')} />
       <ActionRow icon="pencil-outline" label="Edit" onPress={goTo('EditBoard')} />
       <ActionRow icon="trash-can-outline" label="Delete" destroys onPress={() => setIsDeleting(true)} />

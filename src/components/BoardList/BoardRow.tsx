@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Colors } from '../../constants/Colors';
+import { moduleIdOf, troubleOf } from '../../constants/Wording';
 import { useAge } from '../../hooks/useAge';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { BOARDS } from '../../model/boards';
 import type { BoardProfile, ConnectionState } from '../../model/types';
-import { selectConnectionState } from '../../reducers/selectors';
+import { selectConnectionState, selectPhase } from '../../reducers/selectors';
 import { openBoard } from '../../store/controlActions';
 import { IconAction } from '../Common/Actions';
 import { Badge, type BadgeProps } from '../Common/Badge';
 import { ListRow } from '../Common/ListRow';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 const DISCONNECTED: BadgeProps = { text: 'Disconnected', icon: 'link-off' };
 const CONNECTING: BadgeProps = { text: 'Connecting', icon: 'progress-clock', color: Colors.warning };
@@ -30,6 +31,7 @@ export const BoardRow = memo(function BoardRow({ board, onMenu }: Props) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const badge = useAppSelector((state) => BADGES[selectConnectionState(state, board.id)] ?? DISCONNECTED);
+  const why = useAppSelector((state) => troubleOf(selectPhase(state, board.id), board.boardType)?.title);
   const isConnected = badge === BADGES.CONNECTED;
   const age = useAge(isConnected ? null : board.lastConnectedAt);
   const lastUse = isConnected ? 'In use now' : age ? `Last connected ${age}` : 'Never connected';
@@ -42,15 +44,20 @@ export const BoardRow = memo(function BoardRow({ board, onMenu }: Props) {
     <ListRow
       icon="chip"
       title={board.name}
-      label={`${board.name}, ${detail}, ${badge.text}`}
+      label={[board.name, detail, moduleIdOf(board), badge.text, why].filter(Boolean).join(', ')}
       onPress={open}
       onLongPress={() => onMenu(board)}
       button={
         <IconAction icon="dots-vertical" label={`Options for ${board.name}`} onPress={() => onMenu(board)} />
       }
     >
-      <Words kind="note">{detail}</Words>
-      <Badge {...badge} />
+      <Text variant="note">{detail}</Text>
+      <Text variant="code">{moduleIdOf(board)}</Text>
+      {/* One line, so that the rows below stay put as attempts come and go. */}
+      <Badge
+        {...badge}
+        {...(why && { icon: 'alert-circle', color: Colors.warning, text: `${badge.text}: ${why}` })}
+      />
     </ListRow>
   );
 });

@@ -9,7 +9,7 @@ import { selectPhase } from '../../reducers/selectors';
 import { wishLock } from '../../store/lockActions';
 import { ActionRow } from '../Common/ActionRow';
 import { CopyBox } from '../Common/CopyBox';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { selectLockState, type LockState } from './lockState';
 
 const FORBIDDEN = 'Its sketch forbids it: ALLOW_LOCK is 0.';
@@ -44,10 +44,10 @@ export function LockControls({ board }: { board: BoardProfile }) {
   const [title, note] = wording[state];
   return (
     <>
-      <Words role="status" aria-live="polite">
+      <Text role="status" aria-live="polite">
         {title}
-      </Words>
-      <Words kind="note">{note}</Words>
+      </Text>
+      <Text variant="note">{note}</Text>
       {codes(ownKeys)}
       {state === 'locked' && wish('unlock', 'Unlock')}
       {state === 'unlocking' && wish('lock', 'Keep it locked')}
@@ -61,7 +61,7 @@ export function LockControls({ board }: { board: BoardProfile }) {
           onPress={() => navigation.navigate('EnterKey', { boardId: id })}
         />
       )}
-      {formerKeys.length > 0 && <Words kind="note">{FORMER}</Words>}
+      {formerKeys.length > 0 && <Text variant="note">{FORMER}</Text>}
       {codes(formerKeys)}
     </>
   );

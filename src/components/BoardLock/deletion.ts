@@ -6,7 +6,7 @@ import type { RootState } from '../../reducers';
 import { noticeRaised } from '../../reducers/notice';
 import { selectPhase } from '../../reducers/selectors';
 import { unlockNow } from '../../store/lockActions';
-import type { Thunk } from '../../store/types';
+import type { Thunk } from '../../store/thunk';
 import { selectLockState } from './lockState';
 
 function lockedAmong(state: RootState, boards: BoardProfile[]) {

@@ -3,8 +3,9 @@ import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import type { Action } from './Actions';
 import { Icon, type IconName } from './Icon';
+import { useShielded } from './touch/TapShield';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { Text } from './Text';
 
 interface Props extends Action {
   icon: IconName;
@@ -14,9 +15,9 @@ interface Props extends Action {
 export function ActionRow({ icon, label, destroys, onPress }: Props) {
   const color = destroys ? Colors.error : Colors.action;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[Surfaces.row, styles.row]}>
+    <Touchable aria-label={label} onPress={useShielded(onPress)} style={[Surfaces.row, styles.row]}>
       <Icon name={icon} color={color} />
-      <Words color={color}>{label}</Words>
+      <Text style={{ color }}>{label}</Text>
     </Touchable>
   );
 }

@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button, IconButton } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { Space, TOUCH_SIZE } from '../../constants/Layout';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { useShielded } from './touch/TapShield';
 
 export interface Action {
   label: string;
@@ -14,24 +13,35 @@ export interface Action {
 interface IconActionProps extends Action {
   icon: IconName;
   color?: string;
-  disabled?: boolean;
+  size?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function IconAction({ icon, label, onPress, color = Colors.muted, disabled }: IconActionProps) {
+export function IconAction({ icon, label, onPress, color = Colors.muted, size, style }: IconActionProps) {
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.icon}>
-      <Icon name={icon} color={disabled ? Colors.inactive : color} />
-    </Touchable>
+    <IconButton
+      icon={() => <Icon name={icon} size={size} color={color} />}
+      iconColor={color}
+      accessibilityLabel={label}
+      onPress={useShielded(onPress)}
+      // Paper's own margin for a miss would reach over the control beside it.
+      hitSlop={0}
+      style={[styles.icon, style]}
+    />
   );
 }
 
 export function TextAction({ label, onPress, color = Colors.action }: Action & { color?: string }) {
   return (
-    <Touchable onPress={onPress} style={styles.text}>
-      <Words color={color} style={styles.label}>
-        {label}
-      </Words>
-    </Touchable>
+    <Button
+      compact
+      textColor={color}
+      onPress={useShielded(onPress)}
+      contentStyle={styles.text}
+      labelStyle={[styles.label, styles.textLabel]}
+    >
+      {label}
+    </Button>
   );
 }
 
@@ -40,7 +50,7 @@ export function MainAction({ label, onPress }: Action) {
     <Button
       mode="contained"
       buttonColor={Colors.button}
-      onPress={onPress}
+      onPress={useShielded(onPress)}
       contentStyle={styles.main}
       labelStyle={styles.label}
     >
@@ -50,8 +60,9 @@ export function MainAction({ label, onPress }: Action) {
 }
 
 const styles = StyleSheet.create({
-  icon: { alignItems: 'center' },
-  text: { paddingHorizontal: Space.small, alignItems: 'center' },
+  icon: { width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0 },
+  text: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  textLabel: { marginHorizontal: Space.small },
   main: { minHeight: TOUCH_SIZE + Space.tiny },
   label: { fontSize: 16, fontWeight: '600' },
 });

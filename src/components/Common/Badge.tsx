@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space } from '../../constants/Layout';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { Text } from './Text';
 
 export interface BadgeProps {
   icon: IconName;
@@ -15,9 +15,9 @@ export function Badge({ icon, text, color = Colors.muted }: BadgeProps) {
   return (
     <View style={styles.badge}>
       <Icon name={icon} size={16} color={color} />
-      <Words kind="note" color={color}>
+      <Text variant="note" style={{ color }}>
         {text}
-      </Words>
+      </Text>
     </View>
   );
 }

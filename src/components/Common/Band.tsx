@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
-import { Words } from './Words';
+import { Text } from './Text';
 
 /** The grey heading above a list. */
 export function Band({ action, children }: { action?: ReactNode; children: string }) {
   return (
     <View style={[Surfaces.row, styles.band]}>
-      <Words kind="strong" role="heading" aria-level={2} style={styles.title}>
+      <Text variant="strong" role="heading" aria-level={2} style={styles.title}>
         {children}
-      </Words>
+      </Text>
       {action}
     </View>
   );

@@ -5,21 +5,30 @@ import { Space, Surfaces } from '../../constants/Layout';
 import type { Explanation } from '../../constants/Wording';
 import { TextAction, type Action } from './Actions';
 import { Icon } from './Icon';
-import { Words } from './Words';
+import { Text } from './Text';
 
 interface Props extends Explanation {
   actions?: Action[];
+  /** Not part of a screen, but below one that has left room for the home bar. */
+  isUnderScreen?: boolean;
 }
 
-/** A problem, what to do about it, and the way out. */
-export function Callout({ title, advice, actions = [] }: Props) {
+/** A problem and its ways out, at the foot. Its words scroll rather than crowd the content out. */
+export function DockedCallout({ title, advice, actions = [], isUnderScreen }: Props) {
+  const { bottom, left, right } = useSafeAreaInsets();
+  const outside = isUnderScreen && { marginTop: -bottom, paddingLeft: left, paddingRight: right };
   return (
-    <View role="alert" style={[styles.box, actions.length > 0 && styles.withActions]}>
-      <View style={Surfaces.row}>
-        <Icon name="alert-circle" color={Colors.warning} />
-        <Words kind="strong">{title}</Words>
-      </View>
-      <Words style={styles.advice}>{advice}</Words>
+    <View role="alert" style={[styles.dock, { paddingBottom: bottom }, outside]}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.words, actions.length > 0 && styles.aboveActions]}
+      >
+        <View style={Surfaces.row}>
+          <Icon name="alert-circle" color={Colors.warning} />
+          <Text variant="strong">{title}</Text>
+        </View>
+        <Text style={styles.advice}>{advice}</Text>
+      </ScrollView>
       <View style={styles.actions}>
         {actions.map((action) => (
           <TextAction key={action.label} {...action} />
@@ -29,26 +38,20 @@ export function Callout({ title, advice, actions = [] }: Props) {
   );
 }
 
-/** The same at the foot of a screen, where it scrolls rather than crowd the content out. */
-export function DockedCallout(props: Props) {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <ScrollView style={styles.dock} contentContainerStyle={{ paddingBottom: bottom }}>
-      <Callout {...props} />
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   dock: {
-    flexGrow: 0,
-    maxHeight: '40%',
+    maxHeight: '48%',
     borderTopWidth: 1,
     borderColor: Colors.rule,
     backgroundColor: Colors.warningTint,
   },
-  box: { backgroundColor: Colors.warningTint, paddingHorizontal: Space.large, paddingVertical: Space.medium },
-  withActions: { paddingBottom: 0 },
-  advice: { fontSize: 14, marginTop: Space.tiny },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  words: { paddingHorizontal: Space.large, paddingVertical: Space.small, gap: Space.tiny },
+  aboveActions: { paddingBottom: 0 },
+  advice: { fontSize: 14 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: Space.small,
+  },
 });

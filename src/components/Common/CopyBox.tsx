@@ -4,16 +4,16 @@ import { Colors } from '../../constants/Colors';
 import { Space } from '../../constants/Layout';
 import { useCopy } from '../../hooks/useCopy';
 import { TextAction } from './Actions';
-import { Words } from './Words';
+import { Text } from './Text';
 
 /** Text with Copy beside it, and any further actions. */
 export function CopyBox({ text, children }: { text: string; children?: ReactNode }) {
   const copy = useCopy();
   return (
     <View style={styles.box}>
-      <Words kind="code" selectable color={Colors.text} style={styles.text}>
+      <Text variant="code" selectable style={[styles.text, { color: Colors.text }]}>
         {text}
-      </Words>
+      </Text>
       <TextAction label="Copy" onPress={() => copy(text)} />
       {children}
     </View>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { Text } from './Text';
 
 interface Props {
-  icon?: IconName;
+  icon: IconName;
   title: string;
   detail: string;
   action?: ReactNode;
@@ -16,14 +16,12 @@ interface Props {
 export function Identity({ icon, title, detail, action }: Props) {
   return (
     <View style={[Surfaces.row, styles.block]}>
-      {icon && (
-        <View style={styles.disc}>
-          <Icon name={icon} size={28} />
-        </View>
-      )}
+      <View style={styles.disc}>
+        <Icon name={icon} size={24} />
+      </View>
       <View style={Surfaces.fill}>
-        <Words kind="title">{title}</Words>
-        <Words kind="note">{detail}</Words>
+        <Text variant="title">{title}</Text>
+        <Text variant="note">{detail}</Text>
       </View>
       {action}
     </View>
@@ -34,13 +32,13 @@ const styles = StyleSheet.create({
   block: {
     backgroundColor: Colors.ground,
     paddingHorizontal: Space.large,
-    paddingVertical: Space.medium,
-    gap: Space.large,
+    paddingVertical: Space.small,
+    gap: Space.medium,
   },
   disc: {
-    width: 52,
-    height: 52,
-    borderRadius: 26,
+    width: 44,
+    height: 44,
+    borderRadius: 22,
     borderWidth: 1,
     borderColor: Colors.inactive,
     backgroundColor: Colors.surface,

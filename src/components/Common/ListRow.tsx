@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { Icon, type IconName } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
-import { Words } from './Words';
+import { useShielded } from './touch/TapShield';
+import { Touchable } from './Touchable';
+import { Text } from './Text';
 
-interface Props extends Pick<TouchableProps, 'onPress' | 'onLongPress'> {
+interface Props {
   icon: IconName;
   title: string;
   /** What a screen reader says for the whole row. */
@@ -15,16 +16,23 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'onLongPress'> {
   aside?: ReactNode;
   /** A button of its own, which takes the chevron's place. */
   button?: ReactNode;
+  onPress(): void;
+  onLongPress?(): void;
   children: ReactNode;
 }
 
-export function ListRow({ icon, title, label, aside, button, children, ...handlers }: Props) {
+export function ListRow({ icon, title, label, aside, button, onPress, onLongPress, children }: Props) {
   return (
     <View style={styles.row}>
-      <Touchable aria-label={label} style={[Surfaces.row, styles.main]} {...handlers}>
+      <Touchable
+        aria-label={label}
+        style={[Surfaces.row, styles.main]}
+        onPress={useShielded(onPress)}
+        onLongPress={onLongPress}
+      >
         <Icon name={icon} />
         <View style={styles.text}>
-          <Words kind="strong">{title}</Words>
+          <Text variant="strong">{title}</Text>
           {children}
         </View>
         {aside}

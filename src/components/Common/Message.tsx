@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Space } from '../../constants/Layout';
+import { READING_WIDTH, Space } from '../../constants/Layout';
+import { useIsShort } from '../../hooks/useIsShort';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;
@@ -14,15 +15,14 @@ interface Props {
 
 /** Stands in for a screen's content, and says what to do next. */
 export function Message({ icon, title, text, children }: Props) {
+  const isShort = useIsShort();
   return (
-    <View style={styles.message}>
-      <Icon name={icon} size={64} color={Colors.control} />
-      <Words kind="title" role="heading" aria-level={2} style={styles.centred}>
+    <View style={[styles.message, isShort && styles.short]}>
+      {!isShort && <Icon name={icon} size={64} color={Colors.control} />}
+      <Text variant="title" role="heading" aria-level={2} style={styles.centred}>
         {title}
-      </Words>
-      <Words color={Colors.muted} style={styles.centred}>
-        {text}
-      </Words>
+      </Text>
+      <Text style={[styles.centred, { color: Colors.muted }]}>{text}</Text>
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     gap: Space.medium,
     padding: Space.huge,
   },
+  short: { maxWidth: READING_WIDTH, paddingVertical: 0 },
   centred: { textAlign: 'center' },
   actions: { alignSelf: 'stretch', gap: Space.small, marginTop: Space.small },
 });

@@ -4,7 +4,8 @@ import { Dialog, Portal } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { Space } from '../../constants/Layout';
 import { TextAction } from './Actions';
-import { Words } from './Words';
+import { Text } from './Text';
+import { useShielded } from './touch/TapShield';
 
 interface PromptProps {
   title: string;
@@ -16,17 +17,19 @@ interface PromptProps {
 export function Prompt({ title, onCancel, confirm, children }: PromptProps) {
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Words kind="title" role="heading" aria-level={2}>
-            {title}
-          </Words>
-          {children}
+      <Dialog visible onDismiss={useShielded(onCancel)} style={styles.dialog}>
+        <View role="dialog" aria-label={title} style={styles.box}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
           <View style={styles.actions}>
             <TextAction label="Cancel" onPress={onCancel} />
             {confirm}
           </View>
-        </ScrollView>
+        </View>
       </Dialog>
     </Portal>
   );
@@ -37,6 +40,8 @@ export interface Question {
   text: string;
   /** The confirming button's label. */
   verb: string;
+  /** Nothing is lost or switched by confirming. */
+  isHarmless?: boolean;
   onConfirm(): void;
 }
 
@@ -50,15 +55,29 @@ export function Confirm({ question, onClose }: { question: Question | null; onCl
     <Prompt
       title={question.title}
       onCancel={onClose}
-      confirm={<TextAction label={question.verb} color={Colors.error} onPress={confirm} />}
+      confirm={
+        <TextAction
+          label={question.verb}
+          color={question.isHarmless ? Colors.action : Colors.error}
+          onPress={confirm}
+        />
+      }
     >
-      <Words>{question.text}</Words>
+      <Text>{question.text}</Text>
     </Prompt>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '90%', marginHorizontal: 0 },
-  content: { paddingHorizontal: Space.huge, paddingBottom: Space.medium, gap: Space.medium },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: Space.small },
+  box: { flexShrink: 1 },
+  content: { paddingHorizontal: Space.huge, gap: Space.medium },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: Space.small,
+    padding: Space.small,
+    paddingRight: Space.large,
+  },
 });

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
-import { Words } from './Words';
+import { Text } from './Text';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
       <View style={Surfaces.row}>
-        <Words kind="strong" role="heading" aria-level={2}>
+        <Text variant="strong" role="heading" aria-level={2}>
           {title}
-        </Words>
+        </Text>
         <View style={styles.rule} />
       </View>
       {children}

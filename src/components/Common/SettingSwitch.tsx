@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Space } from '../../constants/Layout';
 import { Toggle } from './Toggle';
-import { Words } from './Words';
+import { Text } from './Text';
 
 interface Props {
   label: string;
@@ -20,8 +20,8 @@ export function SettingSwitch({ label, hint, value, disabled, onChange }: Props)
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Words>{label}</Words>
-      <Words kind="note">{hint}</Words>
+      <Text>{label}</Text>
+      <Text variant="note">{hint}</Text>
     </Toggle>
   );
 }

@@ -10,6 +10,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onPress?(): void;
   /** Takes the place of `onPress` for fingers and keys. A screen reader still presses. */
   onHold?(isHeld: boolean): void;
+  holdDelayMs?: number;
 }
 
 /** Large enough for a thumb, and dims when pressed. */
@@ -28,8 +29,8 @@ function PlainTouchable({ style, ...props }: TouchableProps) {
   );
 }
 
-function FingerTouchable({ style, onPress, onHold, ...props }: TouchableProps) {
-  const handlers = props.disabled ? null : { onTap: () => onPress?.(), onHold };
+function FingerTouchable({ style, onPress, onHold, holdDelayMs, ...props }: TouchableProps) {
+  const handlers = props.disabled ? null : { onTap: () => onPress?.(), onHold, holdDelayMs };
   const { finger, gesture, isPressed } = useFinger(props['aria-label'] ?? '', handlers);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

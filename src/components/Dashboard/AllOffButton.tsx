@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space } from '../../constants/Layout';
-import { Icon } from '../Common/Icon';
 import { Touchable } from '../Common/Touchable';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 /** Acts as the finger lands, so a hurried press that slides off still counts. */
 export function AllOffButton({ onPress }: { onPress(): void }) {
@@ -14,10 +13,9 @@ export function AllOffButton({ onPress }: { onPress(): void }) {
       onHold={(isHeld) => isHeld && onPress()}
       style={styles.button}
     >
-      <Icon name="power" size={22} color={Colors.surface} />
-      <Words kind="strong" color={Colors.surface}>
+      <Text variant="strong" style={{ color: Colors.surface }}>
         All off
-      </Words>
+      </Text>
     </Touchable>
   );
 }
@@ -25,8 +23,7 @@ export function AllOffButton({ onPress }: { onPress(): void }) {
 const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
-    paddingHorizontal: Space.medium,
-    paddingVertical: Space.tiny,
+    paddingHorizontal: Space.large,
     borderRadius: 12,
     backgroundColor: Colors.error,
   },

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { NO_SKETCH, PROBLEMS } from '../../constants/Wording';
+import { troubleOf } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { BOARDS, boardTypeNamed } from '../../model/boards';
-import type { BoardProfile } from '../../model/types';
+import type { BoardProfile, BoardType } from '../../model/types';
 import { selectPhase } from '../../reducers/selectors';
+import type { Problem } from '../../services/connection/machine';
 import { disconnect, resumeOutputs } from '../../store/controlActions';
 import { LockQuestion } from '../BoardLock/LockQuestion';
 import type { Action } from '../Common/Actions';
@@ -32,37 +33,26 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
 
   if (phase.name === 'connected') return <LockQuestion board={board} />;
 
-  const stop: Action = {
+  const trouble = troubleOf(phase, board.boardType);
+  if (!trouble) return null;
+
+  const stop = {
     label: phase.name === 'waiting' ? 'Stop trying' : 'Disconnect',
     onPress: () => dispatch(disconnect()),
   };
-  if (phase.name === 'wrongBoard') {
-    const boardType = boardTypeNamed(phase.reported);
-    const title = boardType ? BOARDS[boardType].title : phase.reported;
-    const correct = () => navigation.navigate('EditBoard', { boardId: board.id, boardType });
-    return (
-      <DockedCallout
-        title={`This board says it is ${boardType === 'UNO' ? 'an' : 'a'} ${title}`}
-        advice={`It is saved as ${BOARDS[board.boardType].title}, whose pins differ, so nothing has been sent to it.`}
-        actions={boardType ? [stop, { label: `Change to ${title}`, onPress: correct }] : [stop, traffic]}
-      />
-    );
-  }
-
   const help = { label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') };
-  if (phase.name === 'noSketch')
-    return <DockedCallout {...NO_SKETCH[phase.heard]} actions={[stop, traffic, help]} />;
-
-  const problem = 'problem' in phase ? phase.problem : null;
-  if (!problem) return null;
-  const edit = {
-    label: 'Edit board',
-    onPress: () => navigation.navigate('EditBoard', { boardId: board.id }),
-  };
-  const waysOut: Partial<Record<typeof problem, Action[]>> = {
+  const editAs = (boardType?: BoardType) => ({
+    label: boardType ? `Change to ${BOARDS[boardType].title}` : 'Edit board',
+    onPress: () => navigation.navigate('EditBoard', { boardId: board.id, boardType }),
+  });
+  const edit = editAs();
+  const stopWaiting = phase.name === 'waiting' ? [stop] : [];
+  const waysOut: Partial<Record<Problem, Action[]>> = {
     denied: OPEN_SETTINGS,
     deniedForGood: OPEN_SETTINGS,
     locationOff: OPEN_LOCATION_SETTINGS,
+    bluetoothOff: [],
+    unsupported: [],
     forgotten: [edit],
     noSerialService: [edit],
     mustChoose: [],
@@ -72,12 +62,17 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
       { label: 'Clear the board', onPress: () => navigation.navigate('ClearBoard') },
       { label: 'Type the key', onPress: () => navigation.navigate('EnterKey', { boardId: board.id }) },
     ],
-    linkLost: phase.name === 'waiting' ? [stop, traffic] : [traffic],
+    linkLost: [...stopWaiting, traffic, edit],
   };
-  return (
-    <DockedCallout
-      {...PROBLEMS[problem]}
-      actions={waysOut[problem] ?? (phase.name === 'waiting' ? [stop, help] : [help])}
-    />
-  );
+
+  function actions(): Action[] {
+    if (phase.name === 'noSketch') return [stop, traffic, help, edit];
+    if (phase.name === 'wrongBoard') {
+      const boardType = boardTypeNamed(phase.reported);
+      return [stop, boardType ? editAs(boardType) : traffic];
+    }
+    // Whatever else fails may be a dead module, which Edit board replaces.
+    return ('problem' in phase && phase.problem && waysOut[phase.problem]) || [...stopWaiting, help, edit];
+  }
+  return <DockedCallout {...trouble} actions={actions()} />;
 }

@@ -1,34 +1,41 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Space } from '../../constants/Layout';
+import { TILE_GAP } from '../../constants/Layout';
+import { useAppSelector } from '../../hooks/useStore';
+import type { TileGrid } from '../../hooks/useTileGrid';
 import type { PinConfig } from '../../model/types';
+import { selectPins } from '../../reducers/selectors';
 import { Message } from '../Common/Message';
 import { ScrollAreaContext, type ScrollArea } from '../Common/touch/scrollArea';
 import { useScrollLock } from '../Common/touch/useScrollLock';
 import { PinTile } from '../PinTile';
 
-const GUTTER = Space.medium / 2;
+const GUTTER = TILE_GAP / 2;
 // Tiles beyond the screen's edge cost time at opening and with each of their readings.
 const SPARE_ROWS_HEIGHT = 100;
 
-interface Props {
-  pins: PinConfig[];
-  columns: number;
+interface Props extends TileGrid {
+  boardId: string;
   area: ScrollArea;
+  /** Scrolls away with the tiles. */
+  top: ReactElement;
 }
 
-const renderTile = ({ item }: { item: PinConfig }) => (
-  <View style={styles.cell}>
-    <PinTile pin={item} />
-  </View>
-);
-
-export function PinGrid({ pins, columns, area }: Props) {
+export function PinGrid({ boardId, columns, room, area, top }: Props) {
+  const pins = useAppSelector((state) => selectPins(state, boardId));
   const lock = useScrollLock(area);
   const { bottom } = useSafeAreaInsets();
   const visible = useMemo(() => pins.filter((pin) => pin.visible), [pins]);
+  const renderTile = useCallback(
+    ({ item }: { item: PinConfig }) => (
+      <View style={styles.cell}>
+        <PinTile pin={item} room={room} />
+      </View>
+    ),
+    [room],
+  );
   return (
     <ScrollAreaContext value={area}>
       <FlashList
@@ -41,6 +48,8 @@ export function PinGrid({ pins, columns, area }: Props) {
         keyExtractor={({ pinKey }) => pinKey}
         getItemType={({ mode, displayType }) => displayType ?? mode}
         renderItem={renderTile}
+        ListHeaderComponent={top}
+        ListHeaderComponentStyle={styles.top}
         ListEmptyComponent={
           <Message
             icon="eye-off-outline"
@@ -48,7 +57,7 @@ export function PinGrid({ pins, columns, area }: Props) {
             text="Show some again with Edit layout, at the top right."
           />
         }
-        contentContainerStyle={{ padding: GUTTER, paddingBottom: GUTTER + bottom }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER + bottom }}
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </ScrollAreaContext>
@@ -56,5 +65,6 @@ export function PinGrid({ pins, columns, area }: Props) {
 }
 
 const styles = StyleSheet.create({
+  top: { marginHorizontal: -GUTTER, marginBottom: -GUTTER },
   cell: { flex: 1, padding: GUTTER },
 });

@@ -4,60 +4,76 @@ import { Space, Surfaces } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ConnectionState } from '../../model/types';
 import { selectConnectionState, selectPhase } from '../../reducers/selectors';
-import { RETRY_DELAYS_MS, type Phase } from '../../services/connection/machine';
-import { disconnect, reconnect } from '../../store/controlActions';
+import { RETRY_DELAYS_MS } from '../../services/connection/machine';
+import { allOff, disconnect, reconnect } from '../../store/controlActions';
 import { TextAction } from '../Common/Actions';
-import { Icon, type IconName } from '../Common/Icon';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
+import { AllOffButton } from './AllOffButton';
 
-const LOOKS: Record<ConnectionState, [string, IconName, string]> = {
-  DISCONNECTED: ['Disconnected', 'link-off', Colors.muted],
-  SCANNING: ['Scanning', 'progress-clock', Colors.warning],
-  CONNECTING: ['Connecting', 'progress-clock', Colors.warning],
-  HANDSHAKING: ['Handshaking', 'progress-clock', Colors.warning],
-  CONNECTED: ['Connected', 'link', Colors.onText],
-  ERROR: ['Error', 'alert-circle', Colors.error],
+const LOOKS: Record<ConnectionState, [title: string, color: string]> = {
+  DISCONNECTED: ['Disconnected', Colors.muted],
+  SCANNING: ['Scanning', Colors.warning],
+  CONNECTING: ['Connecting', Colors.warning],
+  HANDSHAKING: ['Handshaking', Colors.warning],
+  CONNECTED: ['Connected', Colors.onText],
+  ERROR: ['Error', Colors.error],
 };
 
-function retryOf(phase: Phase): string | null {
-  if (!('retry' in phase) || phase.retry === 0) return null;
-  return `${phase.name === 'waiting' ? 'Waiting for retry' : 'Retry'} ${phase.retry} of ${RETRY_DELAYS_MS.length}`;
+// Below this the state's own word needs all the room that the two buttons leave.
+const ROOM_FOR_PREFIX = 380;
+
+interface Props {
+  boardId: string;
+  across: number;
+  onAllOff?(): void;
 }
 
-export function StateStrip({ boardId }: { boardId: string }) {
+/** Never scrolls, and keeps its height, so All off is always in one place and no tile moves. */
+export function StateStrip({ boardId, across, onAllOff }: Props) {
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => selectPhase(state, boardId));
   const state = useAppSelector((root) => selectConnectionState(root, boardId));
-  const [title, icon, color] = LOOKS[state];
-  const retry = retryOf(phase);
+  const [title, color] = LOOKS[state];
+  const retry = 'retry' in phase ? phase.retry : 0;
   const isAtRest = state === 'DISCONNECTED' || state === 'SCANNING' || state === 'ERROR';
+  const turnAllOff = () => {
+    dispatch(allOff(boardId));
+    onAllOff?.();
+  };
   return (
-    <View style={[Surfaces.row, styles.strip]}>
-      <Icon name={icon} size={20} color={color} />
+    <View style={styles.strip}>
       <View role="status" aria-live="polite" style={Surfaces.fill}>
-        <Words style={styles.state}>
-          State:{' '}
-          <Words kind="strong" style={styles.state}>
+        <Text style={styles.state}>
+          {across < ROOM_FOR_PREFIX ? '' : 'State: '}
+          <Text variant="strong" style={[styles.state, { color }]}>
             {title}
-          </Words>
-        </Words>
-        {retry && <Words kind="note">{retry}</Words>}
+          </Text>
+        </Text>
+        {retry > 0 && (
+          <Text variant="note">{`Retry ${retry} of ${RETRY_DELAYS_MS.length}${phase.name === 'waiting' ? ' soon' : ''}`}</Text>
+        )}
       </View>
       {isAtRest ? (
         <TextAction label="Reconnect" onPress={() => dispatch(reconnect(boardId))} />
       ) : (
         <TextAction label="Disconnect" onPress={() => dispatch(disconnect())} />
       )}
+      <AllOffButton onPress={turnAllOff} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    backgroundColor: Colors.strip,
-    paddingLeft: Space.large,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Space.tiny,
+    padding: Space.tiny,
+    paddingLeft: Space.medium,
     paddingRight: Space.small,
-    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: Colors.rule,
+    backgroundColor: Colors.surface,
   },
   state: { fontSize: 15 },
 });

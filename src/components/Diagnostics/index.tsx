@@ -13,7 +13,7 @@ import { Footer } from '../Common/Footer';
 import { Page } from '../Common/Page';
 import { Section } from '../Common/Section';
 import { SettingSwitch } from '../Common/SettingSwitch';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { bugReport, factsOf, textOfLine } from './report';
 
 const REFRESH_MS = 1000;
@@ -33,10 +33,8 @@ export function DiagnosticsPage({ board }: { board: BoardProfile }) {
         <Section title="Link">
           {facts.map(([name, value]) => (
             <View key={name} accessible style={styles.fact}>
-              <Words color={Colors.muted} style={styles.name}>
-                {name}
-              </Words>
-              <Words style={styles.value}>{value}</Words>
+              <Text style={[styles.name, { color: Colors.muted }]}>{name}</Text>
+              <Text style={styles.value}>{value}</Text>
             </View>
           ))}
         </Section>
@@ -47,9 +45,9 @@ export function DiagnosticsPage({ board }: { board: BoardProfile }) {
             value={withRoutine}
             onChange={setWithRoutine}
           />
-          <Words testID="traffic" kind="code" color={Colors.surface} style={styles.terminal}>
+          <Text testID="traffic" variant="code" style={[styles.terminal, { color: Colors.surface }]}>
             {lines.reverse().join('\n') || 'Nothing has been sent yet.'}
-          </Words>
+          </Text>
         </Section>
       </Page>
       <Footer>

@@ -1,12 +1,13 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView } from 'react-native';
-import { Surfaces } from '../../constants/Layout';
-import { MainAction } from '../Common/Actions';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { useIsShort } from '../../hooks/useIsShort';
+import { MainAction, TextAction } from '../Common/Actions';
 import { Footer } from '../Common/Footer';
 import { Page } from '../Common/Page';
 import { Confirm, type Question } from '../Common/Prompt';
+import { AboveKeyboard } from './AboveKeyboard';
 
 /** Saves and leaves, after the warning if there is one. */
 export type Commit = (save: () => void, warning?: Omit<Question, 'onConfirm'> | null) => void;
@@ -14,16 +15,14 @@ export type Commit = (save: () => void, warning?: Omit<Question, 'onConfirm'> | 
 interface Props {
   isDirty: boolean;
   onSubmit(commit: Commit): void;
-  /** Save appears only once there is something to save. */
-  hidesIdleSave?: boolean;
   top?: ReactNode;
   children: ReactNode;
 }
 
 /** Keeps the fields and Save above the keyboard, and asks before typed text is lost. */
-export function FormPage({ isDirty, onSubmit, hidesIdleSave, top, children }: Props) {
+export function FormPage({ isDirty, onSubmit, top, children }: Props) {
   const navigation = useNavigation();
-  const headerHeight = useHeaderHeight();
+  const isShort = useIsShort();
   const [question, setQuestion] = useState<Question | null>(null);
   const isSaved = useRef(false);
 
@@ -51,15 +50,23 @@ export function FormPage({ isDirty, onSubmit, hidesIdleSave, top, children }: Pr
     else onConfirm();
   };
 
+  const submit = () => onSubmit(commit);
+  const submitLatest = useEffectEvent(submit);
+  // On a phone's side, the keyboard and a footer would leave no room for the field.
+  useLayoutEffect(() => {
+    const save = () => <TextAction label="Save" color={Colors.onHeader} onPress={() => submitLatest()} />;
+    navigation.setOptions({ headerRight: isShort ? save : undefined });
+  }, [navigation, isShort]);
+
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={Surfaces.fill}>
+    <AboveKeyboard>
       <Page top={top}>{children}</Page>
-      {(isDirty || !hidesIdleSave) && (
+      {!isShort && (
         <Footer>
-          <MainAction label="Save" onPress={() => onSubmit(commit)} />
+          <MainAction label="Save" onPress={submit} />
         </Footer>
       )}
       <Confirm question={question} onClose={() => setQuestion(null)} />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

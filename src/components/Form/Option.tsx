@@ -3,7 +3,7 @@ import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { Icon } from '../Common/Icon';
 import { Touchable } from '../Common/Touchable';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 const MARKS = {
   radio: { chosen: 'radiobox-marked', blank: 'radiobox-blank' },
@@ -35,8 +35,8 @@ export function Option({ title, note, isChosen, ...props }: Props) {
         color={props.disabled ? Colors.inactive : isChosen ? Colors.control : Colors.muted}
       />
       <View style={styles.words}>
-        <Words color={props.disabled ? Colors.muted : Colors.text}>{title}</Words>
-        {note !== undefined && <Words kind="note">{note}</Words>}
+        <Text style={{ color: props.disabled ? Colors.muted : Colors.text }}>{title}</Text>
+        {note !== undefined && <Text variant="note">{note}</Text>}
       </View>
     </Touchable>
   );

@@ -1,14 +1,13 @@
+import type { RefCallback } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type InputModeOptions } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { Space } from '../../constants/Layout';
 import { Badge } from '../Common/Badge';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
-interface Props<Typed extends FieldValues, Parsed> {
-  control: Control<Typed, unknown, Parsed>;
-  name: FieldPath<Typed>;
+interface Look {
   label: string;
   hint: string;
   inputMode?: InputModeOptions;
@@ -16,30 +15,24 @@ interface Props<Typed extends FieldValues, Parsed> {
   isCode?: boolean;
 }
 
-export function TextField<Typed extends FieldValues, Parsed>({
-  control,
-  name,
-  label,
-  hint,
-  inputMode,
-  isCode,
-}: Props<Typed, Parsed>) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
+interface InputProps extends Look {
+  ref?: RefCallback<unknown>;
+  value: string;
+  error?: string;
+  onChange(text: string): void;
+  onBlur(): void;
+}
+
+export function LabelledInput({ label, hint, isCode, error, onChange, ...input }: InputProps) {
   return (
     <View style={styles.field}>
-      <Words>{label}</Words>
+      <Text>{label}</Text>
       <TextInput
-        ref={ref}
+        {...input}
         mode="outlined"
         aria-label={label}
-        value={value}
         onChangeText={onChange}
-        onBlur={onBlur}
         error={Boolean(error)}
-        inputMode={inputMode}
         autoCorrect={false}
         autoCapitalize={isCode ? 'characters' : undefined}
         autoComplete={isCode ? 'off' : undefined}
@@ -48,12 +41,39 @@ export function TextField<Typed extends FieldValues, Parsed>({
       />
       {error ? (
         <View role="alert">
-          <Badge icon="alert-circle" color={Colors.error} text={error.message ?? ''} />
+          <Badge icon="alert-circle" color={Colors.error} text={error} />
         </View>
       ) : (
-        <Words kind="note">{hint}</Words>
+        <Text variant="note">{hint}</Text>
       )}
     </View>
+  );
+}
+
+interface FieldProps<Typed extends FieldValues, Parsed> extends Look {
+  control: Control<Typed, unknown, Parsed>;
+  name: FieldPath<Typed>;
+}
+
+/** The same as a field of a form. */
+export function TextField<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  ...look
+}: FieldProps<Typed, Parsed>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <LabelledInput
+      {...look}
+      ref={ref}
+      value={value}
+      error={error?.message}
+      onChange={onChange}
+      onBlur={onBlur}
+    />
   );
 }
 

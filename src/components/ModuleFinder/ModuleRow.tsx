@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { familyTitleOf, moduleIdOf } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectBoards } from '../../reducers/selectors';
+import { selectBoardOnModule } from '../../reducers/selectors';
 import type { Sighting } from '../../services/transport/types';
 import { Badge } from '../Common/Badge';
 import { ListRow } from '../Common/ListRow';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 const BAR_THRESHOLDS_DBM = [-100, -85, -72, -60];
 
@@ -18,9 +18,7 @@ interface Props {
 
 export const ModuleRow = memo(function ModuleRow({ sighting, onPick }: Props) {
   const { deviceId, rssi, moduleFamily } = sighting;
-  const savedAs = useAppSelector(
-    (state) => selectBoards(state).find((board) => board.deviceId === deviceId)?.name,
-  );
+  const savedAs = useAppSelector((state) => selectBoardOnModule(state, deviceId)?.name);
   const name = sighting.name?.trim() || `Unnamed ${moduleFamily ? 'module' : 'device'}`;
   const family = moduleFamily ? familyTitleOf(moduleFamily) : 'May not be a serial module';
   const strength = rssi === null ? 'no signal' : `${rssi} dBm`;
@@ -35,19 +33,19 @@ export const ModuleRow = memo(function ModuleRow({ sighting, onPick }: Props) {
           />
         ))}
       </View>
-      <Words kind="note">{strength}</Words>
+      <Text variant="note">{strength}</Text>
     </View>
   );
   return (
     <ListRow
       icon="bluetooth"
       title={name}
-      label={[name, moduleIdOf(sighting), family, strength, saved].filter(Boolean).join(', ')}
+      label={[name, moduleIdOf(sighting), family, saved, strength].filter(Boolean).join(', ')}
       aside={signal}
       onPress={() => onPick(sighting)}
     >
-      <Words kind="code">{moduleIdOf(sighting)}</Words>
-      <Words kind="note">{family}</Words>
+      <Text variant="code">{moduleIdOf(sighting)}</Text>
+      <Text variant="note">{family}</Text>
       {saved && <Badge icon="bookmark-check" color={Colors.onText} text={saved} />}
     </ListRow>
   );

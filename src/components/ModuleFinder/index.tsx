@@ -12,7 +12,7 @@ import { findAllDevices, leaveScan, scanIfExplained, stopScan } from '../../stor
 import { TextAction } from '../Common/Actions';
 import { Band } from '../Common/Band';
 import { Toggle } from '../Common/Toggle';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { ModuleRow } from './ModuleRow';
 import { PermissionPage } from './PermissionPage';
 import { ScanOutcome } from './ScanOutcome';
@@ -41,15 +41,21 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
   if (!isExplained) return <PermissionPage />;
 
   const isScanning = status === null || status === 'checking' || status === 'scanning';
-  return (
-    <View style={Surfaces.fill}>
+  const tip = (
+    <Text variant="note" style={styles.tip}>
+      Not sure which is yours? Hold the phone against it, scan again and sort by signal: it comes first. A
+      module that is connected to a phone is not listed.
+    </Text>
+  );
+  const top = (
+    <>
       <Toggle
         label="Scan for modules"
         isOn={isScanning}
         onPress={() => dispatch(isScanning ? stopScan() : scanIfExplained())}
         style={styles.pill}
       >
-        <Words style={styles.pillText}>Scan for modules</Words>
+        <Text style={styles.pillText}>Scan for modules</Text>
       </Toggle>
       <Toggle
         label="Show all devices"
@@ -57,24 +63,33 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
         onPress={() => dispatch(findAllDevices(!findsAll))}
         style={styles.filter}
       >
-        <Words>Show all devices</Words>
+        <Text>Show all devices</Text>
       </Toggle>
       <Band
         action={<TextAction label="Sort by signal" onPress={sort} />}
       >{`${findsAll ? 'Devices' : 'Modules'} nearby: ${sightings.length}`}</Band>
-      {(isScanning || sightings.length > 0) && (
-        <FlashList
-          ref={list}
-          maintainVisibleContentPosition={{ disabled: true }}
-          data={sightings}
-          keyExtractor={({ deviceId }) => deviceId}
-          renderItem={({ item }) => <ModuleRow sighting={item} onPick={onPick} />}
-          ListFooterComponent={isScanning ? <WaitingRows count={sightings.length > 0 ? 1 : 3} /> : null}
-          contentContainerStyle={{ paddingBottom: bottom }}
-        />
-      )}
+    </>
+  );
+  return (
+    <View style={Surfaces.fill}>
+      <FlashList
+        ref={list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        data={sightings}
+        keyExtractor={({ deviceId }) => deviceId}
+        renderItem={({ item }) => <ModuleRow sighting={item} onPick={onPick} />}
+        ListHeaderComponent={top}
+        ListFooterComponent={
+          isScanning ? (
+            <WaitingRows count={sightings.length > 0 ? 1 : 3} />
+          ) : status === 'stopped' ? (
+            tip
+          ) : null
+        }
+        contentContainerStyle={{ paddingBottom: bottom }}
+      />
       {/* Below the rows, so that its coming and going moves none of them. */}
-      {!isScanning && <ScanOutcome status={status} />}
+      {!isScanning && status !== 'stopped' && <ScanOutcome status={status} />}
     </View>
   );
 }
@@ -89,5 +104,6 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.ground,
   },
   filter: { marginHorizontal: Space.medium + Space.huge, marginBottom: Space.tiny },
+  tip: { padding: Space.large },
   pillText: { fontSize: 18 },
 });

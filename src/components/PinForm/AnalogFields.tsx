@@ -28,7 +28,7 @@ export function AnalogFields({ control }: { control: PinFormControl }) {
         control={control}
         name="vRef"
         label="Reference voltage"
-        hint="The volts that read as 1023."
+        hint="The volts that read as 1023: the board’s own supply. Leave AREF unwired, since a source on it can damage the chip."
         inputMode="decimal"
       />
       <TextField

@@ -6,7 +6,7 @@ import { selectAbilities, selectPhase } from '../../reducers/selectors';
 import { resetCount } from '../../store/controlActions';
 import { ActionRow } from '../Common/ActionRow';
 import { Section } from '../Common/Section';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { InputTally } from '../PinTile/InputTally';
 
 export function CountReset({ pin }: { pin: PinConfig }) {
@@ -16,7 +16,7 @@ export function CountReset({ pin }: { pin: PinConfig }) {
   if (!has(abilities, 'counts'))
     return (
       <Section title="Activity">
-        <Words kind="note">{unavailableOn(abilities)}</Words>
+        <Text variant="note">{unavailableOn(abilities)}</Text>
       </Section>
     );
   return (
@@ -25,7 +25,7 @@ export function CountReset({ pin }: { pin: PinConfig }) {
       {isConnected ? (
         <ActionRow icon="restart" label="Reset count" onPress={() => dispatch(resetCount(pin))} />
       ) : (
-        <Words kind="note">The board keeps the count. Connect to reset it.</Words>
+        <Text variant="note">The board keeps the count. Connect to reset it.</Text>
       )}
     </Section>
   );

@@ -3,7 +3,7 @@ import { spokenNameOf } from '../../constants/Wording';
 import type { PinConfig } from '../../model/types';
 import { ActionRow } from '../Common/ActionRow';
 import { Section } from '../Common/Section';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { Option, OptionGroup } from '../Form/Option';
 
 const TITLE = 'Apply to other pins';
@@ -21,7 +21,7 @@ export function OtherPins({ offered, chosen, onChange }: Props) {
     onChange(chosen.includes(pinKey) ? chosen.filter((key) => key !== pinKey) : [...chosen, pinKey]);
   return (
     <Section title={TITLE}>
-      <Words kind="note">Save gives them this mode and its options. They keep their labels.</Words>
+      <Text variant="note">Save gives them this mode and its options. They keep their labels.</Text>
       <OptionGroup role="group" aria-label={TITLE}>
         {offered.map((pin) => (
           <Option

@@ -1,28 +1,25 @@
 import { Controller } from 'react-hook-form';
-import { unavailableOn } from '../../constants/Wording';
+import { SWITCH_TITLES, unavailableOn } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { honours } from '../../model/abilities';
-import { SWITCHES_IN_MODE, type PinSwitch } from '../../model/pins';
+import { LED_PIN, SWITCHES_IN_MODE, type PinSwitch } from '../../model/pins';
 import type { Behaviour, PinConfig, PinMode } from '../../model/types';
 import { selectAbilities } from '../../reducers/selectors';
 import { Section } from '../Common/Section';
 import { SettingSwitch } from '../Common/SettingSwitch';
 import type { PinFormControl } from './formControl';
 
-const WORDING: Record<PinSwitch, { label: string; hint: string }> = {
-  pullUp: {
-    label: 'Pull-up',
-    hint: 'For a button or switch wired to ground. Without it an open pin reads at random.',
-  },
-  activeLow: {
-    label: 'Active low',
-    hint: 'For parts that are on when the pin is low: most relay boards, and buttons with a pull-up.',
-  },
-  failSafe: {
-    label: 'Turn off if the link is lost',
-    hint: 'For motors and heaters. The board stops it within a second, also when you leave the app.',
-  },
+const HINTS: Record<PinSwitch, string> = {
+  pullUp: 'For a button or switch wired to ground. Without it an open pin reads at random.',
+  activeLow: 'For parts that are on when the pin is low: most relay boards, and buttons with a pull-up.',
+  failSafe:
+    'Turn off if the link is lost. For motors and heaters: the board stops it within a second, also when you leave the app.',
 };
+
+const LED_HINT = 'On many boards the LED holds D13 low even with it, so wire a button to another pin.';
+
+const hintFor = (name: PinSwitch, { pinKey }: PinConfig) =>
+  name === 'pullUp' && pinKey === LED_PIN ? `${HINTS.pullUp} ${LED_HINT}` : HINTS[name];
 
 const FIXED_FAIL_SAFE: Partial<Record<Behaviour, { value: boolean; hint: string }>> = {
   HOLD: { value: true, hint: 'Always on for a Hold.' },
@@ -45,7 +42,7 @@ export function PinSwitches({ control, pin, mode, behaviour }: Props) {
         const fixed = name === 'failSafe' && mode === 'OUTPUT' && FIXED_FAIL_SAFE[behaviour];
         if (fixed)
           return (
-            <SettingSwitch key={name} label={WORDING[name].label} {...fixed} disabled onChange={() => {}} />
+            <SettingSwitch key={name} label={SWITCH_TITLES[name]} {...fixed} disabled onChange={() => {}} />
           );
         const isAvailable = honours(abilities, name, mode);
         return (
@@ -55,8 +52,8 @@ export function PinSwitches({ control, pin, mode, behaviour }: Props) {
             name={name}
             render={({ field }) => (
               <SettingSwitch
-                label={WORDING[name].label}
-                hint={isAvailable ? WORDING[name].hint : unavailableOn(abilities)}
+                label={SWITCH_TITLES[name]}
+                hint={isAvailable ? hintFor(name, pin) : unavailableOn(abilities)}
                 value={field.value}
                 disabled={!isAvailable && !pin[name] && !field.value}
                 onChange={field.onChange}

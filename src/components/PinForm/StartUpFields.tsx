@@ -5,7 +5,7 @@ import { has } from '../../model/abilities';
 import { START_UPS, type PinConfig, type StartUp } from '../../model/types';
 import { selectAbilities } from '../../reducers/selectors';
 import { Section } from '../Common/Section';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { Choice } from '../Form/Choice';
 import type { PinFormControl } from './formControl';
 
@@ -26,9 +26,9 @@ export function StartUpFields({ control, pin }: { control: PinFormControl; pin: 
   return (
     <Section title={TITLE}>
       {isMomentary || failSafe ? (
-        <Words kind="note">
-          {isMomentary ? 'A Hold or a Pulse' : 'A pin that turns off if the link is lost'} never starts on.
-        </Words>
+        <Text variant="note">
+          {isMomentary ? 'A Hold or a Pulse' : 'A pin with a fail-safe'} never starts on.
+        </Text>
       ) : (
         <Choice<StartUp>
           label={TITLE}

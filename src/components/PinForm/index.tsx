@@ -14,7 +14,7 @@ import { selectIsRadioPin, selectPins } from '../../reducers/selectors';
 import { editPin } from '../../store/boardActions';
 import { Identity } from '../Common/Identity';
 import { Section } from '../Common/Section';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { Choice } from '../Form/Choice';
 import { FormPage, type Commit } from '../Form/FormPage';
 import { TextField } from '../Form/TextField';
@@ -74,7 +74,7 @@ export function PinForm({ pin }: { pin: PinConfig }) {
       <TextField control={control} name="label" label="Label" hint={`1 to ${LIMITS.label} characters.`} />
       <Section title="Mode">
         {isTaken ? (
-          <Words>The board’s radio uses this pin, so it cannot be controlled.</Words>
+          <Text>The board’s radio uses this pin, so it cannot be controlled.</Text>
         ) : (
           <Choice
             label="Mode"

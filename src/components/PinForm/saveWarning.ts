@@ -13,7 +13,7 @@ export function saveWarning(pins: PinConfig[], edits: PinEdits) {
   const reasons = [
     switched &&
       `${switched} will leave the level that has meant off so far. Disconnect any load that must not start.`,
-    unguarded && `${unguarded} will no longer be turned off if the link is lost.`,
+    unguarded && `${unguarded} will have no fail-safe, and so stay on if the link is lost.`,
   ];
   return {
     title: switched ? 'This may switch a load on' : 'This drops the fail-safe',

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Space } from '../../constants/Layout';
 import { DISPLAY_TITLES, spokenNameOf } from '../../constants/Wording';
 import { ANALOG_MAX, voltsOf } from '../../model/pins';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { Chart, Gauge, Meter } from './AnalogDrawings';
 import { NO_VALUE, type ControlProps } from './controlProps';
 
@@ -26,10 +25,10 @@ export function AnalogDisplay({ pin, value, isLive }: ControlProps) {
         color={isLive ? Colors.control : Colors.inactive}
       />
       <View style={styles.figures}>
-        <Words kind="reading" color={isLive ? Colors.text : Colors.muted}>
+        <Text variant="reading" style={{ color: isLive ? Colors.text : Colors.muted }}>
           {value ?? NO_VALUE}
-        </Words>
-        <Words kind="code">{volts}</Words>
+        </Text>
+        <Text variant="code">{volts}</Text>
       </View>
     </View>
   );
@@ -41,6 +40,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    marginTop: Space.tiny,
   },
 });

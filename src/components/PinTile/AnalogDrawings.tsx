@@ -1,8 +1,12 @@
+import { memo } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { useSamples } from '../../hooks/useSamples';
 import { ANALOG_MAX } from '../../model/pins';
+import { pathOf, spanOf } from '../../model/trace';
 import type { PinConfig } from '../../model/types';
+import { Text } from '../Common/Text';
 
 const WIDTH = 120;
 const HEIGHT = 64;
@@ -15,22 +19,52 @@ interface Props {
   color: string;
 }
 
+// These two stay as they are while readings come.
+const ScaleEnds = memo(function ScaleEnds({ style }: { style: ViewStyle }) {
+  return (
+    <View style={style}>
+      <Text variant="caption">0</Text>
+      <Text variant="caption">{ANALOG_MAX}</Text>
+    </View>
+  );
+});
+
+const Span = memo(function Span({ text }: { text: string }) {
+  return (
+    <Text variant="caption" style={styles.span}>
+      {text}
+    </Text>
+  );
+});
+
 // Room for the line's own width at 0 and at 1023.
 const CHART_MARGIN = 30;
 
-/** Drawn in the data's own units: a sample across, a count up. The newest is at the right. */
+const briefSpanOf = (ms: number) =>
+  ms < 120_000 ? `${Math.max(1, Math.round(ms / 1000))} s` : `${Math.round(ms / 60_000)} min`;
+
+/** Time runs to the right, and ends at the newest reading. */
 export function Chart({ pin: { id, windowSize }, color }: Props) {
-  const values = useSamples(id, windowSize);
-  const first = windowSize - values.length;
-  const path = values
-    .map((value, index) => `${index ? 'L' : 'M'}${first + index} ${ANALOG_MAX - value}`)
-    .join('');
-  const box = { x: 0, y: -CHART_MARGIN, width: windowSize - 1, height: ANALOG_MAX + 2 * CHART_MARGIN };
+  const points = useSamples(id, windowSize);
+  const span = spanOf(points, windowSize);
+  const width = span ?? 1;
+  const box = [-width, -CHART_MARGIN, width, ANALOG_MAX + 2 * CHART_MARGIN];
   return (
-    <Svg {...FRAME} viewBox={Object.values(box).join(' ')} preserveAspectRatio="none">
-      <Rect {...box} fill={Colors.ground} />
-      <Path d={path} fill="none" stroke={color} strokeWidth={2} vectorEffect="non-scaling-stroke" />
-    </Svg>
+    <View style={styles.chart}>
+      <ScaleEnds style={styles.upright} />
+      <View style={styles.plot}>
+        <Svg {...FRAME} viewBox={box.join(' ')} preserveAspectRatio="none">
+          <Path
+            d={pathOf(points)}
+            fill="none"
+            stroke={color}
+            strokeWidth={2}
+            vectorEffect="non-scaling-stroke"
+          />
+        </Svg>
+      </View>
+      <Span text={span === null ? ' ' : `Last ${briefSpanOf(span)}`} />
+    </View>
   );
 }
 
@@ -49,31 +83,46 @@ function arcTo(share: number): string {
 export function Gauge({ share, color }: Props) {
   const tip = onDial(share, RADIUS - 12);
   return (
-    <Svg {...FRAME}>
-      <Path d={arcTo(1)} fill="none" stroke={Colors.rule} strokeWidth={10} />
-      <Path d={arcTo(share)} fill="none" stroke={color} strokeWidth={10} />
-      <Line
-        x1={PIVOT.x}
-        y1={PIVOT.y}
-        x2={tip.x}
-        y2={tip.y}
-        stroke={Colors.muted}
-        strokeWidth={3}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <View style={styles.gauge}>
+      <Svg {...FRAME}>
+        <Path d={arcTo(1)} fill="none" stroke={Colors.rule} strokeWidth={10} />
+        <Path d={arcTo(share)} fill="none" stroke={color} strokeWidth={10} />
+        <Line
+          x1={PIVOT.x}
+          y1={PIVOT.y}
+          x2={tip.x}
+          y2={tip.y}
+          stroke={Colors.muted}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+      </Svg>
+      <ScaleEnds style={styles.level} />
+    </View>
   );
 }
 
-const BAR = { x: 0, y: 16, height: 26 };
-const TICKS = [0.5, 30, 60, 90, 119.5].map((x) => `M${x} 46v8`).join('');
+const BAR = { x: 0, y: 24, height: 26 };
+const TICKS = [0.5, 30, 60, 90, 119.5].map((x) => `M${x} 54v8`).join('');
 
 export function Meter({ share, color }: Props) {
   return (
-    <Svg {...FRAME} preserveAspectRatio="none">
-      <Rect {...BAR} width={WIDTH} fill={Colors.rule} />
-      <Rect {...BAR} width={WIDTH * share} fill={color} />
-      <Path d={TICKS} stroke={Colors.inactive} />
-    </Svg>
+    <>
+      <Svg {...FRAME} preserveAspectRatio="none">
+        <Rect {...BAR} width={WIDTH} fill={Colors.rule} />
+        <Rect {...BAR} width={WIDTH * share} fill={color} />
+        <Path d={TICKS} stroke={Colors.inactive} />
+      </Svg>
+      <ScaleEnds style={styles.level} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
+  plot: { flex: 1, backgroundColor: Colors.ground },
+  span: { width: '100%', textAlign: 'right' },
+  gauge: { width: WIDTH, maxWidth: '100%', alignSelf: 'center' },
+  upright: { flexDirection: 'column-reverse', justifyContent: 'space-between', alignItems: 'flex-end' },
+  level: { flexDirection: 'row', justifyContent: 'space-between' },
+});

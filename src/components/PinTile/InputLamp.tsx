@@ -1,20 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Surfaces, TOUCH_SIZE } from '../../constants/Layout';
+import { Space, Surfaces, TOUCH_SIZE } from '../../constants/Layout';
 import { inputWordOf, spokenNameOf } from '../../constants/Wording';
 import { isOn } from '../../model/pins';
-import { Words } from '../Common/Words';
+import { Icon } from '../Common/Icon';
+import { Text } from '../Common/Text';
 import { NO_VALUE, type ControlProps } from './controlProps';
+import { fittedSize } from './fittedSize';
 import { InputTally } from './InputTally';
 
-const SHORT_WORD = 6;
+const LAMP_SIZE = 32;
+const WORD_SIZE = 20;
 
-export function InputLamp({ pin, value, isLive }: ControlProps) {
+export function InputLamp({ pin, value, isLive, room }: ControlProps) {
   const isLit = value !== null && isOn(pin, value);
   const word = value === null ? null : inputWordOf(pin, isLit);
   const meaning = word ? `${word}, lamp ${isLit ? 'on' : 'off'}` : 'no value';
-  // By the longer word, so that the size stays as the pin changes.
-  const isLong = Math.max(pin.activeWord.length, pin.idleWord.length) > SHORT_WORD;
+  // By both words, so that the size stays as the pin changes.
+  const fontSize = fittedSize(`${pin.activeWord} ${pin.idleWord}`, room - LAMP_SIZE - Space.small, WORD_SIZE);
   return (
     <View>
       <View
@@ -23,10 +26,14 @@ export function InputLamp({ pin, value, isLive }: ControlProps) {
         aria-label={`${spokenNameOf(pin)}: ${meaning}`}
         style={[Surfaces.row, styles.row]}
       >
-        <Words kind="state" style={isLong && styles.longWord} color={isLive ? Colors.text : Colors.muted}>
+        <Text variant="state" style={{ fontSize, color: isLive ? Colors.text : Colors.muted }}>
           {word ?? NO_VALUE}
-        </Words>
-        <View style={[styles.lamp, isLit && (isLive ? styles.lit : styles.litOffline)]} />
+        </Text>
+        <Icon
+          name={isLit ? 'lightbulb-on' : 'lightbulb-outline'}
+          size={LAMP_SIZE}
+          color={isLit && isLive ? Colors.lamp : Colors.inactive}
+        />
       </View>
       <InputTally pin={pin} />
     </View>
@@ -35,8 +42,4 @@ export function InputLamp({ pin, value, isLive }: ControlProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE, justifyContent: 'space-between' },
-  longWord: { fontSize: 14 },
-  lamp: { width: 30, height: 30, borderRadius: 15, borderWidth: 2, borderColor: Colors.inactive },
-  lit: { backgroundColor: Colors.on, borderColor: Colors.onText, boxShadow: `0 0 8px ${Colors.on}` },
-  litOffline: { backgroundColor: Colors.inactive },
 });

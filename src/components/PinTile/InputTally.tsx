@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAge } from '../../hooks/useAge';
 import { useAppSelector } from '../../hooks/useStore';
 import { has } from '../../model/abilities';
 import type { PinConfig } from '../../model/types';
 import { selectAbilities, selectView } from '../../reducers/selectors';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 /** Short enough for one line of the narrowest tile. */
 function briefAgeOf(isoTime: string): string {
@@ -23,26 +23,13 @@ export const InputTally = memo(function InputTally({ pin }: { pin: PinConfig }) 
   const tally = useAppSelector((state) => selectView(state, pin).tally, shallowEqual);
   const canCount = useAppSelector((state) => has(selectAbilities(state, pin.boardId), 'counts'));
   const age = useAge(tally?.changedAt);
-  if (!canCount)
-    return (
-      <Words kind="note" style={styles.line}>
-        {'Not counted\nby this sketch'}
-      </Words>
-    );
+  if (!canCount) return <Text variant="caption">{'Not counted\nby this sketch'}</Text>;
   const count = tally ? `Count ${tally.isLowerBound ? 'at least ' : ''}${tally.count}` : 'No count yet';
   const change = tally?.changedAt ? `Changed ${briefAgeOf(tally.changedAt)}` : 'No change seen';
   return (
     <View accessible role="img" aria-label={`${count}. ${age ? `Changed ${age}` : change}`}>
-      <Words kind="note" style={styles.line}>
-        {count}
-      </Words>
-      <Words kind="note" style={styles.line}>
-        {change}
-      </Words>
+      <Text variant="caption">{count}</Text>
+      <Text variant="caption">{change}</Text>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  line: { fontSize: 12 },
 });

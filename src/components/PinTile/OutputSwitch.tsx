@@ -2,7 +2,7 @@ import { Colors } from '../../constants/Colors';
 import { spokenNameOf } from '../../constants/Wording';
 import { isOn, levelFor } from '../../model/pins';
 import { Toggle } from '../Common/Toggle';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { NO_VALUE, type ControlProps } from './controlProps';
 
 export function OutputSwitch({ pin, value, isLive, isUnknown, onRequest }: ControlProps) {
@@ -16,9 +16,9 @@ export function OutputSwitch({ pin, value, isLive, isUnknown, onRequest }: Contr
       // When nobody knows whether a motor is running, a tap asks for off.
       onPress={() => onRequest(levelFor(pin, !on && !isUnknown))}
     >
-      <Words kind="state" color={isLive ? Colors.text : Colors.muted}>
+      <Text variant="state" style={{ color: isLive ? Colors.text : Colors.muted }}>
         {isUnknown ? '?' : value === null ? NO_VALUE : on ? 'On' : 'Off'}
-      </Words>
+      </Text>
     </Toggle>
   );
 }

@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Space } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { canBehave } from '../../model/abilities';
 import type { Behaviour, PinConfig, PinMode, PinStatus } from '../../model/types';
@@ -29,7 +28,7 @@ const CONTROLS: Record<Exclude<PinMode, 'OUTPUT'> | Behaviour, ComponentType<Con
 const GREYED: PinStatus[] = ['offline', 'unconfirmed', 'refused'];
 
 /** The part of a tile that follows the board: a reading renders this and nothing around it. */
-export function PinControl({ pin }: { pin: PinConfig }) {
+export function PinControl({ pin, room }: { pin: PinConfig; room: number }) {
   const dispatch = useAppDispatch();
   const view = useAppSelector((state) => selectView(state, pin), shallowEqual);
   const isAble = useAppSelector((state) => canBehave(selectAbilities(state, pin.boardId), pin.behaviour));
@@ -41,6 +40,8 @@ export function PinControl({ pin }: { pin: PinConfig }) {
         value={view.value}
         isLive={isAble && !GREYED.includes(view.status)}
         isUnknown={view.status === 'unknown'}
+        isSettled={view.status === 'confirmed' || view.status === 'sent'}
+        room={room}
         onRequest={(value) => dispatch(requestValue(pin, value))}
       />
       <Status pin={pin} status={view.status} reason={view.reason} />
@@ -49,5 +50,5 @@ export function PinControl({ pin }: { pin: PinConfig }) {
 }
 
 const styles = StyleSheet.create({
-  control: { gap: Space.tiny },
+  control: { gap: 2 },
 });

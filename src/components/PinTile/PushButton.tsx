@@ -3,7 +3,7 @@ import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { Icon, type IconName } from '../Common/Icon';
 import { Touchable, type TouchableProps } from '../Common/Touchable';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 interface Props extends TouchableProps {
   icon: IconName;
@@ -20,17 +20,17 @@ export function PushButton({ icon, text, isOn, style, ...props }: Props) {
       {...props}
     >
       <Icon name={icon} color={color} />
-      <Words kind="strong" color={color}>
+      <Text variant="strong" style={{ color }}>
         {text}
-      </Words>
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 72,
-    marginTop: Space.tiny,
+    minHeight: 60,
+    marginVertical: 2,
     paddingHorizontal: Space.small,
     gap: Space.tiny,
     borderRadius: 12,

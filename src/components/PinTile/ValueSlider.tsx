@@ -6,17 +6,18 @@ import { Colors } from '../../constants/Colors';
 import { TOUCH_SIZE } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
 import { MAX_VALUE } from '../../model/pins';
-import { IconAction } from '../Common/Actions';
 import { useFinger } from '../Common/touch/useFinger';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { NO_VALUE, type ControlProps } from './controlProps';
+import { StepButton } from './StepButton';
 
 const THUMB_RADIUS = 10;
 // A screen reader's swipe lands on the round values, and the two buttons reach the rest.
 const SWIPE_STEPS = { PWM: 16, SERVO: 15 };
 const SWIPES = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: ControlProps) {
+export function ValueSlider(props: ControlProps) {
+  const { pin, value, isLive, isUnknown, onRequest } = props;
   const [width, setWidth] = useState(0);
   const isServo = pin.mode === 'SERVO';
   const max = MAX_VALUE[pin.mode];
@@ -33,27 +34,20 @@ export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: Contro
 
   // The slider only draws. On its own it takes any touch, also one that is scrolling the grid.
   const { gesture } = useFinger(name, isLive ? { onTap: follow, onDrag: follow } : null);
-  const color = isLive ? Colors.control : Colors.inactive;
+  const isUnset = isUnknown || value === null;
+  const color = isUnset ? Colors.rule : isLive ? Colors.control : Colors.inactive;
   return (
     <View>
       <View style={styles.steppers}>
-        <IconAction
-          icon="minus"
-          label={`Decrease ${name}`}
-          color={color}
-          disabled={!isLive}
-          onPress={() => request(position - 1)}
-        />
-        <Words kind="reading" color={isLive ? Colors.text : Colors.muted}>
-          {text}
-        </Words>
-        <IconAction
-          icon="plus"
-          label={`Increase ${name}`}
-          color={color}
-          disabled={!isLive}
-          onPress={() => request(position + 1)}
-        />
+        <StepButton {...props} from={position} by={-1} />
+        {value === null && isLive && !isUnknown ? (
+          <Text variant="note">Not set</Text>
+        ) : (
+          <Text variant="reading" style={{ color: isLive ? Colors.text : Colors.muted }}>
+            {text}
+          </Text>
+        )}
+        <StepButton {...props} from={position} by={1} />
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
@@ -66,7 +60,7 @@ export function ValueSlider({ pin, value, isLive, isUnknown, onRequest }: Contro
           aria-valuemin={0}
           aria-valuemax={max}
           aria-valuenow={position}
-          aria-valuetext={isUnknown || value === null ? 'unknown' : text}
+          aria-valuetext={isUnknown ? 'unknown' : value === null ? 'not set' : text}
           accessibilityActions={SWIPES}
           onAccessibilityAction={({ nativeEvent }) => swipe(nativeEvent.actionName === 'increment')}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -7,6 +7,10 @@ export interface ControlProps {
   /** False while the control is greyed out. */
   isLive: boolean;
   isUnknown: boolean;
+  /** The board has taken the last request. */
+  isSettled: boolean;
+  /** Inside the tile, in points of the user's text size. */
+  room: number;
   onRequest(value: number): void;
 }
 

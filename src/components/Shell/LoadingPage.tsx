@@ -10,7 +10,7 @@ import { MainAction, TextAction } from '../Common/Actions';
 import { Message } from '../Common/Message';
 import { Page } from '../Common/Page';
 import { Confirm, type Question } from '../Common/Prompt';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 const CAUSES: Record<ReadProblem['kind'], string> = {
   failed: 'The phone’s storage did not answer.',
@@ -51,15 +51,15 @@ export function LoadingPage() {
   return (
     <View style={styles.page}>
       <SafeAreaView edges={['top']} style={styles.header}>
-        <Words kind="title" color={Colors.onHeader} style={styles.title}>
+        <Text variant="title" style={[styles.title, { color: Colors.onHeader }]}>
           Boards
-        </Words>
+        </Text>
       </SafeAreaView>
       <Page>
         {problem ? (
           <ReadFailure problem={problem} />
         ) : (
-          <Words color={Colors.muted}>Reading your boards…</Words>
+          <Text style={{ color: Colors.muted }}>Reading your boards…</Text>
         )}
       </Page>
     </View>

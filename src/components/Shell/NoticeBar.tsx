@@ -1,39 +1,50 @@
 import { StyleSheet, View } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { noticeDismissed } from '../../reducers/notice';
 import { IconAction } from '../Common/Actions';
 import { Icon } from '../Common/Icon';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 const SHOWN_MS = 5000;
 
+/** Takes room of its own under the screen, so that it covers nothing. */
 export function NoticeBar() {
   const dispatch = useAppDispatch();
   const notice = useAppSelector((state) => state.notice);
+  const { bottom } = useSafeAreaInsets();
   if (!notice) return null;
   const dismiss = () => dispatch(noticeDismissed());
   const isError = notice.tone === 'error';
   return (
-    <Portal>
-      <Snackbar key={notice.count} visible duration={SHOWN_MS} onDismiss={dismiss}>
-        <View style={[Surfaces.row, styles.content]}>
-          <Icon
-            name={isError ? 'alert-circle' : 'check-circle'}
-            color={isError ? Colors.snackbarError : Colors.snackbarSuccess}
-          />
-          <Words color={Colors.surface} style={Surfaces.fill}>
-            {notice.text}
-          </Words>
-          <IconAction icon="close" label="Close" color={Colors.surface} onPress={dismiss} />
-        </View>
-      </Snackbar>
-    </Portal>
+    <Snackbar
+      key={notice.count}
+      visible
+      duration={SHOWN_MS}
+      onDismiss={dismiss}
+      elevation={0}
+      style={styles.bar}
+      // The screen above has already left room for the home bar.
+      wrapperStyle={[styles.dock, { marginTop: -bottom }]}
+    >
+      <View style={[Surfaces.row, styles.content]}>
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          color={isError ? Colors.snackbarError : Colors.snackbarSuccess}
+        />
+        <Text style={styles.text}>{notice.text}</Text>
+        <IconAction icon="close" label="Close" color={Colors.surface} onPress={dismiss} />
+      </View>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { marginVertical: -Space.small, marginRight: -Space.medium },
+  dock: { position: 'relative', backgroundColor: Colors.snackbar },
+  bar: { margin: 0 },
+  content: { marginVertical: -Space.medium, marginRight: -Space.medium },
+  text: { flex: 1, fontSize: 14, color: Colors.surface },
 });

@@ -7,8 +7,9 @@ export function SaveFailure() {
   if (!useAppSelector(({ storage }) => storage.saveFailed)) return null;
   return (
     <DockedCallout
+      isUnderScreen
       title="Changes not saved"
-      advice="They are kept while the app stays open. Free some storage on the phone, then retry."
+      advice="What you changed or deleted lasts only while the app stays open. Free some storage on the phone, then retry."
       actions={[{ label: 'Retry saving', onPress: () => dispatch(retrySave()) }]}
     />
   );

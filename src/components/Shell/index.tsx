@@ -12,6 +12,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { Navigation } from '../../navigation';
 import { selectIsLoaded } from '../../reducers/selectors';
 import type { Runtime } from '../../store/runtime';
+import { TapShield } from '../Common/touch/TapShield';
 import { LoadingPage } from './LoadingPage';
 import { NoticeBar } from './NoticeBar';
 import { SaveFailure } from './SaveFailure';
@@ -28,8 +29,8 @@ function Content() {
     <>
       <StatusBar style="light" />
       {isLoaded ? <Navigation /> : <LoadingPage />}
-      <SaveFailure />
       <NoticeBar />
+      <SaveFailure />
       {isConnected && <KeepAwake />}
     </>
   );
@@ -42,9 +43,11 @@ export function Shell({ runtime }: { runtime: Runtime }) {
       <SamplesContext value={runtime.samples}>
         <GestureHandlerRootView style={Surfaces.fill}>
           <SafeAreaProvider>
-            <PaperProvider theme={paperTheme}>
-              <Content />
-            </PaperProvider>
+            <TapShield>
+              <PaperProvider theme={paperTheme}>
+                <Content />
+              </PaperProvider>
+            </TapShield>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </SamplesContext>

@@ -4,7 +4,7 @@ import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { Icon } from '../Common/Icon';
 import { Touchable } from '../Common/Touchable';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 import { Points } from './Points';
 import type { Topic } from './topics';
 
@@ -13,7 +13,7 @@ export function FoldedTopic({ topic }: { topic: Topic }) {
   return (
     <View style={styles.fold}>
       <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={Surfaces.row}>
-        <Words style={styles.title}>{topic.title}</Words>
+        <Text style={styles.title}>{topic.title}</Text>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={Colors.muted} />
       </Touchable>
       {isOpen && (

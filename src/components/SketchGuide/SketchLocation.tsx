@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { noticeRaised } from '../../reducers/notice';
 import { TextAction } from '../Common/Actions';
 import { CopyBox } from '../Common/CopyBox';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 export function SketchLocation() {
   const dispatch = useAppDispatch();
@@ -14,9 +14,9 @@ export function SketchLocation() {
     );
   return (
     <>
-      <Words kind="note">
+      <Text variant="note">
         {SKETCH_URL ? 'It is also at:' : 'It is also in the app’s source repository:'}
-      </Words>
+      </Text>
       <CopyBox text={SKETCH_LOCATION}>{SKETCH_URL && <TextAction label="Open" onPress={open} />}</CopyBox>
     </>
   );

@@ -1,7 +1,7 @@
 import { SKETCH_TEXT } from '../../assets/carried';
 import { SKETCH_FILE } from '../../constants/Sketch';
 import { MainAction } from '../Common/Actions';
-import { Words } from '../Common/Words';
+import { Text } from '../Common/Text';
 
 function download() {
   // Some browsers add .txt to the name of a text/plain file.
@@ -12,7 +12,7 @@ function download() {
 export function TakeSketch() {
   return (
     <>
-      <Words>It is one file, {SKETCH_FILE}. Open it in the Arduino IDE, and let that make its folder.</Words>
+      <Text>It is one file, {SKETCH_FILE}. Open it in the Arduino IDE, and let that make its folder.</Text>
       <MainAction label="Download the sketch" onPress={download} />
     </>
   );

@@ -5,6 +5,8 @@ import type { ScrollArea } from './scrollArea';
 const SCROLL_SLOP = 8;
 // A thumb that sets out to scroll often drifts sideways first.
 const DRAG_SLOP = 16;
+// Until it has come this far, or stayed level this long, it may still turn into a scroll.
+const SURE_DRAG = { points: 36, ms: 150 };
 const HOLD_DELAY_MS = 80;
 // The system reports the same touch as a press, a little later.
 const ECHO_MS = 400;
@@ -14,6 +16,8 @@ export interface FingerHandlers {
   onDrag?(x: number): void;
   /** Every true is followed by a false, however the touch ends. */
   onHold?(isHeld: boolean): void;
+  /** How long the finger rests before it holds. */
+  holdDelayMs?: number;
 }
 
 /** Decides whether a touch on one control is a tap, a drag, a hold, or belongs to the scrolling list. */
@@ -24,6 +28,8 @@ export class Finger {
   private handlers: FingerHandlers | null = null;
   private pointer = PointerType.TOUCH;
   private start: TouchData | null = null;
+  private last: TouchData | null = null;
+  private isDragging = false;
   private holdTimer?: ReturnType<typeof setTimeout>;
   private echoTimer?: ReturnType<typeof setTimeout>;
 
@@ -47,25 +53,32 @@ export class Finger {
     this.pointer = pointer;
     this.area.report(this, true);
     this.showPressed(true);
-    if (this.handlers.onHold) this.holdTimer = setTimeout(() => this.hold(), HOLD_DELAY_MS);
+    const { onHold, holdDelayMs = HOLD_DELAY_MS } = this.handlers;
+    if (onHold) this.holdTimer = setTimeout(() => this.hold(), holdDelayMs);
   }
 
   move(touches: TouchData[]): void {
     const touch = this.ownOf(touches);
     if (!touch || !this.start) return;
+    this.last = touch;
+    const { across, down } = this.travel;
     if (!this.isHeld) {
-      if (Math.abs(touch.absoluteY - this.start.absoluteY) > SCROLL_SLOP) return this.cancel();
-      if (Math.abs(touch.absoluteX - this.start.absoluteX) <= DRAG_SLOP) return;
+      if (down > SCROLL_SLOP) return this.cancel();
+      if (across <= DRAG_SLOP) return;
       if (!this.handlers?.onDrag) return this.cancel();
       this.hold();
+      this.holdTimer = setTimeout(() => this.dragIfLevel(), SURE_DRAG.ms);
     }
-    this.handlers?.onDrag?.(touch.x);
+    if (!this.handlers?.onDrag) return;
+    if (!this.isDragging && down > DRAG_SLOP) return this.cancel();
+    if (this.isDragging || across > SURE_DRAG.points) this.drag();
   }
 
   up(touches: TouchData[]): void {
     const touch = this.ownOf(touches);
     if (!touch) return;
     this.move(touches);
+    this.dragIfLevel();
     if (this.start && !this.isHeld) {
       if (this.handlers?.onHold) this.hold();
       else this.handlers?.onTap?.(touch.x);
@@ -90,7 +103,7 @@ export class Finger {
     const wasHeld = this.isHeld;
     clearTimeout(this.holdTimer);
     this.start = null;
-    this.isHeld = false;
+    this.isHeld = this.isDragging = false;
     this.area.report(this, false);
     this.showPressed(false);
     if (wasHeld) this.handlers?.onHold?.(false);
@@ -100,6 +113,21 @@ export class Finger {
     this.isHeld = true;
     this.area.report(this, true);
     this.handlers?.onHold?.(true);
+  }
+
+  private dragIfLevel(): void {
+    if (this.isHeld && !this.isDragging && this.travel.down <= SCROLL_SLOP) this.drag();
+  }
+
+  private drag(): void {
+    this.isDragging = true;
+    if (this.last) this.handlers?.onDrag?.(this.last.x);
+  }
+
+  private get travel() {
+    const along = (axis: 'absoluteX' | 'absoluteY') =>
+      this.last && this.start ? Math.abs(this.last[axis] - this.start[axis]) : 0;
+    return { across: along('absoluteX'), down: along('absoluteY') };
   }
 
   private ownOf(touches: TouchData[]): TouchData | undefined {

@@ -1,21 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Surfaces } from '../../constants/Layout';
-import { useAppSelector } from '../../hooks/useStore';
-import type { BoardProfile } from '../../model/types';
-import { selectBoards } from '../../reducers/selectors';
-import { MainAction, TextAction } from '../Common/Actions';
-import { Band } from '../Common/Band';
-import { Footer } from '../Common/Footer';
-import { Message } from '../Common/Message';
-import { Page } from '../Common/Page';
-import { BoardMenu } from './BoardMenu';
-import { BoardRow } from './BoardRow';
+import { Surfaces } from '../constants/Layout';
+import { useAppSelector } from '../hooks/useStore';
+import type { BoardProfile } from '../model/types';
+import type { ScreenProps } from '../navigation/routes';
+import { selectBoards } from '../reducers/selectors';
+import { MainAction, TextAction } from '../components/Common/Actions';
+import { Band } from '../components/Common/Band';
+import { Footer } from '../components/Common/Footer';
+import { Message } from '../components/Common/Message';
+import { Page } from '../components/Common/Page';
+import { BoardMenu } from '../components/BoardList/BoardMenu';
+import { BoardRow } from '../components/BoardList/BoardRow';
 
-export function BoardList() {
-  const navigation = useNavigation();
+export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
   const boards = useAppSelector(selectBoards);
   const [menuBoard, setMenuBoard] = useState<BoardProfile | null>(null);
   const addBoard = <MainAction label="Add board" onPress={() => navigation.navigate('Scan', {})} />;

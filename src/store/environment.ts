@@ -1,12 +1,9 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { RootState } from '../reducers';
 import type { Clock } from '../services/clock';
 import type { Presence } from '../services/connection/machine';
 import type { KeyValueStore } from '../services/storage/archive';
 import type { Chooser, Transport } from '../services/transport/types';
-import type { BoardControl } from './boardControl';
-import type { Persistence } from './persistence';
-import type { ScanControl } from './scanControl';
 
 /** What differs between a phone, the demo and a test. */
 export interface Environment {
@@ -22,12 +19,3 @@ export interface StoreAccess {
   getState(): RootState;
   dispatch(action: UnknownAction): void;
 }
-
-export interface Controls {
-  chooser?: Chooser;
-  board: BoardControl;
-  scan: ScanControl;
-  persistence: Persistence;
-}
-
-export type Thunk<Result = void> = ThunkAction<Result, RootState, Controls, UnknownAction>;

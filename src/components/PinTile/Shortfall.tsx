@@ -1,24 +1,21 @@
 import { Colors } from '../../constants/Colors';
-import { BEHAVIOUR_TITLES } from '../../constants/Wording';
+import { BEHAVIOUR_TITLES, SWITCH_TITLES } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { canBehave, honours } from '../../model/abilities';
+import { switchesOn } from '../../model/pins';
 import type { PinConfig } from '../../model/types';
 import type { RootState } from '../../reducers';
 import { selectAbilities, selectPinState, selectView } from '../../reducers/selectors';
 import { Badge } from '../Common/Badge';
-import { Words } from '../Common/Words';
-
-const TITLES = { pullUp: 'Pull-up', activeLow: 'Active low', failSafe: 'Fail-safe' };
-const OPTIONS = Object.keys(TITLES) as (keyof typeof TITLES)[];
 
 /** A saved setting that the board does not hold, in words. */
 function selectShortfall(state: RootState, pin: PinConfig): string | null {
   if (!canBehave(selectAbilities(state, pin.boardId), pin.behaviour))
     return `${BEHAVIOUR_TITLES[pin.behaviour]} needs a newer sketch`;
-  const lacking = OPTIONS.find(
-    (name) => pin[name] && !honours(selectAbilities(state, pin.boardId), name, pin.mode),
+  const lacking = switchesOn(pin).find(
+    (name) => !honours(selectAbilities(state, pin.boardId), name, pin.mode),
   );
-  if (lacking) return `No ${TITLES[lacking].toLowerCase()} on this sketch`;
+  if (lacking) return `No ${SWITCH_TITLES[lacking].toLowerCase()} on this sketch`;
   // Those statuses say so themselves, and a line that came and went would move the tiles below.
   if (['waiting', 'restoring'].includes(selectView(state, pin).status)) return null;
   const memory = selectPinState(state, pin);
@@ -26,9 +23,7 @@ function selectShortfall(state: RootState, pin: PinConfig): string | null {
   return memory?.isEditPending ? 'Change not on the board yet' : null;
 }
 
-export function PinOptions({ pin }: { pin: PinConfig }) {
+export function Shortfall({ pin }: { pin: PinConfig }) {
   const shortfall = useAppSelector((state) => selectShortfall(state, pin));
-  const options = OPTIONS.filter((name) => pin[name]).map((name) => TITLES[name]);
-  if (shortfall) return <Badge icon="alert-circle-outline" color={Colors.warning} text={shortfall} />;
-  return options.length > 0 && <Words kind="note">{options.join(' · ')}</Words>;
+  return shortfall && <Badge icon="alert-circle-outline" color={Colors.warning} text={shortfall} />;
 }

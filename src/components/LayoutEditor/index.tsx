@@ -1,0 +1,82 @@
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
+import { spokenNameOf } from '../../constants/Wording';
+import type { TileGrid } from '../../hooks/useTileGrid';
+import { hiddenLast } from '../../model/layout';
+import type { PinConfig } from '../../model/types';
+import { DragHandle } from './DragHandle';
+import { LayoutTile } from './LayoutTile';
+import { LiftedTile } from './LiftedTile';
+import { Scroller } from './scroller';
+import { cornerOf, slotDuring, slotNear, type Point } from './slots';
+
+const HEADING_HEIGHT = 44;
+
+interface Props extends TileGrid {
+  pins: PinConfig[];
+  textScale: number;
+  top: ReactNode;
+}
+
+/**
+ * Every cell is of one size, so nothing is measured and only the lifted tile is animated.
+ * A drag grid that does both for each tile froze the app on a Mega for long enough to trip the fail-safe.
+ */
+export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const slots = { columns, cellWidth, cellHeight: HEADING_HEIGHT * textScale + TOUCH_SIZE + TILE_GAP };
+  const firstScreenful = Math.ceil(useWindowDimensions().height / slots.cellHeight) * columns;
+  const ordered = hiddenLast(pins);
+  const mounted = ordered.slice(0, useDeferredValue(pins.length, firstScreenful));
+  const shownCount = pins.filter(({ visible }) => visible).length;
+
+  const [scroller] = useState(() => new Scroller());
+  const travel = useSharedValue<Point>({ x: 0, y: 0 });
+  const [lift, setLift] = useState<{ pinKey: string; to?: number } | null>(null);
+  const onLift = useCallback((pinKey: string) => setLift({ pinKey }), []);
+  const onRest = useCallback(() => setLift(null), []);
+  const from = ordered.findIndex(({ pinKey }) => pinKey === lift?.pinKey);
+  const lifted = ordered[from];
+  const drag = lifted ? { from, to: lift?.to ?? from } : null;
+  const hover = (corner: Point) => {
+    const to = slotNear(corner, slots, shownCount);
+    if (to !== drag?.to) setLift((current) => current && { ...current, to });
+  };
+
+  const height = Math.ceil(pins.length / columns) * slots.cellHeight;
+  return (
+    <ScrollView {...scroller.viewProps} contentContainerStyle={{ paddingBottom: TILE_GAP / 2 + bottom }}>
+      {top}
+      <View onLayout={scroller.onGridLayout} style={[styles.grid, { height }]}>
+        {mounted.map((pin, index) => {
+          const { boardId, pinKey } = pin;
+          const slot = slotDuring(index, drag);
+          const { x, y } = cornerOf(slot, slots);
+          const frame = { left: x, top: y, width: cellWidth, height: slots.cellHeight };
+          return (
+            <View key={pinKey} style={[styles.cell, frame, pin === lifted && styles.vacated]}>
+              <LayoutTile pin={pin} room={room} />
+              {pin.visible && (
+                <DragHandle {...{ boardId, pinKey, slot, travel, onLift, onRest }} name={spokenNameOf(pin)} />
+              )}
+            </View>
+          );
+        })}
+        {lifted && (
+          <LiftedTile {...{ from, slots, travel, scroller }} onMove={hover}>
+            <LayoutTile pin={lifted} room={room} />
+          </LiftedTile>
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: TILE_GAP / 2, overflow: 'hidden' },
+  cell: { position: 'absolute' },
+  vacated: { opacity: 0.3 },
+});

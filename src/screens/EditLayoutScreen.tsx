@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { TextAction } from '../components/Common/Actions';
+import { Band } from '../components/Common/Band';
+import { Text } from '../components/Common/Text';
+import { StateStrip } from '../components/Dashboard/StateStrip';
+import { LayoutEditor } from '../components/LayoutEditor';
+import { Space, Surfaces } from '../constants/Layout';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { useTileGrid } from '../hooks/useTileGrid';
+import type { ScreenProps } from '../navigation/routes';
+import { visibilitySet } from '../reducers/pins';
+import { selectPins } from '../reducers/selectors';
+import { hideUnusedPins } from '../store/boardActions';
+
+export function EditLayoutScreen({ route }: ScreenProps<'EditLayout'>) {
+  const { boardId } = route.params;
+  const dispatch = useAppDispatch();
+  const pins = useAppSelector((state) => selectPins(state, boardId));
+  const { grid, across, textScale, onLayout } = useTileGrid();
+  const showAll = () =>
+    dispatch(visibilitySet({ boardId, pinKeys: pins.map(({ pinKey }) => pinKey), visible: true }));
+  const actions = (
+    <>
+      <TextAction label="Hide unused" onPress={() => dispatch(hideUnusedPins(boardId))} />
+      <TextAction label="Show all" onPress={showAll} />
+    </>
+  );
+  const top = (
+    <>
+      <Band action={actions}>{`Shown: ${pins.filter(({ visible }) => visible).length}`}</Band>
+      <Text variant="note" style={styles.note}>
+        Drag a pin by its handle, or tap its eye. Unused pins are those that you have not set up. A hidden pin
+        is not read, but keeps its mode and value.
+      </Text>
+    </>
+  );
+  return (
+    <View style={Surfaces.fill} onLayout={onLayout}>
+      <StateStrip boardId={boardId} across={across} />
+      <LayoutEditor pins={pins} {...grid} textScale={textScale} top={top} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: Space.large, paddingBottom: Space.small },
+});

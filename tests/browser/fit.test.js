@@ -1,0 +1,104 @@
+// What is in reach, and what lies over what, at the sizes of real phones.
+import { setUpDemo } from './demo';
+import { HOLD, withFingers } from './fingers';
+
+const openDemo = setUpDemo();
+
+const ROBOT = {
+  D2: { ...HOLD, label: 'Forward', order: -9 },
+  D4: { ...HOLD, label: 'Reverse', order: -8 },
+  D7: { ...HOLD, label: 'Left', order: -7 },
+  D8: { ...HOLD, label: 'Right', order: -6 },
+  D5: { mode: 'PWM', failSafe: true, label: 'Left speed', order: -5 },
+  D6: { mode: 'PWM', failSafe: true, label: 'Right speed', order: -4 },
+  D9: { mode: 'SERVO', failSafe: true, label: 'Gripper', order: -3 },
+};
+
+// An iPhone of that size gives this much more to its status bar, header and home bar than the browser's header takes.
+const SYSTEM_BARS = 47 + 44 + 34 - 64;
+
+const isOnTop = (locator) =>
+  locator.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return [0.1, 0.9].every((share) =>
+      element.contains(document.elementFromPoint(x + width / 2, y + height * share)),
+    );
+  });
+
+test('a robot’s four Holds and three sliders fit one 390×844 screen', async () => {
+  const { page, boxOf } = await withFingers(openDemo, ROBOT);
+  await page.screenshot({ path: 'build/screens/390-robot.png' });
+  const { y, height } = await page.getByTestId('tile-D9').boundingBox();
+  expect(y + height).toBeLessThan(844 - SYSTEM_BARS);
+  expect((await boxOf('Hold Forward, D2')).y).toBeGreaterThan(100);
+});
+
+test('on a 568×320 phone the board’s name scrolls away, and the state and All off stay', async () => {
+  const { page, find, touchAt, changes, touch } = await withFingers(openDemo, ROBOT, {
+    width: 568,
+    height: 320,
+  });
+  const thumb = await touchAt(284, 150);
+  for (let step = 0; step < 8; step++) await thumb.move(0, -10);
+  await changes();
+  await thumb.lift();
+  const seen = [find('button', 'Diagnostics'), find('button', 'All off'), page.getByText('State: Connected')];
+  expect(await Promise.all(seen.map(isOnTop))).toEqual([false, true, true]);
+  await touch('Hold Left, D7');
+  expect(await changes()).toEqual(['D7=1']);
+});
+
+test('at 320 wide no word of a label or an input breaks', async () => {
+  const pins = {
+    D2: { label: 'Temperature sensor', idleWord: 'Disconnected' },
+    D3: { label: 'Bewässerungsventil' },
+  };
+  const { page } = await withFingers(openDemo, pins, { width: 320, height: 568 });
+  await page.screenshot({ path: 'build/screens/320-long-words.png' });
+  for (const word of ['Temperature', 'Disconnected', 'Bewässerungsventil']) {
+    const lines = await page
+      .locator('[data-testid^=tile-]')
+      .getByText(word)
+      .evaluate((element, { length }) => {
+        const range = document.createRange();
+        range.setStart(element.firstChild, 0);
+        range.setEnd(element.firstChild, length);
+        return range.getClientRects().length;
+      }, word);
+    expect([word, lines]).toEqual([word, 1]);
+  }
+});
+
+test.each([
+  [390, 844],
+  [568, 320],
+])('at %i×%i a toast covers no action, Restore outputs included', async (width, height) => {
+  const { page, press, find, see } = await withFingers(
+    openDemo,
+    {},
+    { width, height, areOutputsHalted: true },
+  );
+  await press('All off');
+  await see('All outputs are off.');
+  await page.screenshot({ path: `build/screens/${width}-toast.png` });
+  const actions = ['Restore outputs', 'See traffic', 'All off', 'Close'].map((name) => find('button', name));
+  expect(await Promise.all(actions.map(isOnTop))).toEqual([true, true, true, true]);
+});
+
+test('a pin that is dragged to the foot of a long grid scrolls it, and lands there', async () => {
+  const { page, press, touch, find } = await withFingers(openDemo, {}, { height: 568 });
+  await press('Edit layout');
+  await find('button', 'Move D2').hover();
+  const finger = await touch('Move D2');
+  for (let step = 0; step < 10; step++) await finger.move(0, 27);
+  await page.screenshot({ path: 'build/screens/390-dragging.png' });
+  await page.waitForFunction(
+    () => document.querySelector('[aria-label="Move A5"]').getBoundingClientRect().bottom < 568,
+  );
+  await page.waitForTimeout(300);
+  await finger.lift();
+  await page.waitForFunction(
+    () => [...document.querySelectorAll('[aria-label^="Move "]')].at(-1).ariaLabel === 'Move D2',
+  );
+  expect(await page.getByRole('checkbox').count()).toBe(18);
+});
