@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { cornerOf, slotDuring, slotNear } from '../../src/components/LayoutEditor/slots';
 import { pathOf, spanOf } from '../../src/model/trace';
 
