@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { LIMITS, pollInterval } from '../../model/fields';
+import { pollInterval } from '../../model/fields';
+import { LIMITS } from '../../model/limits';
 import { settingsChanged } from '../../reducers/settings';
 import { LabelledInput } from '../Form/TextField';
 
