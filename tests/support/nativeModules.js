@@ -8,7 +8,7 @@ require('react-native').Dimensions.set({ window: PHONE, screen: PHONE });
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
-  useFonts: () => [true, null],
+  loadAsync: async () => {},
   isLoaded: () => true,
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -9,6 +9,7 @@ import { paperTheme } from '../../constants/Theme';
 import { useBundledFonts } from '../../hooks/useBundledFonts';
 import { SamplesContext } from '../../hooks/useSamples';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWarmUp } from '../../hooks/useWarmUp';
 import { Navigation } from '../../navigation';
 import { selectIsLoaded } from '../../reducers/selectors';
 import type { Runtime } from '../../store/runtime';
@@ -24,6 +25,7 @@ function KeepAwake() {
 
 function Content() {
   const isLoaded = useAppSelector(selectIsLoaded);
+  useWarmUp(isLoaded);
   const isConnected = useAppSelector(({ connection }) => connection.phase.name === 'connected');
   return (
     <>
