@@ -4,6 +4,7 @@ import { becomeOnlyTab } from './src/browser/onlyTab';
 import { startOnBluetooth, startOnSimulator, type Started } from './src/browser/start';
 import { Shell } from './src/components/Shell';
 import { DemoFrame } from './src/demo/DemoFrame';
+import './src/navigation/coveredScreens.css';
 import { Listeners } from './src/services/listeners';
 
 const changes = new Listeners<void>();

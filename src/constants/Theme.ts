@@ -1,4 +1,5 @@
 import { DefaultTheme } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { MD3LightTheme } from 'react-native-paper';
 import { Colors } from './Colors';
 
@@ -8,7 +9,7 @@ export const MONO_FONT = 'SpaceMono';
 const BODY = { fontSize: 16, flexShrink: 1, minWidth: 0 };
 const NOTE = { ...BODY, fontSize: 13, color: Colors.muted };
 
-const TEXT_VARIANTS = {
+const TEXT_VARIANTS = StyleSheet.create({
   default: { ...BODY, fontWeight: '400' },
   strong: { ...BODY, fontWeight: '700' },
   title: { ...BODY, fontSize: 19, fontWeight: '700' },
@@ -17,7 +18,7 @@ const TEXT_VARIANTS = {
   code: { ...NOTE, fontFamily: MONO_FONT },
   state: { ...BODY, fontSize: 20, fontWeight: '500' },
   reading: { ...BODY, fontSize: 20, fontFamily: MONO_FONT },
-} as const;
+});
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 

@@ -7,13 +7,13 @@ const slice = createSlice({
   name: 'pins',
   initialState: {} as SavedData['pins'],
   reducers: {
-    /** `to` counts the shown pins. A hidden one keeps its place for when it is shown again. */
-    pinMoved(state, { payload }: PayloadAction<{ boardId: string; pinKey: string; to: number }>) {
+    /** `by` counts the shown pins. A hidden one keeps its place for when it is shown again. */
+    pinMoved(state, { payload }: PayloadAction<{ boardId: string; pinKey: string; by: number }>) {
       const shown = inOrder(state[payload.boardId]).filter(({ visible }) => visible);
       const places = shown.map(({ order }) => order);
       const from = shown.findIndex(({ pinKey }) => pinKey === payload.pinKey);
       if (from < 0) return;
-      shown.splice(Math.max(0, payload.to), 0, ...shown.splice(from, 1));
+      shown.splice(Math.max(0, from + payload.by), 0, ...shown.splice(from, 1));
       shown.forEach((pin, index) => (pin.order = places[index] ?? pin.order));
     },
     visibilitySet(

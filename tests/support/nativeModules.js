@@ -24,6 +24,9 @@ jest.mock('expo-keep-awake', () => {
   return { screen, useKeepAwake };
 });
 
+// Its timers are real ones, which the rig's clock does not move. The browser tests run it.
+jest.mock('../../src/hooks/useGrowing', () => ({ useGrowing: (items) => items }));
+
 // A window tall enough for every row, since nothing is laid out here.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const window = () => ({ x: 0, y: 0, width: 400, height: 9000 });

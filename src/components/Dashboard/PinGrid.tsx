@@ -1,8 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TILE_GAP } from '../../constants/Layout';
+import { useGrowing } from '../../hooks/useGrowing';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TileGrid } from '../../hooks/useTileGrid';
 import type { PinConfig } from '../../model/types';
@@ -23,11 +25,19 @@ interface Props extends TileGrid {
   top: ReactElement;
 }
 
-export function PinGrid({ boardId, columns, room, area, top }: Props) {
+export function PinGrid({ boardId, ...props }: Props) {
   const pins = useAppSelector((state) => selectPins(state, boardId));
+  const visible = useMemo(() => pins.filter((pin) => pin.visible), [pins]);
+  // A new layout starts over, and so costs nothing while Edit layout covers it.
+  return <Tiles key={visible.map(({ pinKey }) => pinKey).join()} pins={visible} {...props} />;
+}
+
+function Tiles({ pins, columns, room, area, top }: Omit<Props, 'boardId'> & { pins: PinConfig[] }) {
+  const [hasBeenSeen, setSeen] = useState(false);
+  useFocusEffect(useCallback(() => setSeen(true), []));
+  const mounted = useGrowing(pins, 0, hasBeenSeen ? columns : 0);
   const lock = useScrollLock(area);
   const { bottom } = useSafeAreaInsets();
-  const visible = useMemo(() => pins.filter((pin) => pin.visible), [pins]);
   const renderTile = useCallback(
     ({ item }: { item: PinConfig }) => (
       <View style={styles.cell}>
@@ -42,7 +52,7 @@ export function PinGrid({ boardId, columns, room, area, top }: Props) {
         {...lock}
         onScroll={({ nativeEvent }) => area.scrolledTo(nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
-        data={visible}
+        data={mounted}
         numColumns={columns}
         drawDistance={SPARE_ROWS_HEIGHT}
         keyExtractor={({ pinKey }) => pinKey}
@@ -51,11 +61,13 @@ export function PinGrid({ boardId, columns, room, area, top }: Props) {
         ListHeaderComponent={top}
         ListHeaderComponentStyle={styles.top}
         ListEmptyComponent={
-          <Message
-            icon="eye-off-outline"
-            title="All pins are hidden"
-            text="Show some again with Edit layout, at the top right."
-          />
+          pins.length > 0 ? null : (
+            <Message
+              icon="eye-off-outline"
+              title="All pins are hidden"
+              text="Show some again with Edit layout, at the top right."
+            />
+          )
         }
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER + bottom }}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -54,8 +54,10 @@ export function FormPage({ isDirty, onSubmit, top, children }: Props) {
   const submitLatest = useEffectEvent(submit);
   // On a phone's side, the keyboard and a footer would leave no room for the field.
   useLayoutEffect(() => {
+    if (!isShort) return;
     const save = () => <TextAction label="Save" color={Colors.onHeader} onPress={() => submitLatest()} />;
-    navigation.setOptions({ headerRight: isShort ? save : undefined });
+    navigation.setOptions({ headerRight: save });
+    return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, isShort]);
 
   return (

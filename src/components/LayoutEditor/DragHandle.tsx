@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { Colors } from '../../constants/Colors';
-import { TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
+import { TOUCH_SIZE } from '../../constants/Layout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { pinMoved } from '../../reducers/pins';
 import { Icon } from '../Common/Icon';
@@ -14,39 +14,37 @@ const MOVES = [
   { name: 'later', label: 'Move later' },
 ];
 
+/** What the handles of one grid share. It never changes, so that moving a pin renders none of them. */
+export interface DragControls {
+  travel: SharedValue<Point>;
+  /** How many places the lifted pin would move if it were dropped now. */
+  shift: SharedValue<number>;
+  setLifted(pinKey: string | null): void;
+}
+
 interface Props {
   boardId: string;
   pinKey: string;
   name: string;
-  /** Where the pin would land. */
-  slot: number;
-  travel: SharedValue<Point>;
-  onLift(pinKey: string): void;
-  onRest(): void;
+  controls: DragControls;
 }
 
-export const DragHandle = memo(function DragHandle({
-  boardId,
-  pinKey,
-  name,
-  slot,
-  travel,
-  onLift,
-  onRest,
-}: Props) {
+export const DragHandle = memo(function DragHandle({ boardId, pinKey, name, controls }: Props) {
+  const { travel, shift, setLifted } = controls;
   const dispatch = useAppDispatch();
-  const moveTo = (to: number) => dispatch(pinMoved({ boardId, pinKey, to }));
+  const move = (by: number) => dispatch(pinMoved({ boardId, pinKey, by }));
   const pan = Gesture.Pan()
     .minDistance(0)
     .runOnJS(true)
     .onStart(() => {
       travel.set({ x: 0, y: 0 });
-      onLift(pinKey);
+      shift.set(0);
+      setLifted(pinKey);
     })
     .onUpdate(({ translationX, translationY }) => travel.set({ x: translationX, y: translationY }))
     .onEnd((_, isDropped) => {
-      if (isDropped) moveTo(slot);
-      onRest();
+      if (isDropped) move(shift.get());
+      setLifted(null);
     });
   return (
     <GestureDetector gesture={pan}>
@@ -56,9 +54,7 @@ export const DragHandle = memo(function DragHandle({
         role="button"
         aria-label={`Move ${name}`}
         accessibilityActions={MOVES}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveTo(slot + (nativeEvent.actionName === 'earlier' ? -1 : 1))
-        }
+        onAccessibilityAction={({ nativeEvent }) => move(nativeEvent.actionName === 'earlier' ? -1 : 1)}
         style={styles.handle}
       >
         <Icon name="drag" color={Colors.muted} />
@@ -69,9 +65,6 @@ export const DragHandle = memo(function DragHandle({
 
 const styles = StyleSheet.create({
   handle: {
-    position: 'absolute',
-    right: TILE_GAP / 2,
-    bottom: TILE_GAP / 2,
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,
     alignItems: 'center',

@@ -32,7 +32,7 @@ export const LayoutTile = memo(function LayoutTile({ pin, room }: Props) {
   );
   return (
     <View style={[Surfaces.tile, styles.tile, !visible && styles.hidden]}>
-      <PinHeading pinKey={pinKey} label={label} facts={[kindTitleOf(pin)]} room={room} numberOfLines={1} />
+      <PinHeading pinKey={pinKey} label={label} kind={kindTitleOf(pin)} room={room} numberOfLines={1} />
       <Touchable
         role="checkbox"
         aria-label={`Show ${spokenNameOf(pin)}`}

@@ -1,19 +1,21 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
+import { useGrowing } from '../../hooks/useGrowing';
 import type { TileGrid } from '../../hooks/useTileGrid';
 import { hiddenLast } from '../../model/layout';
 import type { PinConfig } from '../../model/types';
-import { DragHandle } from './DragHandle';
+import { DragHandle, type DragControls } from './DragHandle';
 import { LayoutTile } from './LayoutTile';
 import { LiftedTile } from './LiftedTile';
 import { Scroller } from './scroller';
 import { cornerOf, slotDuring, slotNear, type Point } from './slots';
 
 const HEADING_HEIGHT = 44;
+const TILES_AT_ONCE = 12;
 
 interface Props extends TileGrid {
   pins: PinConfig[];
@@ -28,21 +30,25 @@ interface Props extends TileGrid {
 export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }: Props) {
   const { bottom } = useSafeAreaInsets();
   const slots = { columns, cellWidth, cellHeight: HEADING_HEIGHT * textScale + TOUCH_SIZE + TILE_GAP };
-  const firstScreenful = Math.ceil(useWindowDimensions().height / slots.cellHeight) * columns;
   const ordered = hiddenLast(pins);
-  const mounted = ordered.slice(0, useDeferredValue(pins.length, firstScreenful));
+  const mounted = useGrowing(ordered, TILES_AT_ONCE, TILES_AT_ONCE);
   const shownCount = pins.filter(({ visible }) => visible).length;
 
   const [scroller] = useState(() => new Scroller());
   const travel = useSharedValue<Point>({ x: 0, y: 0 });
+  const shift = useSharedValue(0);
   const [lift, setLift] = useState<{ pinKey: string; to?: number } | null>(null);
-  const onLift = useCallback((pinKey: string) => setLift({ pinKey }), []);
-  const onRest = useCallback(() => setLift(null), []);
+  const [controls] = useState<DragControls>({
+    travel,
+    shift,
+    setLifted: (pinKey) => setLift(pinKey ? { pinKey } : null),
+  });
   const from = ordered.findIndex(({ pinKey }) => pinKey === lift?.pinKey);
   const lifted = ordered[from];
   const drag = lifted ? { from, to: lift?.to ?? from } : null;
   const hover = (corner: Point) => {
     const to = slotNear(corner, slots, shownCount);
+    shift.set(to - from);
     if (to !== drag?.to) setLift((current) => current && { ...current, to });
   };
 
@@ -53,15 +59,14 @@ export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }:
       <View onLayout={scroller.onGridLayout} style={[styles.grid, { height }]}>
         {mounted.map((pin, index) => {
           const { boardId, pinKey } = pin;
-          const slot = slotDuring(index, drag);
-          const { x, y } = cornerOf(slot, slots);
+          const { x, y } = cornerOf(slotDuring(index, drag), slots);
           const frame = { left: x, top: y, width: cellWidth, height: slots.cellHeight };
           return (
             <View key={pinKey} style={[styles.cell, frame, pin === lifted && styles.vacated]}>
               <LayoutTile pin={pin} room={room} />
-              {pin.visible && (
-                <DragHandle {...{ boardId, pinKey, slot, travel, onLift, onRest }} name={spokenNameOf(pin)} />
-              )}
+              <View style={pin.visible ? styles.corner : styles.gone}>
+                <DragHandle boardId={boardId} pinKey={pinKey} name={spokenNameOf(pin)} controls={controls} />
+              </View>
             </View>
           );
         })}
@@ -78,5 +83,7 @@ export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }:
 const styles = StyleSheet.create({
   grid: { marginHorizontal: TILE_GAP / 2, overflow: 'hidden' },
   cell: { position: 'absolute' },
+  corner: { position: 'absolute', right: TILE_GAP / 2, bottom: TILE_GAP / 2 },
+  gone: { display: 'none' },
   vacated: { opacity: 0.3 },
 });

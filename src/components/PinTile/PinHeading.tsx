@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/Layout';
 import { Text } from '../Common/Text';
@@ -8,14 +9,22 @@ const LABEL_SIZE = 16;
 interface Props {
   pinKey: string;
   label: string;
-  facts: string[];
+  kind: string;
+  options?: string[];
   room: number;
   numberOfLines?: number;
 }
 
 /** The label has the tile's whole width, under a line that leaves the corner to a button. */
-export function PinHeading({ pinKey, label, facts, room, numberOfLines }: Props) {
-  const parts = label === pinKey ? facts : [pinKey, ...facts];
+export const PinHeading = memo(function PinHeading({
+  pinKey,
+  label,
+  kind,
+  options = [],
+  room,
+  numberOfLines,
+}: Props) {
+  const parts = [...(label === pinKey ? [] : [pinKey]), kind, ...options];
   return (
     <>
       {/* One text each, so that no line breaks at the hyphen of Fail-safe. */}
@@ -35,7 +44,7 @@ export function PinHeading({ pinKey, label, facts, room, numberOfLines }: Props)
       </Text>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, marginRight: TOUCH_SIZE / 2 },

@@ -18,13 +18,17 @@ export const PinTile = memo(function PinTile({ pin, room }: { pin: PinConfig; ro
   const navigation = useNavigation();
   const { boardId, pinKey, label } = pin;
   const isTaken = useAppSelector((state) => selectIsRadioPin(state, boardId, pinKey));
-  const facts = isTaken
-    ? ['Radio']
-    : [kindTitleOf(pin), ...switchesOn(pin).map((name) => SWITCH_TITLES[name])];
+  const options = isTaken ? [] : switchesOn(pin).map((name) => SWITCH_TITLES[name]);
   return (
     <TileFace pin={pin}>
       <View style={Surfaces.grow}>
-        <PinHeading pinKey={pinKey} label={label} facts={facts} room={room} />
+        <PinHeading
+          pinKey={pinKey}
+          label={label}
+          kind={isTaken ? 'Radio' : kindTitleOf(pin)}
+          options={options}
+          room={room}
+        />
         <Shortfall pin={pin} />
       </View>
       {/* The key ends a press or a drag when the list hands this tile to another pin. */}
