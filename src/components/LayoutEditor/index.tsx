@@ -3,16 +3,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
-import { spokenNameOf } from '../../constants/Wording';
 import { useGrowing } from '../../hooks/useGrowing';
 import type { TileGrid } from '../../hooks/useTileGrid';
 import { hiddenLast } from '../../model/layout';
 import type { PinConfig } from '../../model/types';
-import { DragHandle, type DragControls } from './DragHandle';
+import { Cell } from './Cell';
+import type { DragControls } from './DragHandle';
 import { LayoutTile } from './LayoutTile';
 import { LiftedTile } from './LiftedTile';
 import { Scroller } from './scroller';
-import { cornerOf, slotDuring, slotNear, type Point } from './slots';
+import { slotDuring, slotNear, type Point } from './slots';
 
 const HEADING_HEIGHT = 44;
 const TILES_AT_ONCE = 12;
@@ -57,19 +57,14 @@ export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }:
     <ScrollView {...scroller.viewProps} contentContainerStyle={{ paddingBottom: TILE_GAP / 2 + bottom }}>
       {top}
       <View onLayout={scroller.onGridLayout} style={[styles.grid, { height }]}>
-        {mounted.map((pin, index) => {
-          const { boardId, pinKey } = pin;
-          const { x, y } = cornerOf(slotDuring(index, drag), slots);
-          const frame = { left: x, top: y, width: cellWidth, height: slots.cellHeight };
-          return (
-            <View key={pinKey} style={[styles.cell, frame, pin === lifted && styles.vacated]}>
-              <LayoutTile pin={pin} room={room} />
-              <View style={pin.visible ? styles.corner : styles.gone}>
-                <DragHandle boardId={boardId} pinKey={pinKey} name={spokenNameOf(pin)} controls={controls} />
-              </View>
-            </View>
-          );
-        })}
+        {mounted.map((pin, index) => (
+          <Cell
+            key={pin.pinKey}
+            {...{ pin, room, controls, ...slots }}
+            slot={slotDuring(index, drag)}
+            isVacated={pin === lifted}
+          />
+        ))}
         {lifted && (
           <LiftedTile {...{ from, slots, travel, scroller }} onMove={hover}>
             <LayoutTile pin={lifted} room={room} />
@@ -82,8 +77,4 @@ export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }:
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: TILE_GAP / 2, overflow: 'hidden' },
-  cell: { position: 'absolute' },
-  corner: { position: 'absolute', right: TILE_GAP / 2, bottom: TILE_GAP / 2 },
-  gone: { display: 'none' },
-  vacated: { opacity: 0.3 },
 });

@@ -1,0 +1,67 @@
+import { Fragment, memo } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { MODE_TITLES } from '../../constants/Wording';
+import { useGrowing } from '../../hooks/useGrowing';
+import { useAppSelector } from '../../hooks/useStore';
+import { LIMITS } from '../../model/fields';
+import { allowedModes } from '../../model/pins';
+import type { PinConfig } from '../../model/types';
+import { selectIsRadioPin } from '../../reducers/selectors';
+import { Section } from '../Common/Section';
+import { Text } from '../Common/Text';
+import { Choice } from '../Form/Choice';
+import { TextField } from '../Form/TextField';
+import { AnalogFields } from './AnalogFields';
+import { BehaviourFields } from './BehaviourFields';
+import { CountReset } from './CountReset';
+import type { PinFormControl } from './formControl';
+import { OtherPins } from './OtherPins';
+import { PinSwitches } from './PinSwitches';
+import { StartUpFields } from './StartUpFields';
+import { WordFields } from './WordFields';
+
+interface Props {
+  control: PinFormControl;
+  pin: PinConfig;
+  offered: PinConfig[];
+  chosen: string[];
+  onChoose(chosen: string[]): void;
+}
+
+/** Apart from the form, which renders again with each change of its own state. */
+export const PinFields = memo(function PinFields({ control, pin, offered, chosen, onChoose }: Props) {
+  const isTaken = useAppSelector((state) => selectIsRadioPin(state, pin.boardId, pin.pinKey));
+  const { value: mode, onChange } = useController({ control, name: 'mode' }).field;
+  const behaviour = useWatch({ control, name: 'behaviour' });
+  const ofMode = (
+    <Fragment key="ofMode">
+      {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
+      <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />
+      {(mode === 'OUTPUT' || mode === 'PWM') && <StartUpFields control={control} pin={pin} />}
+      {mode === 'INPUT' && <WordFields control={control} />}
+      {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
+      {mode === 'ANALOG' && <AnalogFields control={control} />}
+      <OtherPins offered={offered} chosen={chosen} onChange={onChoose} />
+    </Fragment>
+  );
+  const inNextTask = useGrowing(isTaken ? [] : [ofMode], 0, 1);
+  return (
+    <>
+      <TextField control={control} name="label" label="Label" hint={`1 to ${LIMITS.label} characters.`} />
+      <Section title="Mode">
+        {isTaken ? (
+          <Text>The board’s radio uses this pin, so it cannot be controlled.</Text>
+        ) : (
+          <Choice
+            label="Mode"
+            options={allowedModes(pin)}
+            titleOf={(option) => MODE_TITLES[option]}
+            value={mode}
+            onChange={onChange}
+          />
+        )}
+      </Section>
+      {inNextTask}
+    </>
+  );
+});
