@@ -3,9 +3,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { MODE_TITLES } from '../../constants/Wording';
 import { useGrowing } from '../../hooks/useGrowing';
 import { useAppSelector } from '../../hooks/useStore';
-import { LIMITS } from '../../model/fields';
+import { LIMITS } from '../../model/limits';
 import { allowedModes } from '../../model/pins';
-import type { PinConfig } from '../../model/types';
+import type { PinConfig, PinMode } from '../../model/types';
 import { selectIsRadioPin } from '../../reducers/selectors';
 import { Section } from '../Common/Section';
 import { Text } from '../Common/Text';
@@ -55,7 +55,7 @@ export const PinFields = memo(function PinFields({ control, pin, offered, chosen
           <Choice
             label="Mode"
             options={allowedModes(pin)}
-            titleOf={(option) => MODE_TITLES[option]}
+            titleOf={(option: PinMode) => MODE_TITLES[option]}
             value={mode}
             onChange={onChange}
           />
