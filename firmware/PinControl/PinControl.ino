@@ -63,5 +63,6 @@ void loop() {
     Line line = {};
     if (lineReader::poll(line)) commands::handle(line);
   }
+  // Your own code goes here. It must never wait: meanwhile the fail-safe cannot act.
   outbox::sendNext();
 }

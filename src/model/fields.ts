@@ -5,6 +5,9 @@ import { LIMITS } from './limits';
 import { PULSE_MS } from './pins';
 import { BEHAVIOURS, BOARD_TYPES, DISPLAY_TYPES, PIN_MODES, START_UPS } from './types';
 
+// Compiling a schema costs more than its few uses save.
+z.config({ jitless: true });
+
 // No emoji is longer, so text past this many code units a character is refused without counting.
 const LONGEST_CHARACTER = 32;
 // Nothing that has ink of its own. The last two are the blanks of Braille and of musical notation.

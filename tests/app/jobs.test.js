@@ -22,7 +22,7 @@ test('a lamp on an active-low relay, with a door switch', async () => {
   await app.run(300);
   chip.apply('D2', 0);
   await app.run(100);
-  expect(control('img', 'D2: Active, lamp on')).toBeVisible();
+  expect(control('img', 'D2: Active, bulb on')).toBeVisible();
   await app.moveTo('background');
   await app.run(1500);
   expect(chip.drive('D7')).toBe('low');

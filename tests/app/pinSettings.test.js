@@ -164,10 +164,10 @@ test('a door opened twice while the phone was away shows both, until the count i
   await app.press('Reconnect');
   await shows('Count 2');
   expect(tile('D2').getByText(/^Changed /)).toBeVisible();
-  expect(control('img', 'D2: Closed, lamp off')).toBeVisible();
+  expect(control('img', 'D2: Closed, bulb off')).toBeVisible();
   chip.apply('D2', 0);
   await shows('Count 3');
-  expect(control('img', 'D2: Open, lamp on')).toBeVisible();
+  expect(control('img', 'D2: Open, bulb on')).toBeVisible();
 
   chip.reset();
   await shows(/^Count at least \d+$/);

@@ -38,7 +38,7 @@ test('a new user adds the simulated board, switches a pin, reads one, and finds 
   await press('D13', 'switch');
   await seeBoardPin(page, 'D13', 'HIGH');
   await press('Flip D2');
-  await find('img', 'D2: High, lamp on').waitFor();
+  await find('img', 'D2: High, bulb on').waitFor();
   await find('slider', 'Simulated value of A1').fill('1023');
   await find('img', 'A1 chart: 1023, 5.00 V').waitFor();
 

@@ -35,9 +35,9 @@ async function switchD13(demo, { chip }, drive) {
 
 async function readD2({ find }, { chip }) {
   chip.apply('D2', 1);
-  await find('img', 'D2: High, lamp on').waitFor();
+  await find('img', 'D2: High, bulb on').waitFor();
   chip.apply('D2', 0);
-  await find('img', 'D2: Low, lamp off').waitFor();
+  await find('img', 'D2: Low, bulb off').waitFor();
 }
 
 const RECORD_WRITES = `{

@@ -36,7 +36,7 @@ function FingerTouchable({ style, onPress, onHold, holdDelayMs, ...props }: Touc
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Pressable
         role="button"
-        style={[styles.target, style, isPressed && styles.pressed]}
+        style={[styles.target, isPressed && styles.pressed, style]}
         onPress={() => !finger.isRecent && onPress?.()}
         onAccessibilityTap={() => !props.disabled && onPress?.()}
         onBlur={() => finger.blur()}

@@ -40,7 +40,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     label: phase.name === 'waiting' ? 'Stop trying' : 'Disconnect',
     onPress: () => dispatch(disconnect()),
   };
-  const help = { label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') };
+  const help = { label: 'Sketch Help', onPress: () => navigation.navigate('SketchHelp') };
   const editAs = (boardType?: BoardType) => ({
     label: boardType ? `Change to ${BOARDS[boardType].title}` : 'Edit board',
     onPress: () => navigation.navigate('EditBoard', { boardId: board.id, boardType }),

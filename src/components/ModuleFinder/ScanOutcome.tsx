@@ -18,6 +18,6 @@ export function ScanOutcome({
     status === 'unsupported' ? [] : [{ label: 'Retry', onPress: () => dispatch(scanIfExplained()) }];
   if (status === 'locationOff') actions.unshift(...OPEN_LOCATION_SETTINGS);
   if (status === 'noneFound')
-    actions.unshift({ label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') });
+    actions.unshift({ label: 'Sketch Help', onPress: () => navigation.navigate('SketchHelp') });
   return <DockedCallout {...PROBLEMS[status]} actions={actions} />;
 }

@@ -38,7 +38,7 @@ export function ChooserPage({ chooser, onPick }: Props) {
       {problem && (
         <DockedCallout
           {...PROBLEMS[problem]}
-          actions={[{ label: 'Sketch help', onPress: () => navigation.navigate('SketchHelp') }]}
+          actions={[{ label: 'Sketch Help', onPress: () => navigation.navigate('SketchHelp') }]}
         />
       )}
     </View>

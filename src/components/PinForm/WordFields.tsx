@@ -6,8 +6,8 @@ import type { PinFormControl } from './formControl';
 
 export function WordFields({ control }: { control: PinFormControl }) {
   const activeLow = useWatch({ control, name: 'activeLow' });
-  const hintFor = (lamp: string, isHigh: boolean) =>
-    `The lamp is ${lamp} and the pin is ${isHigh ? 'high' : 'low'}. Optional, up to ${LIMITS.word} characters.`;
+  const hintFor = (bulb: string, isHigh: boolean) =>
+    `The bulb is ${bulb} and the pin is ${isHigh ? 'high' : 'low'}. Optional, up to ${LIMITS.word} characters.`;
   return (
     <Section title="Words on the tile">
       <TextField control={control} name="activeWord" label="When active" hint={hintFor('lit', !activeLow)} />

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
+import { Space } from '../../constants/Layout';
 import { useSamples } from '../../hooks/useSamples';
 import { ANALOG_MAX } from '../../model/pins';
 import { pathOf, spanOf } from '../../model/trace';
@@ -119,7 +120,7 @@ export function Meter({ share, color }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
+  chart: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Space.tiny, marginTop: Space.tiny },
   plot: { flex: 1, backgroundColor: Colors.ground },
   span: { width: '100%', textAlign: 'right' },
   gauge: { width: WIDTH, maxWidth: '100%', alignSelf: 'center' },

@@ -15,7 +15,7 @@ const WORD_SIZE = 20;
 export function InputLamp({ pin, value, isLive, room }: ControlProps) {
   const isLit = value !== null && isOn(pin, value);
   const word = value === null ? null : inputWordOf(pin, isLit);
-  const meaning = word ? `${word}, lamp ${isLit ? 'on' : 'off'}` : 'no value';
+  const meaning = word ? `${word}, bulb ${isLit ? 'on' : 'off'}` : 'no value';
   // By both words, so that the size stays as the pin changes.
   const fontSize = fittedSize(`${pin.activeWord} ${pin.idleWord}`, room - LAMP_SIZE - Space.small, WORD_SIZE);
   return (

@@ -29,8 +29,9 @@ export function PushButton({ icon, text, isOn, style, ...props }: Props) {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 60,
-    marginVertical: 2,
+    minHeight: 58,
+    marginTop: Space.tiny,
+    marginBottom: 2,
     paddingHorizontal: Space.small,
     gap: Space.tiny,
     borderRadius: 12,
@@ -38,6 +39,7 @@ const styles = StyleSheet.create({
     borderColor: Colors.control,
     backgroundColor: Colors.controlTint,
   },
-  on: { backgroundColor: Colors.on, borderColor: Colors.onText },
+  // Not dimmed: a Hold is on only while it is pressed.
+  on: { opacity: 1, backgroundColor: Colors.on, borderColor: Colors.onText },
   disabled: { backgroundColor: Colors.ground, borderColor: Colors.rule },
 });
