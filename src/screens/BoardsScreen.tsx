@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Surfaces } from '../constants/Layout';
+import { useGrowing } from '../hooks/useGrowing';
 import { useAppSelector } from '../hooks/useStore';
 import type { BoardProfile } from '../model/types';
 import type { ScreenProps } from '../navigation/routes';
@@ -14,8 +15,13 @@ import { Page } from '../components/Common/Page';
 import { BoardMenu } from '../components/BoardList/BoardMenu';
 import { BoardRow } from '../components/BoardList/BoardRow';
 
+// The launch waits for these, and the rest follow in the next task.
+const FIRST_ROWS = 4;
+const SPARE_ROWS_HEIGHT = 100;
+
 export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
   const boards = useAppSelector(selectBoards);
+  const mounted = useGrowing(boards, FIRST_ROWS, boards.length);
   const [menuBoard, setMenuBoard] = useState<BoardProfile | null>(null);
   const addBoard = <MainAction label="Add board" onPress={() => navigation.navigate('Scan', {})} />;
 
@@ -37,7 +43,8 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
     <View style={Surfaces.fill}>
       <Band>{`Saved boards: ${boards.length}`}</Band>
       <FlashList
-        data={boards}
+        data={mounted}
+        drawDistance={SPARE_ROWS_HEIGHT}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BoardRow board={item} onMenu={setMenuBoard} />}
       />

@@ -1,8 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
+import { Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Surfaces } from '../../constants/Layout';
 import { paperTheme } from '../../constants/Theme';
@@ -17,6 +18,12 @@ import { TapShield } from '../Common/touch/TapShield';
 import { LoadingPage } from './LoadingPage';
 import { NoticeBar } from './NoticeBar';
 import { SaveFailure } from './SaveFailure';
+
+// Without them nothing is rendered until the window has been measured. A browser offers none.
+const FIRST_METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -44,7 +51,7 @@ export function Shell({ runtime }: { runtime: Runtime }) {
     <Provider store={runtime.store}>
       <SamplesContext value={runtime.samples}>
         <GestureHandlerRootView style={Surfaces.fill}>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={FIRST_METRICS}>
             <TapShield>
               <PaperProvider theme={paperTheme}>
                 <Content />

@@ -17,6 +17,7 @@ import {
   type BoardProfile,
   type BoardType,
   type PinConfig,
+  type PinMode,
   type PinState,
   type Tally,
 } from '../../model/types';
@@ -106,7 +107,9 @@ const displayType = orNull(oneOf(DISPLAY_TYPES));
 const vRef = within(LIMITS.vRef);
 const windowSize = within(LIMITS.windowSize);
 
-function pinFrom(record: Fields, spec: CataloguePin, boardId: string, order: number): PinConfig {
+type PinSpec = CataloguePin & { mode: Shape<PinMode> };
+
+function pinFrom(record: Fields, spec: PinSpec, boardId: string, order: number): PinConfig {
   const { pinKey, kind, pwmCapable } = spec;
   return {
     id: pinIdOf(boardId, pinKey),
@@ -115,7 +118,7 @@ function pinFrom(record: Fields, spec: CataloguePin, boardId: string, order: num
     kind,
     pwmCapable,
     order,
-    mode: oneOf(allowedModes(spec))(record.mode),
+    mode: spec.mode(record.mode),
     label: read(record.label, text, pinKey),
     visible: read(record.visible, flag, OMITTED.visible),
     pullUp: read(record.pullUp, flag, OMITTED.pullUp),
@@ -212,11 +215,14 @@ export function encodeBoard({ profile, pins, states }: SavedBoard): string {
   return seal({ profile, pins: records });
 }
 
-const catalogues = new Map<BoardType, Map<unknown, CataloguePin>>();
+const catalogues = new Map<BoardType, Map<unknown, PinSpec>>();
 
-function specsOf(boardType: BoardType): Map<unknown, CataloguePin> {
+function specsOf(boardType: BoardType): Map<unknown, PinSpec> {
   const specs =
-    catalogues.get(boardType) ?? new Map(catalogueOf(boardType).map((spec) => [spec.pinKey, spec]));
+    catalogues.get(boardType) ??
+    new Map(
+      catalogueOf(boardType).map((spec) => [spec.pinKey, { ...spec, mode: oneOf(allowedModes(spec)) }]),
+    );
   catalogues.set(boardType, specs);
   return specs;
 }
