@@ -14,6 +14,8 @@ config.transformer.getTransformOptions = async () => ({
 const LEFT_OUT = [
   // Its messages in some sixty languages. It imports the English ones by another path.
   { importer: /node_modules[\\/]zod[\\/]/, name: /\/locales\/index\./ },
+  // Paper would load the whole icon set. Every icon that it is given here is the app's own element.
+  { importer: /react-native-paper[\\/].*MaterialCommunityIcon/, name: /vector-icons/ },
   // Optional for it. Every gesture here runs on the JavaScript thread, yet each would get shared values.
   { importer: /react-native-gesture-handler[\\/].*reanimatedWrapper/, name: /^react-native-reanimated$/ },
 ];

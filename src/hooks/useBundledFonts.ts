@@ -1,11 +1,12 @@
 import { SpaceMono_400Regular } from '@expo-google-fonts/space-mono/400Regular';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
 import { loadAsync } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { ICON_FONT } from '../constants/Glyphs';
 import { MONO_FONT } from '../constants/Theme';
 
-const FONTS = { [MONO_FONT]: SpaceMono_400Regular, ...MaterialCommunityIcons.font };
+const FONTS = { [MONO_FONT]: SpaceMono_400Regular, [ICON_FONT]: iconFont };
 
 let loading: Promise<unknown> | undefined;
 let hasEnded = false;

@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Surfaces } from '../constants/Layout';
-import { useGrowing } from '../hooks/useGrowing';
 import { useAppSelector } from '../hooks/useStore';
 import type { BoardProfile } from '../model/types';
 import type { ScreenProps } from '../navigation/routes';
@@ -17,11 +15,9 @@ import { BoardRow } from '../components/BoardList/BoardRow';
 
 // The launch waits for these, and the rest follow in the next task.
 const FIRST_ROWS = 4;
-const SPARE_ROWS_HEIGHT = 100;
 
 export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
   const boards = useAppSelector(selectBoards);
-  const mounted = useGrowing(boards, FIRST_ROWS, boards.length);
   const [menuBoard, setMenuBoard] = useState<BoardProfile | null>(null);
   const addBoard = <MainAction label="Add board" onPress={() => navigation.navigate('Scan', {})} />;
 
@@ -42,9 +38,10 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
   return (
     <View style={Surfaces.fill}>
       <Band>{`Saved boards: ${boards.length}`}</Band>
-      <FlashList
-        data={mounted}
-        drawDistance={SPARE_ROWS_HEIGHT}
+      <FlatList
+        data={boards}
+        initialNumToRender={FIRST_ROWS}
+        windowSize={3}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BoardRow board={item} onMenu={setMenuBoard} />}
       />

@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, Text } from 'react-native';
 import { Colors } from '../../constants/Colors';
+import { GLYPHS, ICON_FONT } from '../../constants/Glyphs';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof GLYPHS;
 
 interface Props {
   name: IconName;
@@ -10,21 +10,18 @@ interface Props {
   color?: string;
 }
 
-/**
- * Decorative: the words beside it, or its button's label, carry the meaning.
- * The set's own component asks whether its font is loaded each time that it mounts, which here it always is.
- */
+/** Decorative: the words beside it, or its button's label, carry the meaning. */
 export function Icon({ name, size = 24, color = Colors.text }: Props) {
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]}>
-      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+      {GLYPHS[name]}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
   icon: {
-    fontFamily: MaterialCommunityIcons.getFontFamily(),
+    fontFamily: ICON_FONT,
     fontWeight: 'normal',
     fontStyle: 'normal',
     userSelect: 'none',

@@ -1,2 +1,0 @@
-// Metro bundles a style sheet for the web.
-declare module '*.css';
