@@ -10,8 +10,8 @@ z.config({ jitless: true });
 
 // No emoji is longer, so text past this many code units a character is refused without counting.
 const LONGEST_CHARACTER = 32;
-// Nothing that has ink of its own. The last two are the blanks of Braille and of musical notation.
-const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\p{Mark}\u2800\u{1d159}]*$/u;
+// Nothing that has ink of its own. The last three are a pasted picture's stand-in, and the blanks of Braille and music.
+const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\p{Mark}\ufffc\u2800\u{1d159}]*$/u;
 
 function optionalText(what: string, max: number) {
   return z

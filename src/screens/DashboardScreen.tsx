@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ScrollArea } from '../components/Common/touch/scrollArea';
 import { BoardHeading } from '../components/Dashboard/BoardHeading';
 import { ConnectionAdvice } from '../components/Dashboard/ConnectionAdvice';
+import { GridFrame } from '../components/Dashboard/GridFrame';
 import { PinGrid } from '../components/Dashboard/PinGrid';
 import { StateStrip } from '../components/Dashboard/StateStrip';
 import { Surfaces } from '../constants/Layout';
@@ -20,7 +21,9 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
     <View style={Surfaces.fill} onLayout={onLayout}>
       {/* A finger still on a slider would turn its pin on again. */}
       <StateStrip boardId={board.id} across={across} onAllOff={area.cancelTouches} />
-      <PinGrid boardId={board.id} area={area} {...grid} top={<BoardHeading board={board} />} />
+      <GridFrame>
+        <PinGrid boardId={board.id} area={area} {...grid} top={<BoardHeading board={board} />} />
+      </GridFrame>
       {/* Below the grid: above it, its going would move the switches just as they come alive. */}
       <ConnectionAdvice board={board} />
     </View>

@@ -27,6 +27,8 @@ test('picking a module that is saved offers its board, and adds no second profil
   expect([Object.keys(app.state.boards), chip.drive('D13')]).toEqual([['board-1'], 'high']);
   await app.press('Back');
   expect(sees('Saved boards: 1')).toBe(true);
+  await app.press('Add board');
+  expect(sees('Porch is saved and connected, so its module is not listed.')).toBe(true);
 });
 
 test('Edit board asks before it takes another board’s module', async () => {

@@ -1,5 +1,5 @@
 import { setTimeout as realPause } from 'node:timers/promises';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 import { Colors } from '../../src/constants/Colors';
 import { control, onDashboard, sees, TestApp, tile, tileKeys } from '../support/app';
@@ -128,4 +128,23 @@ test('Hide unused leaves an output that is on', async () => {
   await app.press('Hide unused');
   expect(control('checkbox', 'Show D13')).toBeChecked();
   expect(control('checkbox', 'Show D12')).not.toBeChecked();
+});
+
+test('a finger that stays on a slider through a trip does not start the motor again', async () => {
+  const { app, board, chip } = await onDashboard({
+    build: 'pro8',
+    pins: { D9: { mode: 'PWM', failSafe: true } },
+  });
+  fireEvent(control('adjustable', 'D9'), 'layout', { nativeEvent: { layout: { width: 160 } } });
+  const finger = await app.touch('D9');
+  await finger.moveTo(150);
+  await app.settle();
+  expect(chip.drive('D9')).toBe('high');
+  board.module.tamper = () => [];
+  await app.run(1400);
+  board.module.tamper = (packet) => [packet];
+  await app.see('Off by fail-safe');
+  await finger.lift(150);
+  await app.run(500);
+  expect(chip.drive('D9')).toBe('low');
 });

@@ -144,6 +144,19 @@ test('no curve of a thumb that sets out to scroll moves a servo, and a true drag
     await thumb.lift();
     expect([drift, await changes()]).toEqual([drift, []]);
   }
+  const arc = await touchTrack(0.65);
+  for (const step of [
+    [8, -1],
+    [8, -2],
+    [8, -3],
+    [7, -4],
+    [6, -5],
+    [0, -20],
+    [0, -30],
+  ])
+    await arc.move(...step);
+  await arc.lift();
+  expect(await changes()).toEqual([]);
   const thumb = await touchTrack(0.5);
   await thumb.move(20, 1);
   expect(Number((await changes()).at(-1).slice(3))).toBeGreaterThan(105);

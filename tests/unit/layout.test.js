@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { Drag } from '../../src/components/LayoutEditor/drag';
 import { cornerOf, slotDuring, slotNear } from '../../src/components/LayoutEditor/slots';
 import { pathOf, spanOf } from '../../src/model/trace';
 
@@ -29,4 +30,15 @@ test('a chart spans a full window at its readings’ pace, and a gap takes its t
   expect(spanOf(points, 61)).toBe(30_000);
   expect(pathOf(points)).toBe('M-21500 0L-21000 0L-20500 0M-500 0L0 0');
   expect(spanOf(points.slice(2, 4), 61)).toBe(null);
+});
+
+test('a second finger neither lifts a pin nor moves the first one’s', () => {
+  const lifted = [];
+  const drag = new Drag((pinKey) => lifted.push(pinKey));
+  drag.lift('D2');
+  drag.move('D2', { x: 0, y: 90 });
+  drag.hover(2);
+  drag.lift('D5');
+  drag.move('D5', { x: 0, y: 300 });
+  expect([drag.travel.y, drag.drop('D5'), drag.drop('D2'), lifted]).toEqual([90, 0, 2, ['D2', null]]);
 });

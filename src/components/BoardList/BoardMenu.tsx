@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { moduleIdOf } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { BoardProfile } from '../../model/types';
@@ -33,10 +34,12 @@ export function BoardMenu({ board, onClose }: { board: BoardProfile; onClose(): 
   };
   return (
     <Prompt title={board.name} onCancel={onClose}>
-      <Text variant="code">{moduleIdOf(board)}</Text>
-      <ActionRow icon="form-textbox" label="Rename" onPress={goTo('RenameBoard')} />
-      <ActionRow icon="pencil-outline" label="Edit" onPress={goTo('EditBoard')} />
-      <ActionRow icon="trash-can-outline" label="Delete" destroys onPress={() => setIsDeleting(true)} />
+      <View>
+        <Text variant="code">{moduleIdOf(board)}</Text>
+        <ActionRow icon="form-textbox" label="Rename" onPress={goTo('RenameBoard')} />
+        <ActionRow icon="pencil-outline" label="Edit" onPress={goTo('EditBoard')} />
+        <ActionRow icon="trash-can-outline" label="Delete" destroys onPress={() => setIsDeleting(true)} />
+      </View>
     </Prompt>
   );
 }

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import type { Explanation } from '../../constants/Wording';
+import { useIsShort } from '../../hooks/useIsShort';
 import { TextAction, type Action } from './Actions';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,11 +18,13 @@ interface Props extends Explanation {
 export function DockedCallout({ title, advice, actions = [], isUnderScreen }: Props) {
   const { bottom, left, right } = useSafeAreaInsets();
   const outside = isUnderScreen && { marginTop: -bottom, paddingLeft: left, paddingRight: right };
+  const isRow = useIsShort() && actions.length < 2;
   return (
-    <View role="alert" style={[styles.dock, { paddingBottom: bottom }, outside]}>
+    <View role="alert" style={[styles.dock, { paddingBottom: bottom }, outside, isRow && styles.row]}>
       <ScrollView
         tabIndex={0}
-        contentContainerStyle={[styles.words, actions.length > 0 && styles.aboveActions]}
+        style={isRow ? Surfaces.fill : styles.titleAtLeast}
+        contentContainerStyle={[styles.words, actions.length > 0 && !isRow && styles.aboveActions]}
       >
         <View style={Surfaces.row}>
           <Icon name="alert-circle" color={Colors.warning} />
@@ -45,12 +48,15 @@ const styles = StyleSheet.create({
     borderColor: Colors.rule,
     backgroundColor: Colors.warningTint,
   },
+  row: { flexDirection: 'row' },
+  titleAtLeast: { minHeight: 32 },
   words: { paddingHorizontal: Space.large, paddingVertical: Space.small, gap: Space.tiny },
   aboveActions: { paddingBottom: 0 },
   advice: { fontSize: 14 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: Space.small,
   },

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { Icon, type IconName } from './Icon';
-import { useShielded } from './touch/TapShield';
+import { useRaiseShield, useShielded } from './touch/TapShield';
 import { Touchable } from './Touchable';
 import { Text } from './Text';
 
@@ -22,13 +22,24 @@ interface Props {
 }
 
 export function ListRow({ icon, title, label, aside, button, onPress, onLongPress, children }: Props) {
+  // The lift that ends a long press would land on whatever that press has opened.
+  const raiseShield = useRaiseShield();
+  const wasLong = useRef(false);
+  const longPress = onLongPress && {
+    onPressIn: () => (wasLong.current = false),
+    onLongPress: () => {
+      wasLong.current = true;
+      onLongPress();
+    },
+    onPressOut: () => wasLong.current && raiseShield(),
+  };
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={label}
         style={[Surfaces.row, styles.main]}
         onPress={useShielded(onPress)}
-        onLongPress={onLongPress}
+        {...longPress}
       >
         <Icon name={icon} />
         <View style={styles.text}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
@@ -6,6 +6,7 @@ import { Space } from '../../constants/Layout';
 import { TextAction } from './Actions';
 import { Text } from './Text';
 import { useShielded } from './touch/TapShield';
+import { useDialogKeys } from './useDialogKeys';
 
 interface PromptProps {
   title: string;
@@ -14,22 +15,30 @@ interface PromptProps {
   children: ReactNode;
 }
 
-export function Prompt({ title, onCancel, confirm, children }: PromptProps) {
+function PromptBody({ title, onCancel, confirm, children }: PromptProps) {
+  const box = useRef<View>(null);
+  useDialogKeys(box, onCancel);
+  return (
+    <View ref={box} role="dialog" aria-label={title} style={styles.box}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Text variant="title" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+      <View style={styles.actions}>
+        <TextAction label="Cancel" onPress={onCancel} />
+        {confirm}
+      </View>
+    </View>
+  );
+}
+
+export function Prompt(props: PromptProps) {
   return (
     <Portal>
-      <Dialog visible onDismiss={useShielded(onCancel)} style={styles.dialog}>
-        <View role="dialog" aria-label={title} style={styles.box}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>
-            <TextAction label="Cancel" onPress={onCancel} />
-            {confirm}
-          </View>
-        </View>
+      <Dialog visible onDismiss={useShielded(props.onCancel)} style={styles.dialog}>
+        <PromptBody {...props} />
       </Dialog>
     </Portal>
   );

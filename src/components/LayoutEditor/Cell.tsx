@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { TILE_GAP } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
 import type { PinConfig } from '../../model/types';
-import { DragHandle, type DragControls } from './DragHandle';
+import type { Drag } from './drag';
+import { DragHandle } from './DragHandle';
 import { LayoutTile } from './LayoutTile';
 import { cornerOf, type Slots } from './slots';
 
@@ -12,17 +13,17 @@ interface Props extends Slots {
   slot: number;
   room: number;
   isVacated: boolean;
-  controls: DragControls;
+  drag: Drag;
 }
 
-export const Cell = memo(function Cell({ pin, slot, room, isVacated, controls, ...slots }: Props) {
+export const Cell = memo(function Cell({ pin, slot, room, isVacated, drag, ...slots }: Props) {
   const { x, y } = cornerOf(slot, slots);
   const frame = { left: x, top: y, width: slots.cellWidth, height: slots.cellHeight };
   return (
     <View style={[styles.cell, frame, isVacated && styles.vacated]}>
       <LayoutTile pin={pin} room={room} />
       <View style={pin.visible ? styles.corner : styles.gone}>
-        <DragHandle boardId={pin.boardId} pinKey={pin.pinKey} name={spokenNameOf(pin)} controls={controls} />
+        <DragHandle boardId={pin.boardId} pinKey={pin.pinKey} name={spokenNameOf(pin)} drag={drag} />
       </View>
     </View>
   );

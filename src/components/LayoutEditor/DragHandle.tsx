@@ -1,50 +1,36 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
 import { Colors } from '../../constants/Colors';
 import { TOUCH_SIZE } from '../../constants/Layout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { pinMoved } from '../../reducers/pins';
 import { Icon } from '../Common/Icon';
-import type { Point } from './slots';
+import type { Drag } from './drag';
 
 const MOVES = [
   { name: 'earlier', label: 'Move earlier' },
   { name: 'later', label: 'Move later' },
 ];
 
-/** What the handles of one grid share. It never changes, so that moving a pin renders none of them. */
-export interface DragControls {
-  travel: SharedValue<Point>;
-  /** How many places the lifted pin would move if it were dropped now. */
-  shift: SharedValue<number>;
-  setLifted(pinKey: string | null): void;
-}
-
 interface Props {
   boardId: string;
   pinKey: string;
   name: string;
-  controls: DragControls;
+  drag: Drag;
 }
 
-export const DragHandle = memo(function DragHandle({ boardId, pinKey, name, controls }: Props) {
-  const { travel, shift, setLifted } = controls;
+export const DragHandle = memo(function DragHandle({ boardId, pinKey, name, drag }: Props) {
   const dispatch = useAppDispatch();
   const move = (by: number) => dispatch(pinMoved({ boardId, pinKey, by }));
   const pan = Gesture.Pan()
     .minDistance(0)
     .runOnJS(true)
-    .onStart(() => {
-      travel.set({ x: 0, y: 0 });
-      shift.set(0);
-      setLifted(pinKey);
-    })
-    .onUpdate(({ translationX, translationY }) => travel.set({ x: translationX, y: translationY }))
+    .onStart(() => drag.lift(pinKey))
+    .onUpdate(({ translationX, translationY }) => drag.move(pinKey, { x: translationX, y: translationY }))
     .onEnd((_, isDropped) => {
-      if (isDropped) move(shift.get());
-      setLifted(null);
+      const by = drag.drop(pinKey);
+      if (isDropped && by !== 0) move(by);
     });
   return (
     <GestureDetector gesture={pan}>

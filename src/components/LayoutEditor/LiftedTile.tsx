@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import type { Drag } from './drag';
 import type { Scroller } from './scroller';
 import { cornerOf, type Point, type Slots } from './slots';
 
@@ -9,21 +10,22 @@ const TICK_MS = 16;
 interface Props {
   from: number;
   slots: Slots;
-  travel: SharedValue<Point>;
+  drag: Drag;
   scroller: Scroller;
   onMove(corner: Point): void;
   children: ReactNode;
 }
 
 /** The copy of a tile that follows the finger, and scrolls the grid at its edges. */
-export function LiftedTile({ from, slots, travel, scroller, onMove, children }: Props) {
+export function LiftedTile({ from, slots, drag, scroller, onMove, children }: Props) {
   const origin = cornerOf(from, slots);
   const [firstOffset] = useState(scroller.offset);
-  const scrolled = useSharedValue(0);
+  const moved = useSharedValue(drag.travel);
   const follow = useEffectEvent(() => {
-    const { x, y } = travel.get();
-    scrolled.set(scroller.offset - firstOffset);
-    const corner = { x: origin.x + x, y: origin.y + y + scroller.offset - firstOffset };
+    const { x, y } = drag.travel;
+    const scrolled = scroller.offset - firstOffset;
+    moved.set({ x, y: y + scrolled });
+    const corner = { x: origin.x + x, y: origin.y + y + scrolled };
     scroller.reveal(corner.y, corner.y + slots.cellHeight, Math.sign(y));
     onMove(corner);
   });
@@ -32,7 +34,7 @@ export function LiftedTile({ from, slots, travel, scroller, onMove, children }: 
     return () => clearInterval(timer);
   }, []);
   const shift = useAnimatedStyle(() => ({
-    transform: [{ translateX: travel.get().x }, { translateY: travel.get().y + scrolled.get() }],
+    transform: [{ translateX: moved.get().x }, { translateY: moved.get().y }],
   }));
   const frame = { left: origin.x, top: origin.y, width: slots.cellWidth, height: slots.cellHeight };
   return (

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
 import { useGrowing } from '../../hooks/useGrowing';
@@ -8,7 +7,7 @@ import type { TileGrid } from '../../hooks/useTileGrid';
 import { hiddenLast } from '../../model/layout';
 import type { PinConfig } from '../../model/types';
 import { Cell } from './Cell';
-import type { DragControls } from './DragHandle';
+import { Drag } from './drag';
 import { LayoutTile } from './LayoutTile';
 import { LiftedTile } from './LiftedTile';
 import { Scroller } from './scroller';
@@ -35,21 +34,15 @@ export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }:
   const shownCount = pins.filter(({ visible }) => visible).length;
 
   const [scroller] = useState(() => new Scroller());
-  const travel = useSharedValue<Point>({ x: 0, y: 0 });
-  const shift = useSharedValue(0);
   const [lift, setLift] = useState<{ pinKey: string; to?: number } | null>(null);
-  const [controls] = useState<DragControls>({
-    travel,
-    shift,
-    setLifted: (pinKey) => setLift(pinKey ? { pinKey } : null),
-  });
+  const [drag] = useState(() => new Drag((pinKey) => setLift(pinKey ? { pinKey } : null)));
   const from = ordered.findIndex(({ pinKey }) => pinKey === lift?.pinKey);
   const lifted = ordered[from];
-  const drag = lifted ? { from, to: lift?.to ?? from } : null;
+  const move = lifted ? { from, to: lift?.to ?? from } : null;
   const hover = (corner: Point) => {
     const to = slotNear(corner, slots, shownCount);
-    shift.set(to - from);
-    if (to !== drag?.to) setLift((current) => current && { ...current, to });
+    drag.hover(to - from);
+    if (to !== move?.to) setLift((current) => current && { ...current, to });
   };
 
   const height = Math.ceil(pins.length / columns) * slots.cellHeight;
@@ -60,13 +53,13 @@ export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }:
         {mounted.map((pin, index) => (
           <Cell
             key={pin.pinKey}
-            {...{ pin, room, controls, ...slots }}
-            slot={slotDuring(index, drag)}
+            {...{ pin, room, drag, ...slots }}
+            slot={slotDuring(index, move)}
             isVacated={pin === lifted}
           />
         ))}
         {lifted && (
-          <LiftedTile {...{ from, slots, travel, scroller }} onMove={hover}>
+          <LiftedTile {...{ from, slots, drag, scroller }} onMove={hover}>
             <LayoutTile pin={lifted} room={room} />
           </LiftedTile>
         )}

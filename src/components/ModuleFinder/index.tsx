@@ -25,6 +25,9 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
   const { status, findsAll } = useAppSelector((state) => state.scan);
   const sightings = useAppSelector(selectSightings);
   const isExplained = useAppSelector((state) => state.settings.bluetoothExplained);
+  const inUse = useAppSelector(({ boards, connection: { boardId, phase } }) =>
+    boardId && phase.name === 'connected' ? boards[boardId]?.name : undefined,
+  );
 
   // Not on each focus: Android allows few scans, and a look at a module's form must not cost one.
   useEffect(() => {
@@ -41,11 +44,22 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
   if (!isExplained) return <PermissionPage />;
 
   const isScanning = status === null || status === 'checking' || status === 'scanning';
-  const tip = (
-    <Text variant="note" style={styles.tip}>
-      Not sure which is yours? Hold the phone against it, scan again and sort by signal: it comes first. A
-      module that is connected to a phone is not listed.
-    </Text>
+  const foot = (
+    <>
+      {isScanning && <WaitingRows count={sightings.length > 0 ? 1 : 3} />}
+      {inUse !== undefined && (
+        <Text
+          variant="note"
+          style={styles.tip}
+        >{`${inUse} is saved and connected, so its module is not listed.`}</Text>
+      )}
+      {status === 'stopped' && (
+        <Text variant="note" style={styles.tip}>
+          Not sure which is yours? Hold the phone against it, scan again and sort by signal: it comes first. A
+          module that is connected to a phone is not listed.
+        </Text>
+      )}
+    </>
   );
   const top = (
     <>
@@ -79,13 +93,7 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
         keyExtractor={({ deviceId }) => deviceId}
         renderItem={({ item }) => <ModuleRow sighting={item} onPick={onPick} />}
         ListHeaderComponent={top}
-        ListFooterComponent={
-          isScanning ? (
-            <WaitingRows count={sightings.length > 0 ? 1 : 3} />
-          ) : status === 'stopped' ? (
-            tip
-          ) : null
-        }
+        ListFooterComponent={foot}
         contentContainerStyle={{ paddingBottom: bottom }}
       />
       {/* Below the rows, so that its coming and going moves none of them. */}
@@ -104,6 +112,6 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.ground,
   },
   filter: { marginHorizontal: Space.medium + Space.huge, marginBottom: Space.tiny },
-  tip: { padding: Space.large },
+  tip: { paddingHorizontal: Space.large, paddingTop: Space.large },
   pillText: { fontSize: 18 },
 });

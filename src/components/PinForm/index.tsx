@@ -5,7 +5,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { pinForm, type PinEdits, type TypedPin } from '../../model/fields';
-import { LIMITS } from '../../model/limits';
 import { editsFor, typedPinOf, withoutHidden } from '../../model/pinEdits';
 import { allowedModes } from '../../model/pins';
 import type { PinConfig, PinMode } from '../../model/types';

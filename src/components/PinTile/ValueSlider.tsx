@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Colors } from '../../constants/Colors';
@@ -17,7 +17,7 @@ const SWIPE_STEPS = { PWM: 16, SERVO: 15 };
 const SWIPES = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function ValueSlider(props: ControlProps) {
-  const { pin, value, isLive, isUnknown, onRequest } = props;
+  const { pin, value, isLive, isUnknown, isOverruled, onRequest } = props;
   const [width, setWidth] = useState(0);
   const isServo = pin.mode === 'SERVO';
   const max = MAX_VALUE[pin.mode];
@@ -33,7 +33,11 @@ export function ValueSlider(props: ControlProps) {
   };
 
   // The slider only draws. On its own it takes any touch, also one that is scrolling the grid.
-  const { gesture } = useFinger(name, isLive ? { onTap: follow, onDrag: follow } : null);
+  const { finger, gesture } = useFinger(name, isLive ? { onTap: follow, onDrag: follow } : null);
+  // A finger that stayed down through a trip is no new gesture.
+  useEffect(() => {
+    if (isOverruled) finger.cancel();
+  }, [finger, isOverruled]);
   const isUnset = isUnknown || value === null;
   const color = isUnset ? Colors.rule : isLive ? Colors.control : Colors.inactive;
   return (

@@ -9,6 +9,8 @@ export interface ControlProps {
   isUnknown: boolean;
   /** The board has taken the last request. */
   isSettled: boolean;
+  /** Something other than a gesture has changed the pin, or may have. */
+  isOverruled: boolean;
   /** Inside the tile, in points of the user's text size. */
   room: number;
   onRequest(value: number): void;

@@ -9,7 +9,7 @@ export function SaveFailure() {
     <DockedCallout
       isUnderScreen
       title="Changes not saved"
-      advice="What you changed or deleted lasts only while the app stays open. Free some storage on the phone, then retry."
+      advice="They are undone if the app closes. Free some storage, then retry."
       actions={[{ label: 'Retry saving', onPress: () => dispatch(retrySave()) }]}
     />
   );

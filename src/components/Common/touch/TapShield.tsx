@@ -1,21 +1,19 @@
-import { createContext, useCallback, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import { Surfaces } from '../../../constants/Layout';
+import { Shield } from './Shield';
 
 // The slowest double tap that systems accept, and how far its second tap strays.
 const DOUBLE_TAP_MS = 500;
-const REACH = 44;
-
-interface Spot {
-  left: number;
-  top: number;
-}
+const REACH = 32;
 
 const RaiseShield = createContext(() => {});
 
+export const useRaiseShield = () => useContext(RaiseShield);
+
 /** For an action that puts something else under the finger, which a second tap must not work. */
 export function useShielded(action: () => void): () => void {
-  const raise = useContext(RaiseShield);
+  const raise = useRaiseShield();
   return () => {
     raise();
     action();
@@ -26,8 +24,7 @@ export function useShielded(action: () => void): () => void {
 export function TapShield({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
   const lastTouch = useRef<{ pageX: number; pageY: number }>(null);
-  const [spot, setSpot] = useState<Spot | null>(null);
-  const [isTouched, setTouched] = useState(false);
+  const [spot, setSpot] = useState<{ area: ViewStyle; count: number } | null>(null);
 
   const noteTouch = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
     lastTouch.current = { pageX, pageY };
@@ -38,34 +35,23 @@ export function TapShield({ children }: { children: ReactNode }) {
     lastTouch.current = null;
     if (!touch || !frame.current) return;
     const { left, top } = frame.current.getBoundingClientRect();
-    setSpot({ left: touch.pageX - left - REACH, top: touch.pageY - top - REACH });
+    const area = {
+      left: touch.pageX - left - REACH,
+      top: touch.pageY - top - REACH,
+      width: 2 * REACH,
+      height: 2 * REACH,
+    };
+    setSpot((last) => ({ area, count: (last?.count ?? 0) + 1 }));
   }, []);
-
-  // A browser gives its click to whatever is there when the finger lifts, so the shield outstays it.
-  useEffect(() => {
-    if (!spot || isTouched) return;
-    const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [spot, isTouched]);
 
   return (
     <View ref={frame} style={[Surfaces.fill, styles.frame]} onStartShouldSetResponderCapture={noteTouch}>
       <RaiseShield value={raise}>{children}</RaiseShield>
-      {spot && (
-        <View
-          style={[styles.shield, spot]}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={() => setTouched(true)}
-          onResponderRelease={() => setTouched(false)}
-          onResponderTerminate={() => setTouched(false)}
-        />
-      )}
+      {spot && <Shield key={spot.count} area={spot.area} ms={DOUBLE_TAP_MS} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  // Android's gestures pass through a view that has no background at all.
-  shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, backgroundColor: '#00000001' },
 });

@@ -5,8 +5,8 @@ import type { ScrollArea } from './scrollArea';
 const SCROLL_SLOP = 8;
 // A thumb that sets out to scroll often drifts sideways first.
 const DRAG_SLOP = 16;
-// Until it has come this far, or stayed level this long, it may still turn into a scroll.
-const SURE_DRAG = { points: 36, ms: 150 };
+// Until it has come this far on the level, or has rested this long, it may still turn into a scroll.
+const SURE_DRAG = { points: 36, slope: 1 / 4, restMs: 250 };
 const HOLD_DELAY_MS = 80;
 // The system reports the same touch as a press, a little later.
 const ECHO_MS = 400;
@@ -67,11 +67,13 @@ export class Finger {
       if (across <= DRAG_SLOP) return;
       if (!this.handlers?.onDrag) return this.cancel();
       this.hold();
-      this.holdTimer = setTimeout(() => this.dragIfLevel(), SURE_DRAG.ms);
     }
     if (!this.handlers?.onDrag) return;
-    if (!this.isDragging && down > DRAG_SLOP) return this.cancel();
-    if (this.isDragging || across > SURE_DRAG.points) this.drag();
+    if (this.isDragging) return this.drag();
+    if (down > Math.max(DRAG_SLOP, across / 2)) return this.cancel();
+    clearTimeout(this.holdTimer);
+    if (across > SURE_DRAG.points) this.dragIfLevel();
+    else this.holdTimer = setTimeout(() => this.dragIfLevel(), SURE_DRAG.restMs);
   }
 
   up(touches: TouchData[]): void {
@@ -116,7 +118,8 @@ export class Finger {
   }
 
   private dragIfLevel(): void {
-    if (this.isHeld && !this.isDragging && this.travel.down <= SCROLL_SLOP) this.drag();
+    const { across, down } = this.travel;
+    if (this.isHeld && !this.isDragging && down <= across * SURE_DRAG.slope) this.drag();
   }
 
   private drag(): void {
