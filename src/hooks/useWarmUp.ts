@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Dialog, Snackbar, TextInput } from 'react-native-paper';
-import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Svg } from 'react-native-svg';
 import { z } from 'zod';
+import { PinControl } from '../components/PinTile/PinControl';
 import { pinForm } from '../model/fields';
 
 const FIRST_DELAY_MS = 300;
@@ -15,13 +16,17 @@ const GAP_MS = 30;
 // They are in the order in which a user comes to need them.
 const LOADS: (() => unknown)[] = [
   () => [Gesture, GestureDetector],
+  () => Gesture.LongPress(),
   () => Svg,
+  () => FlashList,
+  () => PinControl,
   () => z.string(),
   () => pinForm,
+  // Its first run costs several times a later one, and would otherwise fall on Save.
+  () => pinForm.safeParse({ label: 'é' }),
   () => [useForm, zodResolver],
   () => [TextInput, Dialog, Snackbar],
-  () => useSharedValue,
-  () => useAnimatedStyle,
+  () => import('../components/LayoutEditor/LiftedTile'),
 ];
 
 /** Loads the large libraries after the first screen, a task each, so that no tap has to wait for several. */

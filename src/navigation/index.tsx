@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HeaderAction } from '../components/Common/HeaderAction';
+import { NextTask } from '../components/Common/NextTask';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
 import { AddBoardScreen } from '../screens/AddBoardScreen';
@@ -17,11 +18,16 @@ import { RenameBoardScreen } from '../screens/RenameBoardScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SketchHelpScreen } from '../screens/SketchHelpScreen';
+import { HEADER_ACTIONS, renderHeader } from './Header';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 const GREY = { backgroundColor: Colors.ground };
+
+const AFTER_HEADER = ({ children }: { children: ReactElement }) => <NextTask>{children}</NextTask>;
+// For a screen that starts with only a few rows.
+const AT_ONCE = ({ children }: { children: ReactElement }) => children;
 
 /** A screen's code is loaded when it is first shown. */
 export function Navigation() {
@@ -30,34 +36,21 @@ export function Navigation() {
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={({ navigation }) => ({
-          headerStyle: { backgroundColor: Colors.header },
-          headerTintColor: Colors.onHeader,
-          headerTitleStyle: { fontWeight: '700' },
-          headerTitleAlign: 'center',
-          headerShadowVisible: false,
+        screenLayout={AFTER_HEADER}
+        screenOptions={{
+          header: renderHeader,
           contentStyle: clearOfNotch,
           // A swipe back from anywhere would take drags away from the sliders.
           fullScreenGestureEnabled: false,
-          headerLeft: ({ canGoBack }) =>
-            canGoBack && (
-              <HeaderAction icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
-            ),
-        })}
+        }}
       >
         <Stack.Screen
           name="Boards"
+          layout={AT_ONCE}
           getComponent={() => BoardsScreen}
-          options={({ navigation }) => ({
-            headerLeft: undefined,
-            headerRight: () => (
-              <HeaderAction
-                icon="cog-outline"
-                label="Settings"
-                onPress={() => navigation.navigate('Settings')}
-              />
-            ),
-          })}
+          options={{
+            headerRight: HEADER_ACTIONS.settings,
+          }}
         />
         <Stack.Screen
           name="Scan"
@@ -83,25 +76,17 @@ export function Navigation() {
         <Stack.Screen
           name="Dashboard"
           getComponent={() => DashboardScreen}
-          options={({ navigation, route }) => ({
-            contentStyle: [clearOfNotch, GREY],
-            headerRight: () => (
-              <HeaderAction
-                icon="view-dashboard-edit-outline"
-                label="Edit layout"
-                onPress={() => navigation.navigate('EditLayout', route.params)}
-              />
-            ),
-          })}
+          options={{ contentStyle: [clearOfNotch, GREY], headerRight: HEADER_ACTIONS.layout }}
         />
         <Stack.Screen
           name="EditLayout"
+          layout={AT_ONCE}
           getComponent={() => EditLayoutScreen}
-          options={({ navigation }) => ({
+          options={{
             title: 'Edit layout',
             contentStyle: [clearOfNotch, GREY],
-            headerRight: () => <HeaderAction icon="check" label="Done" onPress={() => navigation.goBack()} />,
-          })}
+            headerRight: HEADER_ACTIONS.done,
+          }}
         />
         <Stack.Screen
           name="PinSettings"

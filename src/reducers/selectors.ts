@@ -20,6 +20,10 @@ export const selectPins = createSelector(
   (pins) => inOrder(pins),
 );
 
+export const selectShownKeys = createSelector([selectPins], (pins) =>
+  pins.filter(({ visible }) => visible).map(({ pinKey }) => pinKey),
+);
+
 export const selectSightings = createSelector([({ scan }: RootState) => scan], ({ sightings, findsAll }) =>
   sightings.filter(({ moduleFamily }) => findsAll || moduleFamily),
 );

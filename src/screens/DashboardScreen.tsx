@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ScrollArea } from '../components/Common/touch/scrollArea';
-import { BoardHeading } from '../components/Dashboard/BoardHeading';
 import { ConnectionAdvice } from '../components/Dashboard/ConnectionAdvice';
 import { GridFrame } from '../components/Dashboard/GridFrame';
 import { PinGrid } from '../components/Dashboard/PinGrid';
@@ -22,7 +21,7 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
       {/* A finger still on a slider would turn its pin on again. */}
       <StateStrip boardId={board.id} across={across} onAllOff={area.cancelTouches} />
       <GridFrame>
-        <PinGrid boardId={board.id} area={area} {...grid} top={<BoardHeading board={board} />} />
+        <PinGrid boardId={board.id} area={area} columns={grid.columns} room={grid.room} />
       </GridFrame>
       {/* Below the grid: above it, its going would move the switches just as they come alive. */}
       <ConnectionAdvice board={board} />

@@ -116,7 +116,7 @@ test('a board in use is whole and accessible', async () => {
   await press('Edit layout');
   await look('layout', 'Drag a pin');
   await press('Hide unused');
-  await look('layout-hidden', 'Hidden');
+  await look('layout-hidden', 'Shown: 10');
   await press('Done');
   await page.getByTestId('tile-A1').scrollIntoViewIfNeeded();
   await look('analog', /^Last \d+ s$/);

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { familyTitleOf } from '../../constants/Wording';
+import { useAppSelector } from '../../hooks/useStore';
 import { BOARDS } from '../../model/boards';
-import type { BoardProfile } from '../../model/types';
 import { IconAction } from '../Common/Actions';
 import { Identity } from '../Common/Identity';
 
-export function BoardHeading({ board }: { board: BoardProfile }) {
+export function BoardHeading({ boardId }: { boardId: string }) {
   const navigation = useNavigation();
+  const board = useAppSelector((state) => state.boards[boardId]);
+  if (!board) return null;
   return (
     <Identity
       icon="chip"
@@ -16,7 +18,7 @@ export function BoardHeading({ board }: { board: BoardProfile }) {
         <IconAction
           icon="console"
           label="Diagnostics"
-          onPress={() => navigation.navigate('Diagnostics', { boardId: board.id })}
+          onPress={() => navigation.navigate('Diagnostics', { boardId })}
         />
       }
     />

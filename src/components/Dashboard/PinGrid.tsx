@@ -1,50 +1,51 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 import { TILE_GAP } from '../../constants/Layout';
 import { useGrowing } from '../../hooks/useGrowing';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TileGrid } from '../../hooks/useTileGrid';
-import type { PinConfig } from '../../model/types';
-import { selectPins } from '../../reducers/selectors';
+import { selectShownKeys } from '../../reducers/selectors';
 import { Message } from '../Common/Message';
 import { ScrollAreaContext, type ScrollArea } from '../Common/touch/scrollArea';
 import { useScrollLock } from '../Common/touch/useScrollLock';
 import { PinTile } from '../PinTile';
+import { BoardHeading } from './BoardHeading';
 
+const TILES_AT_ONCE = 4;
 const GUTTER = TILE_GAP / 2;
 // Tiles beyond the screen's edge cost time at opening and with each of their readings.
 const SPARE_ROWS_HEIGHT = 100;
 
-interface Props extends TileGrid {
+interface Props extends Pick<TileGrid, 'columns' | 'room'> {
   boardId: string;
   area: ScrollArea;
-  /** Scrolls away with the tiles. */
-  top: ReactElement;
 }
 
-export function PinGrid({ boardId, ...props }: Props) {
-  const pins = useAppSelector((state) => selectPins(state, boardId));
-  const visible = useMemo(() => pins.filter((pin) => pin.visible), [pins]);
+/** Knows the pins by their keys alone, so that saving one renders its tile and not the list. */
+export function PinGrid(props: Props) {
+  const pinKeys = useAppSelector((state) => selectShownKeys(state, props.boardId), shallowEqual);
   // A new layout starts over, and so costs nothing while Edit layout covers it.
-  return <Tiles key={visible.map(({ pinKey }) => pinKey).join()} pins={visible} {...props} />;
+  return <Tiles key={pinKeys.join()} pinKeys={pinKeys} {...props} />;
 }
 
-function Tiles({ pins, columns, room, area, top }: Omit<Props, 'boardId'> & { pins: PinConfig[] }) {
+function Cell({ boardId, pinKey, room }: { boardId: string; pinKey: string; room: number }) {
+  const pin = useAppSelector((state) => state.pins[boardId]?.[pinKey]);
+  return <View style={styles.cell}>{pin && <PinTile pin={pin} room={room} />}</View>;
+}
+
+const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Props & { pinKeys: string[] }) {
   const [hasBeenSeen, setSeen] = useState(false);
   useFocusEffect(useCallback(() => setSeen(true), []));
-  const mounted = useGrowing(pins, 0, hasBeenSeen ? columns : 0);
+  const mounted = useGrowing(pinKeys, 0, hasBeenSeen ? TILES_AT_ONCE : 0);
   const lock = useScrollLock(area);
   const { bottom } = useSafeAreaInsets();
   const renderTile = useCallback(
-    ({ item }: { item: PinConfig }) => (
-      <View style={styles.cell}>
-        <PinTile pin={item} room={room} />
-      </View>
-    ),
-    [room],
+    ({ item }: { item: string }) => <Cell boardId={boardId} pinKey={item} room={room} />,
+    [boardId, room],
   );
   return (
     <ScrollAreaContext value={area}>
@@ -55,13 +56,13 @@ function Tiles({ pins, columns, room, area, top }: Omit<Props, 'boardId'> & { pi
         data={mounted}
         numColumns={columns}
         drawDistance={SPARE_ROWS_HEIGHT}
-        keyExtractor={({ pinKey }) => pinKey}
-        getItemType={({ mode, displayType }) => displayType ?? mode}
+        keyExtractor={(pinKey) => pinKey}
+        getItemType={(pinKey) => pinKey[0]}
         renderItem={renderTile}
-        ListHeaderComponent={top}
+        ListHeaderComponent={<BoardHeading boardId={boardId} />}
         ListHeaderComponentStyle={styles.top}
         ListEmptyComponent={
-          pins.length > 0 ? null : (
+          pinKeys.length > 0 ? null : (
             <Message
               icon="eye-off-outline"
               title="All pins are hidden"
@@ -74,7 +75,7 @@ function Tiles({ pins, columns, room, area, top }: Omit<Props, 'boardId'> & { pi
       />
     </ScrollAreaContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { marginHorizontal: -GUTTER, marginBottom: -GUTTER },

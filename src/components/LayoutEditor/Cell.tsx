@@ -1,37 +1,32 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TILE_GAP } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
 import type { PinConfig } from '../../model/types';
 import type { Drag } from './drag';
 import { DragHandle } from './DragHandle';
 import { LayoutTile } from './LayoutTile';
-import { cornerOf, type Slots } from './slots';
+import { frameOf, type Slots } from './slots';
 
 interface Props extends Slots {
   pin: PinConfig;
   slot: number;
-  room: number;
   isVacated: boolean;
   drag: Drag;
 }
 
-export const Cell = memo(function Cell({ pin, slot, room, isVacated, drag, ...slots }: Props) {
-  const { x, y } = cornerOf(slot, slots);
-  const frame = { left: x, top: y, width: slots.cellWidth, height: slots.cellHeight };
+export const Cell = memo(function Cell({ pin, slot, isVacated, drag, ...slots }: Props) {
   return (
-    <View style={[styles.cell, frame, isVacated && styles.vacated]}>
-      <LayoutTile pin={pin} room={room} />
+    <LayoutTile pin={pin} style={[frameOf(slot, slots), isVacated && styles.vacated]}>
+      {/* Kept for a hidden pin too: Show all would otherwise set up 68 gestures at once. */}
       <View style={pin.visible ? styles.corner : styles.gone}>
         <DragHandle boardId={pin.boardId} pinKey={pin.pinKey} name={spokenNameOf(pin)} drag={drag} />
       </View>
-    </View>
+    </LayoutTile>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { position: 'absolute' },
-  vacated: { opacity: 0.3 },
-  corner: { position: 'absolute', right: TILE_GAP / 2, bottom: TILE_GAP / 2 },
+  corner: { position: 'absolute', right: 0, bottom: 0 },
   gone: { display: 'none' },
+  vacated: { opacity: 0.3 },
 });

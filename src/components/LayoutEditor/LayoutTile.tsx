@@ -1,53 +1,70 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Surfaces, TILE_GAP, TILE_PADDING, TOUCH_SIZE } from '../../constants/Layout';
+import { Space, Surfaces, TILE_PADDING, TOUCH_SIZE } from '../../constants/Layout';
 import { kindTitleOf, spokenNameOf } from '../../constants/Wording';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { PinConfig } from '../../model/types';
 import { visibilitySet } from '../../reducers/pins';
-import { Badge, type BadgeProps } from '../Common/Badge';
+import { Icon } from '../Common/Icon';
+import { Text } from '../Common/Text';
 import { useShielded } from '../Common/touch/TapShield';
 import { Touchable } from '../Common/Touchable';
-import { PinHeading } from '../PinTile/PinHeading';
 
-const SHOWN: BadgeProps = { icon: 'eye', text: 'Shown', color: Colors.control };
-const HIDDEN: BadgeProps = { icon: 'eye-off-outline', text: 'Hidden' };
+const Heading = memo(function Heading({ facts, label }: { facts: string; label: string }) {
+  return (
+    <>
+      <Text variant="caption" numberOfLines={1}>
+        {facts}
+      </Text>
+      <Text variant="strong" numberOfLines={1}>
+        {label}
+      </Text>
+    </>
+  );
+});
 
-interface Props {
-  pin: PinConfig;
-  room: number;
-}
+type EyeProps = Pick<PinConfig, 'boardId' | 'pinKey' | 'label' | 'visible'>;
 
-// A pin's order changes whenever another one passes it, and is not shown.
-const looksSame = (one: Props, other: Props) =>
-  one.room === other.room && shallowEqual({ ...one.pin, order: 0 }, { ...other.pin, order: 0 });
-
-export const LayoutTile = memo(function LayoutTile({ pin, room }: Props) {
+const Eye = memo(function Eye({ boardId, pinKey, label, visible }: EyeProps) {
   const dispatch = useAppDispatch();
-  const { boardId, pinKey, label, visible } = pin;
   const toggle = useShielded(() =>
     dispatch(visibilitySet({ boardId, pinKeys: [pinKey], visible: !visible })),
   );
   return (
-    <View style={[Surfaces.tile, styles.tile, !visible && styles.hidden]}>
-      <PinHeading pinKey={pinKey} label={label} kind={kindTitleOf(pin)} room={room} numberOfLines={1} />
-      <Touchable
-        role="checkbox"
-        aria-label={`Show ${spokenNameOf(pin)}`}
-        aria-checked={visible}
-        onPress={toggle}
-        style={styles.eye}
-      >
-        <Badge {...(visible ? SHOWN : HIDDEN)} />
-      </Touchable>
+    <Touchable
+      role="checkbox"
+      aria-label={`Show ${spokenNameOf({ label, pinKey })}`}
+      aria-checked={visible}
+      onPress={toggle}
+      style={styles.eye}
+    >
+      <Icon name={visible ? 'eye' : 'eye-off-outline'} color={visible ? Colors.control : Colors.muted} />
+    </Touchable>
+  );
+});
+
+interface Props {
+  pin: PinConfig;
+  style: StyleProp<ViewStyle>;
+  /** Its handle. */
+  children?: ReactNode;
+}
+
+export function LayoutTile({ pin, style, children }: Props) {
+  const { boardId, pinKey, label, visible } = pin;
+  const facts = [label !== pinKey && pinKey, kindTitleOf(pin)].filter(Boolean).join(' · ');
+  return (
+    <View style={[Surfaces.tile, styles.tile, !visible && styles.hidden, style]}>
+      <Heading facts={facts} label={label} />
+      <Eye {...{ boardId, pinKey, label, visible }} />
+      {children}
     </View>
   );
-}, looksSame);
+}
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, margin: TILE_GAP / 2, paddingHorizontal: TILE_PADDING, paddingTop: 6 },
+  tile: { paddingHorizontal: TILE_PADDING, paddingTop: Space.small },
   hidden: { backgroundColor: Colors.ground },
-  eye: { flexGrow: 1, marginRight: TOUCH_SIZE },
+  eye: { position: 'absolute', left: 0, right: TOUCH_SIZE, bottom: 0, paddingLeft: TILE_PADDING },
 });

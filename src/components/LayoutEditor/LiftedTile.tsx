@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { Drag } from './drag';
 import type { Scroller } from './scroller';
-import { cornerOf, type Point, type Slots } from './slots';
+import { cornerOf, frameOf, type Point, type Slots } from './slots';
 
 const TICK_MS = 16;
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The copy of a tile that follows the finger, and scrolls the grid at its edges. */
-export function LiftedTile({ from, slots, drag, scroller, onMove, children }: Props) {
+export default function LiftedTile({ from, slots, drag, scroller, onMove, children }: Props) {
   const origin = cornerOf(from, slots);
   const [firstOffset] = useState(scroller.offset);
   const moved = useSharedValue(drag.travel);
@@ -36,14 +36,13 @@ export function LiftedTile({ from, slots, drag, scroller, onMove, children }: Pr
   const shift = useAnimatedStyle(() => ({
     transform: [{ translateX: moved.get().x }, { translateY: moved.get().y }],
   }));
-  const frame = { left: origin.x, top: origin.y, width: slots.cellWidth, height: slots.cellHeight };
   return (
-    <Animated.View aria-hidden style={[styles.lifted, frame, shift]}>
+    <Animated.View aria-hidden style={[styles.lifted, frameOf(from, slots), shift]}>
       {children}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  lifted: { position: 'absolute', pointerEvents: 'none', opacity: 0.9 },
+  lifted: { pointerEvents: 'none', opacity: 0.9 },
 });

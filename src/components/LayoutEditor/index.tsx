@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
+import { Surfaces, TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
 import { useGrowing } from '../../hooks/useGrowing';
 import type { TileGrid } from '../../hooks/useTileGrid';
 import { hiddenLast } from '../../model/layout';
@@ -9,12 +9,14 @@ import type { PinConfig } from '../../model/types';
 import { Cell } from './Cell';
 import { Drag } from './drag';
 import { LayoutTile } from './LayoutTile';
-import { LiftedTile } from './LiftedTile';
 import { Scroller } from './scroller';
 import { slotDuring, slotNear, type Point } from './slots';
 
+// Its animation library is a quarter of the app's code, which a browser need not read at launch.
+const LiftedTile = lazy(() => import('./LiftedTile'));
+
 const HEADING_HEIGHT = 44;
-const TILES_AT_ONCE = 12;
+const TILES_AT_ONCE = 8;
 
 interface Props extends TileGrid {
   pins: PinConfig[];
@@ -26,7 +28,7 @@ interface Props extends TileGrid {
  * Every cell is of one size, so nothing is measured and only the lifted tile is animated.
  * A drag grid that does both for each tile froze the app on a Mega for long enough to trip the fail-safe.
  */
-export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }: Props) {
+export function LayoutEditor({ pins, columns, cellWidth, textScale, top }: Props) {
   const { bottom } = useSafeAreaInsets();
   const slots = { columns, cellWidth, cellHeight: HEADING_HEIGHT * textScale + TOUCH_SIZE + TILE_GAP };
   const ordered = hiddenLast(pins);
@@ -53,15 +55,17 @@ export function LayoutEditor({ pins, columns, cellWidth, room, textScale, top }:
         {mounted.map((pin, index) => (
           <Cell
             key={pin.pinKey}
-            {...{ pin, room, drag, ...slots }}
+            {...{ pin, drag, ...slots }}
             slot={slotDuring(index, move)}
             isVacated={pin === lifted}
           />
         ))}
         {lifted && (
-          <LiftedTile {...{ from, slots, drag, scroller }} onMove={hover}>
-            <LayoutTile pin={lifted} room={room} />
-          </LiftedTile>
+          <Suspense>
+            <LiftedTile {...{ from, slots, drag, scroller }} onMove={hover}>
+              <LayoutTile pin={lifted} style={Surfaces.fill} />
+            </LiftedTile>
+          </Suspense>
         )}
       </View>
     </ScrollView>

@@ -1,3 +1,5 @@
+import { TILE_GAP } from '../../constants/Layout';
+
 export interface Point {
   x: number;
   y: number;
@@ -14,6 +16,13 @@ export const cornerOf = (slot: number, { columns, cellWidth, cellHeight }: Slots
   x: (slot % columns) * cellWidth,
   y: Math.floor(slot / columns) * cellHeight,
 });
+
+/** The place of that slot's tile, with half a gap all round. */
+export function frameOf(slot: number, slots: Slots) {
+  const { x, y } = cornerOf(slot, slots);
+  const size = { width: slots.cellWidth - TILE_GAP, height: slots.cellHeight - TILE_GAP };
+  return { position: 'absolute' as const, left: x + TILE_GAP / 2, top: y + TILE_GAP / 2, ...size };
+}
 
 /** The nearest of the first `count` to a tile whose corner is there. */
 export function slotNear({ x, y }: Point, { columns, cellWidth, cellHeight }: Slots, count: number): number {

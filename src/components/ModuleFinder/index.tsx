@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
@@ -21,7 +20,7 @@ import { WaitingRows } from './WaitingRows';
 export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
-  const list = useRef<FlashListRef<Sighting>>(null);
+  const list = useRef<FlatList<Sighting>>(null);
   const { status, findsAll } = useAppSelector((state) => state.scan);
   const sightings = useAppSelector(selectSightings);
   const isExplained = useAppSelector((state) => state.settings.bluetoothExplained);
@@ -86,9 +85,8 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
   );
   return (
     <View style={Surfaces.fill}>
-      <FlashList
+      <FlatList
         ref={list}
-        maintainVisibleContentPosition={{ disabled: true }}
         data={sightings}
         keyExtractor={({ deviceId }) => deviceId}
         renderItem={({ item }) => <ModuleRow sighting={item} onPick={onPick} />}

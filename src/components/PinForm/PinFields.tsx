@@ -1,12 +1,12 @@
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { MODE_TITLES } from '../../constants/Wording';
-import { useGrowing } from '../../hooks/useGrowing';
 import { useAppSelector } from '../../hooks/useStore';
 import { LIMITS } from '../../model/limits';
 import { allowedModes } from '../../model/pins';
 import type { PinConfig, PinMode } from '../../model/types';
 import { selectIsRadioPin } from '../../reducers/selectors';
+import { NextTask } from '../Common/NextTask';
 import { Section } from '../Common/Section';
 import { Text } from '../Common/Text';
 import { Choice } from '../Form/Choice';
@@ -33,18 +33,6 @@ export const PinFields = memo(function PinFields({ control, pin, offered, chosen
   const isTaken = useAppSelector((state) => selectIsRadioPin(state, pin.boardId, pin.pinKey));
   const { value: mode, onChange } = useController({ control, name: 'mode' }).field;
   const behaviour = useWatch({ control, name: 'behaviour' });
-  const ofMode = (
-    <Fragment key="ofMode">
-      {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
-      <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />
-      {(mode === 'OUTPUT' || mode === 'PWM') && <StartUpFields control={control} pin={pin} />}
-      {mode === 'INPUT' && <WordFields control={control} />}
-      {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
-      {mode === 'ANALOG' && <AnalogFields control={control} />}
-      <OtherPins offered={offered} chosen={chosen} onChange={onChoose} />
-    </Fragment>
-  );
-  const inNextTask = useGrowing(isTaken ? [] : [ofMode], 0, 1);
   return (
     <>
       <TextField control={control} name="label" label="Label" hint={`1 to ${LIMITS.label} characters.`} />
@@ -61,7 +49,19 @@ export const PinFields = memo(function PinFields({ control, pin, offered, chosen
           />
         )}
       </Section>
-      {inNextTask}
+      {!isTaken && (
+        <NextTask>
+          {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
+          <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />
+          <NextTask>
+            {(mode === 'OUTPUT' || mode === 'PWM') && <StartUpFields control={control} pin={pin} />}
+            {mode === 'INPUT' && <WordFields control={control} />}
+            {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
+            {mode === 'ANALOG' && <AnalogFields control={control} />}
+            <OtherPins offered={offered} chosen={chosen} onChange={onChoose} />
+          </NextTask>
+        </NextTask>
+      )}
     </>
   );
 });

@@ -6,11 +6,10 @@ import { Text } from '../Common/Text';
 import { Chart, Gauge, Meter } from './AnalogDrawings';
 import { NO_VALUE, type ControlProps } from './controlProps';
 
-const DRAWINGS = { CHART: Chart, GAUGE: Gauge, METER: Meter };
-
 export function AnalogDisplay({ pin, value, isLive }: ControlProps) {
   const type = pin.displayType ?? 'CHART';
-  const Drawing = DRAWINGS[type];
+  const Dial = type === 'GAUGE' ? Gauge : Meter;
+  const color = isLive ? Colors.control : Colors.inactive;
   const volts = value === null ? null : `${voltsOf(value, pin.vRef)} V`;
   const reading = volts ? `${value}, ${volts}` : 'no value';
   return (
@@ -19,11 +18,11 @@ export function AnalogDisplay({ pin, value, isLive }: ControlProps) {
       role="img"
       aria-label={`${spokenNameOf(pin)} ${DISPLAY_TITLES[type].toLowerCase()}: ${reading}`}
     >
-      <Drawing
-        pin={pin}
-        share={(value ?? 0) / ANALOG_MAX}
-        color={isLive ? Colors.control : Colors.inactive}
-      />
+      {type === 'CHART' ? (
+        <Chart pin={pin} color={color} />
+      ) : (
+        <Dial share={(value ?? 0) / ANALOG_MAX} color={color} />
+      )}
       <View style={styles.figures}>
         <Text variant="reading" style={{ color: isLive ? Colors.text : Colors.muted }}>
           {value ?? NO_VALUE}

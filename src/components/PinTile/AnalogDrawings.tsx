@@ -14,7 +14,6 @@ const HEIGHT = 64;
 const FRAME = { width: '100%', height: HEIGHT, viewBox: `0 0 ${WIDTH} ${HEIGHT}` };
 
 interface Props {
-  pin: PinConfig;
   /** The reading, from 0 to 1. */
   share: number;
   color: string;
@@ -45,7 +44,13 @@ const briefSpanOf = (ms: number) =>
   ms < 120_000 ? `${Math.max(1, Math.round(ms / 1000))} s` : `${Math.round(ms / 60_000)} min`;
 
 /** Time runs to the right, and ends at the newest reading. */
-export function Chart({ pin: { id, windowSize }, color }: Props) {
+export const Chart = memo(function Chart({
+  pin: { id, windowSize },
+  color,
+}: {
+  pin: PinConfig;
+  color: string;
+}) {
   const points = useSamples(id, windowSize);
   const span = spanOf(points, windowSize);
   const width = span ?? 1;
@@ -67,7 +72,7 @@ export function Chart({ pin: { id, windowSize }, color }: Props) {
       <Span text={span === null ? ' ' : `Last ${briefSpanOf(span)}`} />
     </View>
   );
-}
+});
 
 const PIVOT = { x: WIDTH / 2, y: HEIGHT - 6 };
 const RADIUS = 50;

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/Layout';
 import { Text } from '../Common/Text';
@@ -10,20 +9,12 @@ interface Props {
   pinKey: string;
   label: string;
   kind: string;
-  options?: string[];
+  options: string[];
   room: number;
-  numberOfLines?: number;
 }
 
 /** The label has the tile's whole width, under a line that leaves the corner to a button. */
-export const PinHeading = memo(function PinHeading({
-  pinKey,
-  label,
-  kind,
-  options = [],
-  room,
-  numberOfLines,
-}: Props) {
+export function PinHeading({ pinKey, label, kind, options, room }: Props) {
   const parts = [...(label === pinKey ? [] : [pinKey]), kind, ...options];
   return (
     <>
@@ -35,16 +26,12 @@ export const PinHeading = memo(function PinHeading({
           </Text>
         ))}
       </View>
-      <Text
-        variant="strong"
-        numberOfLines={numberOfLines}
-        style={{ fontSize: fittedSize(label, room, LABEL_SIZE), lineHeight: 20 }}
-      >
+      <Text variant="strong" style={{ fontSize: fittedSize(label, room, LABEL_SIZE), lineHeight: 20 }}>
         {label}
       </Text>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, marginRight: TOUCH_SIZE / 2 },

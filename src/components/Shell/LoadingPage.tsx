@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
-import { Space } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ReadProblem } from '../../reducers/storage';
 import { retryLoad, startAfresh } from '../../store/controlActions';
@@ -11,6 +9,7 @@ import { Message } from '../Common/Message';
 import { Page } from '../Common/Page';
 import { Confirm, type Question } from '../Common/Prompt';
 import { Text } from '../Common/Text';
+import { TitleBar } from '../Common/TitleBar';
 
 const CAUSES: Record<ReadProblem['kind'], string> = {
   failed: 'The phone’s storage did not answer.',
@@ -50,11 +49,7 @@ export function LoadingPage() {
   const problem = useAppSelector(({ storage }) => storage.readProblem);
   return (
     <View style={styles.page}>
-      <SafeAreaView edges={['top']} style={styles.header}>
-        <Text variant="title" style={[styles.title, { color: Colors.onHeader }]}>
-          Boards
-        </Text>
-      </SafeAreaView>
+      <TitleBar title="Boards" />
       <Page>
         {problem ? (
           <ReadFailure problem={problem} />
@@ -68,6 +63,4 @@ export function LoadingPage() {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: Colors.surface },
-  header: { backgroundColor: Colors.header },
-  title: { padding: Space.large, textAlign: 'center' },
 });
