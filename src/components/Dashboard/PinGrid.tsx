@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
@@ -27,8 +27,10 @@ interface Props extends Pick<TileGrid, 'columns' | 'room'> {
 
 /** Knows the pins by their keys alone, so that saving one renders its tile and not the list. */
 export function PinGrid(props: Props) {
-  const pinKeys = useAppSelector((state) => selectShownKeys(state, props.boardId), shallowEqual);
-  // A new layout starts over, and so costs nothing while Edit layout covers it.
+  const pinKeys = useDeferredValue(
+    useAppSelector((state) => selectShownKeys(state, props.boardId), shallowEqual),
+  );
+  // A new layout starts over, in a task of its own, and then costs nothing while Edit layout covers it.
   return <Tiles key={pinKeys.join()} pinKeys={pinKeys} {...props} />;
 }
 

@@ -1,31 +1,35 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TILE_GAP } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
-import type { PinConfig } from '../../model/types';
 import type { Drag } from './drag';
 import { DragHandle } from './DragHandle';
-import { LayoutTile } from './LayoutTile';
-import { frameOf, type Slots } from './slots';
+import { LayoutTile, type Face } from './LayoutTile';
+import { sizeOf, type Point, type Slots } from './slots';
 
-interface Props extends Slots {
-  pin: PinConfig;
-  slot: number;
+/** The point is how far the tile has stepped aside for a drag. */
+interface Props extends Face, Point, Slots {
   isVacated: boolean;
   drag: Drag;
 }
 
-export const Cell = memo(function Cell({ pin, slot, isVacated, drag, ...slots }: Props) {
+/** It is not told its place, so a change of order renders no cell. */
+export const Cell = memo(function Cell({ x, y, isVacated, drag, ...props }: Props) {
   return (
-    <LayoutTile pin={pin} style={[frameOf(slot, slots), isVacated && styles.vacated]}>
+    <LayoutTile
+      {...props}
+      style={[styles.cell, sizeOf(props), { left: x, top: y }, isVacated && styles.vacated]}
+    >
       {/* Kept for a hidden pin too: Show all would otherwise set up 68 gestures at once. */}
-      <View style={pin.visible ? styles.corner : styles.gone}>
-        <DragHandle boardId={pin.boardId} pinKey={pin.pinKey} name={spokenNameOf(pin)} drag={drag} />
+      <View style={props.visible ? styles.corner : styles.gone}>
+        <DragHandle boardId={props.boardId} pinKey={props.pinKey} name={spokenNameOf(props)} drag={drag} />
       </View>
     </LayoutTile>
   );
 });
 
 const styles = StyleSheet.create({
+  cell: { margin: TILE_GAP / 2 },
   corner: { position: 'absolute', right: 0, bottom: 0 },
   gone: { display: 'none' },
   vacated: { opacity: 0.3 },

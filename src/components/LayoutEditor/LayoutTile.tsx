@@ -44,19 +44,25 @@ const Eye = memo(function Eye({ boardId, pinKey, label, visible }: EyeProps) {
   );
 });
 
-interface Props {
-  pin: PinConfig;
+export interface Face extends EyeProps {
+  kind: string;
+}
+
+export function faceOf(pin: PinConfig): Face {
+  const { boardId, pinKey, label, visible } = pin;
+  return { boardId, pinKey, label, visible, kind: kindTitleOf(pin) };
+}
+
+interface Props extends Face {
   style: StyleProp<ViewStyle>;
   /** Its handle. */
   children?: ReactNode;
 }
 
-export function LayoutTile({ pin, style, children }: Props) {
-  const { boardId, pinKey, label, visible } = pin;
-  const facts = [label !== pinKey && pinKey, kindTitleOf(pin)].filter(Boolean).join(' · ');
+export function LayoutTile({ boardId, pinKey, label, visible, kind, style, children }: Props) {
   return (
     <View style={[Surfaces.tile, styles.tile, !visible && styles.hidden, style]}>
-      <Heading facts={facts} label={label} />
+      <Heading facts={label === pinKey ? kind : `${pinKey} · ${kind}`} label={label} />
       <Eye {...{ boardId, pinKey, label, visible }} />
       {children}
     </View>

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { TILE_GAP } from '../../constants/Layout';
 import type { Drag } from './drag';
 import type { Scroller } from './scroller';
-import { cornerOf, frameOf, type Point, type Slots } from './slots';
+import { cornerOf, sizeOf, type Point, type Slots } from './slots';
 
 const TICK_MS = 16;
 
@@ -37,12 +38,15 @@ export default function LiftedTile({ from, slots, drag, scroller, onMove, childr
     transform: [{ translateX: moved.get().x }, { translateY: moved.get().y }],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.lifted, frameOf(from, slots), shift]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.lifted, sizeOf(slots), { left: origin.x, top: origin.y }, shift]}
+    >
       {children}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  lifted: { pointerEvents: 'none', opacity: 0.9 },
+  lifted: { position: 'absolute', margin: TILE_GAP / 2, pointerEvents: 'none', opacity: 0.9 },
 });

@@ -8,9 +8,9 @@ import { hiddenLast } from '../../model/layout';
 import type { PinConfig } from '../../model/types';
 import { Cell } from './Cell';
 import { Drag } from './drag';
-import { LayoutTile } from './LayoutTile';
+import { faceOf, LayoutTile } from './LayoutTile';
 import { Scroller } from './scroller';
-import { slotDuring, slotNear, type Point } from './slots';
+import { slotDuring, slotNear, stepBetween, type Point } from './slots';
 
 // Its animation library is a quarter of the app's code, which a browser need not read at launch.
 const LiftedTile = lazy(() => import('./LiftedTile'));
@@ -30,7 +30,12 @@ interface Props extends TileGrid {
  */
 export function LayoutEditor({ pins, columns, cellWidth, textScale, top }: Props) {
   const { bottom } = useSafeAreaInsets();
-  const slots = { columns, cellWidth, cellHeight: HEADING_HEIGHT * textScale + TOUCH_SIZE + TILE_GAP };
+  // Whole points, or rounding could push a row's last cell into the next.
+  const slots = {
+    columns,
+    cellWidth: Math.floor(cellWidth),
+    cellHeight: HEADING_HEIGHT * textScale + TOUCH_SIZE + TILE_GAP,
+  };
   const ordered = hiddenLast(pins);
   const mounted = useGrowing(ordered, TILES_AT_ONCE, TILES_AT_ONCE);
   const shownCount = pins.filter(({ visible }) => visible).length;
@@ -55,15 +60,17 @@ export function LayoutEditor({ pins, columns, cellWidth, textScale, top }: Props
         {mounted.map((pin, index) => (
           <Cell
             key={pin.pinKey}
-            {...{ pin, drag, ...slots }}
-            slot={slotDuring(index, move)}
+            {...faceOf(pin)}
+            {...slots}
+            {...stepBetween(index, slotDuring(index, move), slots)}
             isVacated={pin === lifted}
+            drag={drag}
           />
         ))}
         {lifted && (
           <Suspense>
             <LiftedTile {...{ from, slots, drag, scroller }} onMove={hover}>
-              <LayoutTile pin={lifted} style={Surfaces.fill} />
+              <LayoutTile {...faceOf(lifted)} style={Surfaces.fill} />
             </LiftedTile>
           </Suspense>
         )}
@@ -73,5 +80,11 @@ export function LayoutEditor({ pins, columns, cellWidth, textScale, top }: Props
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: TILE_GAP / 2, overflow: 'hidden' },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    marginHorizontal: TILE_GAP / 2,
+    overflow: 'hidden',
+  },
 });

@@ -17,11 +17,15 @@ export const cornerOf = (slot: number, { columns, cellWidth, cellHeight }: Slots
   y: Math.floor(slot / columns) * cellHeight,
 });
 
-/** The place of that slot's tile, with half a gap all round. */
-export function frameOf(slot: number, slots: Slots) {
-  const { x, y } = cornerOf(slot, slots);
-  const size = { width: slots.cellWidth - TILE_GAP, height: slots.cellHeight - TILE_GAP };
-  return { position: 'absolute' as const, left: x + TILE_GAP / 2, top: y + TILE_GAP / 2, ...size };
+/** Of a tile, which has half a gap all round. */
+export const sizeOf = ({ cellWidth, cellHeight }: Slots) => ({
+  width: cellWidth - TILE_GAP,
+  height: cellHeight - TILE_GAP,
+});
+
+export function stepBetween(from: number, to: number, slots: Slots): Point {
+  const [start, end] = [cornerOf(from, slots), cornerOf(to, slots)];
+  return { x: end.x - start.x, y: end.y - start.y };
 }
 
 /** The nearest of the first `count` to a tile whose corner is there. */

@@ -25,11 +25,11 @@ interface Props {
   pin: PinConfig;
   offered: PinConfig[];
   chosen: string[];
-  onChoose(chosen: string[]): void;
+  onToggle(pinKey: string): void;
 }
 
 /** Apart from the form, which renders again with each change of its own state. */
-export const PinFields = memo(function PinFields({ control, pin, offered, chosen, onChoose }: Props) {
+export const PinFields = memo(function PinFields({ control, pin, offered, chosen, onToggle }: Props) {
   const isTaken = useAppSelector((state) => selectIsRadioPin(state, pin.boardId, pin.pinKey));
   const { value: mode, onChange } = useController({ control, name: 'mode' }).field;
   const behaviour = useWatch({ control, name: 'behaviour' });
@@ -58,7 +58,7 @@ export const PinFields = memo(function PinFields({ control, pin, offered, chosen
             {mode === 'INPUT' && <WordFields control={control} />}
             {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
             {mode === 'ANALOG' && <AnalogFields control={control} />}
-            <OtherPins offered={offered} chosen={chosen} onChange={onChoose} />
+            <OtherPins offered={offered} chosen={chosen} onToggle={onToggle} />
           </NextTask>
         </NextTask>
       )}

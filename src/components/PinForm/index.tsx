@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -29,6 +29,9 @@ const selectOthersFor = (state: RootState, { boardId, pinKey }: PinConfig, mode:
       !selectIsRadioPin(state, boardId, other.pinKey),
   );
 
+const toggled = (chosen: string[], pinKey: string) =>
+  chosen.includes(pinKey) ? chosen.filter((key) => key !== pinKey) : [...chosen, pinKey];
+
 export function PinForm({ pin }: { pin: PinConfig }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -40,7 +43,7 @@ export function PinForm({ pin }: { pin: PinConfig }) {
   });
   const mode = useWatch({ control, name: 'mode' });
   const offered = useAppSelector((state) => selectOthersFor(state, pin, mode), shallowEqual);
-  const [chosen, setChosen] = useState<string[]>([]);
+  const [chosen, toggle] = useReducer(toggled, []);
   const others = offered.filter(({ pinKey }) => chosen.includes(pinKey));
 
   const save = (commit: Commit) => (edits: PinEdits) =>
@@ -59,7 +62,7 @@ export function PinForm({ pin }: { pin: PinConfig }) {
       isDirty={formState.isDirty || others.length > 0}
       onSubmit={(commit) => void handleSubmit(save(commit))()}
     >
-      <PinFields control={control} pin={pin} offered={offered} chosen={chosen} onChoose={setChosen} />
+      <PinFields control={control} pin={pin} offered={offered} chosen={chosen} onToggle={toggle} />
     </FormPage>
   );
 }
