@@ -2,7 +2,7 @@ const path = require('node:path');
 
 // Metro's inline requires leave out default imports and re-exports, so one name from a library's index
 // would run the whole library. In src, and in these, which have no native part to set up, every import is lazy.
-const LAZY = ['react-native-paper', 'react-native-web', '@react-navigation', '@shopify/flash-list', 'zod'];
+const LAZY = ['react-native-paper', 'react-native-web', '@react-navigation', 'zod'];
 // On a phone these set up their native parts as they load, in an order that is left alone.
 const LAZY_ON_WEB = ['react-native-gesture-handler', 'react-native-reanimated'];
 

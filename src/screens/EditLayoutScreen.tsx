@@ -8,21 +8,18 @@ import { Space, Surfaces } from '../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { useTileGrid } from '../hooks/useTileGrid';
 import type { ScreenProps } from '../navigation/routes';
-import { visibilitySet } from '../reducers/pins';
 import { selectPins } from '../reducers/selectors';
-import { hideUnusedPins } from '../store/boardActions';
+import { hideUnusedPins, showAllPins } from '../store/layoutActions';
 
 export function EditLayoutScreen({ route }: ScreenProps<'EditLayout'>) {
   const { boardId } = route.params;
   const dispatch = useAppDispatch();
   const pins = useAppSelector((state) => selectPins(state, boardId));
   const { grid, across, textScale, onLayout } = useTileGrid();
-  const showAll = () =>
-    dispatch(visibilitySet({ boardId, pinKeys: pins.map(({ pinKey }) => pinKey), visible: true }));
   const actions = (
     <>
       <TextAction label="Hide unused" onPress={() => dispatch(hideUnusedPins(boardId))} />
-      <TextAction label="Show all" onPress={showAll} />
+      <TextAction label="Show all" onPress={() => dispatch(showAllPins(boardId))} />
     </>
   );
   const top = (

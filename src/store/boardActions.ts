@@ -2,11 +2,9 @@ import { v4 as uuid } from 'uuid';
 import { pinsAfterChange } from '../model/boardChange';
 import type { PinEdits } from '../model/fields';
 import { newKey } from '../model/key';
-import { unusedPins } from '../model/layout';
 import { editedPin } from '../model/pins';
 import type { BoardProfile, PinConfig } from '../model/types';
 import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited } from '../reducers/events';
-import { visibilitySet } from '../reducers/pins';
 import { selectPhase, selectPins } from '../reducers/selectors';
 import { timestamp } from './timestamp';
 import type { Thunk } from './thunk';
@@ -82,14 +80,4 @@ export const editPin =
     if (before) dispatch(pinEdited({ before, after: editedPin(before, edits) }));
     // redux-persist's timer would wait behind the change of screen.
     void persistence.save();
-  };
-
-export const hideUnusedPins =
-  (boardId: string): Thunk =>
-  (dispatch, getState) => {
-    const state = getState();
-    const profile = state.boards[boardId];
-    if (!profile) return;
-    const unused = unusedPins(profile, selectPins(state, boardId), state.pinStates[boardId]);
-    dispatch(visibilitySet({ boardId, pinKeys: unused.map(({ pinKey }) => pinKey), visible: false }));
   };
