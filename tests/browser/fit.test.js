@@ -14,8 +14,8 @@ const ROBOT = {
   D9: { mode: 'SERVO', failSafe: true, label: 'Gripper', order: -3 },
 };
 
-// An iPhone of that size gives this much more to its status bar, header and home bar than the browser's header takes.
-const SYSTEM_BARS = 47 + 56 + 34 - 56;
+// The status bar and home bar of an iPhone of that size.
+const SYSTEM_BARS = 47 + 34;
 
 const isOnTop = (locator) =>
   locator.evaluate((element) => {

@@ -24,10 +24,19 @@ jest.mock('expo-keep-awake', () => {
   return { screen, useKeepAwake };
 });
 
-// Its timers are real ones, which the rig's clock does not move. The browser tests run it.
+// Their timers are real ones, which the rig's clock does not move. The browser tests run them.
+jest.mock('../../src/hooks/useWarmUp', () => ({ useWarmUp: () => {} }));
 jest.mock('../../src/hooks/useGrowing', () => ({ useGrowing: (items) => items }));
 
 // A window tall enough for every row, since nothing is laid out here.
+jest.mock('react-native/Libraries/Lists/FlatList', () => {
+  const { createElement } = require('react');
+  const FlatList = jest.requireActual('react-native/Libraries/Lists/FlatList').default;
+  return {
+    default: (props) =>
+      createElement(FlatList, { ...props, initialNumToRender: 100, updateCellsBatchingPeriod: 1e6 }),
+  };
+});
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const window = () => ({ x: 0, y: 0, width: 400, height: 9000 });
   return {

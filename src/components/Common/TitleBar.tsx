@@ -6,7 +6,7 @@ import { Space, TOUCH_SIZE } from '../../constants/Layout';
 import { useIsShort } from '../../hooks/useIsShort';
 import { Text } from './Text';
 
-const HEIGHT = 56;
+const HEIGHT = 52;
 
 interface Props {
   title: string;

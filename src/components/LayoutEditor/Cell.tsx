@@ -4,8 +4,8 @@ import { TILE_GAP } from '../../constants/Layout';
 import { spokenNameOf } from '../../constants/Wording';
 import type { Drag } from './drag';
 import { DragHandle } from './DragHandle';
-import { LayoutTile, type Face } from './LayoutTile';
-import { sizeOf, type Point, type Slots } from './slots';
+import { LayoutTile, sizeOf, type Face } from './LayoutTile';
+import type { Point, Slots } from './slots';
 
 /** The point is how far the tile has stepped aside for a drag. */
 interface Props extends Face, Point, Slots {

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Space, Surfaces, TILE_PADDING, TOUCH_SIZE } from '../../constants/Layout';
+import { Space, Surfaces, TILE_GAP, TILE_PADDING, TOUCH_SIZE } from '../../constants/Layout';
 import { kindTitleOf, spokenNameOf } from '../../constants/Wording';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { PinConfig } from '../../model/types';
@@ -10,6 +10,7 @@ import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
 import { useShielded } from '../Common/touch/TapShield';
 import { Touchable } from '../Common/Touchable';
+import type { Slots } from './slots';
 
 const Heading = memo(function Heading({ facts, label }: { facts: string; label: string }) {
   return (
@@ -52,6 +53,12 @@ export function faceOf(pin: PinConfig): Face {
   const { boardId, pinKey, label, visible } = pin;
   return { boardId, pinKey, label, visible, kind: kindTitleOf(pin) };
 }
+
+/** Of a tile, which has half a gap all round. */
+export const sizeOf = ({ cellWidth, cellHeight }: Slots) => ({
+  width: cellWidth - TILE_GAP,
+  height: cellHeight - TILE_GAP,
+});
 
 interface Props extends Face {
   style: StyleProp<ViewStyle>;

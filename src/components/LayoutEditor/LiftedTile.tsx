@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { TILE_GAP } from '../../constants/Layout';
 import type { Drag } from './drag';
+import { sizeOf } from './LayoutTile';
 import type { Scroller } from './scroller';
-import { cornerOf, sizeOf, type Point, type Slots } from './slots';
+import { cornerOf, type Point, type Slots } from './slots';
 
 const TICK_MS = 16;
 

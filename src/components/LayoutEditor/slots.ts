@@ -1,5 +1,3 @@
-import { TILE_GAP } from '../../constants/Layout';
-
 export interface Point {
   x: number;
   y: number;
@@ -15,12 +13,6 @@ export interface Slots {
 export const cornerOf = (slot: number, { columns, cellWidth, cellHeight }: Slots): Point => ({
   x: (slot % columns) * cellWidth,
   y: Math.floor(slot / columns) * cellHeight,
-});
-
-/** Of a tile, which has half a gap all round. */
-export const sizeOf = ({ cellWidth, cellHeight }: Slots) => ({
-  width: cellWidth - TILE_GAP,
-  height: cellHeight - TILE_GAP,
 });
 
 export function stepBetween(from: number, to: number, slots: Slots): Point {

@@ -29,7 +29,7 @@ export function PushButton({ icon, text, isOn, style, ...props }: Props) {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 58,
+    minHeight: 56,
     marginTop: Space.tiny,
     marginBottom: 2,
     paddingHorizontal: Space.small,
