@@ -1,6 +1,7 @@
 // What is in reach, and what lies over what, at the sizes of real phones.
 import { setUpDemo } from './demo';
 import { HOLD, withFingers } from './fingers';
+import { lookAt } from './look';
 
 const openDemo = setUpDemo();
 
@@ -53,20 +54,7 @@ test('at 320 wide no word of a label or an input breaks', async () => {
     D2: { label: 'Temperature sensor', idleWord: 'Disconnected' },
     D3: { label: 'Bewässerungsventil' },
   };
-  const { page } = await withFingers(openDemo, pins, { width: 320, height: 568 });
-  await page.screenshot({ path: 'build/screens/320-long-words.png' });
-  for (const word of ['Temperature', 'Disconnected', 'Bewässerungsventil']) {
-    const lines = await page
-      .locator('[data-testid^=tile-]')
-      .getByText(word)
-      .evaluate((element, { length }) => {
-        const range = document.createRange();
-        range.setStart(element.firstChild, 0);
-        range.setEnd(element.firstChild, length);
-        return range.getClientRects().length;
-      }, word);
-    expect([word, lines]).toEqual([word, 1]);
-  }
+  await lookAt(await withFingers(openDemo, pins), 'long-words', 'Temperature sensor', [[320, 568]]);
 });
 
 test.each([

@@ -17,6 +17,16 @@ function layoutFaults() {
     const isCut = overflows || left < -1 || right > window.innerWidth + 1;
     if (isCut && text.textContent.trim()) faults.push(`clipped: ${text.textContent}`);
   }
+  const words = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let node; (node = words.nextNode());) {
+    if (!isShown(node.parentElement) || node.parentElement.closest('[data-testid=traffic]')) continue;
+    for (const { 0: word, index } of node.data.matchAll(/(?<!\p{L})\p{L}{2,18}(?!\p{L})/gu)) {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) faults.push(`broken: ${word}`);
+    }
+  }
   return faults;
 }
 

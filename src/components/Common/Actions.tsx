@@ -62,7 +62,7 @@ export function MainAction({ label, onPress }: Action) {
 const styles = StyleSheet.create({
   icon: { width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0 },
   text: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
-  textLabel: { marginHorizontal: Space.small },
+  textLabel: { fontSize: 14, marginHorizontal: Space.small },
   main: { minHeight: TOUCH_SIZE + Space.tiny },
   label: { fontSize: 16, fontWeight: '600' },
 });

@@ -79,7 +79,7 @@ export function Confirm({ question, onClose }: { question: Question | null; onCl
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '90%', marginHorizontal: 0 },
-  box: { flexShrink: 1 },
+  box: { flexShrink: 1, paddingTop: Space.large + Space.tiny },
   content: { paddingHorizontal: Space.huge, gap: Space.medium },
   actions: {
     flexDirection: 'row',

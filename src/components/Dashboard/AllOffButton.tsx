@@ -23,7 +23,7 @@ export function AllOffButton({ onPress }: { onPress(): void }) {
 const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
-    paddingHorizontal: Space.large,
+    paddingHorizontal: Space.medium,
     borderRadius: 12,
     backgroundColor: Colors.error,
   },

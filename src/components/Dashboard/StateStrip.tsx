@@ -50,7 +50,7 @@ export function StateStrip({ boardId, across, onAllOff }: Props) {
           </Text>
         </Text>
         {retry > 0 && (
-          <Text variant="note">{`Retry ${retry} of ${RETRY_DELAYS_MS.length}${phase.name === 'waiting' ? ' soon' : ''}`}</Text>
+          <Text variant="caption">{`Retry ${retry} of ${RETRY_DELAYS_MS.length}${phase.name === 'waiting' ? ' soon' : ''}`}</Text>
         )}
       </View>
       {isAtRest ? (
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: Colors.rule,
     backgroundColor: Colors.surface,
   },
-  state: { fontSize: 15 },
+  state: { fontSize: 14 },
 });
