@@ -7,10 +7,11 @@ export type AllOffOutcome = 'done' | 'servoLeft' | 'remembered';
  * One command in place of every output's own off. The board goes by the off levels that it holds and
  * spares no pin, so this needs every output set up, and none asked for anything else since.
  */
-export function allOffStep(outputs: OutputPin[]): Step | undefined {
+export function allOffStep(outputs: OutputPin[], mayRepeat: boolean): Step | undefined {
   const stoppable = outputs.filter((pin) => pin.hasOff);
   const isFit =
-    outputs.every((pin) => pin.isSetUp || pin.isRefused) && stoppable.every((pin) => pin.awaitsAllOff);
+    outputs.every((pin) => pin.isSetUp || pin.isRefused) &&
+    stoppable.every((pin) => pin.awaitsAllOff && (mayRepeat || !pin.isUnanswered));
   if (stoppable.length === 0 || !isFit) return undefined;
   const steps = stoppable.map((pin) => pin.nextWrite());
   return {

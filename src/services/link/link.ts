@@ -89,9 +89,10 @@ export class Link {
       onLapse: () => this.outputs.forEach((pin) => pin.lapse()),
       onMissedPushes: () => this.inputs.forEach((pin) => pin.isPushed && pin.markUnread()),
       onSilenceOver: () => this.inputs.forEach((pin) => pin.markUnread()),
+      offToRepeat: () => this.scheduler.offToRepeat(this.pins),
     });
-    this.scheduler = new Scheduler(this.session, clock, owner.config().pollMs, () =>
-      this.awaitsAllOff && has(abilities, 'allOff') ? allOffStep(this.outputs) : undefined,
+    this.scheduler = new Scheduler(this.session, clock, owner.config().pollMs, (mayRepeat) =>
+      this.awaitsAllOff && has(abilities, 'allOff') ? allOffStep(this.outputs, mayRepeat) : undefined,
     );
     this.publisher = new Publisher(owner);
     this.alarm = new Alarm(clock);

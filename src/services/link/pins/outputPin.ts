@@ -26,7 +26,10 @@ const SEND_WITHIN_MS = CONFIRM_MS - LAPSE_MS - 50;
 export class OutputPin extends Pin {
   private phase: OutputPhase = { name: 'reading', isFirst: true, ifUndriven: null };
   private pulseSerial = 0;
-  private readonly inFlight = new Set<Request>();
+  /** Oldest first. An off that has been repeated is in it more than once. */
+  private readonly inFlight: Request[] = [];
+  /** An on has gone out since the last confirmed off. Its reply may be all that was lost. */
+  private hasSentOn = false;
   /** A lapse is announced ahead of the trip, so the next reading may still be from before it. */
   private isReadingEarly = false;
 
@@ -49,7 +52,7 @@ export class OutputPin extends Pin {
   }
 
   override get hasWork(): boolean {
-    return super.hasWork || (!this.isRefused && (this.phase.name === 'writing' || this.inFlight.size > 0));
+    return super.hasWork || (!this.isRefused && (this.phase.name === 'writing' || this.inFlight.length > 0));
   }
 
   override get lane(): WriteLane | null {
@@ -59,10 +62,10 @@ export class OutputPin extends Pin {
     if (!this.isSetUp) return super.lane && lane;
     const now = this.context.clock.now();
     const isThrottled = this.setup.mode !== 'OUTPUT' && now < this.lastWriteAt + THROTTLE_MS;
-    if (isThrottled || this.inFlight.has(request)) return null;
+    if (isThrottled || this.isUnanswered) return null;
     if (isStopping(this.state)) return lane;
     // A slider's value waits for the write before it, and a newer one replaces it meanwhile.
-    const isHeld = this.inFlight.size > 0 && lane !== 'press';
+    const isHeld = this.inFlight.length > 0 && lane !== 'press';
     return isHeld || now > (request.askedAt ?? Infinity) + SEND_WITHIN_MS ? null : lane;
   }
 
@@ -75,8 +78,19 @@ export class OutputPin extends Pin {
   }
 
   get awaitsAllOff(): boolean {
-    const request = requestOf(this.state);
-    return Boolean(request?.isPartOfAllOff && !this.inFlight.has(request));
+    return Boolean(requestOf(this.state)?.isPartOfAllOff);
+  }
+
+  /** Its latest request has gone out, and has had no answer. */
+  get isUnanswered(): boolean {
+    return this.inFlight.at(-1) === requestOf(this.state);
+  }
+
+  /** When this pin was asked to stop, if it has the fail-safe and may still be running. */
+  get markedOffAt(): number | null {
+    const isMarked = this.setup.failSafe && this.context.dialect.hasSessions && this.isSetUp;
+    if (!isMarked || !isStopping(this.state) || this.isKnownOff) return null;
+    return requestOf(this.state)?.askedAt ?? null;
   }
 
   protected get ownView(): PinView {
@@ -133,22 +147,25 @@ export class OutputPin extends Pin {
       command: this.commandFor(request),
       expiresAt: isStopping(this.state) ? Infinity : (request.askedAt ?? Infinity) + CONFIRM_MS,
       begin: () => {
-        this.inFlight.add(request);
+        this.inFlight.push(request);
+        this.hasSentOn ||= request.value !== offValueOf(this.setup);
         this.lastWriteAt = this.context.clock.now();
       },
       onAnswer: (answer) => {
-        this.inFlight.delete(request);
+        this.inFlight.shift();
         this.takeRefusal(answer);
         if (answer.kind === 'ignored') this.forgetSetup();
         if (answer.kind === 'pulse') this.takePulse(answer);
-        if (answer.kind === 'done') this.handle({ type: 'written', request, isProven: answer.isProven });
+        if (answer.kind !== 'done') return;
+        this.hasSentOn = [request, ...this.inFlight].some(({ value }) => value !== offValueOf(this.setup));
+        this.handle({ type: 'written', request, isProven: answer.isProven });
       },
     };
   }
 
   protected takeReading(reading: Reading): void {
     // It was read before the trip, or before the write that is on its way.
-    const isOutdated = this.isReadingEarly || this.inFlight.size > 0;
+    const isOutdated = this.isReadingEarly || this.inFlight.length > 0;
     this.isReadingEarly = false;
     if (isOutdated) return;
     if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE') {
@@ -173,6 +190,10 @@ export class OutputPin extends Pin {
     return { setup: this.setup, memory: this.memory, phase: this.phase, pulseSerial: this.pulseSerial };
   }
 
+  private get isKnownOff(): boolean {
+    return this.memory.reported === offValueOf(this.setup) && !this.hasSentOn;
+  }
+
   private takePulse(report: PulseReport): void {
     const { clock, isSilent } = this.context;
     this.handle({ type: 'pulse', report, now: clock.now(), isLate: isSilent() });
@@ -182,8 +203,7 @@ export class OutputPin extends Pin {
     if (!isStopping(this.state))
       return askedAt === null ? 'restore' : this.setup.behaviour === 'HOLD' ? 'press' : 'gesture';
     // Where All off takes a write for each pin, those that may be running go first.
-    const isKnownOff = this.memory.reported === offValueOf(this.setup) && this.inFlight.size === 0;
-    return isPartOfAllOff && isKnownOff ? 'gesture' : 'off';
+    return isPartOfAllOff && this.isKnownOff ? 'gesture' : 'off';
   }
 
   private commandFor({ value, pulseSerial }: Request): Command {

@@ -7,6 +7,7 @@ import { Channel, type ChannelListener, type Exchange } from './channel';
 import type { Answer, Dialect, News } from './dialect';
 import { Opener, type OpenerListener } from './opener';
 import { PushCounter } from './pushCounter';
+import type { Step } from './step';
 import { Timing, type Urgency } from './timing';
 
 export type { ChannelListener, Exchange };
@@ -27,6 +28,8 @@ export interface SessionListener extends ChannelListener, OpenerListener {
   onSilenceOver(): void;
   /** The board has restarted, perhaps with another sketch. */
   onReset(): void;
+  /** An off that is to go again in place of a heartbeat. */
+  offToRepeat(): Step | undefined;
 }
 
 /** Keeps the board's session alive, opens it again after a lapse, and tells when there is room to send. */
@@ -92,10 +95,15 @@ export class Session {
     return this.channel.lastReplyAt;
   }
 
+  /** The least time in which this radio brings a reply. */
+  get roundTripMs(): number {
+    return 2 * this.channel.pace.intervalMs;
+  }
+
   /** The moments at which time alone changes something. */
   get deadlines(): number[] {
     const { timing } = this;
-    return [timing.silentAt, timing.dropAt, timing.heartbeatAt(), this.cutAt];
+    return [timing.silentAt, timing.dropAt, timing.probeAt(this.probe().command), this.cutAt];
   }
 
   /** A heartbeat for a turn among the reads. It earns the board a push, which is worth only a turn that is spare. */
@@ -145,9 +153,11 @@ export class Session {
   }
 
   keepAlive(): void {
-    const isDue = this.clock.now() >= this.timing.heartbeatAt() && !this.transport.isWriting;
-    if (this.phase === 'opening' && this.opener.isIdle) this.opener.attempt();
-    else if (isDue) this.send(this.heartbeat());
+    if (this.phase === 'opening' && this.opener.isIdle) return this.opener.attempt();
+    const probe = this.probe();
+    if (this.transport.isWriting || this.clock.now() < this.timing.probeAt(probe.command)) return;
+    probe.begin();
+    this.send(probe);
   }
 
   /** Closes the board's session, and returns how long that may take to reach it. */
@@ -177,6 +187,11 @@ export class Session {
       ? []
       : this.channel.unanswered.map(({ expiresAt = Infinity }) => expiresAt);
     return Math.min(...expiries) - WIRE_MS;
+  }
+
+  private probe(): Step {
+    const off = this.phase === 'open' ? this.listener.offToRepeat() : undefined;
+    return off ?? { ...this.heartbeat(), begin: () => {} };
   }
 
   private heartbeat(): Exchange {

@@ -15,7 +15,6 @@ const SILENT_PROBE_MS = 500;
 const MOST_UNANSWERED = 12;
 // With no room left, probes are too rare to hold the session open, so a board that floods the radio stops.
 const LAST_RESORT_MS = 1000;
-const HEARTBEAT: Command = { verb: 'B' };
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
@@ -53,10 +52,12 @@ export class Timing {
     return Math.min(channel.pace.turnAt(urgency === 'write', channel.unanswered), this.keepAliveAt);
   }
 
-  /** When a heartbeat must go, to keep the session open or to learn what became of the commands before it. */
-  heartbeatAt(): number {
+  /** When a probe must go, to keep the session open or to learn what became of the commands before it. */
+  probeAt(probe: Command): number {
     const { channel, overdueAt, keepAliveAt } = this;
-    if (!this.hasRoom(HEARTBEAT, MOST_BYTES)) return channel.lastSentAt + LAST_RESORT_MS;
+    if (!this.hasRoom(probe, MOST_BYTES)) return channel.lastSentAt + LAST_RESORT_MS;
+    // An off goes again as soon as its reply is late.
+    if (probe.verb !== 'B') return Math.min(keepAliveAt, channel.lastSentAt + 3 * this.intervalMs);
     if (channel.lastSentAt < overdueAt) return Math.min(overdueAt, keepAliveAt);
     return keepAliveAt < this.silentAt ? keepAliveAt : channel.lastSentAt + SILENT_PROBE_MS;
   }
