@@ -7,11 +7,14 @@ export interface TracePoint extends AnalogSample {
 
 /** The time that a full window takes at the pace of those readings, or null if they show no pace. */
 export function spanOf(points: TracePoint[], windowSize: number): number | null {
-  const steps = points
-    .slice(1)
-    .flatMap(({ t, followsGap }, index) => (followsGap ? [] : [t - (points[index]?.t ?? t)]));
-  const total = steps.reduce((sum, step) => sum + step, 0);
-  return total > 0 ? (total / steps.length) * (windowSize - 1) : null;
+  let total = 0;
+  let steps = 0;
+  points.forEach(({ t, followsGap }, index) => {
+    if (index === 0 || followsGap) return;
+    total += t - (points[index - 1]?.t ?? t);
+    steps++;
+  });
+  return total > 0 ? (total / steps) * (windowSize - 1) : null;
 }
 
 /** An SVG path in the data's own units: ms before the newest reading across, and counts down from the top. */

@@ -292,7 +292,9 @@ export class Link {
   }
 
   private nextDeadline(now: number): number {
-    const moments = [this.session, this.scheduler, ...this.pins].flatMap(({ deadlines }) => deadlines);
-    return Math.min(...moments.filter((moment) => moment > now));
+    let next = Infinity;
+    for (const { deadlines } of [this.session, this.scheduler, ...this.pins])
+      for (const moment of deadlines) if (moment > now && moment < next) next = moment;
+    return next;
   }
 }

@@ -13,17 +13,21 @@ export interface PublisherListener {
 }
 
 interface Told {
-  view: PinView | null;
+  view: PinView;
   memory: PinMemory;
   seenAt: number | null;
 }
 
 const SEEN: PinView['status'][] = ['confirmed', 'sent', 'undriven'];
 
-const isSame = <Flat extends object>(one: Flat, other: Flat | null) =>
-  one === other ||
-  (other !== null &&
-    (Object.keys({ ...one, ...other }) as (keyof Flat)[]).every((key) => one[key] === other[key]));
+// This runs for every pin after every line, so it builds nothing.
+function isWithin<Flat extends object>(one: Flat, other: Flat): boolean {
+  for (const key in one) if (one[key] !== other[key]) return false;
+  return true;
+}
+
+const isSame = <Flat extends object>(one: Flat, other?: Flat) =>
+  one === other || (other !== undefined && isWithin(one, other) && isWithin(other, one));
 
 /** Tells the store what has changed in the pins' views and memories. */
 export class Publisher {
@@ -44,8 +48,8 @@ export class Publisher {
       const seenAt =
         SEEN.includes(view.status) || (isNewReport && !isFull) ? lastReplyAt : (before?.seenAt ?? null);
       this.told.set(pin, { view, memory, seenAt });
-      if (!isSame(view, before?.view ?? null)) views[setup.pinKey] = view;
-      if (isFull || !isSame(memory, before?.memory ?? null))
+      if (!isSame(view, before?.view)) views[setup.pinKey] = view;
+      if (isFull || !isSame(memory, before?.memory))
         memories[setup.pinKey] = { memory, seenMsAgo: seenAt === null ? null : now - seenAt };
     }
     if (Object.keys(memories).length > 0) this.listener.onRemember(memories);

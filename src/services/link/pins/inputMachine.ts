@@ -1,4 +1,4 @@
-import type { PinView } from '../../../model/types';
+import type { PinView, Tally } from '../../../model/types';
 
 const HOLD_MS = 200;
 
@@ -46,8 +46,9 @@ export function nextInput(state: InputState, event: InputEvent): InputState {
   }
 }
 
-export const inputViewOf = ({ name, value }: InputState): PinView => ({
+export const inputViewOf = ({ name, value }: InputState, tally?: Tally): PinView => ({
   value,
   status: name === 'unread' ? 'waiting' : 'confirmed',
   reason: null,
+  tally,
 });

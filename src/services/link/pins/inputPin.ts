@@ -36,8 +36,7 @@ export class InputPin extends Pin {
   }
 
   protected get ownView(): PinView {
-    const tally = this.counter?.tally;
-    return { ...inputViewOf(this.state), ...(tally && { tally }) };
+    return inputViewOf(this.state, this.counter?.tally ?? undefined);
   }
 
   private get countDueAt(): number {
