@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { Obstacle, type ObstacleName } from './src/browser/Obstacle';
 import { becomeOnlyTab } from './src/browser/onlyTab';
 import { startOnBluetooth, startOnSimulator, type Started } from './src/browser/start';
+import './src/components/PinTile/flatTiles.css';
 import { Shell } from './src/components/Shell';
 import { DemoFrame } from './src/demo/DemoFrame';
 import './src/navigation/coveredScreens.css';

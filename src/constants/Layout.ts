@@ -15,5 +15,4 @@ export const Surfaces = StyleSheet.create({
   tile: { backgroundColor: Colors.surface, borderRadius: 16, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.28)' },
   row: { flexDirection: 'row', alignItems: 'center', gap: Space.small },
   fill: { flex: 1 },
-  grow: { flexGrow: 1 },
 });

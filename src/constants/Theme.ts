@@ -5,8 +5,15 @@ import { Colors } from './Colors';
 
 export const MONO_FONT = 'SpaceMono';
 
-// Text wraps in a row, where it would otherwise push its neighbours off the screen.
-const BODY = { fontSize: 16, flexShrink: 1, minWidth: 0 };
+const BODY = {
+  fontSize: 16,
+  // Text wraps in a row, where it would otherwise push its neighbours off the screen.
+  flexShrink: 1,
+  minWidth: 0,
+  // Paper would give each text these two as a style of its own, which a browser cannot share.
+  color: Colors.text,
+  writingDirection: 'ltr',
+} as const;
 const NOTE = { ...BODY, fontSize: 13, color: Colors.muted };
 
 const TEXT_VARIANTS = StyleSheet.create({

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { familyTitleOf } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { BOARDS } from '../../model/boards';
 import { IconAction } from '../Common/Actions';
 import { Identity } from '../Common/Identity';
 
-export function BoardHeading({ boardId }: { boardId: string }) {
+export const BoardHeading = memo(function BoardHeading({ boardId }: { boardId: string }) {
   const navigation = useNavigation();
   const board = useAppSelector((state) => state.boards[boardId]);
   if (!board) return null;
@@ -23,4 +24,4 @@ export function BoardHeading({ boardId }: { boardId: string }) {
       }
     />
   );
-}
+});

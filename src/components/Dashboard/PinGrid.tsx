@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
 import { TILE_GAP } from '../../constants/Layout';
@@ -15,7 +15,8 @@ import { useScrollLock } from '../Common/touch/useScrollLock';
 import { PinTile } from '../PinTile';
 import { BoardHeading } from './BoardHeading';
 
-const TILES_AT_ONCE = 4;
+// Whole rows on a phone, upright or on its side.
+const TILES_AT_ONCE = 6;
 const GUTTER = TILE_GAP / 2;
 // Tiles beyond the screen's edge cost time at opening and with each of their readings.
 const SPARE_ROWS_HEIGHT = 100;
@@ -36,7 +37,7 @@ export function PinGrid(props: Props) {
 
 function Cell({ boardId, pinKey, room }: { boardId: string; pinKey: string; room: number }) {
   const pin = useAppSelector((state) => state.pins[boardId]?.[pinKey]);
-  return <View style={styles.cell}>{pin && <PinTile pin={pin} room={room} />}</View>;
+  return pin && <PinTile pin={pin} room={room} />;
 }
 
 const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Props & { pinKeys: string[] }) {
@@ -81,5 +82,4 @@ const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Pro
 
 const styles = StyleSheet.create({
   top: { marginHorizontal: -GUTTER, marginBottom: -GUTTER },
-  cell: { flex: 1, padding: GUTTER },
 });

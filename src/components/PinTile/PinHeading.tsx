@@ -26,7 +26,7 @@ export function PinHeading({ pinKey, label, kind, options, room }: Props) {
           </Text>
         ))}
       </View>
-      <Text variant="strong" style={{ fontSize: fittedSize(label, room, LABEL_SIZE), lineHeight: 20 }}>
+      <Text variant="strong" style={[styles.label, { fontSize: fittedSize(label, room, LABEL_SIZE) }]}>
         {label}
       </Text>
     </>
@@ -36,4 +36,6 @@ export function PinHeading({ pinKey, label, kind, options, room }: Props) {
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, marginRight: TOUCH_SIZE / 2 },
   fact: { lineHeight: 18 },
+  // It takes the spare height, so that the controls of a row stand level.
+  label: { flexGrow: 1, lineHeight: 20 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Surfaces, TILE_PADDING } from '../../constants/Layout';
+import { Surfaces, TILE_GAP, TILE_PADDING } from '../../constants/Layout';
 import { useAppSelector } from '../../hooks/useStore';
 import { offValueOf } from '../../model/pins';
 import type { PinConfig, PinStatus } from '../../model/types';
@@ -28,6 +28,6 @@ export function TileFace({ pin, children }: { pin: PinConfig; children: ReactNod
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, paddingHorizontal: TILE_PADDING, paddingVertical: 6 },
+  face: { flex: 1, margin: TILE_GAP / 2, paddingHorizontal: TILE_PADDING, paddingVertical: 6 },
   on: { backgroundColor: Colors.onTint, boxShadow: `0 0 0 2px ${Colors.lamp}` },
 });

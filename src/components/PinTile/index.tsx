@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Surfaces } from '../../constants/Layout';
+import { StyleSheet } from 'react-native';
 import { kindTitleOf, spokenNameOf, SWITCH_TITLES } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { switchesOn } from '../../model/pins';
@@ -21,16 +20,14 @@ export const PinTile = memo(function PinTile({ pin, room }: { pin: PinConfig; ro
   const options = isTaken ? [] : switchesOn(pin).map((name) => SWITCH_TITLES[name]);
   return (
     <TileFace pin={pin}>
-      <View style={Surfaces.grow}>
-        <PinHeading
-          pinKey={pinKey}
-          label={label}
-          kind={isTaken ? 'Radio' : kindTitleOf(pin)}
-          options={options}
-          room={room}
-        />
-        <Shortfall pin={pin} />
-      </View>
+      <PinHeading
+        pinKey={pinKey}
+        label={label}
+        kind={isTaken ? 'Radio' : kindTitleOf(pin)}
+        options={options}
+        room={room}
+      />
+      <Shortfall pin={pin} />
       {/* The key ends a press or a drag when the list hands this tile to another pin. */}
       {isTaken ? (
         <Badge icon="lock-outline" text="Taken by the radio" />
