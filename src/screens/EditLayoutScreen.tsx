@@ -34,7 +34,13 @@ export function EditLayoutScreen({ route }: ScreenProps<'EditLayout'>) {
   return (
     <View style={Surfaces.fill} onLayout={onLayout}>
       <StateStrip boardId={boardId} across={across} />
-      <LayoutEditor pins={pins} {...grid} textScale={textScale} top={top} />
+      <LayoutEditor
+        pins={pins}
+        columns={grid.columns}
+        cellWidth={grid.cellWidth}
+        textScale={textScale}
+        top={top}
+      />
     </View>
   );
 }

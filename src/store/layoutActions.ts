@@ -18,8 +18,10 @@ const setVisible =
 
 export const showAllPins =
   (boardId: string): Thunk =>
-  (dispatch, getState) =>
-    dispatch(setVisible(boardId, selectPins(getState(), boardId), true));
+  (dispatch, getState) => {
+    const hidden = selectPins(getState(), boardId).filter(({ visible }) => !visible);
+    dispatch(setVisible(boardId, hidden, true));
+  };
 
 export const hideUnusedPins =
   (boardId: string): Thunk =>

@@ -18,7 +18,7 @@ const LiftedTile = lazy(() => import('./LiftedTile'));
 const HEADING_HEIGHT = 44;
 const TILES_AT_ONCE = 8;
 
-interface Props extends TileGrid {
+interface Props extends Pick<TileGrid, 'columns' | 'cellWidth'> {
   pins: PinConfig[];
   textScale: number;
   top: ReactNode;

@@ -4,15 +4,15 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 // A browser gives its click to whatever is there just after the finger lifts.
 const CLICK_MS = 50;
 
-/** An unseen cover that takes every touch on that area for that long. A new key starts it over. */
+/** An unseen cover that takes every touch on that area for that long. A new area starts it over. */
 export function Shield({ area, ms }: { area: ViewStyle; ms: number }) {
-  const [isDue, setDue] = useState(false);
+  const [expired, setExpired] = useState<ViewStyle | null>(null);
   const [isTouched, setTouched] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDue(true), ms);
+    const timer = setTimeout(() => setExpired(area), ms);
     return () => clearTimeout(timer);
-  }, [ms]);
-  if (isDue && !isTouched) return null;
+  }, [area, ms]);
+  if (area === expired && !isTouched) return null;
   const release = () => void setTimeout(() => setTouched(false), CLICK_MS);
   return (
     <View

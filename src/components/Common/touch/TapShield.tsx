@@ -24,7 +24,7 @@ export function useShielded(action: () => void): () => void {
 export function TapShield({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
   const lastTouch = useRef<{ pageX: number; pageY: number }>(null);
-  const [spot, setSpot] = useState<{ area: ViewStyle; count: number } | null>(null);
+  const [spot, setSpot] = useState<ViewStyle | null>(null);
 
   const noteTouch = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
     lastTouch.current = { pageX, pageY };
@@ -35,19 +35,18 @@ export function TapShield({ children }: { children: ReactNode }) {
     lastTouch.current = null;
     if (!touch || !frame.current) return;
     const { left, top } = frame.current.getBoundingClientRect();
-    const area = {
+    setSpot({
       left: touch.pageX - left - REACH,
       top: touch.pageY - top - REACH,
       width: 2 * REACH,
       height: 2 * REACH,
-    };
-    setSpot((last) => ({ area, count: (last?.count ?? 0) + 1 }));
+    });
   }, []);
 
   return (
     <View ref={frame} style={[Surfaces.fill, styles.frame]} onStartShouldSetResponderCapture={noteTouch}>
       <RaiseShield value={raise}>{children}</RaiseShield>
-      {spot && <Shield key={spot.count} area={spot.area} ms={DOUBLE_TAP_MS} />}
+      {spot && <Shield area={spot} ms={DOUBLE_TAP_MS} />}
     </View>
   );
 }
