@@ -6,8 +6,25 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Dialog, Snackbar, TextInput } from 'react-native-paper';
 import { Svg } from 'react-native-svg';
 import { z } from 'zod';
+import { DockedCallout } from '../components/Common/Callout';
+import { Identity } from '../components/Common/Identity';
+import { Toggle } from '../components/Common/Toggle';
+import { AllOffButton } from '../components/Dashboard/AllOffButton';
+import { PinGrid } from '../components/Dashboard/PinGrid';
+import { StateStrip } from '../components/Dashboard/StateStrip';
+import { LayoutEditor } from '../components/LayoutEditor';
+import { Cell } from '../components/LayoutEditor/Cell';
+import { DragHandle } from '../components/LayoutEditor/DragHandle';
+import { LayoutTile } from '../components/LayoutEditor/LayoutTile';
+import { PinTile } from '../components/PinTile';
+import { Chart } from '../components/PinTile/AnalogDrawings';
 import { PinControl } from '../components/PinTile/PinControl';
+import { PinHeading } from '../components/PinTile/PinHeading';
+import { TileFace } from '../components/PinTile/TileFace';
 import { pinForm } from '../model/fields';
+import { typedPinOf } from '../model/pinEdits';
+import { defaultPins } from '../model/pins';
+import { EditLayoutScreen } from '../screens/EditLayoutScreen';
 
 const FIRST_DELAY_MS = 300;
 const GAP_MS = 30;
@@ -20,12 +37,19 @@ const LOADS: (() => unknown)[] = [
   () => Svg,
   () => FlashList,
   () => PinControl,
+  // A module that adds styles makes a browser go over all of them again.
+  () => [StateStrip, AllOffButton, PinGrid, Identity, DockedCallout],
+  () => [PinTile, TileFace, PinHeading, Toggle, Chart],
   () => z.string(),
   () => pinForm,
-  // Its first run costs several times a later one, and would otherwise fall on Save.
-  () => pinForm.safeParse({ label: 'é' }),
+  // Its first runs cost several times a later one, and would otherwise fall on Save.
+  () =>
+    defaultPins({ id: '', boardType: 'UNO', abilities: null }).map((pin) =>
+      pinForm.safeParseAsync(typedPinOf(pin)),
+    ),
   () => [useForm, zodResolver],
   () => [TextInput, Dialog, Snackbar],
+  () => [EditLayoutScreen, LayoutEditor, Cell, LayoutTile, DragHandle, Gesture.Pan()],
   () => import('../components/LayoutEditor/LiftedTile'),
 ];
 

@@ -19,6 +19,7 @@ import { ScanScreen } from '../screens/ScanScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SketchHelpScreen } from '../screens/SketchHelpScreen';
 import { HEADER_ACTIONS, renderHeader } from './Header';
+import { releaseFocus } from './releaseFocus';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -34,7 +35,7 @@ export function Navigation() {
   const { left, right } = useSafeAreaInsets();
   const clearOfNotch = { paddingLeft: left, paddingRight: right };
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} onStateChange={releaseFocus}>
       <Stack.Navigator
         screenLayout={AFTER_HEADER}
         screenOptions={{

@@ -16,7 +16,9 @@ import { slotDuring, slotNear, stepBetween, type Point } from './slots';
 const LiftedTile = lazy(() => import('./LiftedTile'));
 
 const HEADING_HEIGHT = 44;
-const TILES_AT_ONCE = 8;
+// The first piece shares its task with the header and the buttons.
+const FIRST_TILES = 4;
+const TILES_AT_ONCE = 16;
 
 interface Props extends Pick<TileGrid, 'columns' | 'cellWidth'> {
   pins: PinConfig[];
@@ -37,7 +39,7 @@ export function LayoutEditor({ pins, columns, cellWidth, textScale, top }: Props
     cellHeight: HEADING_HEIGHT * textScale + TOUCH_SIZE + TILE_GAP,
   };
   const ordered = hiddenLast(pins);
-  const mounted = useGrowing(ordered, TILES_AT_ONCE, TILES_AT_ONCE);
+  const mounted = useGrowing(ordered, FIRST_TILES, TILES_AT_ONCE);
   const shownCount = pins.filter(({ visible }) => visible).length;
 
   const [scroller] = useState(() => new Scroller());

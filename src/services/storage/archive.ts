@@ -23,6 +23,11 @@ export const emptyData = (): SavedData => ({
 
 const BOARD_PARTS = ['boards', 'pins', 'pinStates'] as const;
 
+const changedIds = (before: Record<string, unknown>, after: Record<string, unknown>) =>
+  before === after
+    ? []
+    : [...Object.keys(before), ...Object.keys(after)].filter((id) => before[id] !== after[id]);
+
 /** Null for a board that has been deleted. */
 export function recordOf(key: string, data: SavedData): string | null {
   if (key === SETTINGS_KEY) return encodeSettings(data.settings);
@@ -87,9 +92,8 @@ export class Archive {
 
   private async write(data: SavedData): Promise<void> {
     const { stored, unsaved } = this;
-    for (const id of Object.keys({ ...stored.boards, ...data.boards })) {
-      if (BOARD_PARTS.some((part) => data[part][id] !== stored[part][id])) unsaved.add(BOARD_PREFIX + id);
-    }
+    for (const part of BOARD_PARTS)
+      for (const id of changedIds(stored[part], data[part])) unsaved.add(BOARD_PREFIX + id);
     if (data.settings !== stored.settings) unsaved.add(SETTINGS_KEY);
     this.stored = data;
     const records = [...unsaved].map((key) => [key, recordOf(key, data)] as const);

@@ -6,6 +6,7 @@ import { Shield } from './Shield';
 // The slowest double tap that systems accept, and how far its second tap strays.
 const DOUBLE_TAP_MS = 500;
 const REACH = 32;
+const SPOT_SIZE = { width: 2 * REACH, height: 2 * REACH };
 
 const RaiseShield = createContext(() => {});
 
@@ -23,24 +24,18 @@ export function useShielded(action: () => void): () => void {
 /** Covers the spot of a shielded tap for a moment. The rest of the screen stays in use. */
 export function TapShield({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
-  const lastTouch = useRef<{ pageX: number; pageY: number }>(null);
+  const touched = useRef<ViewStyle>(null);
   const [spot, setSpot] = useState<ViewStyle | null>(null);
 
+  // Measured as the finger lands, when nothing has to be laid out for it.
   const noteTouch = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
-    lastTouch.current = { pageX, pageY };
+    const { left = 0, top = 0 } = frame.current?.getBoundingClientRect() ?? {};
+    touched.current = { left: pageX - left - REACH, top: pageY - top - REACH, ...SPOT_SIZE };
     return false;
   };
   const raise = useCallback(() => {
-    const touch = lastTouch.current;
-    lastTouch.current = null;
-    if (!touch || !frame.current) return;
-    const { left, top } = frame.current.getBoundingClientRect();
-    setSpot({
-      left: touch.pageX - left - REACH,
-      top: touch.pageY - top - REACH,
-      width: 2 * REACH,
-      height: 2 * REACH,
-    });
+    if (touched.current) setSpot(touched.current);
+    touched.current = null;
   }, []);
 
   return (
