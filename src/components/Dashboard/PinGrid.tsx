@@ -15,7 +15,7 @@ import { useScrollLock } from '../Common/touch/useScrollLock';
 import { PinTile } from '../PinTile';
 import { BoardHeading } from './BoardHeading';
 
-// Whole rows on a phone, upright or on its side.
+// Fewer pieces fill the grid sooner, but more sliders than this would make too long a task.
 const TILES_AT_ONCE = 6;
 const GUTTER = TILE_GAP / 2;
 // Tiles beyond the screen's edge cost time at opening and with each of their readings.
