@@ -5,7 +5,6 @@ import type { Pin, WriteLane } from './pins/pin';
 import { PollRound } from './pollRound';
 import type { Session } from './session/session';
 import type { Step } from './session/step';
-import { LAPSE_MS } from './session/timing';
 
 // A Mega's many pins need the larger share to come round within seconds.
 const pollsPerDoubleCheck = (pins: Pin[]) => (pins.length > 30 ? 2 : 6);
@@ -14,8 +13,6 @@ const POLLS_PER_COUNT = 4;
 const DOUBTS_PER_POLL = 4;
 // A lane that has been passed over this often goes next, after any off or press.
 const STARVED_TURNS = 4;
-// By then the fail-safe has acted, even after a packet that had just left.
-const HUSH_MS = LAPSE_MS + 100;
 
 type Lane = WriteLane | 'read';
 
@@ -44,14 +41,13 @@ export class Scheduler {
   private readonly doubleChecks = new PollRound((pin) => !isPolled(pin));
   private readonly passedOver = { off: 0, press: 0, gesture: 0, restore: 0, read: 0 };
   private turnAt = Infinity;
-  private hushedAt = Infinity;
   private pollCount = 0;
   private countedAtPoll = 0;
   private readsInARow = 0;
   private doubtsInARow = 0;
 
   constructor(
-    private readonly session: Pick<Session, 'turnAt' | 'send' | 'wantedHeartbeat' | 'roundTripMs'>,
+    private readonly session: Pick<Session, 'turnAt' | 'send' | 'wantedHeartbeat'>,
     private readonly clock: Clock,
     public pollMs: number,
     private readonly allOffStep: (mayRepeat: boolean) => Step | undefined,
@@ -59,8 +55,7 @@ export class Scheduler {
 
   /** The moments at which more may become possible. */
   get deadlines(): number[] {
-    const rounds = [this.polls, this.doubleChecks].map((round) => round.nextStartAt(this.pollMs));
-    return [this.turnAt, this.hushedAt + HUSH_MS, ...rounds];
+    return [this.turnAt, this.polls.nextStartAt(this.pollMs), this.doubleChecks.nextStartAt(this.pollMs)];
   }
 
   /** Sends all that the radio has room for. */
@@ -82,39 +77,24 @@ export class Scheduler {
     }
   }
 
+  /** Marked pins that are being stopped take turns. */
   offToRepeat(pins: Pin[]): Step | undefined {
-    const pin = leastRecentlyWritten(this.hushing(pins));
+    const pin = leastRecentlyWritten(
+      pins.filter((each) => each instanceof OutputPin && each.awaitsMarkedOff),
+    );
     return pin && (this.allOffStep(true) ?? pin.nextWrite());
   }
 
-  /**
-   * Every good command puts off the fail-safe, and so would keep a marked pin on whose off has been lost.
-   * Until these pins' offs are confirmed only offs and presses go, and once a reply is due, only theirs.
-   */
-  private hushing(pins: Pin[]): OutputPin[] {
-    const since = this.clock.now() - HUSH_MS;
-    return pins.filter(
-      (pin): pin is OutputPin => pin instanceof OutputPin && (pin.markedOffAt ?? since) > since,
-    );
-  }
-
-  private nextSteps(pins: Pin[]): Partial<Record<Lane, Step>> {
-    const now = this.clock.now();
-    const hushing = this.hushing(pins);
-    this.hushedAt = Math.min(...hushing.map(({ markedOffAt }) => markedOffAt ?? now));
+  private nextSteps(pins: Pin[]): Record<Lane, Step | undefined> {
     const waiting: Record<WriteLane, Pin[]> = { off: [], press: [], gesture: [], restore: [] };
-    for (const pin of now > this.hushedAt + this.session.roundTripMs ? hushing : pins) {
+    for (const pin of pins) {
       const { lane } = pin;
       if (lane) waiting[lane].push(pin);
     }
     const { off, press, gesture, restore } = waiting;
-    const urgent = {
+    return {
       off: this.allOffStep(false) ?? leastRecentlyWritten(off)?.nextWrite(),
       press: press[0]?.nextWrite(),
-    };
-    if (hushing.length > 0) return urgent;
-    return {
-      ...urgent,
       gesture: leastRecentlyWritten(gesture)?.nextWrite(),
       // Every mode goes out before any value.
       restore: (restore.find((pin) => pin.needsMode) ?? restore[0])?.nextWrite(),

@@ -86,11 +86,10 @@ export class OutputPin extends Pin {
     return this.inFlight.at(-1) === requestOf(this.state);
   }
 
-  /** When this pin was asked to stop, if it has the fail-safe and may still be running. */
-  get markedOffAt(): number | null {
+  /** It has the fail-safe, has been asked to stop, and may still be running. */
+  get awaitsMarkedOff(): boolean {
     const isMarked = this.setup.failSafe && this.context.dialect.hasSessions && this.isSetUp;
-    if (!isMarked || !isStopping(this.state) || this.isKnownOff) return null;
-    return requestOf(this.state)?.askedAt ?? null;
+    return isMarked && isStopping(this.state) && !this.isKnownOff;
   }
 
   protected get ownView(): PinView {

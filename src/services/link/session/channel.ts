@@ -4,8 +4,12 @@ import type { Transport } from '../../transport/types';
 import type { Answer, Dialect, News, Outgoing } from './dialect';
 import { Pace, type Flight } from './pace';
 
+export const HEARTBEAT: Command = { verb: 'B' };
+
 export interface Exchange {
   command: Command;
+  /** An off that goes again in a heartbeat's turn. It counts as one, or it would use up the room of a newer off. */
+  isRepeat?: boolean;
   /** It must not be carried out after this. */
   expiresAt?: number;
   onAnswer(answer: Answer): void;
@@ -34,6 +38,8 @@ export class Channel {
   lastReplyAt: number;
   /** When the latest answered command was sent: the board is known to have been there since. */
   provenAt: number;
+  /** When a command last proved to be lost. */
+  lostAt = -Infinity;
   /** Damaged ones too. */
   private lastLineAt = -Infinity;
   private sentCount = 0;
@@ -52,11 +58,13 @@ export class Channel {
     // A stall holds both directions, so whatever was sent well before the last line has left.
     const leftBy = this.lastLineAt - 2 * this.pace.intervalMs;
     const held = this.unanswered.filter(
-      ({ sentAt, command: { verb } }) => sentAt > leftBy && (countsProbes || verb !== 'B'),
+      ({ sentAt, command: { verb }, isRepeat }) =>
+        sentAt > leftBy && (countsProbes || (verb !== 'B' && !isRepeat)),
     );
-    return [...held, this.dialect.encode(command, this.sentCount)].reduce(
-      (sum, outgoing) => sum + sizeOf(outgoing),
-      0,
+    const bytesOf = (unsent: Command) => sizeOf(this.dialect.encode(unsent, this.sentCount));
+    return held.reduce(
+      (sum, each) => sum + (each.isRepeat ? bytesOf(HEARTBEAT) : sizeOf(each)),
+      bytesOf(command),
     );
   }
 
@@ -97,6 +105,7 @@ export class Channel {
 
   private lose(count: number): void {
     for (const exchange of this.unanswered.splice(0, count)) {
+      this.lostAt = this.clock.now();
       this.pace.lost(exchange);
       this.listener.onRetry();
       exchange.onAnswer({ kind: 'lost' });

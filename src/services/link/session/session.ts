@@ -3,7 +3,7 @@ import type { Abilities } from '../../../model/types';
 import type { Clock } from '../../clock';
 import type { Reading } from '../../protocol/reports';
 import type { Transport } from '../../transport/types';
-import { Channel, type ChannelListener, type Exchange } from './channel';
+import { Channel, HEARTBEAT, type ChannelListener, type Exchange } from './channel';
 import type { Answer, Dialect, News } from './dialect';
 import { Opener, type OpenerListener } from './opener';
 import { PushCounter } from './pushCounter';
@@ -95,15 +95,10 @@ export class Session {
     return this.channel.lastReplyAt;
   }
 
-  /** The least time in which this radio brings a reply. */
-  get roundTripMs(): number {
-    return 2 * this.channel.pace.intervalMs;
-  }
-
   /** The moments at which time alone changes something. */
   get deadlines(): number[] {
     const { timing } = this;
-    return [timing.silentAt, timing.dropAt, timing.probeAt(this.probe().command), this.cutAt];
+    return [timing.silentAt, timing.dropAt, this.probeAt, this.cutAt];
   }
 
   /** A heartbeat for a turn among the reads. It earns the board a push, which is worth only a turn that is spare. */
@@ -153,11 +148,9 @@ export class Session {
   }
 
   keepAlive(): void {
-    if (this.phase === 'opening' && this.opener.isIdle) return this.opener.attempt();
-    const probe = this.probe();
-    if (this.transport.isWriting || this.clock.now() < this.timing.probeAt(probe.command)) return;
-    probe.begin();
-    this.send(probe);
+    const isDue = this.clock.now() >= this.probeAt && !this.transport.isWriting;
+    if (this.phase === 'opening' && this.opener.isIdle) this.opener.attempt();
+    else if (isDue) this.probe();
   }
 
   /** Closes the board's session, and returns how long that may take to reach it. */
@@ -189,13 +182,23 @@ export class Session {
     return Math.min(...expiries) - WIRE_MS;
   }
 
-  private probe(): Step {
-    const off = this.phase === 'open' ? this.listener.offToRepeat() : undefined;
-    return off ?? { ...this.heartbeat(), begin: () => {} };
+  private get offToRepeat(): Step | undefined {
+    return this.phase === 'open' ? this.listener.offToRepeat() : undefined;
+  }
+
+  private get probeAt(): number {
+    return Math.min(this.timing.heartbeatAt(), this.offToRepeat ? this.timing.repeatAt() : Infinity);
+  }
+
+  /** A heartbeat puts off the fail-safe, and so would keep a marked pin on whose off has been lost. */
+  private probe(): void {
+    const off = this.offToRepeat;
+    off?.begin();
+    this.send(off ? { ...off, isRepeat: true } : this.heartbeat());
   }
 
   private heartbeat(): Exchange {
-    return { command: { verb: 'B' }, onAnswer: (answer) => this.takeBeat(answer) };
+    return { command: HEARTBEAT, onAnswer: (answer) => this.takeBeat(answer) };
   }
 
   private takeBeat(answer: Answer): void {

@@ -1,5 +1,5 @@
 import type { Command } from '../../protocol/commands';
-import type { Channel } from './channel';
+import { HEARTBEAT, type Channel } from './channel';
 
 /** A press does not wait its turn, or its release would replace it. */
 export type Urgency = 'off' | 'press' | 'write' | 'read';
@@ -15,6 +15,8 @@ const SILENT_PROBE_MS = 500;
 const MOST_UNANSWERED = 12;
 // With no room left, probes are too rare to hold the session open, so a board that floods the radio stops.
 const LAST_RESORT_MS = 1000;
+// Losses come in bursts.
+const LOSSY_MS = 5000;
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
@@ -52,14 +54,19 @@ export class Timing {
     return Math.min(channel.pace.turnAt(urgency === 'write', channel.unanswered), this.keepAliveAt);
   }
 
-  /** When a probe must go, to keep the session open or to learn what became of the commands before it. */
-  probeAt(probe: Command): number {
+  /** When a heartbeat must go, to keep the session open or to learn what became of the commands before it. */
+  heartbeatAt(): number {
     const { channel, overdueAt, keepAliveAt } = this;
-    if (!this.hasRoom(probe, MOST_BYTES)) return channel.lastSentAt + LAST_RESORT_MS;
-    // An off goes again as soon as its reply is late.
-    if (probe.verb !== 'B') return Math.min(keepAliveAt, channel.lastSentAt + 3 * this.intervalMs);
+    if (!this.hasRoom(HEARTBEAT, MOST_BYTES)) return channel.lastSentAt + LAST_RESORT_MS;
     if (channel.lastSentAt < overdueAt) return Math.min(overdueAt, keepAliveAt);
     return keepAliveAt < this.silentAt ? keepAliveAt : channel.lastSentAt + SILENT_PROBE_MS;
+  }
+
+  /** When an off may go again ahead of the heartbeat's turn. On a radio that is only late, it would lengthen the queue. */
+  repeatAt(): number {
+    const { lastSentAt, lostAt } = this.channel;
+    const isWorthwhile = lastSentAt < lostAt + LOSSY_MS && this.hasRoom(HEARTBEAT, WORK_BYTES);
+    return isWorthwhile ? lastSentAt + Math.max(90, 3 * this.intervalMs) : Infinity;
   }
 
   private hasRoom(command: Command, limitBytes: number): boolean {
