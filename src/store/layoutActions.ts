@@ -4,24 +4,13 @@ import { visibilitySet } from '../reducers/pins';
 import { selectPins } from '../reducers/selectors';
 import type { Thunk } from './thunk';
 
-// All of a Mega's tiles in one task would keep the link's heartbeat waiting.
-const PINS_AT_ONCE = 18;
-
-const setVisible =
-  (boardId: string, pins: PinConfig[], visible: boolean): Thunk =>
-  (dispatch, _, { clock }) => {
-    const pinKeys = pins.slice(0, PINS_AT_ONCE).map(({ pinKey }) => pinKey);
-    dispatch(visibilitySet({ boardId, pinKeys, visible }));
-    if (pins.length > PINS_AT_ONCE)
-      clock.after(0, () => dispatch(setVisible(boardId, pins.slice(PINS_AT_ONCE), visible)));
-  };
+const setVisible = (boardId: string, pins: PinConfig[], visible: boolean) =>
+  visibilitySet({ boardId, pinKeys: pins.map(({ pinKey }) => pinKey), visible });
 
 export const showAllPins =
   (boardId: string): Thunk =>
-  (dispatch, getState) => {
-    const hidden = selectPins(getState(), boardId).filter(({ visible }) => !visible);
-    dispatch(setVisible(boardId, hidden, true));
-  };
+  (dispatch, getState) =>
+    void dispatch(setVisible(boardId, selectPins(getState(), boardId), true));
 
 export const hideUnusedPins =
   (boardId: string): Thunk =>

@@ -16,7 +16,6 @@ export function createRuntime(environment: Environment) {
   const samples = new Samples();
   const controls: Controls = {
     chooser: environment.chooser,
-    clock: environment.clock,
     board: new BoardControl(environment, access, samples),
     scan: new ScanControl(environment, access),
     persistence: new Persistence(environment.storage, access),

@@ -1,6 +1,5 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { RootState } from '../reducers';
-import type { Clock } from '../services/clock';
 import type { Chooser } from '../services/transport/types';
 import type { BoardControl } from './boardControl';
 import type { Persistence } from './persistence';
@@ -9,7 +8,6 @@ import type { ScanControl } from './scanControl';
 /** The services that an action may call. */
 export interface Controls {
   chooser?: Chooser;
-  clock: Clock;
   board: BoardControl;
   scan: ScanControl;
   persistence: Persistence;

@@ -122,6 +122,15 @@ test('four pins of a Mega are kept in one tap, hidden pins go last, and Show all
   expect([tileKeys().length, app.state.pins]).toEqual([68, saved]);
 });
 
+test('Show all wins, however soon it follows Hide unused', async () => {
+  const app = await new TestApp().launch([{ boardType: 'MEGA' }]);
+  await app.press(/^Board 1/);
+  await app.press('Edit layout');
+  for (const name of ['Hide unused', 'Show all']) fireEvent.press(screen.getByText(name));
+  await app.run(100);
+  expect(sees('Shown: 68')).toBe(true);
+});
+
 test('Hide unused leaves an output that is on', async () => {
   const { app } = await onDashboard({ connects: false, values: { D13: 1 } });
   await app.press('Edit layout');
