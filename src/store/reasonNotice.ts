@@ -3,7 +3,7 @@ import type { Reason } from '../model/types';
 
 const NOTICES: Record<Exclude<Reason, 'pulsed'>, (pins: string) => string> = {
   pulseUnknown: (pins) => `The pulse of ${pins} may or may not have happened.`,
-  failSafe: (pins) => `The fail-safe turned off ${pins} when the link stopped.`,
+  failSafe: (pins) => `The fail-safe turned off ${pins} because the link had stopped.`,
   notCarriedOut: (pins) => `The request for ${pins} did not reach the board in time.`,
   changedOnBoard: (pins) => `Something other than this app changed ${pins}.`,
 };
