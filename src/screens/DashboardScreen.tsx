@@ -15,6 +15,8 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
   const { grid, across, onLayout } = useTileGrid();
   const [area] = useState(() => new ScrollArea());
   useEffect(() => navigation.addListener('blur', area.cancelTouches), [navigation, area]);
+  // Turning the phone moves every control from under its finger.
+  useEffect(() => area.cancelTouches(), [area, across]);
   if (!board) return null;
   return (
     <View style={Surfaces.fill} onLayout={onLayout}>

@@ -176,3 +176,41 @@ test('a held + repeats until the finger lifts, a tap is one step, and a held −
   await touch('Decrease D5');
   await page.waitForFunction('changes.at(-1) === "D5=0"');
 });
+
+test('turning the phone ends a drag where it was', async () => {
+  const { page, touch, changes } = await openRobot();
+  const thumb = await touch('D5');
+  for (let step = 0; step < 3; step++) await thumb.move(13, 0);
+  expect(await changes()).not.toEqual([]);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await changes();
+  await thumb.move(2, 0);
+  await thumb.lift();
+  expect(await changes()).toEqual([]);
+});
+
+test('turning the phone keeps the top pin of a scrolled grid in view', async () => {
+  const { page } = await withFingers(openDemo, {}, { boardType: 'MEGA' });
+  const tilesInView = async () => {
+    await page.waitForTimeout(1000);
+    return page.locator('[data-testid^=tile-D]').evaluateAll((tiles) =>
+      tiles
+        .filter((tile) => {
+          const { top, bottom } = tile.getBoundingClientRect();
+          return bottom > 120 && top < window.innerHeight;
+        })
+        .map((tile) => Number(tile.dataset.testid.slice(6))),
+    );
+  };
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, 1700);
+  const first = Math.min(...(await tilesInView()));
+  expect(first).toBeGreaterThan(15);
+  for (const [width, height] of [
+    [844, 390],
+    [390, 844],
+  ]) {
+    await page.setViewportSize({ width, height });
+    expect(await tilesInView()).toContain(first);
+  }
+});

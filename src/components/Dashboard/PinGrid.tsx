@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
@@ -46,6 +46,12 @@ const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Pro
   const mounted = useGrowing(pinKeys, 0, hasBeenSeen ? TILES_AT_ONCE : 0);
   const lock = useScrollLock(area);
   const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<string>>(null);
+  const topIndex = useRef(0);
+  // With other columns, the same offset would show other pins.
+  useEffect(() => {
+    if (topIndex.current > 0) void list.current?.scrollToIndex({ index: topIndex.current });
+  }, [columns]);
   const renderTile = useCallback(
     ({ item }: { item: string }) => <Cell boardId={boardId} pinKey={item} room={room} />,
     [boardId, room],
@@ -54,7 +60,11 @@ const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Pro
     <ScrollAreaContext value={area}>
       <FlashList
         {...lock}
-        onScroll={({ nativeEvent }) => area.scrolledTo(nativeEvent.contentOffset.y)}
+        ref={list}
+        onScroll={({ nativeEvent }) => {
+          area.scrolledTo(nativeEvent.contentOffset.y);
+          topIndex.current = list.current?.getFirstVisibleIndex() ?? 0;
+        }}
         scrollEventThrottle={16}
         data={mounted}
         numColumns={columns}
