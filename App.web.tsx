@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Obstacle, type ObstacleName } from './src/browser/Obstacle';
 import { becomeOnlyTab } from './src/browser/onlyTab';
+import { pressWithSpace } from './src/browser/spaceKey';
 import { startOnBluetooth, startOnSimulator, type Started } from './src/browser/start';
 import './src/components/PinTile/flatTiles.css';
 import { Shell } from './src/components/Shell';
@@ -23,6 +24,7 @@ async function start(): Promise<Started | ObstacleName> {
   return isReal ? startOnBluetooth() : startOnSimulator();
 }
 
+document.addEventListener('keydown', pressWithSpace);
 void start().then(show);
 
 export default function App() {

@@ -18,8 +18,8 @@ import { RenameBoardScreen } from '../screens/RenameBoardScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SketchHelpScreen } from '../screens/SketchHelpScreen';
+import { followWithFocus } from './followWithFocus';
 import { HEADER_ACTIONS, renderHeader } from './Header';
-import { releaseFocus } from './releaseFocus';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -35,7 +35,7 @@ export function Navigation() {
   const { left, right } = useSafeAreaInsets();
   const clearOfNotch = { paddingLeft: left, paddingRight: right };
   return (
-    <NavigationContainer theme={navigationTheme} onStateChange={releaseFocus}>
+    <NavigationContainer theme={navigationTheme} onStateChange={followWithFocus}>
       <Stack.Navigator
         screenLayout={AFTER_HEADER}
         screenOptions={{

@@ -27,6 +27,7 @@ export function IconAction({ icon, label, onPress, color = Colors.muted, size, s
       // Paper's own margin for a miss would reach over the control beside it.
       hitSlop={0}
       style={[styles.icon, style]}
+      contentStyle={styles.focusRing}
     />
   );
 }
@@ -61,6 +62,8 @@ export function MainAction({ label, onPress }: Action) {
 
 const styles = StyleSheet.create({
   icon: { width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0 },
+  // Paper clips the button to a circle.
+  focusRing: { borderRadius: TOUCH_SIZE / 2, outlineOffset: -2 },
   text: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
   textLabel: { fontSize: 14, marginHorizontal: Space.small },
   main: { minHeight: TOUCH_SIZE + Space.tiny },

@@ -7,6 +7,8 @@ import { Shield } from './Shield';
 const DOUBLE_TAP_MS = 500;
 const REACH = 32;
 const SPOT_SIZE = { width: 2 * REACH, height: 2 * REACH };
+// An action this long after the last touch came from a key or a screen reader.
+const LONGEST_TAP_MS = 1500;
 
 const RaiseShield = createContext(() => {});
 
@@ -24,17 +26,19 @@ export function useShielded(action: () => void): () => void {
 /** Covers the spot of a shielded tap for a moment. The rest of the screen stays in use. */
 export function TapShield({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
-  const touched = useRef<ViewStyle>(null);
+  const touched = useRef<{ area: ViewStyle; at: number }>(null);
   const [spot, setSpot] = useState<ViewStyle | null>(null);
 
   // Measured as the finger lands, when nothing has to be laid out for it.
   const noteTouch = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
     const { left = 0, top = 0 } = frame.current?.getBoundingClientRect() ?? {};
-    touched.current = { left: pageX - left - REACH, top: pageY - top - REACH, ...SPOT_SIZE };
+    const area = { left: pageX - left - REACH, top: pageY - top - REACH, ...SPOT_SIZE };
+    touched.current = { area, at: performance.now() };
     return false;
   };
   const raise = useCallback(() => {
-    if (touched.current) setSpot(touched.current);
+    const touch = touched.current;
+    if (touch && performance.now() - touch.at < LONGEST_TAP_MS) setSpot(touch.area);
     touched.current = null;
   }, []);
 
