@@ -134,10 +134,12 @@ bool isQuiet(uint8_t pin) { return watches[pin - FIRST_DIGITAL].quietIntervals >
 bool takeLevel(uint8_t pin) {
   Watch &watch = watches[pin - FIRST_DIGITAL];
   if (!watch.isPushed || !isListening) return levelOf(pin);
-  watch.reportedLevel = watch.hasUnreportedEdge ? !watch.reportedLevel : watch.level;
+  const bool level = watch.hasUnreportedEdge ? !watch.reportedLevel : watch.level;
+  // A read that only double-checks must not put a button's next edge behind the busy pins.
+  if (level != watch.reportedLevel) watch.quietIntervals = 0;
+  watch.reportedLevel = level;
   watch.hasUnreportedEdge = false;
-  watch.quietIntervals = 0;
-  return watch.reportedLevel;
+  return level;
 }
 
 bool debouncedLevel(uint8_t pin) { return watches[pin - FIRST_DIGITAL].level; }

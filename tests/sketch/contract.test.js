@@ -148,6 +148,12 @@ describe.each([
       expect(pushesIn(await board.ask('B', 'B'))).toEqual(['D,D2,0', 'D,D2,1']);
     });
 
+    test('still counts a pin as quiet after a read that found no change', async () => {
+      expect(await board.ask('R,D3')).toEqual(['D,D3,0']);
+      for (const level of [1, 0, 1, 0]) await edge('D2', level);
+      expect(await edge('D3', 1)).toEqual(['D,D3,1']);
+    });
+
     test('gives the last credit to a waiting pin after half a second', async () => {
       for (const level of [1, 0, 1, 0]) await edge('D2', level);
       expect(await pushesAfter(300)).toEqual([]);
