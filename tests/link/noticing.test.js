@@ -31,6 +31,23 @@ test('a press of 50 ms, 60 ms after a release, lights the lamp', async () => {
   expect(shown[2][1] - shown[1][1]).toBeGreaterThanOrEqual(199);
 });
 
+test('a pulse that a stall has held back does not stay on the lamp past 1 s after its end', async () => {
+  const lit = { sooner: 0, later: 0 };
+  for (let stallMs = 700; stallMs <= 900; stallMs += 20) {
+    const link = await settled(linkToFake({ pollMs: 100 }));
+    const isLit = () => link.app.views.D2.value === 1 && link.app.views.D2.status === 'confirmed';
+    await link.run(1000);
+    link.module.stall(stallMs);
+    [1, 0].forEach((level) => link.fake.apply('D2', level));
+    await link.run(800);
+    lit.sooner += isLit();
+    await link.run(200);
+    lit.later += isLit();
+  }
+  expect(lit.sooner).toBeGreaterThan(0);
+  expect(lit.later).toBe(0);
+});
+
 test('a frozen app takes its own pause for no drop', async () => {
   const link = await settled(linkToFake());
   link.phone.freeze(4000);

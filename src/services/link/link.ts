@@ -81,6 +81,7 @@ export class Link {
       onReset,
       epoch: new Epoch(),
       isSilent: () => this.session.isSilent,
+      silentAt: () => this.session.silentAt,
     };
     this.session = new Session(transport, clock, abilities, dialect, {
       ...owner,

@@ -7,19 +7,21 @@ export type InputState =
   | { name: 'unread'; value: number | null }
   | { name: 'live'; value: number }
   /** A new level stays long enough to be seen. `hasLeft` notes that the pin has been at the other one meanwhile. */
-  | { name: 'holding'; value: number; until: number; latest: number; hasLeft: boolean };
+  | { name: 'holding'; value: number; until: number; latest: number; hasLeft: boolean; staleAt: number };
 
 export type InputEvent =
-  | { type: 'level' | 'measured'; value: number; now: number }
+  /** A reading that a stall has held back is soon too old to be called live, so no hold outlasts `staleAt`. */
+  | { type: 'level' | 'measured'; value: number; now: number; staleAt: number }
   | { type: 'time'; now: number }
   | { type: 'missed' };
 
-const hold = (value: number, latest: number, now: number): InputState => ({
+const hold = (value: number, latest: number, now: number, staleAt: number): InputState => ({
   name: 'holding',
   value,
-  until: now + HOLD_MS,
+  until: Math.min(now + HOLD_MS, staleAt),
   latest,
   hasLeft: latest !== value,
+  staleAt,
 });
 
 export const latestOf = (state: InputState) => (state.name === 'holding' ? state.latest : state.value);
@@ -31,17 +33,19 @@ export function nextInput(state: InputState, event: InputEvent): InputState {
       return state.name === 'unread' ? state : { name: 'unread', value: latestOf(state) };
     case 'measured':
       return { name: 'live', value: event.value };
-    case 'level':
+    case 'level': {
+      const { value, now, staleAt } = event;
       if (state.name === 'holding')
-        return { ...state, latest: event.value, hasLeft: state.hasLeft || event.value !== state.value };
-      return state.value === null || state.value === event.value
-        ? { name: 'live', value: event.value }
-        : hold(event.value, event.value, event.now);
+        return { ...state, latest: value, hasLeft: state.hasLeft || value !== state.value, staleAt };
+      return state.value === null || state.value === value
+        ? { name: 'live', value }
+        : hold(value, value, now, staleAt);
+    }
     case 'time':
       if (state.name !== 'holding' || event.now < state.until) return state;
       // A whole pulse has come and gone behind the hold, and gets its own.
       if (state.hasLeft && state.latest === state.value)
-        return hold(1 - state.value, state.latest, event.now);
+        return hold(1 - state.value, state.latest, event.now, state.staleAt);
       return { name: 'live', value: state.latest };
   }
 }

@@ -86,7 +86,8 @@ export class InputPin extends Pin {
     if (isAnalog && this.context.isSilent()) return;
     if (isAnalog) this.context.onSample(this.setup.pinKey, value);
     if (value !== latestOf(this.state)) this.counter?.noteChange();
-    this.handle({ type: isAnalog ? 'measured' : 'level', value, now: this.context.clock.now() });
+    const { clock, silentAt } = this.context;
+    this.handle({ type: isAnalog ? 'measured' : 'level', value, now: clock.now(), staleAt: silentAt() });
   }
 
   // The sketch counts a level as told once it has left, and will not push it again.

@@ -15,6 +15,8 @@ export interface PinContext {
   dialect: Dialect;
   epoch: Epoch;
   isSilent(): boolean;
+  /** When the board counts as silent, unless it answers before. */
+  silentAt(): number;
   dateOf(msAgo: number): string;
   /** Every analog reading, changed or not. */
   onSample(pinKey: string, value: number): void;

@@ -91,6 +91,10 @@ export class Session {
     return this.phase !== 'open' || this.clock.now() >= this.timing.silentAt;
   }
 
+  get silentAt(): number {
+    return this.timing.silentAt;
+  }
+
   get lastReplyAt(): number {
     return this.channel.lastReplyAt;
   }
