@@ -116,6 +116,22 @@ export function editedPin(before: PinConfig, edits: Partial<PinConfig>): PinConf
   return offValueOf(pin) === null || staysOff(pin) ? { ...pin, startUp: 'OFF' } : pin;
 }
 
+const SETUP_FIELDS = Object.keys({
+  pinKey: 1,
+  mode: 1,
+  visible: 1,
+  pullUp: 1,
+  activeLow: 1,
+  failSafe: 1,
+  behaviour: 1,
+  pulseMs: 1,
+  startUp: 1,
+} satisfies Record<keyof PinSetup, 1>) as (keyof PinSetup)[];
+
+/** False for an edit that only the screens see, such as of the label or the order. */
+export const changesSetup = (before: PinSetup, after: PinSetup) =>
+  SETUP_FIELDS.some((field) => before[field] !== after[field]);
+
 /** Names in a sentence, cut short if there are many. */
 export const listOf = (names: string[]) =>
   names.length > 6 ? `${names.slice(0, 5).join(', ')} and ${names.length - 5} more` : names.join(', ');

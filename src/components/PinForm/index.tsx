@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useReducer } from 'react';
+import { useMemo, useReducer } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { pinForm, type PinEdits, type TypedPin } from '../../model/fields';
 import { editsFor, typedPinOf, withoutHidden } from '../../model/pinEdits';
 import { allowedModes } from '../../model/pins';
-import type { PinConfig, PinMode } from '../../model/types';
-import type { RootState } from '../../reducers';
-import { selectIsRadioPin, selectPins } from '../../reducers/selectors';
+import type { PinConfig } from '../../model/types';
+import { selectAbilities, selectPins } from '../../reducers/selectors';
 import { editPin } from '../../store/boardActions';
 import { Identity } from '../Common/Identity';
 import { FormPage, type Commit } from '../Form/FormPage';
@@ -20,14 +18,6 @@ const validate = zodResolver(pinForm);
 
 const capabilitiesOf = ({ kind, pwmCapable }: PinConfig) =>
   kind === 'ANALOG' ? 'Analog input' : pwmCapable ? 'Digital, with PWM' : 'Digital';
-
-const selectOthersFor = (state: RootState, { boardId, pinKey }: PinConfig, mode: PinMode) =>
-  selectPins(state, boardId).filter(
-    (other) =>
-      other.pinKey !== pinKey &&
-      allowedModes(other).includes(mode) &&
-      !selectIsRadioPin(state, boardId, other.pinKey),
-  );
 
 const toggled = (chosen: string[], pinKey: string) =>
   chosen.includes(pinKey) ? chosen.filter((key) => key !== pinKey) : [...chosen, pinKey];
@@ -42,7 +32,18 @@ export function PinForm({ pin }: { pin: PinConfig }) {
     defaultValues: saved,
   });
   const mode = useWatch({ control, name: 'mode' });
-  const offered = useAppSelector((state) => selectOthersFor(state, pin, mode), shallowEqual);
+  const pins = useAppSelector((state) => selectPins(state, pin.boardId));
+  const radioPins = useAppSelector((state) => selectAbilities(state, pin.boardId)?.radioPins);
+  const offered = useMemo(
+    () =>
+      pins.filter(
+        (other) =>
+          other.pinKey !== pin.pinKey &&
+          allowedModes(other).includes(mode) &&
+          !radioPins?.includes(other.pinKey),
+      ),
+    [pins, pin.pinKey, mode, radioPins],
+  );
   const [chosen, toggle] = useReducer(toggled, []);
   const others = offered.filter(({ pinKey }) => chosen.includes(pinKey));
 

@@ -1,6 +1,6 @@
 import { has } from '../../model/abilities';
 import { isHeldBack } from '../../model/memory';
-import { changesMeaning, isWritable, offValueOf } from '../../model/pins';
+import { changesMeaning, changesSetup, isWritable, offValueOf } from '../../model/pins';
 import type { Abilities, PinMemory, PinSetup } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Transport } from '../transport/types';
@@ -147,7 +147,7 @@ export class Link {
       const setup = setups.find(({ pinKey }) => pinKey === pin.setup.pinKey) ?? pin.setup;
       if (setup !== pin.setup && (changesMeaning(pin.setup, setup) || pin.isRefused))
         return this.replacePin(pin, setup);
-      if (setup !== pin.setup) pin.edit(setup, owner.memoryOf(setup));
+      if (changesSetup(pin.setup, setup)) pin.edit(setup, owner.memoryOf(setup));
       return pin;
     });
     this.update();
