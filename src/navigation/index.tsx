@@ -1,8 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { NextTask } from '../components/Common/NextTask';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
 import { AddBoardScreen } from '../screens/AddBoardScreen';
@@ -19,27 +17,35 @@ import { ScanScreen } from '../screens/ScanScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SketchHelpScreen } from '../screens/SketchHelpScreen';
 import { followWithFocus } from './followWithFocus';
-import { HEADER_ACTIONS, renderHeader } from './Header';
+import { GoBack, OpenLayout, OpenSettings } from './headerActions';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 const GREY = { backgroundColor: Colors.ground };
 
-const AFTER_HEADER = ({ children }: { children: ReactElement }) => <NextTask>{children}</NextTask>;
-// For a screen that starts with only a few rows.
-const AT_ONCE = ({ children }: { children: ReactElement }) => children;
+const HEADER: NativeStackNavigationOptions = {
+  headerStyle: { backgroundColor: Colors.header },
+  headerTintColor: Colors.onHeader,
+  headerTitleStyle: { fontWeight: '700' },
+  headerTitleAlign: 'center',
+  headerShadowVisible: false,
+  // The system's back button raises no tap shield, so a double tap on it could leave two screens.
+  headerBackVisible: false,
+  headerLeft: ({ canGoBack }) => (canGoBack ? <GoBack icon="chevron-left" label="Back" /> : null),
+  // iOS 26 would put pale glass behind the white icons.
+  headerLeftBackgroundVisible: false,
+  headerRightBackgroundVisible: false,
+};
 
-/** A screen's code is loaded when it is first shown. */
 export function Navigation() {
   const { left, right } = useSafeAreaInsets();
   const clearOfNotch = { paddingLeft: left, paddingRight: right };
   return (
     <NavigationContainer theme={navigationTheme} onStateChange={followWithFocus}>
       <Stack.Navigator
-        screenLayout={AFTER_HEADER}
         screenOptions={{
-          header: renderHeader,
+          ...HEADER,
           contentStyle: clearOfNotch,
           // A swipe back from anywhere would take drags away from the sliders.
           fullScreenGestureEnabled: false,
@@ -47,65 +53,62 @@ export function Navigation() {
       >
         <Stack.Screen
           name="Boards"
-          layout={AT_ONCE}
-          getComponent={() => BoardsScreen}
-          options={{
-            headerRight: HEADER_ACTIONS.settings,
-          }}
+          component={BoardsScreen}
+          options={{ headerRight: () => <OpenSettings /> }}
         />
         <Stack.Screen
           name="Scan"
-          getComponent={() => ScanScreen}
+          component={ScanScreen}
           options={({ route }) => ({ title: route.params.boardId ? 'Choose module' : 'Scan & Add' })}
         />
-        <Stack.Screen name="AddBoard" getComponent={() => AddBoardScreen} options={{ title: 'Scan & Add' }} />
+        <Stack.Screen name="AddBoard" component={AddBoardScreen} options={{ title: 'Scan & Add' }} />
         <Stack.Screen
           name="EditBoard"
-          getComponent={() => EditBoardScreen}
+          component={EditBoardScreen}
           options={{ title: 'Edit board' }}
         />
         <Stack.Screen
           name="RenameBoard"
-          getComponent={() => RenameBoardScreen}
+          component={RenameBoardScreen}
           options={{ title: 'Rename board' }}
         />
         <Stack.Screen
           name="EnterKey"
-          getComponent={() => EnterKeyScreen}
+          component={EnterKeyScreen}
           options={{ title: 'Type the key' }}
         />
         <Stack.Screen
           name="Dashboard"
-          getComponent={() => DashboardScreen}
-          options={{ contentStyle: [clearOfNotch, GREY], headerRight: HEADER_ACTIONS.layout }}
+          component={DashboardScreen}
+          options={({ route }) => ({
+ contentStyle: [clearOfNotch, GREY], headerRight: () => <OpenLayout boardId={route.params.boardId} /> })}
         />
         <Stack.Screen
           name="EditLayout"
-          layout={AT_ONCE}
-          getComponent={() => EditLayoutScreen}
+          component={EditLayoutScreen}
           options={{
             title: 'Edit layout',
             contentStyle: [clearOfNotch, GREY],
-            headerRight: HEADER_ACTIONS.done,
+            headerRight: () => <GoBack icon="check" label="Done" />,
           }}
         />
         <Stack.Screen
           name="PinSettings"
-          getComponent={() => PinSettingsScreen}
+          component={PinSettingsScreen}
           options={{ title: 'Pin Settings' }}
         />
-        <Stack.Screen name="Diagnostics" getComponent={() => DiagnosticsScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen
           name="SketchHelp"
-          getComponent={() => SketchHelpScreen}
+          component={SketchHelpScreen}
           options={{ title: 'Sketch Help' }}
         />
         <Stack.Screen
           name="ClearBoard"
-          getComponent={() => ClearBoardScreen}
+          component={ClearBoardScreen}
           options={{ title: 'Sketch Help' }}
         />
-        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

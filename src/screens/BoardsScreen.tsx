@@ -4,7 +4,7 @@ import { Surfaces } from '../constants/Layout';
 import { useAppSelector } from '../hooks/useStore';
 import type { BoardProfile } from '../model/types';
 import type { ScreenProps } from '../navigation/routes';
-import { selectBoards } from '../reducers/selectors';
+import { selectBoards, selectIsLoaded } from '../reducers/selectors';
 import { MainAction, TextAction } from '../components/Common/Actions';
 import { Band } from '../components/Common/Band';
 import { Footer } from '../components/Common/Footer';
@@ -12,15 +12,18 @@ import { Message } from '../components/Common/Message';
 import { Page } from '../components/Common/Page';
 import { BoardMenu } from '../components/BoardList/BoardMenu';
 import { BoardRow } from '../components/BoardList/BoardRow';
+import { LoadingPage } from '../components/BoardList/LoadingPage';
 
 // The launch waits for these, and the rest follow in the next task.
 const FIRST_ROWS = 4;
 
 export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
+  const isLoaded = useAppSelector(selectIsLoaded);
   const boards = useAppSelector(selectBoards);
   const [menuBoard, setMenuBoard] = useState<BoardProfile | null>(null);
   const addBoard = <MainAction label="Add board" onPress={() => navigation.navigate('Scan', {})} />;
 
+  if (!isLoaded) return <LoadingPage />;
   if (boards.length === 0) {
     return (
       <Page>

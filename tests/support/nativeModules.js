@@ -24,8 +24,7 @@ jest.mock('expo-keep-awake', () => {
   return { screen, useKeepAwake };
 });
 
-// Their timers are real ones, which the rig's clock does not move. The browser tests run them.
-jest.mock('../../src/hooks/useWarmUp', () => ({ useWarmUp: () => {} }));
+// Its timers are real ones, which the rig's clock does not move. The browser tests run it.
 jest.mock('../../src/hooks/useGrowing', () => ({ useGrowing: (items) => items }));
 
 // A window tall enough for every row, since nothing is laid out here.

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ReadProblem } from '../../reducers/storage';
@@ -9,7 +8,6 @@ import { Message } from '../Common/Message';
 import { Page } from '../Common/Page';
 import { Confirm, type Question } from '../Common/Prompt';
 import { Text } from '../Common/Text';
-import { TitleBar } from '../Common/TitleBar';
 
 const CAUSES: Record<ReadProblem['kind'], string> = {
   failed: 'The phone’s storage did not answer.',
@@ -48,8 +46,6 @@ function ReadFailure({ problem }: { problem: ReadProblem }) {
 export function LoadingPage() {
   const problem = useAppSelector(({ storage }) => storage.readProblem);
   return (
-    <View style={styles.page}>
-      <TitleBar title="Boards" />
       <Page>
         {problem ? (
           <ReadFailure problem={problem} />
@@ -57,10 +53,5 @@ export function LoadingPage() {
           <Text style={{ color: Colors.muted }}>Reading your boards…</Text>
         )}
       </Page>
-    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: Colors.surface },
-});
