@@ -182,6 +182,7 @@ export const HARDWARE: Record<Build, Hardware> = {
   'uno-57600': UNO,
   'uno-115200': UNO,
   'uno-1.0.0': UNO,
+  'uno-1.1.0': UNO,
   'uno-lockless': UNO,
   nano: { ...UNO, boardType: 'NANO' },
   pro16: { ...UNO, boardType: 'PRO', bootloader: BOOTLOADERS.atmegaBoot },

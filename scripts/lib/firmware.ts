@@ -7,14 +7,13 @@ import { joinSketch, type SketchFiles } from './sketchSource';
 import { avrToolchain } from './tools';
 
 const HEX_DIR = path.join(ROOT, 'build', 'firmware');
+const RELEASED_DIR = path.join(ROOT, 'tests', 'support', 'releases');
 
 interface Target {
   board: string;
   /** Changes to the settings block, made as a user would make them. */
   settings?: Record<string, string>;
   properties?: string[];
-  /** Builds the sketch as it was in this commit. */
-  commit?: string;
 }
 
 const SPI = { MODULE: 'BLUEFRUIT_SPI' };
@@ -41,10 +40,12 @@ export const TEST_TARGETS = {
   'uno-115200': { board: 'uno', settings: { BAUD_RATE: '115200' } },
   'uno-lockless': { board: 'uno', settings: { ALLOW_LOCK: '0' } },
   'mega-spi': { board: TARGETS.mega.board, settings: SPI },
-  'uno-1.0.0': { board: 'uno', commit: '73d445b' },
 } satisfies Record<string, Target>;
 
-export type Build = keyof typeof TARGETS | keyof typeof TEST_TARGETS;
+/** Earlier releases, which users still have on their boards. */
+const RELEASED = ['uno-1.0.0', 'uno-1.1.0'] as const;
+
+export type Build = keyof typeof TARGETS | keyof typeof TEST_TARGETS | (typeof RELEASED)[number];
 
 export interface Sizes {
   flashBytes: number;
@@ -79,19 +80,6 @@ function runCompiler(
     ...prefs.flatMap((pref) => ['-prefs', pref]),
     sketchFile,
   ]);
-}
-
-async function sketchIn(commit: string): Promise<SketchFiles> {
-  const folder = `${commit}:firmware/${SKETCH_NAME}`;
-  const listing = await capture('git', ['ls-tree', '--name-only', folder]).catch(() => {
-    throw new Error(
-      `The tests build an earlier release's sketch from commit ${commit}, which git cannot find here. ` +
-        'In a shallow clone, run "git fetch --unshallow". In a copy without history, clone the repository.',
-    );
-  });
-  const names = listing.trim().split('\n');
-  const read = async (name: string) => [name, await capture('git', ['show', `${folder}/${name}`])];
-  return Object.fromEntries(await Promise.all(names.map(read)));
 }
 
 /** Compiles the one file that the app carries, unless it is given others. */
@@ -131,15 +119,16 @@ export async function compile(
 }
 
 export const hexFileOf = (build: string) =>
-  path.join(HEX_DIR, build in TEST_TARGETS ? 'test' : '', `${build}.hex`);
+  RELEASED.some((name) => name === build)
+    ? path.join(RELEASED_DIR, `${build}.hex`)
+    : path.join(HEX_DIR, build in TEST_TARGETS ? 'test' : '', `${build}.hex`);
 
 export async function buildFirmware<Name extends string>(
   targets: Record<Name, Target>,
 ): Promise<Record<Name, Sizes>> {
   avrToolchain();
   const builds = Object.entries<Target>(targets).map(async ([name, target]) => {
-    const files = target.commit ? await sketchIn(target.commit) : undefined;
-    const { hex, ...sizes } = await compile(target, files);
+    const { hex, ...sizes } = await compile(target);
     await mkdir(path.dirname(hexFileOf(name)), { recursive: true });
     await writeFile(hexFileOf(name), hex);
     return [name, sizes];

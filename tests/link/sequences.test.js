@@ -12,6 +12,7 @@ test.each([
   ['a basic sketch', 'basic', 50],
   ['the compiled sketch', 'uno', 1],
   ['the sketch of release 1.0.0', 'uno-1.0.0', 1],
+  ['the sketch of release 1.1.0', 'uno-1.1.0', 1],
 ])('the promises hold through any sequence on %s', (_, board, count) =>
   fc.assert(
     fc.asyncProperty(anySequence(board, isEmulated(board) ? 12 : 30), async (sequence) =>
