@@ -141,6 +141,7 @@ export class BleManager {
     const peer = this.peer(id);
     if (this.phone.meets('dropInDiscovery')) this.phone.clock.radioAfter(20, () => peer.module.dropLink());
     await this.whileConnected(peer, (done) => this.phone.clock.radioAfter(STEP_MS, done));
+    if (this.phone.pinEntry.holdsUpDiscovery && this.mustPair(peer)) await this.pair(id, peer);
     peer.isDiscovered = true;
     if (this.phone.meets('noServices')) return { id, serviceUUIDs: [] };
     return { id, serviceUUIDs: ['00001800-0000-1000-8000-00805f9b34fb', peer.module.identity.gatt.service] };
@@ -193,7 +194,7 @@ export class BleManager {
     const target = this.characteristics(id, service).find((candidate) => candidate.uuid === uuid);
     const isAllowed = withResponse ? target?.isWritableWithResponse : target?.isWritableWithoutResponse;
     if (!isAllowed || packet.length > PACKET_BYTES) throw bleError('CharacteristicWriteFailed');
-    if (peer.module.identity.demandsPin && !this.phone.paired.has(id)) await this.pair(id, peer);
+    if (this.mustPair(peer)) await this.pair(id, peer);
     if (this.phone.meets('busyWrite')) throw bleError('CharacteristicWriteFailed', BleAndroidErrorCode.Busy);
     if (uuid === peer.module.identity.gatt.rejects)
       throw bleError('CharacteristicWriteFailed', BleATTErrorCode.WriteNotPermitted);
@@ -210,6 +211,10 @@ export class BleManager {
       if (writeMs > 0) clock.radioAfter(writeMs, handOver);
       else handOver();
     }).finally(() => this.writesUnderWay--);
+  }
+
+  private mustPair({ module: { identity } }: Peer): boolean {
+    return Boolean(identity.demandsPin) && !this.phone.paired.has(identity.id);
   }
 
   private async pair(id: string, peer: Peer): Promise<void> {

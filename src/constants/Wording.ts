@@ -1,7 +1,15 @@
 import { has } from '../model/abilities';
 import { BOARDS, boardTypeNamed } from '../model/boards';
 import type { PinSwitch } from '../model/pins';
-import type { Abilities, BoardType, DisplayType, ModuleFamily, PinConfig, PinMode } from '../model/types';
+import type {
+  Abilities,
+  BoardType,
+  ConnectionState,
+  DisplayType,
+  ModuleFamily,
+  PinConfig,
+  PinMode,
+} from '../model/types';
 import type { Heard, Phase, Problem } from '../services/connection/machine';
 import type { ChooserProblem, ScanProblem } from '../services/transport/types';
 
@@ -11,6 +19,15 @@ export const MODE_TITLES: Record<PinMode, string> = {
   SERVO: 'Servo',
   INPUT: 'Input',
   ANALOG: 'Analog',
+};
+
+export const STATE_TITLES: Record<ConnectionState, string> = {
+  DISCONNECTED: 'Disconnected',
+  SCANNING: 'Scanning',
+  CONNECTING: 'Connecting',
+  HANDSHAKING: 'Handshaking',
+  CONNECTED: 'Connected',
+  ERROR: 'Error',
 };
 
 export const DISPLAY_TITLES: Record<DisplayType, string> = { CHART: 'Chart', GAUGE: 'Gauge', METER: 'Meter' };
@@ -23,8 +40,10 @@ const FAMILY_TITLES: Record<ModuleFamily, string> = {
 
 export const familyTitleOf = (family: ModuleFamily | null) => (family ? FAMILY_TITLES[family] : 'Bluetooth');
 
-const NOT_LISTED =
-  'Check that the module has power, is nearby and is not in use elsewhere, or try Show all devices. An HC-05 or HC-06 cannot work: it is not Bluetooth LE. Uno and Nano mean the Uno R3 and the classic Nano.';
+const NOT_FOUND =
+  'Check that the board is nearby and that no other phone or app is using it. Or switch its power off and on.';
+
+const NOT_LISTED = `${NOT_FOUND} Then try Show all devices. An HC-05 or HC-06 cannot work: it is not Bluetooth LE. Uno and Nano mean the Uno R3 and the classic Nano.`;
 
 export interface Explanation {
   title: string;
@@ -60,10 +79,7 @@ export const PROBLEMS: Record<Problem | ScanProblem | ChooserProblem | 'noneFoun
       'Type its key, which Edit board shows on a phone that has it. Or clear the board: unplug the module, join pin 0 to pin 1 with a jumper, and press reset.',
   },
   scanFailed: { title: 'The scan failed', advice: 'Switch Bluetooth off and on, then retry.' },
-  notInRange: {
-    title: 'Board not in range',
-    advice: 'Check that it has power, is nearby and is not connected to another phone.',
-  },
+  notInRange: { title: 'Board not in range', advice: NOT_FOUND },
   noneFound: { title: 'Board not in range', advice: NOT_LISTED },
   noneChosen: { title: 'No module was chosen', advice: `Not in the list? ${NOT_LISTED}` },
   mustChoose: {

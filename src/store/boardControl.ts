@@ -4,7 +4,7 @@ import { allOffRemembered, haltChanged, moduleChosenAgain } from '../reducers/ev
 import { selectBoardOnModule, selectBoards, selectIsLoaded, selectPins } from '../reducers/selectors';
 import { Alarm } from '../services/clock';
 import { Connection } from '../services/connection/connection';
-import { isAttempt, type Presence, type Problem } from '../services/connection/machine';
+import { isAttempt, PAIRING_MS, type Presence, type Problem } from '../services/connection/machine';
 import { Diagnostics } from '../services/diagnostics/diagnostics';
 import { Listeners } from '../services/listeners';
 import type { Samples } from '../services/samples';
@@ -12,8 +12,6 @@ import { allOffNotice } from './allOffNotice';
 import { BoardFeed } from './boardFeed';
 import type { Environment, StoreAccess } from './environment';
 
-// Pairing times out after 30 s.
-const LONGEST_PROMPT_MS = 35_000;
 // Enough for a command and a new greeting on the slowest radio.
 const LONGEST_WAIT_MS = 10_000;
 
@@ -144,7 +142,7 @@ export class BoardControl {
       this.promptedAt = isAttempt(this.store.getState().connection.phase) ? now : -Infinity;
     }
     this.current?.connection.setPresence(presence);
-    if (isReturn && now - this.promptedAt > LONGEST_PROMPT_MS) this.autoConnect();
+    if (isReturn && now - this.promptedAt > PAIRING_MS) this.autoConnect();
   }
 
   /** Until the store shows that, or the board has had its time. */

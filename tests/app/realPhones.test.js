@@ -52,6 +52,38 @@ describe.each(['android', 'ios'])('a module with a PIN on %s', (os) => {
   });
 });
 
+test.each([true, false])(
+  'a PIN that takes 15 s to type in a notification is asked for once, with no error (holds up discovery: %s)',
+  async (holdsUpDiscovery) => {
+    const { app, chip } = await onAndroid({
+      module: { demandsPin: true },
+      connects: false,
+      prepare: (phone) => (phone.pinEntry = { afterMs: 15_000, isNotification: true, holdsUpDiscovery }),
+    });
+    chip.powerOff();
+    for (let second = 0; second < 15; second++) {
+      await app.run(1000);
+      expect(sees(/State: (Connecting|Handshaking)/)).toBe(true);
+    }
+    chip.reset();
+    await app.settle();
+    expect(app.rig.phone.pairingDialogs).toBe(1);
+  },
+);
+
+test('a module that is found but never serves is given up on, and not called out of range', async () => {
+  const { app, chip } = await onAndroid({
+    module: { demandsPin: true },
+    connects: false,
+    prepare: (phone) => (phone.pinEntry = { afterMs: 1e6, isNotification: true, holdsUpDiscovery: true }),
+  });
+  chip.powerOff();
+  await app.run(30_000);
+  await app.see('The module wants its PIN', 6000);
+  await app.run(60_000);
+  expect(app.rig.phone.pairingDialogs).toBe(1);
+});
+
 test('an attempt that ends while the user is away restores nothing until the return', async () => {
   const { app, chip } = await onAndroid({ values: { D13: 1 }, connects: false });
   await app.moveTo('background');
@@ -119,6 +151,7 @@ test('GATT 133 twice gives the advice for a board out of range', async () => {
   });
   await app.see('Board not in range');
   expect([sees(/refused/), app.rig.phone.connectStarts.length]).toEqual([false, 2]);
+  expect(sees(/other phone or app.*power off and on/)).toBe(true);
 });
 
 test('Android is asked for a short connection interval', async () => {

@@ -7,12 +7,13 @@ import { Link, type LinkOwner } from '../link/link';
 import { ResetWatch } from '../link/resetWatch';
 import type { Transport } from '../transport/types';
 import {
-  ATTEMPT_MS,
   holdsLink,
   IDLE,
   isGreeting,
   nextPhase,
+  PAIRING_MS,
   RETRY_DELAYS_MS,
+  SEARCH_MS,
   type ConnectionEvent,
   type Phase,
   type Presence,
@@ -140,7 +141,7 @@ export class Connection {
   }
 
   private enter(phase: Phase): void {
-    if (phase.name === 'connecting') this.transport.connect(this.board.deviceId);
+    if (phase.name === 'connecting' && !phase.isFound) this.transport.connect(this.board.deviceId);
     if (phase.name === 'connected') this.startLink();
     if (phase.name !== 'noSketch' && this.phase === phase) this.startWaiting();
   }
@@ -152,7 +153,9 @@ export class Connection {
     if (isGreeting(phase)) this.greet();
     if (phase.name === 'connected') this.keepRemembering();
     if (phase.name === 'connecting')
-      deadline.set(ATTEMPT_MS, () => this.handle({ type: 'failed', problem: 'notInRange' }));
+      deadline.set(phase.isFound ? PAIRING_MS : SEARCH_MS, () =>
+        this.handle({ type: 'failed', problem: phase.isFound ? 'notPaired' : 'notInRange' }),
+      );
     if (phase.name === 'waiting')
       deadline.set(RETRY_DELAYS_MS[phase.retry - 1] ?? 0, () => this.handle({ type: 'retryDue' }));
   }

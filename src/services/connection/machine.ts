@@ -1,7 +1,9 @@
 import type { Abilities, ConnectionState } from '../../model/types';
 import { isRadioProblem, type ConnectProblem, type RadioProblem } from '../transport/types';
 
-export const ATTEMPT_MS = 10_000;
+export const SEARCH_MS = 10_000;
+/** Bluetooth gives the user 30 s to type a module's PIN. */
+export const PAIRING_MS = 35_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 
 export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards' | 'locked';
@@ -15,7 +17,7 @@ export type Heard = 'nothing' | 'garbage' | 'text' | 'strangeSketch';
 /** `retry` counts from 1; 0 is an attempt that the user or auto-connect started. */
 export type Phase =
   | { name: 'idle'; problem: Problem | null }
-  | { name: 'connecting'; retry: number; problem: Problem | null }
+  | { name: 'connecting'; retry: number; problem: Problem | null; isFound?: true }
   | { name: 'greeting'; retry: number }
   /** The link stays open and the hellos go on, with pauses. */
   | { name: 'noSketch'; heard: Heard }
@@ -28,7 +30,7 @@ export type Phase =
   | { name: 'parked' };
 
 export type ConnectionEvent =
-  | { type: 'open' | 'close' | 'connected' | 'retryDue' | 'dropped' | 'reset' | 'changed' }
+  | { type: 'open' | 'close' | 'found' | 'connected' | 'retryDue' | 'dropped' | 'reset' | 'changed' }
   | { type: 'radioOn' | 'radioOff' | 'background' | 'foreground' }
   | { type: 'silence'; heard: Heard }
   | { type: 'failed'; problem: Problem }
@@ -74,6 +76,8 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
       return attempt;
     case 'close':
       return IDLE;
+    case 'found':
+      return phase.name === 'connecting' ? { ...phase, problem: null, isFound: true } : phase;
     case 'connected':
       return phase.name === 'connecting' ? { name: 'greeting', retry: phase.retry } : phase;
     case 'reset':

@@ -1,7 +1,7 @@
 import { BASIC_SKETCH } from '../../model/abilities';
 import type { Abilities } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
-import type { Heard } from '../connection/machine';
+import { PAIRING_MS, type Heard } from '../connection/machine';
 import { checkLineFor, COMMAND_TAGS, FrameReader, isCheckLine } from '../protocol/checks';
 import { parseReport } from '../protocol/reports';
 import type { Transport } from '../transport/types';
@@ -43,7 +43,7 @@ const QUESTION_CHECK = checkLineFor(COMMAND_TAGS.charAt(0), 'V');
 
 /** Says hello until the sketch answers, then finds out whether it knows the checked protocol. */
 export function startHandshake(
-  transport: Pick<Transport, 'write' | 'onLine' | 'onTraffic'>,
+  transport: Pick<Transport, 'write' | 'isWriting' | 'onWritten' | 'onLine' | 'onTraffic'>,
   clock: Clock,
   { hadChecks, isAwake }: Expectations,
   listener: HandshakeListener,
@@ -58,14 +58,15 @@ export function startHandshake(
   let lateHellos = 0;
   let received = '';
 
-  const awaitHello = () => silence.set(SILENCE_MS, () => listener.onSilence(judgeStrayBytes(received)));
+  const awaitHello = (ms = SILENCE_MS) =>
+    silence.set(ms, () => listener.onSilence(judgeStrayBytes(received)));
 
   function ask() {
     awaitsRound = heardHello;
     const endsBurst = !silence.isSet && lateHellos++ % HELLOS_PER_BURST === 0;
     repeat.set(endsBurst ? PAUSE_MS : REPEAT_MS, ask);
     if (heardHello) transport.write(QUESTION_CHECK, 'V', 'H');
-    else transport.write('H');
+    else if (!transport.isWriting) transport.write('H');
   }
 
   function onHello(board: string) {
@@ -106,7 +107,13 @@ export function startHandshake(
     if (!silence.isSet && heard !== before) listener.onSilence(heard);
   });
 
+  const stopAwaitingWrite = transport.onWritten(() => {
+    stopAwaitingWrite();
+    awaitHello();
+  });
+
   function stop() {
+    stopAwaitingWrite();
     stopWatching();
     stopListening();
     repeat.clear();
@@ -120,5 +127,7 @@ export function startHandshake(
 
   awaitHello();
   ask();
+  // The system holds the first write back while it asks for the module's PIN.
+  if (transport.isWriting) awaitHello(PAIRING_MS);
   return stop;
 }

@@ -36,6 +36,8 @@ export interface Traffic {
 }
 
 export type TransportEvent =
+  /** The module has answered, and may now ask for its PIN. */
+  | { type: 'found' }
   | { type: 'connected'; moduleFamily: ModuleFamily }
   | { type: 'failed'; problem: ConnectProblem }
   | { type: 'dropped' }

@@ -65,6 +65,7 @@ export class BleTransport implements Transport {
       this.secondTry.set(SECOND_TRY_AFTER_MS, () => this.attempt(deviceId, true));
     };
     const link: DeviceLink = new DeviceLink(deviceId, this.adapter, {
+      onFound: () => this.events.emit({ type: 'found' }),
       onTraffic: (traffic) => this.traffic.emit(traffic),
       onLine: (line) => this.lines.emit(line),
       onWritten: () => this.writes.emit(),

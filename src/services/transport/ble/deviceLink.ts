@@ -6,6 +6,7 @@ import type { Adapter, Peripheral, Route } from './adapter';
 import { familyOffering, routesThrough, SERIAL_SERVICES } from './modules';
 
 interface DeviceListener {
+  onFound(): void;
   onTraffic(traffic: Traffic): void;
   onLine(line: string): void;
   onWritten(): void;
@@ -42,6 +43,7 @@ export class DeviceLink {
     const { peripheral } = this;
     await peripheral.connect(isAfresh);
     if (this.isClosed) return null;
+    this.listener.onFound();
     const family = familyOffering(await peripheral.discoverServices());
     if (!family) return null;
     this.routes = routesThrough(family, await peripheral.characteristicsOf(SERIAL_SERVICES[family].service));
