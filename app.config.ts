@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const BRAND_RED = '#cc0000';
@@ -47,4 +48,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The app is in English. Mirrored for the phone's language, a slider would be drawn against its value.
+// iOS mirrors only an app that has a right-to-left translation.
+const withLeftToRight: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (mod) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:supportsRtl'] = 'false';
+    return mod;
+  });
+
+export default withLeftToRight(config);

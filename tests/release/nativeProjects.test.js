@@ -16,6 +16,7 @@ async function prebuild(NODE_ENV) {
     return {
       android: read('android/app/src/main/AndroidManifest.xml'),
       ios: read('ios/ArduinoPinControl/Info.plist'),
+      xcode: read('ios/ArduinoPinControl.xcodeproj/project.pbxproj'),
     };
   } finally {
     rmSync(project, { recursive: true });
@@ -75,6 +76,13 @@ test('a release asks only for what Bluetooth needs, blocks the rest, and stays o
 
 test('the iOS project has the scene manifest without which iOS 27 ends it at launch', async () => {
   expect((await release()).ios).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+});
+
+test('neither system may mirror the app for a right-to-left language', async () => {
+  const { android, ios, xcode } = await release();
+  expect(android).toContain('android:supportsRtl="false"');
+  expect(xcode).toMatch(/knownRegions = \(\s*en,\s*Base,\s*\)/);
+  expect(ios).not.toContain('CFBundleLocalizations');
 });
 
 test('a development build keeps the network, which Metro needs', async () => {
