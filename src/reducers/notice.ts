@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-interface Notice {
+export interface Notice {
   text: string;
   tone: 'success' | 'error';
 }

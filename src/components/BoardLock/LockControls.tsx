@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LOCK_PURPOSE, unavailableOn } from '../../constants/Wording';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { has } from '../../model/abilities';
 import { codeOf } from '../../model/key';
@@ -42,6 +43,7 @@ export function LockControls({ board }: { board: BoardProfile }) {
     state === 'keyless' ? [[], [...heldKeys, ...board.formerKeys]] : [heldKeys, board.formerKeys];
   const codes = (keys: string[]) => keys.map((held) => <CopyBox key={held} text={codeOf(held)} />);
   const [title, note] = wording[state];
+  useAnnouncement(title);
   return (
     <>
       <Text role="status" aria-live="polite">

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import type { Explanation } from '../../constants/Wording';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShort } from '../../hooks/useIsShort';
 import { TextAction, type Action } from './Actions';
 import { Icon } from './Icon';
@@ -19,8 +20,13 @@ export function DockedCallout({ title, advice, actions = [], isUnderScreen }: Pr
   const { bottom, left, right } = useSafeAreaInsets();
   const outside = isUnderScreen && { marginTop: -bottom, paddingLeft: left, paddingRight: right };
   const isRow = useIsShort() && actions.length < 2;
+  useAnnouncement(`${title}. ${advice}`);
   return (
-    <View role="alert" style={[styles.dock, { paddingBottom: bottom }, outside, isRow && styles.row]}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.dock, { paddingBottom: bottom }, outside, isRow && styles.row]}
+    >
       <ScrollView
         tabIndex={0}
         style={isRow ? Surfaces.fill : styles.titleAtLeast}

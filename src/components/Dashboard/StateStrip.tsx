@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
+import { STATE_TITLES } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ConnectionState } from '../../model/types';
 import { selectConnectionState, selectPhase } from '../../reducers/selectors';
@@ -10,13 +11,13 @@ import { TextAction } from '../Common/Actions';
 import { Text } from '../Common/Text';
 import { AllOffButton } from './AllOffButton';
 
-const LOOKS: Record<ConnectionState, [title: string, color: string]> = {
-  DISCONNECTED: ['Disconnected', Colors.muted],
-  SCANNING: ['Scanning', Colors.warning],
-  CONNECTING: ['Connecting', Colors.warning],
-  HANDSHAKING: ['Handshaking', Colors.warning],
-  CONNECTED: ['Connected', Colors.onText],
-  ERROR: ['Error', Colors.error],
+const COLORS: Record<ConnectionState, string> = {
+  DISCONNECTED: Colors.muted,
+  SCANNING: Colors.warning,
+  CONNECTING: Colors.warning,
+  HANDSHAKING: Colors.warning,
+  CONNECTED: Colors.onText,
+  ERROR: Colors.error,
 };
 
 // Below this the state's own word needs all the room that the two buttons leave.
@@ -33,7 +34,6 @@ export function StateStrip({ boardId, across, onAllOff }: Props) {
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => selectPhase(state, boardId));
   const state = useAppSelector((root) => selectConnectionState(root, boardId));
-  const [title, color] = LOOKS[state];
   const retry = 'retry' in phase ? phase.retry : 0;
   const isAtRest = state === 'DISCONNECTED' || state === 'SCANNING' || state === 'ERROR';
   const turnAllOff = () => {
@@ -45,8 +45,8 @@ export function StateStrip({ boardId, across, onAllOff }: Props) {
       <View role="status" aria-live="polite" style={Surfaces.fill}>
         <Text style={styles.state}>
           {across < ROOM_FOR_PREFIX ? '' : 'State: '}
-          <Text variant="strong" style={[styles.state, { color }]}>
-            {title}
+          <Text variant="strong" style={[styles.state, { color: COLORS[state] }]}>
+            {STATE_TITLES[state]}
           </Text>
         </Text>
         {retry > 0 && (

@@ -4,6 +4,7 @@ import { StyleSheet, View, type InputModeOptions } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { Space } from '../../constants/Layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Badge } from '../Common/Badge';
 import { Text } from '../Common/Text';
 
@@ -24,6 +25,7 @@ interface InputProps extends Look {
 }
 
 export function LabelledInput({ label, hint, isCode, error, onChange, ...input }: InputProps) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text>{label}</Text>
@@ -37,10 +39,12 @@ export function LabelledInput({ label, hint, isCode, error, onChange, ...input }
         autoCapitalize={isCode ? 'characters' : undefined}
         autoComplete={isCode ? 'off' : undefined}
         selectTextOnFocus={!isCode}
+        // On a phone's side, Android's keyboard would take the whole screen.
+        disableFullscreenUI
         style={styles.input}
       />
       {error ? (
-        <View role="alert">
+        <View role="alert" aria-live="polite">
           <Badge icon="alert-circle" color={Colors.error} text={error} />
         </View>
       ) : (

@@ -3,8 +3,9 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { noticeDismissed } from '../../reducers/notice';
+import { noticeDismissed, type Notice } from '../../reducers/notice';
 import { IconAction } from '../Common/Actions';
 import { Icon } from '../Common/Icon';
 import { Text } from '../Common/Text';
@@ -13,15 +14,18 @@ const SHOWN_MS = 5000;
 
 /** Takes room of its own under the screen, so that it covers nothing. */
 export function NoticeBar() {
-  const dispatch = useAppDispatch();
   const notice = useAppSelector((state) => state.notice);
+  return notice && <Bar key={notice.count} notice={notice} />;
+}
+
+function Bar({ notice }: { notice: Notice }) {
+  const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
-  if (!notice) return null;
+  useAnnouncement(notice.text);
   const dismiss = () => dispatch(noticeDismissed());
   const isError = notice.tone === 'error';
   return (
     <Snackbar
-      key={notice.count}
       visible
       duration={SHOWN_MS}
       onDismiss={dismiss}

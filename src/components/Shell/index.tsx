@@ -6,10 +6,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { Surfaces } from '../../constants/Layout';
 import { paperTheme } from '../../constants/Theme';
+import { STATE_TITLES } from '../../constants/Wording';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBundledFonts } from '../../hooks/useBundledFonts';
 import { SamplesContext } from '../../hooks/useSamples';
 import { useAppSelector } from '../../hooks/useStore';
 import { Navigation } from '../../navigation';
+import { selectConnectionState } from '../../reducers/selectors';
 import type { Runtime } from '../../store/runtime';
 import { TapShield } from '../Common/touch/TapShield';
 import { NoticeBar } from './NoticeBar';
@@ -21,14 +24,16 @@ function KeepAwake() {
 }
 
 function Content() {
-  const isConnected = useAppSelector(({ connection }) => connection.phase.name === 'connected');
+  const boardId = useAppSelector(({ connection }) => connection.boardId);
+  const state = useAppSelector((root) => (boardId ? selectConnectionState(root, boardId) : null));
+  useAnnouncement(state && STATE_TITLES[state]);
   return (
     <>
       <StatusBar style="light" />
       <Navigation />
       <NoticeBar />
       <SaveFailure />
-      {isConnected && <KeepAwake />}
+      {state === 'CONNECTED' && <KeepAwake />}
     </>
   );
 }
