@@ -3,10 +3,8 @@ import { Obstacle, type ObstacleName } from './src/browser/Obstacle';
 import { becomeOnlyTab } from './src/browser/onlyTab';
 import { pressWithSpace } from './src/browser/spaceKey';
 import { startOnBluetooth, startOnSimulator, type Started } from './src/browser/start';
-import './src/components/PinTile/flatTiles.css';
 import { Shell } from './src/components/Shell';
 import { DemoFrame } from './src/demo/DemoFrame';
-import './src/navigation/coveredScreens.css';
 import { Listeners } from './src/services/listeners';
 
 const changes = new Listeners<void>();

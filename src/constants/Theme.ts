@@ -1,19 +1,13 @@
-import { DefaultTheme } from '@react-navigation/native';
+import { DefaultTheme as NavigationTheme } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin knows the light theme only by this name: MD3LightTheme would bundle all of Paper.
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 import { Colors } from './Colors';
 
 export const MONO_FONT = 'SpaceMono';
 
-const BODY = {
-  fontSize: 16,
-  // Text wraps in a row, where it would otherwise push its neighbours off the screen.
-  flexShrink: 1,
-  minWidth: 0,
-  // Paper would give each text these two as a style of its own, which a browser cannot share.
-  color: Colors.text,
-  writingDirection: 'ltr',
-} as const;
+// Text wraps in a row, where it would otherwise push its neighbours off the screen.
+const BODY = { fontSize: 16, flexShrink: 1, minWidth: 0 };
 const NOTE = { ...BODY, fontSize: 13, color: Colors.muted };
 
 const TEXT_VARIANTS = StyleSheet.create({
@@ -30,11 +24,11 @@ const TEXT_VARIANTS = StyleSheet.create({
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperTheme,
   roundness: 2,
-  fonts: { ...MD3LightTheme.fonts, ...TEXT_VARIANTS },
+  fonts: { ...PaperTheme.fonts, ...TEXT_VARIANTS },
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperTheme.colors,
     primary: Colors.control,
     background: Colors.surface,
     surface: Colors.surface,
@@ -43,11 +37,16 @@ export const paperTheme = {
     outline: Colors.inactive,
     error: Colors.error,
     inverseSurface: Colors.snackbar,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: Colors.surface },
+    elevation: { ...PaperTheme.colors.elevation, level3: Colors.surface },
   },
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: Colors.control, background: Colors.surface, text: Colors.text },
+  ...NavigationTheme,
+  colors: {
+    ...NavigationTheme.colors,
+    primary: Colors.control,
+    background: Colors.surface,
+    text: Colors.text,
+  },
 };

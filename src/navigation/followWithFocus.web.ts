@@ -3,10 +3,7 @@ const COVERED = '[aria-hidden=true]';
 /** Where the keyboard was on each screen that is covered now. */
 let openers: HTMLElement[] = [];
 
-/**
- * Takes the focus from a screen that has just been covered, and gives it back on the return. A browser would take it
- * a frame later, with an event for which React renders the next piece of the new screen ahead of all that is waiting.
- */
+/** Takes the focus from a screen that has just been covered, and gives it back on the return. */
 export function followWithFocus(): void {
   openers.findLast((opener) => opener.isConnected && !opener.closest(COVERED))?.focus();
   openers = openers.filter((opener) => opener.isConnected && opener.closest(COVERED));

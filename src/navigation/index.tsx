@@ -1,5 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
@@ -62,26 +65,16 @@ export function Navigation() {
           options={({ route }) => ({ title: route.params.boardId ? 'Choose module' : 'Scan & Add' })}
         />
         <Stack.Screen name="AddBoard" component={AddBoardScreen} options={{ title: 'Scan & Add' }} />
-        <Stack.Screen
-          name="EditBoard"
-          component={EditBoardScreen}
-          options={{ title: 'Edit board' }}
-        />
-        <Stack.Screen
-          name="RenameBoard"
-          component={RenameBoardScreen}
-          options={{ title: 'Rename board' }}
-        />
-        <Stack.Screen
-          name="EnterKey"
-          component={EnterKeyScreen}
-          options={{ title: 'Type the key' }}
-        />
+        <Stack.Screen name="EditBoard" component={EditBoardScreen} options={{ title: 'Edit board' }} />
+        <Stack.Screen name="RenameBoard" component={RenameBoardScreen} options={{ title: 'Rename board' }} />
+        <Stack.Screen name="EnterKey" component={EnterKeyScreen} options={{ title: 'Type the key' }} />
         <Stack.Screen
           name="Dashboard"
           component={DashboardScreen}
           options={({ route }) => ({
- contentStyle: [clearOfNotch, GREY], headerRight: () => <OpenLayout boardId={route.params.boardId} /> })}
+            contentStyle: [clearOfNotch, GREY],
+            headerRight: () => <OpenLayout boardId={route.params.boardId} />,
+          })}
         />
         <Stack.Screen
           name="EditLayout"
@@ -92,22 +85,10 @@ export function Navigation() {
             headerRight: () => <GoBack icon="check" label="Done" />,
           }}
         />
-        <Stack.Screen
-          name="PinSettings"
-          component={PinSettingsScreen}
-          options={{ title: 'Pin Settings' }}
-        />
+        <Stack.Screen name="PinSettings" component={PinSettingsScreen} options={{ title: 'Pin Settings' }} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
-        <Stack.Screen
-          name="SketchHelp"
-          component={SketchHelpScreen}
-          options={{ title: 'Sketch Help' }}
-        />
-        <Stack.Screen
-          name="ClearBoard"
-          component={ClearBoardScreen}
-          options={{ title: 'Sketch Help' }}
-        />
+        <Stack.Screen name="SketchHelp" component={SketchHelpScreen} options={{ title: 'Sketch Help' }} />
+        <Stack.Screen name="ClearBoard" component={ClearBoardScreen} options={{ title: 'Sketch Help' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -14,9 +14,6 @@ import { BoardMenu } from '../components/BoardList/BoardMenu';
 import { BoardRow } from '../components/BoardList/BoardRow';
 import { LoadingPage } from '../components/BoardList/LoadingPage';
 
-// The launch waits for these, and the rest follow in the next task.
-const FIRST_ROWS = 4;
-
 export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
   const isLoaded = useAppSelector(selectIsLoaded);
   const boards = useAppSelector(selectBoards);
@@ -43,7 +40,6 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
       <Band>{`Saved boards: ${boards.length}`}</Band>
       <FlatList
         data={boards}
-        initialNumToRender={FIRST_ROWS}
         windowSize={3}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BoardRow board={item} onMenu={setMenuBoard} />}

@@ -75,9 +75,7 @@ export const deleteAllData =
 
 export const editPin =
   ({ boardId, pinKey }: PinConfig, edits: PinEdits): Thunk =>
-  (dispatch, getState, { persistence }) => {
+  (dispatch, getState) => {
     const before = getState().pins[boardId]?.[pinKey];
     if (before) dispatch(pinEdited({ before, after: editedPin(before, edits) }));
-    // redux-persist's timer would wait behind the change of screen.
-    void persistence.save();
   };

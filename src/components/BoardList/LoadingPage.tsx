@@ -46,12 +46,12 @@ function ReadFailure({ problem }: { problem: ReadProblem }) {
 export function LoadingPage() {
   const problem = useAppSelector(({ storage }) => storage.readProblem);
   return (
-      <Page>
-        {problem ? (
-          <ReadFailure problem={problem} />
-        ) : (
-          <Text style={{ color: Colors.muted }}>Reading your boards…</Text>
-        )}
-      </Page>
+    <Page>
+      {problem ? (
+        <ReadFailure problem={problem} />
+      ) : (
+        <Text style={{ color: Colors.muted }}>Reading your boards…</Text>
+      )}
+    </Page>
   );
 }

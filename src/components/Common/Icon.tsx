@@ -1,8 +1,7 @@
-import { StyleSheet, Text } from 'react-native';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Colors } from '../../constants/Colors';
-import { GLYPHS, ICON_FONT } from '../../constants/Glyphs';
 
-export type IconName = keyof typeof GLYPHS;
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 interface Props {
   name: IconName;
@@ -12,18 +11,5 @@ interface Props {
 
 /** Decorative: the words beside it, or its button's label, carry the meaning. */
 export function Icon({ name, size = 24, color = Colors.text }: Props) {
-  return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]}>
-      {GLYPHS[name]}
-    </Text>
-  );
+  return <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />;
 }
-
-const styles = StyleSheet.create({
-  icon: {
-    fontFamily: ICON_FONT,
-    fontWeight: 'normal',
-    fontStyle: 'normal',
-    userSelect: 'none',
-  },
-});

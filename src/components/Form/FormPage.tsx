@@ -8,7 +8,6 @@ import { Footer } from '../Common/Footer';
 import { Page } from '../Common/Page';
 import { Confirm, type Question } from '../Common/Prompt';
 import { AboveKeyboard } from './AboveKeyboard';
-import { KeepsFocus } from './KeepsFocus';
 
 /** Saves and leaves, after the warning if there is one. */
 export type Commit = (save: () => void, warning?: Omit<Question, 'onConfirm'> | null) => void;
@@ -66,9 +65,7 @@ export function FormPage({ isDirty, onSubmit, top, children }: Props) {
       <Page top={top}>{children}</Page>
       {!isShort && (
         <Footer>
-          <KeepsFocus>
-            <MainAction label="Save" onPress={submit} />
-          </KeepsFocus>
+          <MainAction label="Save" onPress={submit} />
         </Footer>
       )}
       <Confirm question={question} onClose={() => setQuestion(null)} />

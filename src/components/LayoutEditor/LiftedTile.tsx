@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** The copy of a tile that follows the finger, and scrolls the grid at its edges. */
-export default function LiftedTile({ from, slots, drag, scroller, onMove, children }: Props) {
+export function LiftedTile({ from, slots, drag, scroller, onMove, children }: Props) {
   const origin = cornerOf(from, slots);
   const [firstOffset] = useState(scroller.offset);
   const moved = useSharedValue(drag.travel);

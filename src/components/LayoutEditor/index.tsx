@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Surfaces, TILE_GAP, TOUCH_SIZE } from '../../constants/Layout';
@@ -9,11 +9,9 @@ import type { PinConfig } from '../../model/types';
 import { Cell } from './Cell';
 import { Drag } from './drag';
 import { faceOf, LayoutTile } from './LayoutTile';
+import { LiftedTile } from './LiftedTile';
 import { Scroller } from './scroller';
 import { slotDuring, slotNear, stepBetween, type Point } from './slots';
-
-// Its animation library is a quarter of the app's code, which a browser need not read at launch.
-const LiftedTile = lazy(() => import('./LiftedTile'));
 
 const HEADING_HEIGHT = 44;
 // The first piece shares its task with the header and the buttons.
@@ -70,11 +68,9 @@ export function LayoutEditor({ pins, columns, cellWidth, textScale, top }: Props
           />
         ))}
         {lifted && (
-          <Suspense>
-            <LiftedTile {...{ from, slots, drag, scroller }} onMove={hover}>
-              <LayoutTile {...faceOf(lifted)} style={Surfaces.fill} />
-            </LiftedTile>
-          </Suspense>
+          <LiftedTile {...{ from, slots, drag, scroller }} onMove={hover}>
+            <LayoutTile {...faceOf(lifted)} style={Surfaces.fill} />
+          </LiftedTile>
         )}
       </View>
     </ScrollView>

@@ -1,2 +1,0 @@
-/** On a phone, pressing a button takes the focus from no field. */
-export { Fragment as KeepsFocus } from 'react';
