@@ -1,12 +1,18 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 import { keyIn } from './key';
-import { LIMITS } from './limits';
 import { PULSE_MS } from './pins';
 import { BEHAVIOURS, BOARD_TYPES, DISPLAY_TYPES, PIN_MODES, START_UPS } from './types';
 
-// Compiling a schema costs more than its few uses save.
-z.config({ jitless: true });
+export const LIMITS = {
+  name: 40,
+  label: 24,
+  word: 12,
+  pulseSeconds: { min: PULSE_MS.min / 1000, max: PULSE_MS.max / 1000 },
+  vRef: { min: 0.1, max: 60 },
+  windowSize: { min: 10, max: 300 },
+  pollMs: { min: 100, max: 5000 },
+};
 
 // No emoji is longer, so text past this many code units a character is refused without counting.
 const LONGEST_CHARACTER = 32;

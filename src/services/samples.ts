@@ -1,5 +1,5 @@
 import Denque from 'denque';
-import { LIMITS } from '../model/limits';
+import { LIMITS } from '../model/fields';
 import type { TracePoint } from '../model/trace';
 import type { AnalogSample } from '../model/types';
 import { Listeners } from './listeners';

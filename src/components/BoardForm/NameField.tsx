@@ -1,5 +1,5 @@
 import type { Control, FieldPath } from 'react-hook-form';
-import { LIMITS } from '../../model/limits';
+import { LIMITS } from '../../model/fields';
 import { TextField } from '../Form/TextField';
 
 export function NameField<Typed extends { name: string }, Parsed>({

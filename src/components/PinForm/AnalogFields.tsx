@@ -1,6 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { DISPLAY_TITLES } from '../../constants/Wording';
-import { LIMITS } from '../../model/limits';
+import { LIMITS } from '../../model/fields';
 import { DISPLAY_TYPES, type DisplayType } from '../../model/types';
 import { Section } from '../Common/Section';
 import { Choice } from '../Form/Choice';

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { BEHAVIOUR_TITLES, unavailableOn } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { canBehave } from '../../model/abilities';
-import { LIMITS } from '../../model/limits';
+import { LIMITS } from '../../model/fields';
 import { BEHAVIOURS, type Behaviour, type PinConfig } from '../../model/types';
 import { selectAbilities } from '../../reducers/selectors';
 import { Section } from '../Common/Section';

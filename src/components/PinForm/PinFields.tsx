@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { MODE_TITLES } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
-import { LIMITS } from '../../model/limits';
+import { LIMITS } from '../../model/fields';
 import { allowedModes } from '../../model/pins';
 import type { PinConfig, PinMode } from '../../model/types';
 import { selectIsRadioPin } from '../../reducers/selectors';

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { LIMITS } from '../../model/limits';
+import { LIMITS } from '../../model/fields';
 import { Section } from '../Common/Section';
 import { TextField } from '../Form/TextField';
 import type { PinFormControl } from './formControl';

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { pollInterval } from '../../model/fields';
-import { LIMITS } from '../../model/limits';
+import { LIMITS, pollInterval } from '../../model/fields';
 import { settingsChanged } from '../../reducers/settings';
 import { LabelledInput } from '../Form/TextField';
 

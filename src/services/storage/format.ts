@@ -1,5 +1,6 @@
-import { catalogueOf, type CataloguePin } from '../../model/boards';
-import { LIMITS } from '../../model/limits';
+import { z } from 'zod';
+import { catalogueOf } from '../../model/boards';
+import { LIMITS } from '../../model/fields';
 import { afterFailSafe } from '../../model/memory';
 import { allowedModes, inOrder, MAX_VALUE, pinIdOf, PULSE_MS } from '../../model/pins';
 import {
@@ -10,33 +11,15 @@ import {
   FEATURES,
   LOCK_WISHES,
   MODULE_FAMILIES,
+  PIN_MODES,
   REASONS,
   START_UPS,
-  type Abilities,
   type AppSettings,
   type BoardProfile,
-  type BoardType,
   type PinConfig,
-  type PinMode,
   type PinState,
-  type Tally,
 } from '../../model/types';
 import { boardFromFormatOne } from './migrations';
-import {
-  fields,
-  flag,
-  integer,
-  list,
-  listOf,
-  misfit,
-  oneOf,
-  orNull,
-  read,
-  text,
-  within,
-  type Fields,
-  type Shape,
-} from './shapes';
 
 const FORMAT_VERSION = 2;
 
@@ -65,117 +48,94 @@ const OMITTED = {
   windowSize: 60,
 };
 
-const key: Shape<string> = (held) => (/^[0-9A-F]{20}$/.test(text(held)) ? text(held) : misfit(held));
-const textOrNull = orNull(text);
+const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
-function abilitiesFrom(held: unknown): Abilities {
-  const record = fields(held);
-  return {
-    features: listOf(oneOf(FEATURES))(record.features),
-    isLocked: read(record.isLocked, flag, false),
-    lowVoltage: flag(record.lowVoltage),
-    radioPins: listOf(text)(record.radioPins),
-  };
-}
+const value = z.int().min(0).nullable().default(null);
 
-function profileFrom(record: Fields): BoardProfile {
-  return {
-    id: text(record.id),
-    name: text(record.name),
-    boardType: oneOf(BOARD_TYPES)(record.boardType),
-    deviceId: text(record.deviceId),
-    address: textOrNull(record.address),
-    moduleFamily: orNull(oneOf(MODULE_FAMILIES))(record.moduleFamily),
-    autoConnect: flag(record.autoConnect),
-    abilities: orNull(abilitiesFrom)(record.abilities),
-    areOutputsHalted: read(record.areOutputsHalted, flag, false),
-    key: read(record.key, orNull(key), null),
-    typedKey: read(record.typedKey, orNull(key), null),
-    formerKeys: read(record.formerKeys, listOf(key), []),
-    lockWish: read(record.lockWish, orNull(oneOf(LOCK_WISHES)), 'ask'),
-    identity: read(record.identity, textOrNull, null),
-    isUnproven: read(record.isUnproven, flag, false),
-    lastConnectedAt: textOrNull(record.lastConnectedAt),
-    createdAt: text(record.createdAt),
-  };
-}
+// Null and false are left out.
+const stateRecord = z.object({
+  reported: value,
+  wanted: value,
+  asked: value,
+  hasFailSafe: z.boolean().default(false),
+  isEditPending: z.boolean().default(false),
+  reason: z.enum(REASONS).nullable().default(null),
+  tally: z
+    .object({
+      count: z.int(),
+      isLowerBound: z.boolean(),
+      changedAt: z.string().nullable(),
+      edges: z.int(),
+      epoch: z.int(),
+    })
+    .nullable()
+    .default(null),
+  updatedAt: z.string().nullable().default(null),
+});
 
-const behaviour = oneOf(BEHAVIOURS);
-const pulseMs = within(PULSE_MS);
-const startUp = oneOf(START_UPS);
-const displayType = orNull(oneOf(DISPLAY_TYPES));
-const vRef = within(LIMITS.vRef);
-const windowSize = within(LIMITS.windowSize);
+const pinRecord = z.object({
+  pinKey: z.string(),
+  mode: z.enum(PIN_MODES),
+  label: z.string().optional(),
+  visible: z.boolean().default(OMITTED.visible),
+  pullUp: z.boolean().default(OMITTED.pullUp),
+  activeLow: z.boolean().default(OMITTED.activeLow),
+  failSafe: z.boolean().default(OMITTED.failSafe),
+  behaviour: z.enum(BEHAVIOURS).default(OMITTED.behaviour),
+  pulseMs: within(PULSE_MS).default(OMITTED.pulseMs),
+  startUp: z.enum(START_UPS).default(OMITTED.startUp),
+  activeWord: z.string().default(OMITTED.activeWord),
+  idleWord: z.string().default(OMITTED.idleWord),
+  displayType: z.enum(DISPLAY_TYPES).nullable().default(OMITTED.displayType),
+  vRef: within(LIMITS.vRef).default(OMITTED.vRef),
+  windowSize: within(LIMITS.windowSize).default(OMITTED.windowSize),
+  state: stateRecord.optional(),
+});
 
-type PinSpec = CataloguePin & { mode: Shape<PinMode> };
+const key = z.string().regex(/^[0-9A-F]{20}$/);
 
-function pinFrom(record: Fields, spec: PinSpec, boardId: string, order: number): PinConfig {
-  const { pinKey, kind, pwmCapable } = spec;
-  return {
-    id: pinIdOf(boardId, pinKey),
-    boardId,
-    pinKey,
-    kind,
-    pwmCapable,
-    order,
-    mode: spec.mode(record.mode),
-    label: read(record.label, text, pinKey),
-    visible: read(record.visible, flag, OMITTED.visible),
-    pullUp: read(record.pullUp, flag, OMITTED.pullUp),
-    activeLow: read(record.activeLow, flag, OMITTED.activeLow),
-    failSafe: read(record.failSafe, flag, OMITTED.failSafe),
-    behaviour: read(record.behaviour, behaviour, OMITTED.behaviour),
-    pulseMs: read(record.pulseMs, pulseMs, OMITTED.pulseMs),
-    startUp: read(record.startUp, startUp, OMITTED.startUp),
-    activeWord: read(record.activeWord, text, OMITTED.activeWord),
-    idleWord: read(record.idleWord, text, OMITTED.idleWord),
-    displayType: read(record.displayType, displayType, OMITTED.displayType),
-    vRef: read(record.vRef, vRef, OMITTED.vRef),
-    windowSize: read(record.windowSize, windowSize, OMITTED.windowSize),
-  };
-}
+const boardRecord = z.object({
+  profile: z.object({
+    id: z.string(),
+    name: z.string(),
+    boardType: z.enum(BOARD_TYPES),
+    deviceId: z.string(),
+    address: z.string().nullable(),
+    moduleFamily: z.enum(MODULE_FAMILIES).nullable(),
+    autoConnect: z.boolean(),
+    abilities: z
+      .object({
+        features: z.array(z.enum(FEATURES)),
+        isLocked: z.boolean().default(false),
+        lowVoltage: z.boolean(),
+        radioPins: z.array(z.string()),
+      })
+      .nullable(),
+    areOutputsHalted: z.boolean().default(false),
+    key: key.nullable().default(null),
+    typedKey: key.nullable().default(null),
+    formerKeys: z.array(key).default([]),
+    lockWish: z.enum(LOCK_WISHES).nullable().default('ask'),
+    identity: z.string().nullable().default(null),
+    isUnproven: z.boolean().default(false),
+    lastConnectedAt: z.string().nullable(),
+    createdAt: z.string(),
+  }),
+  pins: z.array(pinRecord),
+});
 
-function tallyFrom(held: unknown): Tally {
-  const record = fields(held);
-  return {
-    count: integer(record.count),
-    isLowerBound: flag(record.isLowerBound),
-    changedAt: textOrNull(record.changedAt),
-    edges: integer(record.edges),
-    epoch: integer(record.epoch),
-  };
-}
+const settingsRecord = z.object({
+  autoConnect: z.boolean().default(DEFAULT_SETTINGS.autoConnect),
+  pollMs: within(LIMITS.pollMs).default(DEFAULT_SETTINGS.pollMs),
+  restoreOnConnect: z.boolean().default(DEFAULT_SETTINGS.restoreOnConnect),
+  bluetoothExplained: z.boolean().default(DEFAULT_SETTINGS.bluetoothExplained),
+});
 
-const reason = orNull(oneOf(REASONS));
-const tally = orNull(tallyFrom);
+const versioned = z.object({ version: z.int().min(1) });
 
-function valueFrom(held: unknown, { mode }: PinConfig): number | null {
-  if (held === undefined || held === null) return null;
-  const value = integer(held);
-  return value >= 0 && value <= MAX_VALUE[mode] ? value : misfit(held);
-}
-
-/** Null and false are left out. */
-function stateFrom(record: Fields, pin: PinConfig): PinState {
-  const state = {
-    pinId: pin.id,
-    reported: valueFrom(record.reported, pin),
-    wanted: valueFrom(record.wanted, pin),
-    asked: valueFrom(record.asked, pin),
-    hasFailSafe: read(record.hasFailSafe, flag, false),
-    isEditPending: read(record.isEditPending, flag, false),
-    reason: read(record.reason, reason, null),
-    tally: read(record.tally, tally, null),
-    updatedAt: read(record.updatedAt, textOrNull, null),
-  };
-  // The app may have been ended in mid-session.
-  return state.hasFailSafe ? { ...state, ...afterFailSafe(pin, state) } : state;
-}
-
-function open(saved: string, fromFormatOne = (record: Fields) => record): Fields {
-  const record = fields(JSON.parse(saved));
-  const version = integer(record.version);
-  if (version < 1) misfit(version);
+function open(text: string, fromFormatOne = (record: unknown) => record): unknown {
+  const record: unknown = JSON.parse(text);
+  const { version } = versioned.parse(record);
   if (version > FORMAT_VERSION) throw new NewerFormatError();
   return version === 1 ? fromFormatOne(record) : record;
 }
@@ -184,15 +144,7 @@ const seal = (record: object) => JSON.stringify({ version: FORMAT_VERSION, ...re
 
 export const encodeSettings = (settings: AppSettings) => seal(settings);
 
-export function decodeSettings(saved: string): AppSettings {
-  const record = open(saved);
-  return {
-    autoConnect: read(record.autoConnect, flag, DEFAULT_SETTINGS.autoConnect),
-    pollMs: read(record.pollMs, within(LIMITS.pollMs), DEFAULT_SETTINGS.pollMs),
-    restoreOnConnect: read(record.restoreOnConnect, flag, DEFAULT_SETTINGS.restoreOnConnect),
-    bluetoothExplained: read(record.bluetoothExplained, flag, DEFAULT_SETTINGS.bluetoothExplained),
-  };
-}
+export const decodeSettings = (text: string): AppSettings => settingsRecord.parse(open(text));
 
 const isWorthSaving = ([field, held]: [string, unknown]) =>
   field !== 'pinId' && held !== null && held !== false;
@@ -215,34 +167,26 @@ export function encodeBoard({ profile, pins, states }: SavedBoard): string {
   return seal({ profile, pins: records });
 }
 
-const catalogues = new Map<BoardType, Map<unknown, PinSpec>>();
-
-function specsOf(boardType: BoardType): Map<unknown, PinSpec> {
-  const specs =
-    catalogues.get(boardType) ??
-    new Map(
-      catalogueOf(boardType).map((spec) => [spec.pinKey, { ...spec, mode: oneOf(allowedModes(spec)) }]),
-    );
-  catalogues.set(boardType, specs);
-  return specs;
-}
-
 /** Throws unless the record holds exactly the pins of its board type, each in a mode that it has. */
-export function decodeBoard(saved: string): SavedBoard {
-  const record = open(saved, boardFromFormatOne);
-  const profile = profileFrom(fields(record.profile));
-  const specs = specsOf(profile.boardType);
-  const pinRecords = list(record.pins).map(fields);
-  if (pinRecords.length !== specs.size) throw new Error('The number of pins does not fit the board');
-  const pins: SavedBoard['pins'] = {};
-  const states: SavedBoard['states'] = {};
-  pinRecords.forEach((pinRecord, order) => {
-    const spec = specs.get(pinRecord.pinKey);
-    if (!spec || pins[spec.pinKey]) misfit(pinRecord.pinKey);
-    const pin = pinFrom(pinRecord, spec, profile.id, order);
-    pins[pin.pinKey] = pin;
-    if (pinRecord.state !== undefined) states[pin.pinKey] = stateFrom(fields(pinRecord.state), pin);
+export function decodeBoard(text: string): SavedBoard {
+  const { profile, pins: records } = boardRecord.parse(open(text, boardFromFormatOne));
+  const missing = new Map(catalogueOf(profile.boardType).map((spec) => [spec.pinKey, spec]));
+  const board: SavedBoard = { profile, pins: {}, states: {} };
+  records.forEach((record, order) => {
+    const { state, ...fields } = record;
+    const { pinKey, mode, label = pinKey } = fields;
+    const spec = missing.get(pinKey);
+    const highest = Math.max(state?.reported ?? 0, state?.wanted ?? 0, state?.asked ?? 0);
+    if (!spec || !allowedModes(spec).includes(mode) || highest > MAX_VALUE[mode]) {
+      throw new Error(`${pinKey} does not fit the board`);
+    }
+    missing.delete(pinKey);
+    const id = pinIdOf(profile.id, pinKey);
+    const pin = { ...spec, ...fields, id, boardId: profile.id, label, order };
+    board.pins[pinKey] = pin;
+    // The app may have been ended in mid-session.
+    if (state) board.states[pinKey] = { ...state, ...afterFailSafe(pin, state), pinId: id };
   });
-  // At its first change the store would otherwise walk every pin of every board, to freeze it.
-  return { profile, pins: Object.freeze(pins), states: Object.freeze(states) };
+  if (missing.size > 0) throw new Error('Pins are missing');
+  return board;
 }
