@@ -10,8 +10,8 @@ const DEMO_DIR = path.join(ROOT, 'build', 'web');
 export const buildDemo = (folder = DEMO_DIR) => expo(['export', '--platform', 'web', '--output-dir', folder]);
 
 /** Serves on this computer alone. Port 0 takes any free one. */
-export async function serveDemo(port = 0, folder = DEMO_DIR): Promise<{ url: string; close(): void }> {
-  const server = createServer(sirv(folder, { etag: true })).listen(port, '127.0.0.1');
+export async function serveDemo(port = 0): Promise<{ url: string; close(): void }> {
+  const server = createServer(sirv(DEMO_DIR, { etag: true })).listen(port, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://localhost:${(server.address() as AddressInfo).port}`,

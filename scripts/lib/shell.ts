@@ -3,18 +3,13 @@ import path from 'node:path';
 
 export const ROOT = path.resolve(__dirname, '../..');
 
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-/** Runs a program, from the project's root unless told, and resolves to its output. Rejects with it on failure. */
-export function capture(
-  program: string,
-  args: string[],
-  env: Record<string, string> = {},
-  cwd = ROOT,
-): Promise<string> {
+/** Runs a program from the project's root, and resolves to its output. Rejects with it on failure. */
+export function capture(program: string, args: string[], env: Record<string, string> = {}): Promise<string> {
   return new Promise((resolve, reject) => {
     const child = spawn(program, args, {
-      cwd,
+      cwd: ROOT,
       env: { ...process.env, ...env },
       stdio: ['ignore', 'pipe', 'pipe'],
     });
