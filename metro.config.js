@@ -3,11 +3,4 @@ const tsx = require('tsx/cjs/api');
 
 tsx.require('./scripts/lib/carried.ts', __filename).keepCarriedFresh();
 
-const config = getDefaultConfig(__dirname);
-
-// A module runs when it is first used, not at launch.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-module.exports = config;
+module.exports = getDefaultConfig(__dirname);
