@@ -78,6 +78,20 @@ test('a double tap on Reconnect ends connected, and on Disconnect disconnected',
   await see('State: Connected');
 });
 
+test('a double tap in the header goes one screen back, or one on', async () => {
+  const { page, press, boxOf, tap } = await open();
+  await press('Settings for D4');
+  for (const [action, title] of [
+    ['Back', 'Dashboard'],
+    ['Edit layout', 'Edit layout'],
+    ['Done', 'Dashboard'],
+  ]) {
+    const box = await boxOf('button', action);
+    await tap(overlapOf(box, box), 2);
+    expect(await page.getByRole('heading', { level: 1 }).textContent()).toBe(title);
+  }
+});
+
 test('a double tap on Save does not switch the tile beneath, and one on a switch works it twice', async () => {
   const { press, boxOf, tap, changes, see, switchUnder } = await openOutputs();
   await press('Settings for D2');
