@@ -28,7 +28,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/tests/{unit,sketch,link,browser,release}/*.test.js'],
+      testMatch: ['<rootDir>/tests/{unit,sketch,link,phone,browser,release}/*.test.js'],
       transform: {
         '\\.[jt]s$': [
           'babel-jest',

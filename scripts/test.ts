@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { buildDemo } from './lib/demoSite';
 import { buildFirmware, TARGETS, TEST_TARGETS } from './lib/firmware';
-import { buildPhoneBundles } from './lib/phoneBundles';
+import { buildPhoneScripts } from './lib/phoneBundles';
 import { capture, main, run } from './lib/shell';
 import { avrToolchain, browserPath, dbusDaemonPath } from './lib/tools';
 
@@ -23,7 +23,7 @@ async function checkCode(): Promise<void> {
 
 async function bundle(): Promise<void> {
   await step('web demo', buildDemo);
-  await step('Android and iOS bundles', buildPhoneBundles);
+  await step('Android and iOS bundles', buildPhoneScripts);
 }
 
 main(async () => {

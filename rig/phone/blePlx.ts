@@ -48,6 +48,10 @@ export class BleManager {
     });
   }
 
+  async state() {
+    return this.currentState;
+  }
+
   onStateChange(listener: (state: AdapterState) => void, emitCurrentState = false) {
     if (emitCurrentState) void Promise.resolve().then(() => listener(this.currentState));
     return { remove: this.phone.stateChanges.add(listener) };
@@ -118,6 +122,10 @@ export class BleManager {
       let cancel = clock.radioAfter(STEP_MS, search);
       if (this.phone.endsAttempts) this.attempts.set(id, fail);
     });
+  }
+
+  async isDeviceConnected(id: string) {
+    return this.peers.has(id);
   }
 
   async cancelDeviceConnection(id: string) {
