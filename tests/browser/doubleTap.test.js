@@ -68,6 +68,16 @@ test('a double tap on Delete in the menu does not confirm it, and a later tap th
   await see('No boards yet');
 });
 
+test('a double tap beside a dialog closes it, and does not work the button beneath', async () => {
+  const { press, boxOf, tap, find } = await open();
+  await press('Back');
+  const beneath = await boxOf('button', 'Add board');
+  await press('Options for Robot');
+  await boxOf('button', 'Rename');
+  await tap(overlapOf(beneath, beneath), 2);
+  expect([await find('button', 'Rename').count(), await find('button', 'Add board').count()]).toEqual([0, 1]);
+});
+
 test('a double tap on Reconnect ends connected, and on Disconnect disconnected', async () => {
   const { boxOf, tap, see } = await open();
   const box = await boxOf('button', 'Disconnect');

@@ -49,13 +49,46 @@ test('a Hold takes a quick tap, ignores wobble, and ends on a cancelled touch or
   }
 });
 
+test('a second finger leaves a held Hold on, and All off acts under a finger that slides', async () => {
+  const { touch, changes } = await openRobot();
+  const first = await touch('Hold D2');
+  expect(await changes()).toEqual(['D2=1']);
+  const second = await touch('Hold D2');
+  expect(await changes()).toEqual([]);
+  await second.lift();
+  expect(await changes()).toEqual([]);
+  await first.lift();
+  expect(await changes()).toEqual(['D2=0']);
+
+  await (await touch('D4')).lift();
+  expect(await changes()).toEqual(['D4=1']);
+  await (await touch('All off')).move(0, 20);
+  expect(await changes()).toEqual(['D4=0']);
+});
+
+test('a mouse and a screen reader each work a switch once, however soon after the other', async () => {
+  const { page, find, changes } = await openRobot();
+  const clickAsScreenReader = (role, name) => find(role, name).evaluate((element) => element.click());
+  await find('switch', 'D4').click();
+  await page.waitForFunction('changes.length > 0');
+  await clickAsScreenReader('switch', 'D4');
+  expect(await changes()).toEqual(['D4=1', 'D4=0']);
+  await clickAsScreenReader('button', 'Hold D2');
+  await page.waitForFunction('changes.length > 1');
+  expect(await changes()).toEqual(['D2=1', 'D2=0']);
+});
+
 test('a key holds while it is down, and switches once', async () => {
   const { page, find, changes } = await openRobot();
   await find('button', 'Hold D2').focus();
-  for (let repeat = 0; repeat < 3; repeat++) await page.keyboard.down('Space');
-  expect(await changes()).toEqual(['D2=1']);
-  await page.keyboard.up('Space');
-  expect(await changes()).toEqual(['D2=0']);
+  for (const key of ['Space', 'Enter']) {
+    for (let repeat = 0; repeat < 3; repeat++) await page.keyboard.down(key);
+    // Longer than a screen reader's hold.
+    await page.waitForTimeout(1000);
+    expect(await changes()).toEqual(['D2=1']);
+    await page.keyboard.up(key);
+    expect(await changes()).toEqual(['D2=0']);
+  }
   await find('switch', 'D4').press('Enter');
   expect(await changes()).toEqual(['D4=1']);
 });

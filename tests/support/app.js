@@ -93,8 +93,9 @@ export class TestApp {
     return this.until(() => sees(text), limitMs);
   }
 
+  /** As a screen reader does. */
   async press(name, role = 'button') {
-    fireEvent.press(control(role, name));
+    fireEvent.press(control(role, name), { nativeEvent: {} });
     await this.run(0);
   }
 

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { Icon, type IconName } from './Icon';
@@ -31,7 +31,7 @@ export function ListRow({ icon, title, label, aside, button, onPress, onLongPres
       wasLong.current = true;
       onLongPress();
     },
-    onPressOut: () => wasLong.current && raiseShield(),
+    onPressOut: (lift: GestureResponderEvent) => wasLong.current && raiseShield(lift),
   };
   return (
     <View style={styles.row}>

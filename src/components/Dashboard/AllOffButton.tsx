@@ -7,12 +7,7 @@ import { Text } from '../Common/Text';
 /** Acts as the finger lands, so a hurried press that slides off still counts. */
 export function AllOffButton({ onPress }: { onPress(): void }) {
   return (
-    <Touchable
-      aria-label="All off"
-      onPress={onPress}
-      onHold={(isHeld) => isHeld && onPress()}
-      style={styles.button}
-    >
+    <Touchable aria-label="All off" onPress={onPress} onLand={onPress} style={styles.button}>
       <Text variant="strong" style={{ color: Colors.surface }}>
         All off
       </Text>

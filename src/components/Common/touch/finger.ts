@@ -8,10 +8,10 @@ const DRAG_SLOP = 16;
 // Until it has come this far on the level, or has rested this long, it may still turn into a scroll.
 const SURE_DRAG = { points: 36, slope: 1 / 4, restMs: 250 };
 const HOLD_DELAY_MS = 80;
-// The system reports the same touch as a press, a little later.
-const ECHO_MS = 400;
 
 export interface FingerHandlers {
+  /** At once and for every finger, whatever the touch turns out to be. */
+  onLand?(): void;
   onTap?(x: number): void;
   onDrag?(x: number): void;
   /** Every true is followed by a false, however the touch ends. */
@@ -20,18 +20,15 @@ export interface FingerHandlers {
   holdDelayMs?: number;
 }
 
-/** Decides whether a touch on one control is a tap, a drag, a hold, or belongs to the scrolling list. */
+/** Decides whether the first touch on one control is a tap, a drag, a hold, or belongs to the scrolling list. */
 export class Finger {
   isHeld = false;
-  /** Whether a press that the system reports now is this finger's. */
-  isRecent = false;
   private handlers: FingerHandlers | null = null;
   private pointer = PointerType.TOUCH;
   private start: TouchData | null = null;
   private last: TouchData | null = null;
   private isDragging = false;
   private holdTimer?: ReturnType<typeof setTimeout>;
-  private echoTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly area: ScrollArea,
@@ -46,9 +43,10 @@ export class Finger {
 
   down([touch]: TouchData[], pointer: PointerType): void {
     const stopsScroll = pointer !== PointerType.MOUSE && pointer !== PointerType.KEY && this.area.isMoving();
-    clearTimeout(this.echoTimer);
-    this.isRecent = true;
-    if (!touch || this.start || !this.handlers || stopsScroll) return;
+    if (!touch || !this.handlers || stopsScroll) return;
+    // A held key repeats under the same id.
+    if (touch.id !== this.start?.id) this.handlers.onLand?.();
+    if (this.start) return;
     this.start = touch;
     this.pointer = pointer;
     this.area.report(this, true);
@@ -88,16 +86,9 @@ export class Finger {
     this.cancel();
   }
 
-  /** The last touch has left the control, or the system has taken it. */
-  end(): void {
-    this.cancel();
-    clearTimeout(this.echoTimer);
-    if (this.isRecent) this.echoTimer = setTimeout(() => (this.isRecent = false), ECHO_MS);
-  }
-
   /** A key that is lifted in another window is never heard of. */
   blur(): void {
-    if (this.pointer === PointerType.KEY) this.end();
+    if (this.pointer === PointerType.KEY) this.cancel();
   }
 
   cancel(): void {

@@ -5,18 +5,19 @@ import { ScrollArea, ScrollAreaContext } from './scrollArea';
 
 const NEVER = 1e9;
 
-/** It only watches: a gesture that became active would cancel the other fingers' touches. */
+/**
+ * It only watches: a gesture that became active would cancel the other fingers' touches.
+ * It is a Pan because a LongPress fails when a second finger lands, and a Manual never ends by itself.
+ */
 const gestureOf = (finger: Finger, name: string) =>
-  Gesture.LongPress()
-    .minDuration(NEVER)
-    .maxDistance(NEVER)
-    .shouldCancelWhenOutside(false)
+  Gesture.Pan()
+    .minDistance(NEVER)
     .runOnJS(true)
     .onTouchesDown((event) => finger.down(event.changedTouches, event.pointerType))
     .onTouchesMove((event) => finger.move(event.changedTouches))
     .onTouchesUp((event) => finger.up(event.changedTouches))
-    .onTouchesCancelled(() => finger.end())
-    .onFinalize(() => finger.end())
+    .onTouchesCancelled(() => finger.cancel())
+    .onFinalize(() => finger.cancel())
     .withTestId(name);
 
 /** Gives a control a finger of its own, where React Native has one responder for the whole app. */
