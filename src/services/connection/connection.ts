@@ -187,6 +187,7 @@ export class Connection {
     };
     this.stopHandshake = startHandshake(this.transport, this.clock, expected, {
       onSilence: (heard) => this.handle({ type: 'silence', heard }),
+      onNotPaired: () => this.handle({ type: 'failed', problem: 'notPaired' }),
       onGreeting: (greeting) => {
         this.hasGreeted = true;
         if (isSameChip(this.board.boardType, greeting.board)) this.openLink(greeting);

@@ -25,6 +25,7 @@ interface HandshakeListener {
   onGreeting(greeting: Greeting): void;
   /** Three seconds without an OK. The hellos go on in bursts, and it is told again if what is heard changes. */
   onSilence(heard: Heard): void;
+  onNotPaired(): void;
 }
 
 const SILENCE_MS = 3000;
@@ -58,8 +59,7 @@ export function startHandshake(
   let lateHellos = 0;
   let received = '';
 
-  const awaitHello = (ms = SILENCE_MS) =>
-    silence.set(ms, () => listener.onSilence(judgeStrayBytes(received)));
+  const awaitHello = () => silence.set(SILENCE_MS, () => listener.onSilence(judgeStrayBytes(received)));
 
   function ask() {
     awaitsRound = heardHello;
@@ -128,6 +128,6 @@ export function startHandshake(
   awaitHello();
   ask();
   // The system holds the first write back while it asks for the module's PIN.
-  if (transport.isWriting) awaitHello(PAIRING_MS);
+  if (transport.isWriting) silence.set(PAIRING_MS, listener.onNotPaired);
   return stop;
 }

@@ -64,20 +64,22 @@ export class BleTransport implements Transport {
       this.disconnect();
       this.secondTry.set(SECOND_TRY_AFTER_MS, () => this.attempt(deviceId, true));
     };
-    const link: DeviceLink = new DeviceLink(deviceId, this.adapter, {
+    const problemOf = (error: unknown) =>
+      link.seemsToAwaitPin ? 'notPaired' : this.adapter.problemOf(error);
+    const link: DeviceLink = new DeviceLink(deviceId, this.adapter, this.clock, {
       onFound: () => this.events.emit({ type: 'found' }),
       onTraffic: (traffic) => this.traffic.emit(traffic),
       onLine: (line) => this.lines.emit(line),
       onWritten: () => this.writes.emit(),
       onDropped: (error) => {
-        const problem = this.adapter.problemOf(error);
+        const problem = problemOf(error);
         if (link.isOpen && problem !== 'notPaired') this.end({ type: 'dropped' });
         else fail(problem);
       },
     });
     this.link = link;
     void this.open(link, isSecond)
-      .catch((error) => this.adapter.problemOf(error))
+      .catch(problemOf)
       .then((problem) => {
         // It may have connected after all, and would keep the module from everyone else.
         if (link.isClosed && this.link?.deviceId !== deviceId) void link.close();

@@ -1,9 +1,13 @@
 import type { ModuleFamily } from '../../../model/types';
+import type { Clock } from '../../clock';
 import { LineSplitter } from '../lineSplitter';
 import type { Traffic } from '../types';
 import { WriteQueue } from '../writeQueue';
 import type { Adapter, Peripheral, Route } from './adapter';
 import { familyOffering, routesThrough, SERIAL_SERVICES } from './modules';
+
+// A module that is gone ends its link sooner than this.
+const LONG_WAIT_MS = 15_000;
 
 interface DeviceListener {
   onFound(): void;
@@ -21,10 +25,13 @@ export class DeviceLink {
   private queue: WriteQueue | null = null;
   /** The first is in use. The others are given up once a write has been taken. */
   private routes: Route[] = [];
+  /** When the discovery or the write that is under way began. */
+  private waitingSince = Infinity;
 
   constructor(
     readonly deviceId: string,
     private readonly adapter: Adapter,
+    private readonly clock: Clock,
     private readonly listener: DeviceListener,
   ) {
     this.peripheral = adapter.peripheral(deviceId, this.drop);
@@ -38,13 +45,18 @@ export class DeviceLink {
     return this.queue?.isWriting ?? false;
   }
 
+  /** The system holds everything back while it asks for a PIN, and gives up with no word of why. */
+  get seemsToAwaitPin(): boolean {
+    return this.clock.now() - this.waitingSince > LONG_WAIT_MS;
+  }
+
   /** Resolves to null if there is no route, or if closed meanwhile. Rejects with the library's errors. */
   async open(isAfresh: boolean): Promise<ModuleFamily | null> {
     const { peripheral } = this;
     await peripheral.connect(isAfresh);
     if (this.isClosed) return null;
     this.listener.onFound();
-    const family = familyOffering(await peripheral.discoverServices());
+    const family = familyOffering(await this.waitFor(peripheral.discoverServices()));
     if (!family) return null;
     this.routes = routesThrough(family, await peripheral.characteristicsOf(SERIAL_SERVICES[family].service));
     if (!this.routes[0] || this.isClosed) return null;
@@ -74,11 +86,18 @@ export class DeviceLink {
     if (!this.isClosed) this.listener.onDropped(error);
   };
 
+  private async waitFor<Result>(step: Promise<Result>): Promise<Result> {
+    this.waitingSince = this.clock.now();
+    const result = await step;
+    this.waitingSince = Infinity;
+    return result;
+  }
+
   private async send(bytes: string): Promise<void> {
     if (!this.isClosed) this.listener.onTraffic({ direction: 'sent', bytes });
     for (const route of this.routes) {
       try {
-        await this.peripheral.write(route, bytes);
+        await this.waitFor(this.peripheral.write(route, bytes));
         this.routes = [route];
         return;
       } catch (error) {
