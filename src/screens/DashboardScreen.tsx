@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { ScrollArea } from '../components/Common/touch/scrollArea';
 import { ConnectionAdvice } from '../components/Dashboard/ConnectionAdvice';
 import { GridFrame } from '../components/Dashboard/GridFrame';
@@ -15,6 +15,10 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
   const { grid, across, onLayout } = useTileGrid();
   const [area] = useState(() => new ScrollArea());
   useEffect(() => navigation.addListener('blur', area.cancelTouches), [navigation, area]);
+  useEffect(() => {
+    const presence = AppState.addEventListener('change', area.cancelTouches);
+    return () => presence.remove();
+  }, [area]);
   // Turning the phone moves every control from under its finger.
   useEffect(() => area.cancelTouches(), [area, across]);
   if (!board) return null;

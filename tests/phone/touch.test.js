@@ -123,6 +123,32 @@ describe.each(PLATFORMS)('on %s', (os) => {
     expect(await changes()).toEqual(['D2 off']);
   });
 
+  test('a finger that lands just before the app loses the screen starts no Hold', async () => {
+    const { app, changes } = await openRobot(os);
+    app.touch('Hold D2');
+    await app.run(30);
+    app.rig.phone.moveTo(os === 'ios' ? 'inactive' : 'background');
+    await app.run(500);
+    app.rig.phone.moveTo('active');
+    expect(await changes(1000)).toEqual([]);
+  });
+
+  test('a screen reader’s double tap moves no slider', async () => {
+    const { app, changes } = await openRobot(os);
+    await app.activate('D5');
+    expect(await changes()).toEqual([]);
+  });
+
+  test('a screen reader’s Hold starts again after All off, and passes to a finger without a break', async () => {
+    const { app, changes } = await openRobot(os);
+    for (const name of ['Hold D2', 'All off', 'Hold D2']) {
+      await app.activate(name);
+      await app.run(200);
+    }
+    app.touch('Hold D2');
+    expect(await changes(1500)).toEqual(['D2 on', 'D2 off', 'D2 on']);
+  });
+
   test('a screen reader works each control once, even straight after a finger', async () => {
     const { app, changes } = await openRobot(os);
     await app.tap('D8');

@@ -26,6 +26,7 @@ export class TestApp {
   constructor(os = 'ios') {
     this.rig = new Rig(os);
     this.storage = new MemoryStorage();
+    this.lifeCycleListeners = [];
   }
 
   /** A board on the rig, and the lines that reach it. */
@@ -39,11 +40,12 @@ export class TestApp {
   async launch(boards, settings) {
     if (boards) this.storage = new MemoryStorage(savedEntries(boards, settings));
     const { clock, phone } = this.rig;
-    this.stopLifeCycle?.();
+    this.lifeCycleListeners.splice(0).forEach((remove) => remove());
     clock.holdsAppTimers = false;
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-      this.stopLifeCycle = phone.appStates.add(listener);
-      return { remove: this.stopLifeCycle };
+      const remove = phone.appStates.add(listener);
+      this.lifeCycleListeners.push(remove);
+      return { remove };
     });
     this.transport = new BleTransport(new PlxAdapter(phone.os, createPermissionCheck(), clock), clock);
     const { transport, chooser, storage } = this;

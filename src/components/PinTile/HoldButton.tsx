@@ -9,27 +9,24 @@ import { PushButton } from './PushButton';
 const TIMED_HOLD_MS = 1000;
 
 export function HoldButton({ pin, value, isLive, isUnknown, onRequest }: ControlProps) {
-  const endTimedHold = useRef<(() => void) | null>(null);
-  useEffect(() => () => endTimedHold.current?.(), []);
+  const timed = useRef<{ timer: ReturnType<typeof setTimeout>; end(): void }>(null);
+  useEffect(() => () => timed.current?.end(), []);
 
   const name = spokenNameOf(pin);
+  const on = !isUnknown && value !== null && isOn(pin, value);
   const hold = (isHeld: boolean) => {
-    endTimedHold.current?.();
+    clearTimeout(timed.current?.timer);
+    timed.current = null;
     onRequest(levelFor(pin, isHeld));
   };
   const holdBriefly = () => {
-    if (endTimedHold.current) return;
+    if (on) return;
     hold(true);
-    const timer = setTimeout(() => endTimedHold.current?.(), TIMED_HOLD_MS);
-    endTimedHold.current = () => {
-      clearTimeout(timer);
-      endTimedHold.current = null;
-      hold(false);
-    };
+    const end = () => hold(false);
+    timed.current = { timer: setTimeout(end, TIMED_HOLD_MS), end };
     AccessibilityInfo.announceForAccessibility(`Holding ${name} for one second`);
   };
 
-  const on = !isUnknown && value !== null && isOn(pin, value);
   return (
     <PushButton
       aria-label={`Hold ${name}`}

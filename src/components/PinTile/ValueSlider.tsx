@@ -14,7 +14,8 @@ import { StepButton } from './StepButton';
 const THUMB_RADIUS = 10;
 // A screen reader's swipe lands on the round values, and the two buttons reach the rest.
 const SWIPE_STEPS = { PWM: 16, SERVO: 15 };
-const SWIPES = [{ name: 'increment' }, { name: 'decrement' }];
+// Its double tap is taken and ignored, or the system would tap the middle of the track.
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 export function ValueSlider(props: ControlProps) {
   const { pin, value, isLive, isUnknown, isOverruled, onRequest } = props;
@@ -65,8 +66,11 @@ export function ValueSlider(props: ControlProps) {
           aria-valuemax={max}
           aria-valuenow={position}
           aria-valuetext={isUnknown ? 'unknown' : value === null ? 'not set' : text}
-          accessibilityActions={SWIPES}
-          onAccessibilityAction={({ nativeEvent }) => swipe(nativeEvent.actionName === 'increment')}
+          accessibilityActions={ACTIONS}
+          onAccessibilityTap={() => {}}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            actionName !== 'activate' && swipe(actionName === 'increment')
+          }
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
           <View aria-hidden style={styles.picture}>

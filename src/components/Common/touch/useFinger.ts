@@ -1,9 +1,13 @@
 import { useContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Platform } from 'react-native';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { Finger, type FingerHandlers } from './finger';
 import { ScrollArea, ScrollAreaContext } from './scrollArea';
 
 const NEVER = 1e9;
+
+// Android reports a later finger with the number that stands for a key.
+const pointerOf = (reported: PointerType) => (Platform.OS === 'android' ? PointerType.TOUCH : reported);
 
 /**
  * It only watches: a gesture that became active would cancel the other fingers' touches.
@@ -13,7 +17,7 @@ const gestureOf = (finger: Finger, name: string) =>
   Gesture.Pan()
     .minDistance(NEVER)
     .runOnJS(true)
-    .onTouchesDown((event) => finger.down(event.changedTouches, event.pointerType))
+    .onTouchesDown((event) => finger.down(event.changedTouches, pointerOf(event.pointerType)))
     .onTouchesMove((event) => finger.move(event.changedTouches))
     .onTouchesUp((event) => finger.up(event.changedTouches))
     .onTouchesCancelled(() => finger.cancel())
