@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { blankMemory } from '../src/model/memory';
+import { BLANK_MEMORY } from '../src/model/memory';
 import { editedPin, isWritable } from '../src/model/pins';
 import type {
   AppSettings,
@@ -29,11 +29,12 @@ export interface HeadlessOptions extends Partial<AppSettings> {
   pins?: Record<string, Partial<PinSetup>>;
   remembered?: Record<string, number>;
   transport?: Transport;
+  /** Each phone at one board needs its own. */
+  id?: string;
   /** The board is locked with it, unless it already is. */
   key?: string | null;
 }
 
-const BOARD_ID = 'board-1';
 const UNSETTLED: PinView['status'][] = ['waiting', 'restoring', 'pending', 'unknown', 'silent'];
 
 /** The app's store, connection, link and Bluetooth adapter with one saved board, and no screens or storage. */
@@ -47,17 +48,19 @@ export class HeadlessApp {
   /** For each reset noticed, whether the outputs were halted after it. */
   readonly resets: boolean[] = [];
   readonly transport: Transport;
+  readonly boardId: string;
   readonly store;
   readonly control: BoardControl;
   private lastNotice: unknown = null;
 
   constructor(clock: Clock, deviceId: string, boardType: BoardType, options: HeadlessOptions = {}) {
-    const { pins, remembered: values, transport, key = null, ...settings } = options;
+    const { pins, remembered: values, transport, key = null, id = 'board-1', ...settings } = options;
+    this.boardId = id;
     this.transport =
       transport ?? new BleTransport(new PlxAdapter(Phone.current.os, async () => null, clock), clock);
     this.store = configureStore({
       reducer: rootReducer,
-      preloadedState: savedData([{ deviceId, boardType, pins, values, key }], settings),
+      preloadedState: savedData([{ id, deviceId, boardType, pins, values, key }], settings),
       middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     });
     const samples = new Samples();
@@ -73,15 +76,15 @@ export class HeadlessApp {
   }
 
   get profile(): BoardProfile | undefined {
-    return this.store.getState().boards[BOARD_ID];
+    return this.store.getState().boards[this.boardId];
   }
 
   get pins(): PinConfig[] {
-    return selectPins(this.store.getState(), BOARD_ID);
+    return selectPins(this.store.getState(), this.boardId);
   }
 
   get phase(): Phase {
-    return selectPhase(this.store.getState(), BOARD_ID);
+    return selectPhase(this.store.getState(), this.boardId);
   }
 
   /** The toasts that pass on an error of the board's. */
@@ -98,11 +101,11 @@ export class HeadlessApp {
   }
 
   memoryOf(pinKey: string): PinMemory {
-    return this.store.getState().pinStates[BOARD_ID]?.[pinKey] ?? blankMemory(this.pin(pinKey));
+    return this.store.getState().pinStates[this.boardId]?.[pinKey] ?? BLANK_MEMORY;
   }
 
   request(pinKey: string, value: number): void {
-    this.control.request(BOARD_ID, pinKey, value);
+    this.control.request(this.boardId, pinKey, value);
   }
 
   change(pinKey: string, changes: Partial<PinSetup>): void {
@@ -111,7 +114,7 @@ export class HeadlessApp {
   }
 
   allOff(): void {
-    this.control.allOff(BOARD_ID);
+    this.control.allOff(this.boardId);
   }
 
   disconnect(): void {
@@ -119,7 +122,7 @@ export class HeadlessApp {
   }
 
   reconnect(): void {
-    this.control.connect(BOARD_ID);
+    this.control.connect(this.boardId);
   }
 
   resumeOutputs(): void {
@@ -131,7 +134,7 @@ export class HeadlessApp {
   }
 
   private pin(pinKey: string): PinConfig {
-    const pin = this.store.getState().pins[BOARD_ID]?.[pinKey];
+    const pin = this.store.getState().pins[this.boardId]?.[pinKey];
     if (!pin) throw new Error(`The board has no pin ${pinKey}`);
     return pin;
   }
@@ -141,8 +144,11 @@ export class HeadlessApp {
     const state = this.store.getState();
     if (state.notice && state.notice !== this.lastNotice) this.notices.push(state.notice.text);
     this.lastNotice = state.notice;
-    if (this.control.diagnosticsOf(BOARD_ID).resets > this.resets.length)
-      this.resets.push(state.boards[BOARD_ID]?.areOutputsHalted ?? false);
+    if (
+      this.phase.name === 'connected' &&
+      this.control.diagnosticsOf(this.boardId).resets > this.resets.length
+    )
+      this.resets.push(state.boards[this.boardId]?.areOutputsHalted ?? false);
     for (const pin of this.pins) {
       const [before, view] = [this.views[pin.pinKey], selectView(state, pin)];
       if (shallowEqual(before, view)) continue;

@@ -1,4 +1,4 @@
-import { afterReport, blankMemory } from '../src/model/memory';
+import { BLANK_MEMORY, withSeen } from '../src/model/memory';
 import { byPinKey, defaultPins, editedPin } from '../src/model/pins';
 import {
   DEFAULT_SETTINGS,
@@ -35,6 +35,7 @@ export function savedData(boards: BoardSeed[], settings: Partial<AppSettings> = 
       formerKeys: [],
       lockWish: overrides.key ? 'lock' : null,
       identity: null,
+      epoch: null,
       isUnproven: false,
       lastConnectedAt: null,
       createdAt,
@@ -44,9 +45,7 @@ export function savedData(boards: BoardSeed[], settings: Partial<AppSettings> = 
     const states = configs.flatMap((pin) => {
       const value = values[pin.pinKey];
       if (value === undefined) return [];
-      return [
-        [pin.pinKey, { ...afterReport(pin, blankMemory(pin), value), pinId: pin.id, updatedAt: createdAt }],
-      ];
+      return [[pin.pinKey, { ...withSeen(BLANK_MEMORY, { value }), pinId: pin.id, updatedAt: createdAt }]];
     });
     data.boards[profile.id] = profile;
     data.pins[profile.id] = byPinKey(configs);

@@ -139,9 +139,17 @@ const NO_SKETCH: Record<Heard, Explanation> = {
   ),
 };
 
+const unknownBoard = (isBlank: boolean): Explanation => ({
+  title: 'This is not the board that you saved',
+  advice: isBlank
+    ? 'It is new, cleared, or has another sketch. Set its pins up as yours only if it is wired the same way. Nothing has been changed.'
+    : 'Its pins have a set-up of their own. Give it yours only if it is wired the same way. Nothing has been changed.',
+});
+
 /** Why a board of that type cannot be used in that phase, if there is a reason. */
 export function troubleOf(phase: Phase, savedType: BoardType): Explanation | null {
   if (phase.name === 'noSketch') return NO_SKETCH[phase.heard];
+  if (phase.name === 'unknownBoard') return unknownBoard(phase.stranger.isBlank);
   if (phase.name !== 'wrongBoard')
     return 'problem' in phase && phase.problem ? PROBLEMS[phase.problem] : null;
   const boardType = boardTypeNamed(phase.reported);

@@ -1,4 +1,4 @@
-import { allowedModes, defaultPins, SWITCHES_OFF } from './pins';
+import { allowedModes, defaultPins, PLAIN_INPUT } from './pins';
 import type { BoardProfile, PinConfig } from './types';
 
 export interface BoardChange {
@@ -22,13 +22,7 @@ export function pinsAfterChange(current: PinConfig[], profile: BoardProfile): Bo
       change.pins.push({ ...pin, pwmCapable: fresh.pwmCapable });
     } else {
       change.demoted.push(pin.pinKey);
-      change.pins.push({
-        ...pin,
-        ...SWITCHES_OFF,
-        pwmCapable: fresh.pwmCapable,
-        mode: 'INPUT',
-        startUp: 'OFF',
-      });
+      change.pins.push({ ...pin, ...PLAIN_INPUT, pwmCapable: fresh.pwmCapable });
     }
   }
   change.pins = [...change.pins, ...added.values()].map((pin, order) => ({ ...pin, order }));

@@ -1,6 +1,6 @@
 // What a profile and the board that answers it make of each other.
 import { has } from './abilities';
-import type { Abilities, BoardProfile } from './types';
+import type { Abilities, BoardProfile, Findings } from './types';
 
 /** Whether the profile's remembered values came from the board with that identity. A sketch without one gives null. */
 export function isOwnBoard(profile: BoardProfile, identity: string | null): boolean {
@@ -10,25 +10,31 @@ export function isOwnBoard(profile: BoardProfile, identity: string | null): bool
 export const keysOf = ({ key, typedKey, formerKeys }: BoardProfile) =>
   [key, typedKey, ...formerKeys].filter((held) => held !== null);
 
-/** `provenKey` has opened the board, and is null if it is not locked. No key that a board may hold is lost. */
-export function afterIdentified(
+/** No key that the board before may hold is lost, and the user is asked again before a lock is changed. */
+export function onAnotherBoard(
   profile: BoardProfile,
   identity: string | null,
-  provenKey: string | null,
+  epoch: number | null,
 ): BoardProfile {
-  const isAnother = profile.identity !== null && profile.identity !== identity;
-  const key = provenKey ?? (isAnother ? null : profile.key);
-  const leftBehind = isAnother && profile.key && mayHoldKey(profile) ? [profile.key] : [];
+  const leftBehind = profile.key && mayHoldKey(profile) ? [profile.key] : [];
   return {
     ...profile,
     identity,
-    isUnproven: false,
-    key,
-    typedKey: null,
-    formerKeys: [...profile.formerKeys, ...leftBehind].filter((former) => former !== key),
-    // A wish was meant for the board that the user had in mind.
-    lockWish: isAnother ? 'ask' : profile.lockWish,
+    epoch,
+    areOutputsHalted: false,
+    key: null,
+    formerKeys: [...profile.formerKeys, ...leftBehind],
+    lockWish: 'ask',
   };
+}
+
+export function afterIdentified(
+  profile: BoardProfile,
+  { identity, epoch, provenKey }: Findings,
+): BoardProfile {
+  const key = provenKey ?? profile.key;
+  const formerKeys = profile.formerKeys.filter((former) => former !== key);
+  return { ...profile, identity, epoch, isUnproven: false, key, typedKey: null, formerKeys };
 }
 
 export function wishAfterGreeting({ lockWish }: BoardProfile, { isLocked }: Abilities) {

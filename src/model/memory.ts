@@ -1,135 +1,143 @@
-// Every rule for what is remembered of a pin. The link, the store and the saved format only call these.
-import { changesMeaning, isNearerOff, isWritable, offValueOf, staysOff } from './pins';
+// How a pin's memory changes: what the phone last saw, and what the board has yet to take.
+import { changesMeaning, isNearerOff, offValueOf } from './pins';
+import { encodeSetup, hasSetup, withSetup } from './setupCode';
 import { fromZero } from './tally';
-import type { PinMemory, PinSetup, PinState, PinView, Tally } from './types';
+import type { Asked, PinMemory, PinSetup, PinState, PinView, Reason, Seen, Tally } from './types';
 
-export const blankMemory = (setup: PinSetup): PinMemory => ({
-  reported: null,
-  wanted: offValueOf(setup),
+export const BLANK_MEMORY: PinMemory = {
+  seen: { setup: null, value: null, isTripped: false, tally: null },
   asked: null,
-  hasFailSafe: false,
-  isEditPending: false,
-  reason: null,
-  tally: null,
+};
+
+export const withSeen = ({ seen, asked }: PinMemory, news: Partial<Seen>): PinMemory => ({
+  seen: { ...seen, ...news },
+  asked,
 });
 
-/** Of two values that the pin may hold, the one that is safe to ask for again. A servo has none. */
-function saferOf(setup: PinSetup, one: number, other: number | null): number | null {
-  const off = offValueOf(setup);
-  if (off === null || other === null || staysOff(setup)) return off;
-  return isNearerOff(setup, one, other) ? one : other;
+export const withAsked = ({ seen }: PinMemory, asked: Asked | null): PinMemory => ({ seen, asked });
+
+/** It may be another board. An off is right for any. */
+export const forgotten = ({ asked }: PinMemory) =>
+  withAsked(BLANK_MEMORY, asked?.kind === 'off' ? asked : null);
+
+/** The value of the write that is still open. Null if there is none, or it takes a servo's pulses away. */
+export function openValueOf(setup: PinSetup, { asked }: PinMemory): number | null {
+  if (!asked || asked.kind === 'heldBack') return null;
+  return asked.kind === 'off' ? offValueOf(setup) : asked.value;
 }
 
 /** True if the user has asked for less than that, and the board has not confirmed it. */
-export const isAboveAsked = (setup: PinSetup, { asked }: PinMemory, value: number) =>
-  asked !== null && isNearerOff(setup, asked, value);
+export function isAboveAsked(setup: PinSetup, memory: PinMemory, value: number): boolean {
+  const asked = openValueOf(setup, memory);
+  const isLowering = memory.asked?.kind === 'off' || memory.asked?.kind === 'less';
+  return isLowering && asked !== null && isNearerOff(setup, asked, value);
+}
 
 /** Seen on, or asked to be. */
-export const mayBeOn = (setup: PinSetup, { reported, asked }: PinMemory) =>
-  [reported, asked].some((value) => value !== null && value !== offValueOf(setup));
+export const mayBeOn = (setup: PinSetup, memory: PinMemory) =>
+  [memory.seen.value, openValueOf(setup, memory)].some(
+    (value) => value !== null && value !== offValueOf(setup),
+  );
 
-export const afterRequest = (setup: PinSetup, memory: PinMemory, value: number): PinMemory => ({
-  ...memory,
-  asked: value,
-  wanted: saferOf(setup, value, memory.wanted),
-  reason: null,
-});
+export const hasFailSafe = (setup: PinSetup, { seen }: PinMemory) =>
+  Boolean(seen.setup) && withSetup(setup, seen.setup).failSafe;
 
-/** The board holds that value. It is overtaken if a newer request is on its way. */
+export function afterRequest(setup: PinSetup, memory: PinMemory, value: number): PinMemory {
+  if (value === offValueOf(setup)) return withAsked(memory, { kind: 'off' });
+  const isLess = [memory.seen.value, openValueOf(setup, memory)].some(
+    (before) => before !== null && isNearerOff(setup, value, before),
+  );
+  return withAsked(memory, { kind: isLess ? 'less' : 'more', value });
+}
+
+/** Also for an input or a servo, which another phone may have made an output. */
+export const afterAllOff = (setup: PinSetup, memory: PinMemory) =>
+  setup.mode === 'SERVO' && memory.asked ? memory : withAsked(memory, { kind: 'off' });
+
+/** The app writes that value unasked. What the user has asked for outlasts it. */
+export const afterRestore = (memory: PinMemory, value: number) =>
+  ['off', 'less', 'heldBack'].includes(memory.asked?.kind ?? '')
+    ? memory
+    : withAsked(memory, { kind: 'restore', value });
+
+/** The board holds that value, or drives nothing. It is overtaken if a newer request is on its way. */
 export function afterReport(
   setup: PinSetup,
   memory: PinMemory,
-  value: number,
+  value: number | null,
   isOvertaken = false,
 ): PinMemory {
-  if (memory.asked !== null && (isOvertaken || isAboveAsked(setup, memory, value)))
-    return { ...memory, reported: value, wanted: saferOf(setup, memory.asked, value) };
-  return { ...memory, reported: value, wanted: staysOff(setup) ? offValueOf(setup) : value, asked: null };
+  const isStillOwed =
+    memory.asked?.kind === 'heldBack'
+      ? value === null || value === offValueOf(setup)
+      : isOvertaken || (value !== null && isAboveAsked(setup, memory, value));
+  return withSeen(isStillOwed ? memory : withAsked(memory, null), { value, isTripped: false });
 }
 
-export function afterUndriven(setup: PinSetup, memory: PinMemory): PinMemory {
-  const wasPulsing =
-    setup.behaviour === 'PULSE' && memory.asked !== null && memory.asked !== offValueOf(setup);
-  return { ...memory, reported: null, asked: null, reason: wasPulsing ? 'pulseUnknown' : memory.reason };
-}
-
-export function afterAllOff(setup: PinSetup, memory: PinMemory): PinMemory {
-  const off = offValueOf(setup);
-  return off === null ? memory : afterRequest(setup, memory, off);
-}
-
-/** The board may have lost power before it had recorded an off. `wasInUse` rules out another phone's later on. */
-export function afterReset(setup: PinSetup, memory: PinMemory, wasInUse: boolean): PinMemory {
-  const off = offValueOf(setup);
-  if (!isWritable(setup.mode)) return memory;
-  if (setup.startUp === 'LAST') return wasInUse && memory.wanted === off ? { ...memory, asked: off } : memory;
-  const restarted = { ...afterUndriven(setup, memory), hasFailSafe: false };
-  const owesOff = setup.startUp === 'STAY_OFF' || (off !== null && memory.wanted === off);
-  return owesOff ? { ...restarted, wanted: off, asked: off } : restarted;
-}
-
-/** A halt has kept it from its value. */
-export const isHeldBack = (setup: PinSetup, { reported, wanted, asked }: PinMemory) =>
-  asked === null &&
-  (reported === null || (reported === offValueOf(setup) && reported !== (wanted ?? reported)));
+export const afterSetUp = (taken: PinSetup, memory: PinMemory) =>
+  taken.mode === 'ANALOG' || hasSetup(taken, memory.seen.setup)
+    ? memory
+    : withSeen(memory, { setup: encodeSetup(taken) });
 
 /** The session has ended. Only a fail-safe that the board had confirmed is taken to have acted. */
-export const afterFailSafe = (setup: PinSetup, memory: PinMemory): PinMemory =>
-  memory.hasFailSafe && mayBeOn(setup, memory)
-    ? { ...memory, reported: offValueOf(setup), wanted: offValueOf(setup), asked: null, reason: 'failSafe' }
-    : memory;
+export function afterFailSafe(setup: PinSetup, memory: PinMemory): PinMemory {
+  const { seen, asked } = memory;
+  if (!hasFailSafe(setup, memory) || !mayBeOn(withSetup(setup, seen.setup), memory)) return memory;
+  if (hasSetup(setup, seen.setup))
+    return withSeen(withAsked(memory, null), { value: offValueOf(setup), isTripped: true });
+  // An edit may have reached the board first, so the value is merely in doubt.
+  return asked || seen.value === null ? memory : withAsked(memory, { kind: 'more', value: seen.value });
+}
 
 function tallyAfterEdit(before: PinSetup, after: PinSetup, tally: Tally | null): Tally | null {
-  if (!tally || before.pullUp !== after.pullUp) return null;
+  if (!tally || before.mode !== after.mode || before.pullUp !== after.pullUp) return null;
   return before.activeLow === after.activeLow ? tally : fromZero(tally);
 }
 
 export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory): PinMemory {
-  const off = offValueOf(after);
-  if (changesMeaning(before, after)) {
-    // Off counts as asked for, so that it is written even with restore switched off.
-    const reported = before.mode === after.mode ? memory.reported : null;
-    return { ...blankMemory(after), reported, asked: off, isEditPending: true };
-  }
-  const isForBoard =
-    before.failSafe !== after.failSafe ||
-    before.pullUp !== after.pullUp ||
-    (before.startUp === 'LAST') !== (after.startUp === 'LAST');
-  const tally = tallyAfterEdit(before, after, memory.tally);
-  return { ...memory, tally, isEditPending: memory.isEditPending || isForBoard };
+  const { seen, asked } = memory;
+  const isVoid = changesMeaning(before, after) && asked?.kind !== 'off';
+  return withSeen(isVoid ? withAsked(memory, null) : memory, {
+    // With a write still open, the last value seen may not be the pin's.
+    value: before.mode !== after.mode || (isVoid && asked) ? null : seen.value,
+    tally: tallyAfterEdit(before, after, seen.tally),
+  });
 }
 
-/** New options are on their way, and until they are confirmed the board may hold either. */
-export const afterOptionsSent = (setup: PinSetup, memory: PinMemory): PinMemory => ({
-  ...memory,
-  hasFailSafe: false,
-  asked: memory.asked ?? (memory.hasFailSafe && mayBeOn(setup, memory) ? memory.reported : null),
-});
+/** A pin whose values are about to mean something else starts off. */
+export function afterNewMeaning(setup: PinSetup, memory: PinMemory): PinMemory {
+  const off = offValueOf(setup);
+  return off === null ? memory : afterRestore(memory, off);
+}
 
-export const afterSetUp = (taken: PinSetup, memory: PinMemory): PinMemory => ({
-  ...memory,
-  hasFailSafe: taken.failSafe,
-  isEditPending: false,
-});
-
-/** It is, or may be, another machine, so nothing is asked of it before it has been read. */
-export const onAnotherBoard = ({ isEditPending }: PinMemory): PinMemory => ({
-  reported: null,
-  wanted: null,
-  asked: null,
-  hasFailSafe: false,
-  isEditPending,
-  reason: null,
-  tally: null,
-});
+/** Why a new connection finds the pin at that value, if it needs saying. `ifStopped` explains an off. */
+export function reasonFor(
+  setup: PinSetup,
+  memory: PinMemory,
+  found: number | null,
+  ifStopped: Reason,
+): Reason | null {
+  const { seen, asked } = memory;
+  const off = offValueOf(setup);
+  const value = found ?? off;
+  const isPulse = setup.behaviour === 'PULSE';
+  if (asked?.kind === 'more' && value !== asked.value) return isPulse ? 'pulseUnknown' : 'unconfirmed';
+  const isAsAsked = value !== null && value === openValueOf(setup, memory);
+  if (seen.value === null || value === seen.value || isAsAsked)
+    return seen.isTripped && value === off ? 'failSafe' : null;
+  if (value !== off) return 'changedOnBoard';
+  // A pulse ends by itself.
+  return isPulse && ifStopped === 'changedOnBoard' ? null : ifStopped;
+}
 
 export function offlineView(setup: PinSetup, state: PinState | undefined): PinView {
-  const { reported = null, asked = null, reason = null, updatedAt = null } = state ?? {};
-  const value = reported ?? (updatedAt === null ? null : offValueOf(setup));
+  const memory = state ?? BLANK_MEMORY;
+  const { value, isTripped, tally } = memory.seen;
+  const isPulseOpen = setup.behaviour === 'PULSE' && memory.asked?.kind === 'more';
   return {
-    value,
-    status: asked === null ? 'offline' : 'unconfirmed',
-    reason,
-    ...(state?.tally && { tally: state.tally }),
+    value: value ?? (state?.updatedAt ? offValueOf(setup) : null),
+    status: openValueOf(setup, memory) === null ? 'offline' : 'unconfirmed',
+    reason: isPulseOpen ? 'pulseUnknown' : isTripped ? 'failSafe' : null,
+    ...(tally && { tally }),
   };
 }

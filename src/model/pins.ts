@@ -30,6 +30,8 @@ export const SWITCHES_IN_MODE: Record<PinMode, PinSwitch[]> = {
 
 export const SWITCHES_OFF: Record<PinSwitch, boolean> = { pullUp: false, activeLow: false, failSafe: false };
 
+export const PLAIN_INPUT = { ...SWITCHES_OFF, mode: 'INPUT', behaviour: 'SWITCH', startUp: 'OFF' } as const;
+
 export const switchesOn = (pin: PinSetup) => SWITCHES_IN_MODE[pin.mode].filter((name) => pin[name]);
 
 export const pinIdOf = (boardId: string, pinKey: string) => `${boardId}:${pinKey}`;
@@ -40,6 +42,9 @@ export function allowedModes({ kind, pwmCapable }: CataloguePin): PinMode[] {
   if (kind === 'ANALOG') return ['ANALOG'];
   return pwmCapable ? ['OUTPUT', 'PWM', 'SERVO', 'INPUT'] : ['OUTPUT', 'INPUT'];
 }
+
+export const isPossible = (pin: PinConfig) =>
+  allowedModes(pin).includes(pin.mode) && pin.pulseMs >= PULSE_MS.min && pin.pulseMs <= PULSE_MS.max;
 
 export const clampValue = (mode: PinMode, value: number) =>
   Math.min(MAX_VALUE[mode], Math.max(0, Math.round(value) || 0));
@@ -99,6 +104,12 @@ export const byPinKey = (pins: PinConfig[]): Record<string, PinConfig> =>
 export const inOrder = (pins: Record<string, PinConfig> = {}) =>
   Object.values(pins).sort((a, b) => a.order - b.order);
 
+/** From D2 up, as the board lists them. */
+export const digitalPinsOf = (pins: Record<string, PinConfig>) =>
+  Object.values(pins)
+    .filter(({ kind }) => kind === 'DIGITAL')
+    .sort((a, b) => Number(a.pinKey.slice(1)) - Number(b.pinKey.slice(1)));
+
 /** True if a value that was right for one setup means something else in the other. */
 export const changesMeaning = (before: PinSetup, after: PinSetup) =>
   before.mode !== after.mode ||
@@ -115,22 +126,6 @@ export function editedPin(before: PinConfig, edits: Partial<PinConfig>): PinConf
   if (pin.behaviour !== 'SWITCH') pin.failSafe = pin.behaviour === 'HOLD';
   return offValueOf(pin) === null || staysOff(pin) ? { ...pin, startUp: 'OFF' } : pin;
 }
-
-const SETUP_FIELDS = Object.keys({
-  pinKey: 1,
-  mode: 1,
-  visible: 1,
-  pullUp: 1,
-  activeLow: 1,
-  failSafe: 1,
-  behaviour: 1,
-  pulseMs: 1,
-  startUp: 1,
-} satisfies Record<keyof PinSetup, 1>) as (keyof PinSetup)[];
-
-/** False for an edit that only the screens see, such as of the label or the order. */
-export const changesSetup = (before: PinSetup, after: PinSetup) =>
-  SETUP_FIELDS.some((field) => before[field] !== after[field]);
 
 /** Names in a sentence, cut short if there are many. */
 export const listOf = (names: string[]) =>

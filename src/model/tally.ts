@@ -7,6 +7,7 @@ export interface Count {
   level: number;
   /** Null if the pin has never chattered. */
   edgesSinceChatter: number | null;
+  restarts: number;
 }
 
 /** Adds what the board has counted since it was last asked. Returns the same object if that is nothing. */
@@ -17,16 +18,16 @@ export function afterCount(
   epoch: number,
   lastEdgeAt: string,
 ): Tally {
-  const { edges, level, edgesSinceChatter } = count;
+  const { edges, level, edgesSinceChatter, restarts } = count;
   const changedAt = edges > 0 ? lastEdgeAt : (tally?.changedAt ?? null);
-  if (!tally) return { count: 0, isLowerBound: false, changedAt, edges, epoch };
-  const continues = tally.epoch === epoch && edges >= tally.edges;
+  if (!tally) return { count: 0, isLowerBound: false, changedAt, edges, epoch, restarts };
+  const continues = tally.epoch === epoch && tally.restarts === restarts && edges >= tally.edges;
   const newEdges = continues ? edges - tally.edges : edges;
   if (continues && newEdges === 0) return tally;
   // Edges alternate, and the last one led to the present level.
   const activations = Math.floor((newEdges + Number(isOn(setup, level))) / 2);
   const isLowerBound = tally.isLowerBound || !continues || (edgesSinceChatter ?? Infinity) < newEdges;
-  return { count: tally.count + activations, isLowerBound, changedAt, edges, epoch };
+  return { count: tally.count + activations, isLowerBound, changedAt, edges, epoch, restarts };
 }
 
 export const fromZero = (tally: Tally): Tally => ({ ...tally, count: 0, isLowerBound: false });

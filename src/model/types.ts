@@ -5,23 +5,40 @@ export const PIN_MODES = ['OUTPUT', 'PWM', 'SERVO', 'INPUT', 'ANALOG'] as const;
 export const BEHAVIOURS = ['SWITCH', 'HOLD', 'PULSE'] as const;
 export const DISPLAY_TYPES = ['CHART', 'GAUGE', 'METER'] as const;
 /** What a sketch can do beyond the basic lines. `checks` brings confirmations, pushes, pull-ups and the fail-safe. */
-export const FEATURES = ['checks', 'servoFailSafe', 'pulse', 'allOff', 'counts', 'identity', 'lock'] as const;
+export const FEATURES = [
+  'checks',
+  'servoFailSafe',
+  'pulse',
+  'allOff',
+  'counts',
+  'identity',
+  'lock',
+  'setups',
+] as const;
 /** What an Output or PWM pin does when the board starts. `OFF` lasts until the app restores it. */
 export const START_UPS = ['OFF', 'STAY_OFF', 'LAST'] as const;
 /** `ask` puts the question to the user, once the board can lock. */
 export const LOCK_WISHES = ['lock', 'unlock', 'ask'] as const;
-/** What has become of an output's last gesture, where its value alone does not say. */
-export const REASONS = ['failSafe', 'notCarriedOut', 'changedOnBoard', 'pulsed', 'pulseUnknown'] as const;
 
 export type Feature = (typeof FEATURES)[number];
 export type StartUp = (typeof START_UPS)[number];
 export type LockWish = (typeof LOCK_WISHES)[number];
-export type Reason = (typeof REASONS)[number];
 export type BoardType = (typeof BOARD_TYPES)[number];
 export type ModuleFamily = (typeof MODULE_FAMILIES)[number];
 export type PinMode = (typeof PIN_MODES)[number];
 export type Behaviour = (typeof BEHAVIOURS)[number];
 export type DisplayType = (typeof DISPLAY_TYPES)[number];
+
+/** What has become of an output or its last gesture, where its value alone does not say. */
+export type Reason =
+  | 'failSafe'
+  | 'stoppedLate'
+  | 'restarted'
+  | 'changedOnBoard'
+  | 'notCarriedOut'
+  | 'unconfirmed'
+  | 'pulsed'
+  | 'pulseUnknown';
 
 /** What a board's sketch says about itself. */
 export interface Abilities {
@@ -43,7 +60,7 @@ export interface BoardProfile {
   autoConnect: boolean;
   /** As of the last connection. */
   abilities: Abilities | null;
-  /** The board kept resetting, so its outputs stay undriven until the user says otherwise. */
+  /** The board kept resetting, so its outputs stay off until the user says otherwise. */
   areOutputsHalted: boolean;
   /** In hex. It outlives an unlock, which may not have reached the board. */
   key: string | null;
@@ -55,6 +72,8 @@ export interface BoardProfile {
   lockWish: LockWish | null;
   /** Of the board that the remembered values came from. */
   identity: string | null;
+  /** Names the board's run as of the last connection. Another number shows a restart. */
+  epoch: number | null;
   /** The module has been chosen anew, and no board has answered through it since. */
   isUnproven: boolean;
   lastConnectedAt: string | null;
@@ -97,22 +116,64 @@ export interface Tally {
   changedAt: string | null;
   edges: number;
   epoch: number;
+  /** How often the board had begun its count anew in that epoch. */
+  restarts: number;
 }
 
-/** What is remembered of a pin, by the rules in memory.ts. Values are electrical: an active-low relay that is off holds 1. */
-export interface PinMemory {
-  /** What the board last said. Null if the pin was not driven, or has never been seen. */
-  reported: number | null;
-  /** What a restore asks for. Null if the pin must be read instead. */
-  wanted: number | null;
-  /** The latest request, for as long as the board has not confirmed it. */
-  asked: number | null;
-  /** The board has confirmed that it holds the fail-safe. */
-  hasFailSafe: boolean;
-  /** A saved setting has not reached the board yet. */
-  isEditPending: boolean;
-  reason: Reason | null;
+/** What the phone last saw of a pin. Values are electrical: an active-low relay that is off holds 1. */
+export interface Seen {
+  /** As a code of setupCode.ts, or null if unknown. A saved set-up that differs is an edit still to be sent. */
+  setup: number | null;
+  /** Null if the pin was not driven, or has never been seen. */
+  value: number | null;
+  /** The value is the off that its fail-safe must have given since. */
+  isTripped: boolean;
   tally: Tally | null;
+}
+
+/**
+ * What the board has not yet taken. `off` and `less` are sent at the next connection, and `more` never again.
+ * `restore` is a write that is nobody's gesture, and `heldBack` one that waits for Restore outputs.
+ */
+export type Asked = { kind: 'off' } | { kind: 'less' | 'more' | 'restore' | 'heldBack'; value: number };
+
+export interface PinMemory {
+  seen: Seen;
+  asked: Asked | null;
+}
+
+/** What a board tells of a digital pin. */
+export interface HeldPin {
+  setup: number;
+  value: number | null;
+  /** Its value before the board started, for as long as nobody has written it since. */
+  last?: { value: number | null; isMine: boolean };
+}
+
+/** What a connection learns of a board before it touches a pin. */
+export interface Findings {
+  abilities: Abilities;
+  identity: string | null;
+  /** The key that has opened it, or null if it is not locked. */
+  provenKey: string | null;
+  epoch: number | null;
+  /** No phone has met it since it started. */
+  isFresh: boolean;
+  /** Three short starts have made it start with everything off. */
+  isHeldOff: boolean;
+  /** Empty for a sketch that keeps no set-ups. */
+  pins: Record<string, HeldPin>;
+}
+
+/** How a link takes a pin up. */
+export interface PinStart {
+  needsMode: boolean;
+  needsSetup: boolean;
+  /** As the board has just told it. Without one, the pin is read. */
+  value?: number | null;
+  reason: Reason | null;
+  /** The reason, if the pin turns out to have gone off. */
+  ifStopped: Reason;
 }
 
 export interface PinState extends PinMemory {
@@ -169,6 +230,13 @@ export const DEFAULT_SETTINGS: AppSettings = {
   restoreOnConnect: true,
   bluetoothExplained: false,
 };
+
+/** One board's part of the saved data, by pin key. */
+export interface SavedBoard {
+  profile: BoardProfile;
+  pins: Record<string, PinConfig>;
+  states: Record<string, PinState>;
+}
 
 /** Everything that outlives the app. Pins and their states go by board id, then by pin key. */
 export interface SavedData {

@@ -1,14 +1,15 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterIdentified, wishAfterGreeting } from '../model/lock';
+import { afterIdentified, onAnotherBoard, wishAfterGreeting } from '../model/lock';
 import type { SavedData } from '../model/types';
 import {
   allDataDeleted,
+  anotherBoardAccepted,
   boardAdded,
   boardDeleted,
   boardEdited,
   boardGreeted,
-  boardIdentified,
   boardLeft,
+  boardTakenOver,
   haltChanged,
   lockEdited,
   moduleChosenAgain,
@@ -27,9 +28,13 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
       const profile = state[boardId];
       if (profile) state[boardId] = { ...profile, ...lock };
     })
-    .addCase(boardIdentified, (state, { payload: { boardId, identity, provenKey } }) => {
+    .addCase(boardTakenOver, (state, { payload: { boardId, findings, areOutputsHalted } }) => {
       const profile = state[boardId];
-      if (profile) state[boardId] = afterIdentified(profile, identity, provenKey);
+      if (profile) state[boardId] = { ...afterIdentified(profile, findings), areOutputsHalted };
+    })
+    .addCase(anotherBoardAccepted, (state, { payload: { boardId, identity, epoch } }) => {
+      const profile = state[boardId];
+      if (profile) state[boardId] = onAnotherBoard(profile, identity, epoch);
     })
     .addCase(moduleReached, (state, { payload: { boardId, moduleFamily } }) => {
       const profile = state[boardId];

@@ -1,6 +1,7 @@
 // Actions that more than one slice, or a slice and a service, respond to.
 import { createAction } from '@reduxjs/toolkit';
 import type { Abilities, BoardProfile, ModuleFamily, PinConfig, PinMemory } from '../model/types';
+import type { TakeOver } from '../services/connection/owner';
 
 export const boardAdded = createAction<BoardProfile>('boardAdded');
 
@@ -23,12 +24,14 @@ export const lockEdited = createAction<
   { boardId: string } & Partial<Pick<BoardProfile, 'key' | 'typedKey' | 'lockWish'>>
 >('lockEdited');
 
-export const boardIdentified = createAction<{
+export const boardTakenOver = createAction<{ boardId: string } & TakeOver>('boardTakenOver');
+
+/** With no identity, the profile is as new, and takes whatever set-up the board has. */
+export const anotherBoardAccepted = createAction<{
   boardId: string;
   identity: string | null;
-  provenKey: string | null;
-  isOwn: boolean;
-}>('boardIdentified');
+  epoch: number | null;
+}>('anotherBoardAccepted');
 
 export const boardGreeted = createAction<{
   boardId: string;

@@ -1,50 +1,56 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterAllOff, afterEdit, blankMemory, onAnotherBoard } from '../model/memory';
+import { afterAllOff, afterEdit, BLANK_MEMORY } from '../model/memory';
 import { pinIdOf } from '../model/pins';
-import type { SavedData } from '../model/types';
+import type { PinMemory, SavedData } from '../model/types';
 import {
   allDataDeleted,
   allOffRemembered,
+  anotherBoardAccepted,
   boardAdded,
   boardDeleted,
   boardEdited,
-  boardIdentified,
+  boardTakenOver,
   pinEdited,
   pinsRemembered,
 } from './events';
 
-export const pinStates = createReducer<SavedData['pinStates']>({}, (builder) =>
+type States = SavedData['pinStates'];
+
+const memoryOf = (state: States, boardId: string, pinKey: string) => state[boardId]?.[pinKey] ?? BLANK_MEMORY;
+
+/** Without a date, the pin keeps its own. */
+function put(
+  state: States,
+  boardId: string,
+  pinKey: string,
+  { seen, asked }: PinMemory,
+  date?: string | null,
+): void {
+  const states = state[boardId];
+  const updatedAt = date === undefined ? (states?.[pinKey]?.updatedAt ?? null) : date;
+  if (states) states[pinKey] = { seen, asked, pinId: pinIdOf(boardId, pinKey), updatedAt };
+}
+
+export const pinStates = createReducer<States>({}, (builder) =>
   builder
     .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = {}))
-    .addCase(boardIdentified, (state, { payload: { boardId, isOwn } }) => {
-      if (isOwn) return;
-      for (const pin of Object.values(state[boardId] ?? {}))
-        Object.assign(pin, onAnotherBoard(pin), { updatedAt: null });
+    .addCase(anotherBoardAccepted, (state, { payload }) => void (state[payload.boardId] = {}))
+    .addCase(boardTakenOver, (state, { payload: { boardId, pins } }) => {
+      for (const { pin, memory, change } of pins)
+        put(state, boardId, pin.pinKey, memory, change && memory.seen.value === null ? null : undefined);
     })
     .addCase(pinsRemembered, (state, { payload: { boardId, pins } }) => {
-      const states = state[boardId];
-      if (!states) return;
-      for (const [pinKey, { memory, seenAt }] of Object.entries(pins)) {
-        const updatedAt = seenAt ?? states[pinKey]?.updatedAt ?? null;
-        states[pinKey] = { ...memory, pinId: pinIdOf(boardId, pinKey), updatedAt };
-      }
+      for (const [pinKey, { memory, seenAt }] of Object.entries(pins))
+        put(state, boardId, pinKey, memory, seenAt ?? undefined);
     })
     .addCase(allOffRemembered, (state, { payload: pins }) => {
-      for (const pin of pins) {
-        const last = state[pin.boardId]?.[pin.pinKey];
-        if (last) Object.assign(last, afterAllOff(pin, last));
-      }
+      for (const pin of pins.filter(({ kind }) => kind === 'DIGITAL'))
+        put(state, pin.boardId, pin.pinKey, afterAllOff(pin, memoryOf(state, pin.boardId, pin.pinKey)));
     })
     .addCase(pinEdited, (state, { payload: { before, after } }) => {
-      const states = state[after.boardId];
-      if (!states) return;
-      const last = states[after.pinKey];
-      const updatedAt = (before.mode === after.mode && last?.updatedAt) || null;
-      states[after.pinKey] = {
-        ...afterEdit(before, after, last ?? blankMemory(before)),
-        pinId: after.id,
-        updatedAt,
-      };
+      const { boardId, pinKey } = after;
+      const memory = afterEdit(before, after, memoryOf(state, boardId, pinKey));
+      put(state, boardId, pinKey, memory, memory.seen.value === null ? null : undefined);
     })
     .addCase(boardEdited, (state, { payload: { profile, forgotten } }) => {
       for (const pinKey of forgotten) delete state[profile.id]?.[pinKey];

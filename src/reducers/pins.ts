@@ -1,7 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { byPinKey, defaultPins, defaultVRef, inOrder } from '../model/pins';
 import type { SavedData } from '../model/types';
-import { allDataDeleted, boardAdded, boardDeleted, boardEdited, boardGreeted, pinEdited } from './events';
+import {
+  allDataDeleted,
+  boardAdded,
+  boardDeleted,
+  boardEdited,
+  boardGreeted,
+  boardTakenOver,
+  pinEdited,
+} from './events';
 
 const slice = createSlice({
   name: 'pins',
@@ -33,6 +41,9 @@ const slice = createSlice({
       .addCase(pinEdited, (state, { payload: { after } }) => {
         const pins = state[after.boardId];
         if (pins) pins[after.pinKey] = after;
+      })
+      .addCase(boardTakenOver, (state, { payload: { boardId, pins } }) => {
+        Object.assign(state[boardId] ?? {}, byPinKey(pins.map(({ pin }) => pin)));
       })
       .addCase(boardGreeted, (state, { payload: { boardId, abilities, wasLowVoltage } }) => {
         // A reference that the user has changed stays.

@@ -1,5 +1,5 @@
 import { noticeRaised } from '../reducers/notice';
-import type { AllOffOutcome } from '../services/link/allOff';
+import type { AllOffOutcome } from '../services/link/news';
 
 const TEXTS: Record<AllOffOutcome, string> = {
   done: 'All outputs are off.',

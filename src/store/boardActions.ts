@@ -4,8 +4,16 @@ import type { PinEdits } from '../model/fields';
 import { newKey } from '../model/key';
 import { editedPin } from '../model/pins';
 import type { BoardProfile, PinConfig } from '../model/types';
-import { allDataDeleted, boardAdded, boardDeleted, boardEdited, pinEdited } from '../reducers/events';
+import {
+  allDataDeleted,
+  anotherBoardAccepted,
+  boardAdded,
+  boardDeleted,
+  boardEdited,
+  pinEdited,
+} from '../reducers/events';
 import { selectPhase, selectPins } from '../reducers/selectors';
+import type { Stranger } from '../services/connection/machine';
 import { timestamp } from './timestamp';
 import type { Thunk } from './thunk';
 
@@ -29,6 +37,7 @@ export const addBoard =
         formerKeys: [],
         lockWish: locks ? 'lock' : null,
         identity: null,
+        epoch: null,
         isUnproven: false,
         lastConnectedAt: null,
         createdAt: timestamp(),
@@ -54,6 +63,14 @@ export const editBoard =
     if (mustReconnect) board.release();
     dispatch(boardEdited({ profile, pins, forgotten: [...dropped, ...demoted] }));
     if (mustReconnect) board.connect(boardId);
+  };
+
+/** Takes that board in place of the one that the profile knew, with the phone's set-up or the board's own. */
+export const acceptBoard =
+  (boardId: string, { identity, epoch }: Stranger, setup: 'phone' | 'board'): Thunk =>
+  (dispatch, _, { board }) => {
+    dispatch(anotherBoardAccepted({ boardId, identity: setup === 'phone' ? identity : null, epoch }));
+    board.connect(boardId);
   };
 
 export const deleteBoard =

@@ -79,7 +79,7 @@ export class BoardControl {
     this.noteChoice(profile);
     this.diagnostics = this.diagnosticsOf(boardId);
     const feed = new BoardFeed(profile, this.store, clock, this.samples, this.diagnostics);
-    const connection = new Connection(transport, clock, feed.source, this.presence);
+    const connection = new Connection(transport, clock, feed, this.diagnostics, this.presence);
     this.current = { boardId, connection, told: [] };
     connection.open();
   }

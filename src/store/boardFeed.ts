@@ -1,181 +1,155 @@
-import { isOwnBoard, keysOf, keyToSet } from '../model/lock';
-import { afterFailSafe, afterReset, blankMemory, mayBeOn } from '../model/memory';
-import { isWritable, pinIdOf } from '../model/pins';
-import type { Abilities, BoardProfile, PinMemory, PinSetup, PinView } from '../model/types';
+import { keyToSet } from '../model/lock';
+import { afterFailSafe } from '../model/memory';
+import { pinIdOf } from '../model/pins';
+import type { Abilities, BoardProfile, PinView } from '../model/types';
 import { phaseChanged, viewsChanged } from '../reducers/connection';
 import {
   boardGreeted,
-  boardIdentified,
   boardLeft,
-  haltChanged,
+  boardTakenOver,
   lockEdited,
   moduleReached,
   pinsRemembered,
 } from '../reducers/events';
-import { noticeRaised } from '../reducers/notice';
-import { selectBoards, selectPhase, selectPins } from '../reducers/selectors';
+import { selectBoards, selectPhase, selectPins, selectView } from '../reducers/selectors';
 import { Alarm, type Clock } from '../services/clock';
-import type { BoardSource, Reset } from '../services/connection/connection';
 import type { Phase } from '../services/connection/machine';
+import type { BoardNews, BoardOwner, TakeOver } from '../services/connection/owner';
 import type { Diagnostics } from '../services/diagnostics/diagnostics';
-import type { Remembered } from '../services/link/publisher';
+import type { Remembered } from '../services/link/news';
 import type { Samples } from '../services/samples';
 import { allOffNotice } from './allOffNotice';
-import { reasonNotice } from './reasonNotice';
-import { timestamp } from './timestamp';
+import { BoardNotices } from './boardNotices';
 import type { StoreAccess } from './environment';
+import { timestamp } from './timestamp';
 
 // By then the board has closed its session, whatever was still on its way.
 const FAIL_SAFE_MS = 1000;
-// An error that has been quiet this long is news again.
-const REPEAT_ERROR_MS = 10_000;
 
 /** Feeds one board's connection from the store, and the store from it. */
-export class BoardFeed {
-  readonly source: BoardSource;
+export class BoardFeed implements BoardOwner {
+  readonly dateOf = timestamp;
   private readonly boardId: string;
   private readonly failSafe: Alarm;
-  private readonly errorsHeardAt = new Map<string, number>();
+  private readonly notices: BoardNotices;
 
   constructor(
-    { id: boardId, deviceId, boardType }: BoardProfile,
+    private readonly firstProfile: BoardProfile,
     private readonly store: StoreAccess,
-    private readonly clock: Clock,
+    clock: Clock,
     private readonly samples: Samples,
     private readonly diagnostics: Diagnostics,
   ) {
-    this.boardId = boardId;
+    this.boardId = firstProfile.id;
     this.failSafe = new Alarm(clock);
-    const profile = () => store.getState().boards[boardId];
-    this.source = {
-      deviceId,
-      boardType,
-      lastAbilities: () => profile()?.abilities ?? null,
-      config: () => ({
-        ...store.getState().settings,
-        pins: this.pins,
-        areOutputsHalted: profile()?.areOutputsHalted ?? false,
-      }),
-      memoryOf: (setup) => this.memoryOf(setup),
-      keys: () => selectBoards(store.getState()).flatMap(keysOf),
-      keyToSet: (abilities) => this.keyToSet(abilities),
-      onLockRefused: (text) => {
-        store.dispatch(lockEdited({ boardId, lockWish: null }));
-        this.raise(text);
-      },
-      onSecrets: ({ fromBoard }) => (diagnostics.log.secret = fromBoard),
-      onIdentity: (identity, provenKey) => this.onIdentity(identity, provenKey),
-      onModule: (moduleFamily) => store.dispatch(moduleReached({ boardId, moduleFamily })),
-      onPhase: (phase) => this.onPhase(phase),
-      onViews: (views) => this.onViews(views),
-      onSample: (pinKey, value) => {
-        const pinId = pinIdOf(boardId, pinKey);
-        samples.of(pinId).add({ pinId, value, t: Date.now() });
-      },
-      onRemember: (pins) => this.remember(pins),
-      dateOf: timestamp,
-      onAllOff: (outcome) => store.dispatch(allOffNotice(outcome)),
-      onRefusal: (pinKey, text) => this.raiseError(`${pinKey}: ${text}`),
-      onBoardError: (text) => this.raiseError(text),
-      onRoundTrip: (ms) => diagnostics.addRoundTrip(ms),
-      onRetry: () => diagnostics.retries++,
-      onReset: (reset) => this.onReset(reset),
+    this.notices = new BoardNotices(store, clock);
+  }
+
+  saved() {
+    const { boards, pins, pinStates, settings } = this.store.getState();
+    const { boardId } = this;
+    return {
+      profile: boards[boardId] ?? this.firstProfile,
+      pins: pins[boardId] ?? {},
+      states: pinStates[boardId] ?? {},
+      settings,
     };
   }
 
-  private get pins() {
-    return selectPins(this.store.getState(), this.boardId);
+  profiles(): BoardProfile[] {
+    return selectBoards(this.store.getState());
+  }
+
+  keyToSet(abilities: Abilities): string | null | undefined {
+    const key = keyToSet(this.saved().profile, abilities);
+    // A key that a crash could still lose would lock its owner out.
+    return key && this.store.getState().storage.unsavedKeys.includes(key) ? undefined : key;
+  }
+
+  tell(news: BoardNews): void {
+    const { boardId, store } = this;
+    switch (news.type) {
+      case 'phase':
+        return this.takePhase(news.phase);
+      case 'module':
+        return store.dispatch(moduleReached({ boardId, moduleFamily: news.moduleFamily }));
+      case 'takenOver':
+        return this.takeOver(news);
+      case 'views':
+        return this.takeViews(news.views);
+      case 'memories':
+        return this.remember(news.memories);
+      case 'sample': {
+        const pinId = pinIdOf(boardId, news.pinKey);
+        return this.samples.of(pinId).add({ pinId, value: news.value, t: Date.now() });
+      }
+      case 'allOff':
+        return store.dispatch(allOffNotice(news.outcome));
+      case 'lockRefused':
+        store.dispatch(lockEdited({ boardId, lockWish: null }));
+        return this.notices.tellError(news.text);
+      case 'error':
+        return this.notices.tellError(news.text);
+    }
   }
 
   private get isConnected(): boolean {
     return selectPhase(this.store.getState(), this.boardId).name === 'connected';
   }
 
-  private memoryOf(setup: PinSetup): PinMemory {
-    return this.store.getState().pinStates[this.boardId]?.[setup.pinKey] ?? blankMemory(setup);
+  private takeOver(takeOver: TakeOver): void {
+    if (takeOver.restart === 'inUse') this.diagnostics.resets++;
+    this.notices.tellTakeOver(takeOver, this.saved().states);
+    this.store.dispatch(boardTakenOver({ boardId: this.boardId, ...takeOver }));
   }
 
-  private keyToSet(abilities: Abilities): string | null | undefined {
-    const { boards, storage } = this.store.getState();
-    const profile = boards[this.boardId];
-    const key = profile && keyToSet(profile, abilities);
-    // A key that a crash could still lose would lock its owner out.
-    return key && storage.unsavedKeys.includes(key) ? undefined : key;
-  }
-
-  private onIdentity(identity: string | null, provenKey: string | null): boolean {
-    const { boardId, store } = this;
-    const profile = store.getState().boards[boardId];
-    if (!profile) return false;
-    const isAnothers = (other: BoardProfile) =>
-      other.identity === identity && other.deviceId !== profile.deviceId;
-    if (identity !== null && identity !== profile.identity && selectBoards(store.getState()).some(isAnothers))
-      return false;
-    store.dispatch(boardIdentified({ boardId, identity, provenKey, isOwn: isOwnBoard(profile, identity) }));
-    return true;
-  }
-
-  private onPhase(phase: Phase): void {
+  private takePhase(phase: Phase): void {
     const { boardId, store, isConnected: wasConnected } = this;
     this.diagnostics.log.isConnected = phase.name === 'connected';
     store.dispatch(phaseChanged({ boardId, phase }));
     this.samples.interruptAll();
     if (phase.name === 'connected') {
-      const wasLowVoltage = store.getState().boards[boardId]?.abilities?.lowVoltage ?? false;
+      const wasLowVoltage = this.saved().profile.abilities?.lowVoltage ?? false;
       store.dispatch(boardGreeted({ boardId, abilities: phase.abilities, wasLowVoltage, at: timestamp() }));
     } else if (wasConnected) {
       store.dispatch(boardLeft({ boardId, at: timestamp() }));
-      if (this.pins.some((pin) => afterFailSafe(pin, this.memoryOf(pin)).reason === 'failSafe'))
-        this.failSafe.set(FAIL_SAFE_MS, () => this.isConnected || this.apply(afterFailSafe));
+      if (this.trips.length > 0)
+        this.failSafe.set(FAIL_SAFE_MS, () => this.isConnected || this.concludeTrips());
     }
   }
 
-  private onViews(views: Record<string, PinView>): void {
-    for (const [pinKey, { status }] of Object.entries(views))
-      if (status !== 'confirmed') this.samples.interrupt(pinIdOf(this.boardId, pinKey));
-    this.store.dispatch(viewsChanged(views));
-  }
-
-  private onReset({ wasInUse, isOneTooMany }: Reset): void {
-    const hadOutputOn = this.pins.some((pin) => isWritable(pin.mode) && mayBeOn(pin, this.memoryOf(pin)));
-    this.apply((setup, memory) => afterReset(setup, memory, wasInUse));
-    if (wasInUse) this.diagnostics.resets++;
-    if (isOneTooMany) this.store.dispatch(haltChanged({ boardId: this.boardId, areOutputsHalted: true }));
-    else if (wasInUse || hadOutputOn) this.raise('The board restarted.');
-  }
-
-  private apply(rule: (setup: PinSetup, memory: PinMemory) => PinMemory): void {
-    const changed = this.pins.flatMap((pin) => {
-      const [before, memory] = [this.memoryOf(pin), rule(pin, this.memoryOf(pin))];
-      return memory === before ? [] : [[pin.pinKey, { memory, seenMsAgo: null }]];
+  private get trips() {
+    const { states } = this.saved();
+    return selectPins(this.store.getState(), this.boardId).flatMap((pin) => {
+      const before = states[pin.pinKey];
+      const memory = before && afterFailSafe(pin, before);
+      return memory && memory !== before ? [{ pin, memory }] : [];
     });
-    this.remember(Object.fromEntries(changed));
+  }
+
+  private concludeTrips(): void {
+    const { trips } = this;
+    this.remember(
+      Object.fromEntries(trips.map(({ pin, memory }) => [pin.pinKey, { memory, seenMsAgo: null }])),
+    );
+    this.notices.tellReasons(trips.map(({ pin }) => [pin, selectView(this.store.getState(), pin).reason]));
+  }
+
+  private takeViews(views: Record<string, PinView>): void {
+    const { pins } = this.saved();
+    const changed = Object.entries(views).flatMap(([pinKey, view]) =>
+      pins[pinKey] ? [{ pin: pins[pinKey], view }] : [],
+    );
+    for (const { pin, view } of changed) if (view.status !== 'confirmed') this.samples.interrupt(pin.id);
+    this.store.dispatch(viewsChanged(views));
+    this.notices.tellReasons(changed.map(({ pin, view }) => [pin, view.reason]));
   }
 
   private remember(pins: Record<string, Remembered>): void {
-    const notice = reasonNotice(
-      this.pins.flatMap((pin) => {
-        const reason = pins[pin.pinKey]?.memory.reason;
-        return reason && reason !== this.memoryOf(pin).reason ? [{ label: pin.label, reason }] : [];
-      }),
-    );
     const dated = Object.entries(pins).map(([pinKey, { memory, seenMsAgo }]) => [
       pinKey,
       { memory, seenAt: seenMsAgo === null ? null : timestamp(seenMsAgo) },
     ]);
     this.store.dispatch(pinsRemembered({ boardId: this.boardId, pins: Object.fromEntries(dated) }));
-    if (notice) this.raise(notice);
-  }
-
-  private raiseError(text: string): void {
-    const now = this.clock.now();
-    for (const [known, at] of this.errorsHeardAt)
-      if (now - at > REPEAT_ERROR_MS) this.errorsHeardAt.delete(known);
-    if (!this.errorsHeardAt.has(text)) this.raise(text);
-    this.errorsHeardAt.set(text, now);
-  }
-
-  private raise(text: string): void {
-    this.store.dispatch(noticeRaised({ text, tone: 'error' }));
   }
 }

@@ -10,6 +10,7 @@ import { LockQuestion } from '../BoardLock/LockQuestion';
 import type { Action } from '../Common/Actions';
 import { DockedCallout } from '../Common/Callout';
 import { OPEN_LOCATION_SETTINGS, OPEN_SETTINGS } from '../Common/settingsActions';
+import { UnknownBoardQuestion } from './UnknownBoardQuestion';
 
 /** Says why the board cannot be used, if it cannot, and offers the way out. */
 export function ConnectionAdvice({ board }: { board: BoardProfile }) {
@@ -25,7 +26,7 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
     return (
       <DockedCallout
         title="Check the power supply"
-        advice="The board restarted three times in a row just after its outputs were restored, so they are left off. Give motors, servos and relays a supply of their own."
+        advice="The board restarted three times in quick succession, so its outputs were turned off. Give motors, servos and relays a supply of their own."
         actions={[traffic, { label: 'Restore outputs', onPress: () => dispatch(resumeOutputs()) }]}
       />
     );
@@ -35,6 +36,8 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
 
   const trouble = troubleOf(phase, board.boardType);
   if (!trouble) return null;
+  if (phase.name === 'unknownBoard')
+    return <UnknownBoardQuestion boardId={board.id} stranger={phase.stranger} {...trouble} />;
 
   const stop = {
     label: phase.name === 'waiting' ? 'Stop trying' : 'Disconnect',

@@ -18,6 +18,7 @@ const FEATURE_TITLES: Record<Feature, string> = {
   counts: 'counts',
   identity: 'start-up',
   lock: 'lock',
+  setups: 'shared set-up',
 };
 
 function sketchOf(abilities: Abilities | null): string {

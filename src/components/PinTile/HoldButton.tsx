@@ -33,7 +33,7 @@ export function HoldButton({ pin, value, isLive, isUnknown, onRequest }: Control
       accessibilityHint="Turns it on for one second"
       icon="gesture-tap-hold"
       text={isUnknown ? '?' : on ? 'On' : 'Hold'}
-      isOn={on}
+      isOn={isLive && on}
       disabled={!isLive}
       onHold={hold}
       onPress={holdBriefly}

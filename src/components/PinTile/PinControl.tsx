@@ -41,6 +41,7 @@ export function PinControl({ pin, room }: { pin: PinConfig; room: number }) {
         isLive={isAble && !GREYED.includes(view.status)}
         isUnknown={view.status === 'unknown'}
         isSettled={view.status === 'confirmed' || view.status === 'sent'}
+        isBusy={view.status === 'pending' || view.status === 'running'}
         isOverruled={view.reason !== null || (pin.failSafe && ['silent', 'unknown'].includes(view.status))}
         room={room}
         onRequest={(value) => dispatch(requestValue(pin, value))}

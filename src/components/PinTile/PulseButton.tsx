@@ -4,15 +4,15 @@ import { isOn, levelFor } from '../../model/pins';
 import type { ControlProps } from './controlProps';
 import { PushButton } from './PushButton';
 
-export function PulseButton({ pin, value, isLive, isUnknown, onRequest }: ControlProps) {
+export function PulseButton({ pin, value, isLive, isUnknown, isBusy, onRequest }: ControlProps) {
   const length = `${pin.pulseMs / 1000} s`;
   return (
     <PushButton
       aria-label={`Pulse ${spokenNameOf(pin)} for ${length}`}
       icon="square-wave"
       text={length}
-      isOn={!isUnknown && value !== null && isOn(pin, value)}
-      disabled={!isLive}
+      isOn={isLive && !isUnknown && value !== null && isOn(pin, value)}
+      disabled={!isLive || isBusy}
       onPress={() => onRequest(levelFor(pin, true))}
       style={styles.pill}
     />

@@ -13,10 +13,10 @@ interface Props extends TouchableProps {
 
 /** The face of a Hold or a Pulse. Its height never changes, so nothing moves under a finger. */
 export function PushButton({ icon, text, isOn, style, ...props }: Props) {
-  const color = props.disabled ? Colors.muted : isOn ? Colors.text : Colors.button;
+  const color = isOn ? Colors.text : props.disabled ? Colors.muted : Colors.button;
   return (
     <Touchable
-      style={[Surfaces.row, styles.button, style, isOn && styles.on, props.disabled && styles.disabled]}
+      style={[Surfaces.row, styles.button, style, props.disabled && styles.disabled, isOn && styles.on]}
       {...props}
     >
       <Icon name={icon} color={color} />

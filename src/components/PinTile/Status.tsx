@@ -24,6 +24,9 @@ const LIVE: BadgeProps = { icon: 'access-point', text: 'Live' };
 
 const REASONS: Record<Reason, BadgeProps> = {
   failSafe: { icon: 'shield-check', text: 'Off by fail-safe', color: Colors.warning },
+  stoppedLate: { icon: 'alert-circle', text: 'Ran until now', color: Colors.warning },
+  restarted: { icon: 'restart', text: 'Off after restart', color: Colors.warning },
+  unconfirmed: { icon: 'help-circle', text: 'Tap not confirmed', color: Colors.warning },
   pulsed: { icon: 'check', text: 'Pulsed', color: Colors.onText },
   pulseUnknown: { icon: 'help-circle', text: 'Pulse unknown', color: Colors.warning },
   notCarriedOut: { icon: 'alert-circle', text: 'Not carried out', color: Colors.warning },
@@ -36,8 +39,7 @@ interface Props extends Omit<PinView, 'value'> {
 
 function OfflineStatus({ pin, status, reason }: Props) {
   const age = useAge(useAppSelector((state) => selectPinState(state, pin)?.updatedAt));
-  if (reason === 'pulseUnknown' || (status === 'unconfirmed' && pin.behaviour === 'PULSE'))
-    return <Badge {...REASONS.pulseUnknown} />;
+  if (reason === 'pulseUnknown') return <Badge {...REASONS.pulseUnknown} />;
   if (status === 'unconfirmed')
     return <Badge icon="history" text={age ? `Not confirmed, ${age}` : 'Not confirmed'} />;
   if (reason === 'failSafe') return <Badge {...REASONS.failSafe} text={`${REASONS.failSafe.text}, ${age}`} />;

@@ -9,6 +9,8 @@ export interface ControlProps {
   isUnknown: boolean;
   /** The board has taken the last request. */
   isSettled: boolean;
+  /** A request is on its way, or a pulse is running. */
+  isBusy: boolean;
   /** Something other than a gesture has changed the pin, or may have. */
   isOverruled: boolean;
   /** Inside the tile, in points of the user's text size. */

@@ -27,7 +27,7 @@ export const PinTile = memo(function PinTile({ pin, room }: { pin: PinConfig; ro
         options={options}
         room={room}
       />
-      <Shortfall pin={pin} />
+      {!isTaken && <Shortfall pin={pin} />}
       {/* The key ends a press or a drag when the list hands this tile to another pin. */}
       {isTaken ? (
         <Badge icon="lock-outline" text="Taken by the radio" />

@@ -1,10 +1,14 @@
 import { has } from '../../model/abilities';
 import { isSameChip } from '../../model/boards';
-import type { Abilities, BoardType, ModuleFamily } from '../../model/types';
+import { hasRestarted } from '../../model/restart';
+import { takeOver } from '../../model/takeOver';
+import type { Findings } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
-import { startHandshake, type Greeting } from '../link/handshake';
-import { Link, type LinkOwner } from '../link/link';
+import { startHandshake } from '../link/handshake';
+import { Link } from '../link/link';
 import { ResetWatch } from '../link/resetWatch';
+import type { Meter } from '../link/session/channel';
+import type { Dialogue } from '../link/session/dialogue';
 import type { Transport } from '../transport/types';
 import {
   holdsLink,
@@ -18,49 +22,32 @@ import {
   type Phase,
   type Presence,
 } from './machine';
+import { CHANGED, learnBoard } from './opening';
+import type { BoardOwner } from './owner';
 
 // Readings change all the time, and each save wears the phone's storage.
 const REMEMBER_EVERY_MS = 120_000;
 
-export interface Reset {
-  /** As opposed to one found on first connecting. */
-  wasInUse: boolean;
-  isOneTooMany: boolean;
-}
-
-/** One saved board, as the connection needs it. */
-export interface BoardSource extends LinkOwner {
-  deviceId: string;
-  boardType: BoardType;
-  lastAbilities(): Abilities | null;
-  onReset(reset: Reset): void;
-  /** False if it is another profile's board. */
-  onIdentity(identity: string | null, provenKey: string | null): boolean;
-  onModule(moduleFamily: ModuleFamily): void;
-  onPhase(phase: Phase): void;
-}
+const newEpoch = () => 1000 + Math.floor(9000 * Math.random());
 
 /** Runs the life cycle of the connection to one board. Once closed it leaves nothing behind. */
 export class Connection {
   private phase: Phase = IDLE;
   private link: Link | null = null;
-  /** A link that has yet to learn which board it has reached, or to set its lock. */
-  private opening: Link | null = null;
-  /** Lets it in, unless its lock is still to be set. */
-  private admit = () => {};
   private hasGreeted = false;
   private stopHandshake: Cancel = () => {};
   private stopListening: Cancel = () => {};
   private hasLinked = false;
-  /** A reset has been told of, and no link has started since. */
-  private isFresh = false;
+  /** Kept until an opening succeeds, so that a board which took it is still known as fresh. */
+  private epochOffer = newEpoch();
   private readonly deadline: Alarm;
   private readonly resets = new ResetWatch();
 
   constructor(
     private readonly transport: Transport,
     private readonly clock: Clock,
-    private readonly board: BoardSource,
+    private readonly owner: BoardOwner,
+    private readonly meter: Meter,
     private presence: Presence = 'active',
   ) {
     this.deadline = new Alarm(clock);
@@ -68,7 +55,7 @@ export class Connection {
 
   open(): void {
     this.stopListening = this.transport.onState((event) => {
-      if (event.type === 'connected') this.board.onModule(event.moduleFamily);
+      if (event.type === 'connected') this.owner.tell({ type: 'module', moduleFamily: event.moduleFamily });
       // A module that has served this connection has not lost its service; the phone has lost sight of it.
       const isPassing = this.hasGreeted && event.type === 'failed' && event.problem === 'noSerialService';
       this.handle(isPassing ? { type: 'dropped' } : event);
@@ -96,10 +83,11 @@ export class Connection {
     this.link?.request(pinKey, value);
   }
 
-  /** False without a link. */
+  /** False unless connected. */
   allOff(): boolean {
-    this.link?.allOff();
-    return this.link !== null;
+    const isConnected = this.phase.name === 'connected';
+    if (isConnected) this.link?.allOff();
+    return isConnected;
   }
 
   resetCount(pinKey: string): void {
@@ -107,8 +95,11 @@ export class Connection {
   }
 
   refreshConfig(): void {
-    if (this.opening) this.admit();
+    const { phase } = this;
+    if (phase.name !== 'connected') return;
     this.link?.refreshConfig();
+    // A key is set while opening.
+    if (this.owner.keyToSet(phase.abilities) !== undefined) this.handle(CHANGED);
   }
 
   /** Drives the outputs again after repeated resets made the link stop. */
@@ -123,26 +114,26 @@ export class Connection {
     if (phase === before) return;
     this.phase = phase;
     this.leave(before, phase);
-    this.board.onPhase(phase);
-    if (event.type === 'reset') this.noteReset();
+    this.owner.tell({ type: 'phase', phase });
     if (this.phase === phase) this.enter(phase);
   }
 
   private leave(before: Phase, next: Phase): void {
+    if (next.name === 'connected') return;
     const { link } = this;
-    this.link = next.name === 'connected' ? this.opening : null;
-    if (this.link) this.opening = null;
+    this.link = null;
     if (next.name !== 'noSketch') this.stopWaiting();
     const lingerMs = link && next === IDLE ? link.sayGoodbye() : 0;
     link?.stop();
-    if (link) this.resets.linkEnded(link);
+    if (link && before.name === 'connected') this.resets.linkEnded(link);
     if (holdsLink(before) && !holdsLink(next)) this.transport.disconnect(lingerMs);
     if (next.name === 'idle') this.stopListening();
   }
 
   private enter(phase: Phase): void {
-    if (phase.name === 'connecting' && !phase.isFound) this.transport.connect(this.board.deviceId);
-    if (phase.name === 'connected') this.startLink();
+    if (phase.name === 'connecting' && !phase.isFound)
+      this.transport.connect(this.owner.saved().profile.deviceId);
+    if (phase.name === 'opening') this.openLink(phase);
     if (phase.name !== 'noSketch' && this.phase === phase) this.startWaiting();
   }
 
@@ -175,64 +166,74 @@ export class Connection {
   private stopWaiting(): void {
     this.deadline.clear();
     this.stopHandshake();
-    this.opening?.stop();
-    this.opening = null;
   }
 
   private greet(): void {
-    const last = this.board.lastAbilities();
+    const { abilities: last, boardType } = this.owner.saved().profile;
     const expected = {
       hadChecks: last !== null && has(last, 'checks'),
-      isAwake: this.isFresh && this.phase.name === 'greeting' && this.phase.retry === 0,
+      isAwake: this.phase.name === 'greeting' && (this.phase.isFresh || this.phase.openings > 0),
     };
     this.stopHandshake = startHandshake(this.transport, this.clock, expected, {
       onSilence: (heard) => this.handle({ type: 'silence', heard }),
       onNotPaired: () => this.handle({ type: 'failed', problem: 'notPaired' }),
-      onGreeting: (greeting) => {
+      onGreeting: ({ board, abilities, fresh }) => {
         this.hasGreeted = true;
-        if (isSameChip(this.board.boardType, greeting.board)) this.openLink(greeting);
-        else this.handle({ type: 'wrongBoard', reported: greeting.board });
+        if (isSameChip(boardType, board)) this.handle({ type: 'greeted', abilities, isFresh: fresh });
+        else this.handle({ type: 'wrongBoard', reported: board });
       },
     });
   }
 
-  private noteReset(): void {
-    if (!this.isFresh)
-      this.board.onReset({ wasInUse: this.hasLinked, isOneTooMany: this.resets.isOneTooMany() });
-    this.isFresh = true;
-  }
-
-  private openLink({ abilities, fresh }: Greeting): void {
-    const { transport, clock, board: owner } = this;
-    const greetAgain = (type: 'reset' | 'changed') =>
-      this.opening ? this.waitAfresh() : this.handle({ type });
-    this.admit = () => {};
-    if (fresh) this.noteReset();
-    this.opening = new Link({
+  private openLink(greeting: Extract<Phase, { name: 'opening' }>): void {
+    const { transport, clock, owner, meter } = this;
+    const { abilities } = greeting;
+    this.link = new Link({
       transport,
       clock,
-      abilities,
       owner,
-      onIdentity: (identity, provenKey) => {
-        if (!owner.onIdentity(identity, provenKey))
-          return this.handle({ type: 'failed', problem: 'anotherBoards' });
-        this.admit = () =>
-          owner.keyToSet(abilities) === undefined && this.handle({ type: 'greeted', abilities });
-        this.admit();
-      },
-      onLockedOut: () => this.handle({ type: 'failed', problem: 'locked' }),
-      onLost: () => this.handle({ type: 'dropped' }),
-      onChanged: () => greetAgain('changed'),
-      // It may have been given another sketch.
-      onReset: () => greetAgain('reset'),
+      meter,
+      abilities,
+      onEnd: (type) => this.handle({ type }),
     });
-    this.opening.open();
+    this.link.open(this.opening(greeting));
   }
 
-  private startLink(): void {
-    const { isFresh } = this;
+  private *opening(greeting: Extract<Phase, { name: 'opening' }>): Dialogue<void> {
+    const findings = yield* learnBoard(this.owner, greeting, this.epochOffer);
+    if ('type' in findings) return this.handle(findings);
+    const pins = this.takeOver(findings);
+    const key = this.owner.keyToSet(findings.abilities);
+    if (key !== undefined) {
+      const [answer] = yield [{ verb: 'L', hex: key ?? undefined }];
+      if (answer?.kind === 'error') this.owner.tell({ type: 'lockRefused', text: answer.text });
+      // Only a new greeting shows what the board has kept.
+      return this.handle(CHANGED);
+    }
     this.hasLinked = true;
-    this.isFresh = false;
-    this.link?.start(isFresh);
+    this.handle({ type: 'opened' });
+    this.link?.start(findings.epoch, pins);
+  }
+
+  private takeOver(findings: Findings) {
+    const { settings, ...saved } = this.owner.saved();
+    const wasInUse = this.hasLinked;
+    const isRestart = hasRestarted(saved.profile, findings);
+    const isHalted = (isRestart && this.resets.isOneTooMany()) || saved.profile.areOutputsHalted;
+    const taken = takeOver({
+      ...saved,
+      findings,
+      restoreOnConnect: settings.restoreOnConnect,
+      wasInUse,
+      isHalted,
+    });
+    this.epochOffer = newEpoch();
+    this.owner.tell({
+      type: 'takenOver',
+      findings,
+      ...taken,
+      restart: isRestart ? (wasInUse ? 'inUse' : 'unseen') : null,
+    });
+    return taken.pins;
   }
 }

@@ -1,10 +1,12 @@
-import type { Abilities, ConnectionState } from '../../model/types';
+import type { Abilities, ConnectionState, Findings } from '../../model/types';
 import { isRadioProblem, type ConnectProblem, type RadioProblem } from '../transport/types';
 
 export const SEARCH_MS = 10_000;
 /** Bluetooth gives the user 30 s to type a module's PIN. */
 export const PAIRING_MS = 35_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
+
+const MOST_OPENINGS = 4;
 
 export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards' | 'locked';
 
@@ -14,11 +16,18 @@ export type Presence = 'active' | 'covered' | 'background';
 /** What has come from a board that does not finish the handshake. */
 export type Heard = 'nothing' | 'garbage' | 'text' | 'strangeSketch';
 
+/** Another board than the one that the profile knows. It is blank if it tells no set-up. */
+export type Stranger = Pick<Findings, 'identity' | 'epoch'> & { isBlank: boolean };
+
 /** `retry` counts from 1; 0 is an attempt that the user or auto-connect started. */
 export type Phase =
   | { name: 'idle'; problem: Problem | null }
   | { name: 'connecting'; retry: number; problem: Problem | null; isFound?: true }
-  | { name: 'greeting'; retry: number }
+  /** `openings` counts those that the board has cut short. `isFresh` says that it has restarted. */
+  | { name: 'greeting'; retry: number; openings: number; isFresh: boolean }
+  /** The session is being opened, and the board learnt. */
+  | { name: 'opening'; retry: number; openings: number; isFresh: boolean; abilities: Abilities }
+  | { name: 'unknownBoard'; stranger: Stranger }
   /** The link stays open and the hellos go on, with pauses. */
   | { name: 'noSketch'; heard: Heard }
   | { name: 'wrongBoard'; reported: string }
@@ -30,11 +39,15 @@ export type Phase =
   | { name: 'parked' };
 
 export type ConnectionEvent =
-  | { type: 'open' | 'close' | 'found' | 'connected' | 'retryDue' | 'dropped' | 'reset' | 'changed' }
+  | {
+      type:
+        'open' | 'close' | 'found' | 'connected' | 'opened' | 'retryDue' | 'dropped' | 'reset' | 'changed';
+    }
   | { type: 'radioOn' | 'radioOff' | 'background' | 'foreground' }
   | { type: 'silence'; heard: Heard }
   | { type: 'failed'; problem: Problem }
-  | { type: 'greeted'; abilities: Abilities }
+  | { type: 'greeted'; abilities: Abilities; isFresh: boolean }
+  | { type: 'unknownBoard'; stranger: Stranger }
   | { type: 'wrongBoard'; reported: string };
 
 export const IDLE: Phase = { name: 'idle', problem: null };
@@ -58,15 +71,14 @@ function afterFailure(phase: Phase, problem: Problem, inBackground: boolean): Ph
   return retry > RETRY_DELAYS_MS.length ? { name: 'idle', problem } : { name: 'waiting', retry, problem };
 }
 
-export const isAttempt = (phase: Phase) => phase.name === 'connecting' || phase.name === 'greeting';
+export const isAttempt = (phase: Phase) =>
+  phase.name === 'connecting' || phase.name === 'greeting' || phase.name === 'opening';
 
 export const isGreeting = (phase: Phase) => phase.name === 'greeting' || phase.name === 'noSketch';
 
-export const holdsLink = (phase: Phase) =>
-  isGreeting(phase) ||
-  phase.name === 'connecting' ||
-  phase.name === 'connected' ||
-  phase.name === 'wrongBoard';
+export const holdsLink = (phase: Phase) => !['idle', 'waiting', 'blocked', 'parked'].includes(phase.name);
+
+const GREETING = { name: 'greeting', retry: 0, openings: 0, isFresh: false } as const;
 
 /** Returns the same object for an event that means nothing in this phase. */
 export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: boolean): Phase {
@@ -79,14 +91,29 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
     case 'found':
       return phase.name === 'connecting' ? { ...phase, problem: null, isFound: true } : phase;
     case 'connected':
-      return phase.name === 'connecting' ? { name: 'greeting', retry: phase.retry } : phase;
+      return phase.name === 'connecting' ? { ...GREETING, retry: phase.retry } : phase;
     case 'reset':
     case 'changed':
-      return phase.name === 'connected' ? { name: 'greeting', retry: 0 } : phase;
+      if (phase.name === 'connected') return { ...GREETING, isFresh: event.type === 'reset' };
+      if (phase.name !== 'opening') return phase;
+      if (phase.openings >= MOST_OPENINGS) return afterFailure(phase, 'linkLost', inBackground);
+      return { ...GREETING, retry: phase.retry, openings: phase.openings + 1 };
     case 'silence':
       return isGreeting(phase) ? { name: 'noSketch', heard: event.heard } : phase;
-    case 'greeted':
-      return isGreeting(phase) ? { name: 'connected', abilities: event.abilities } : phase;
+    case 'greeted': {
+      if (!isGreeting(phase)) return phase;
+      const greeting = phase.name === 'greeting' ? phase : GREETING;
+      return {
+        ...greeting,
+        name: 'opening',
+        abilities: event.abilities,
+        isFresh: greeting.isFresh || event.isFresh,
+      };
+    }
+    case 'opened':
+      return phase.name === 'opening' ? { name: 'connected', abilities: phase.abilities } : phase;
+    case 'unknownBoard':
+      return phase.name === 'opening' ? { name: 'unknownBoard', stranger: event.stranger } : phase;
     case 'wrongBoard':
       return isGreeting(phase) ? { name: 'wrongBoard', reported: event.reported } : phase;
     case 'failed':
@@ -100,6 +127,8 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
     case 'radioOn':
       return phase.name === 'blocked' ? attempt : phase;
     case 'background':
+      // No output is restored until the user is back.
+      if (phase.name === 'opening') return { ...GREETING, retry: phase.retry };
       // An attempt goes on, since this may be the system asking for the module's PIN.
       return phase.name === 'waiting' ? { name: 'parked' } : phase;
     case 'foreground':
@@ -113,6 +142,7 @@ export function connectionStateOf(phase: Phase): ConnectionState {
     case 'connecting':
       return 'CONNECTING';
     case 'greeting':
+    case 'opening':
       return 'HANDSHAKING';
     case 'connected':
       return 'CONNECTED';

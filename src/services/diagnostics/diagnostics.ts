@@ -1,10 +1,12 @@
 import Denque from 'denque';
+import type { Meter } from '../link/session/channel';
+import type { Secrets } from '../protocol/lock';
 import { TrafficLog } from './trafficLog';
 
 const ROUND_TRIPS_KEPT = 21;
 
 /** What has happened on one board's link. Outside the store, so that nothing renders for it while unseen. */
-export class Diagnostics {
+export class Diagnostics implements Meter {
   readonly log = new TrafficLog();
   retries = 0;
   resets = 0;
@@ -17,7 +19,15 @@ export class Diagnostics {
     return this.roundTrips.toArray().sort((a, b) => a - b)[this.roundTrips.length >> 1];
   }
 
-  addRoundTrip(ms: number): void {
+  noteRoundTrip(ms: number): void {
     this.roundTrips.push(ms);
+  }
+
+  noteLoss(): void {
+    this.retries++;
+  }
+
+  noteSecrets({ fromBoard }: Secrets): void {
+    this.log.secret = fromBoard;
   }
 }

@@ -8,7 +8,7 @@ const LONGEST_LINE = 60;
 
 const POLL_OR_HEARTBEAT = /^([RN],|B$)/;
 const THEIR_REPLY = /^[ADUBY],[!-~]+$/;
-const NEVER_BARE = /^[ABDJKSTUVXYZ](,|$)/;
+const NEVER_BARE = /^[ABCDJKSTUVXYZ](,|$)/;
 // Also as an echo, cut or damaged. A challenge has 16 digits.
 const KEY = /(?<=L,)[0-9A-F].*|[0-9A-F]{17,}/;
 

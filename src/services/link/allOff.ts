@@ -1,8 +1,6 @@
 import type { OutputPin } from './pins/outputPin';
 import type { Step } from './session/step';
 
-export type AllOffOutcome = 'done' | 'servoLeft' | 'remembered';
-
 /**
  * One command in place of every output's own off. The board goes by the off levels that it holds and
  * spares no pin, so this needs every output set up, and none asked for anything else since.
@@ -16,6 +14,7 @@ export function allOffStep(outputs: OutputPin[], mayRepeat: boolean): Step | und
   const steps = stoppable.map((pin) => pin.nextWrite());
   return {
     command: { verb: 'Q' },
+    expiresAt: Math.min(...steps.map(({ expiresAt = Infinity }) => expiresAt)),
     begin: () => steps.forEach((step) => step.begin()),
     onAnswer: (answer) => steps.forEach((step) => step.onAnswer(answer)),
   };

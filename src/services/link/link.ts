@@ -1,54 +1,39 @@
 import { has } from '../../model/abilities';
-import { isHeldBack } from '../../model/memory';
-import { changesMeaning, changesSetup, isWritable, offValueOf } from '../../model/pins';
-import type { Abilities, PinMemory, PinSetup } from '../../model/types';
+import { afterNewMeaning, BLANK_MEMORY } from '../../model/memory';
+import { changesMeaning, isWritable, offValueOf } from '../../model/pins';
+import type { PinTakenOver } from '../../model/takeOver';
+import type { Abilities, PinMemory, PinSetup, PinStart } from '../../model/types';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Transport } from '../transport/types';
-import { allOffStep, type AllOffOutcome } from './allOff';
-import { Epoch } from './pins/epoch';
+import { allOffStep } from './allOff';
+import type { LinkOwner } from './news';
 import { InputPin } from './pins/inputPin';
-import type { Start } from './pins/outputMachine';
 import { OutputPin } from './pins/outputPin';
 import type { Pin, PinContext } from './pins/pin';
-import { Publisher, type PublisherListener } from './publisher';
+import { Publisher } from './publisher';
 import { Scheduler } from './scheduler';
+import type { Meter } from './session/channel';
 import { dialectFor } from './session/dialect';
-import type { OpenerListener } from './session/opener';
-import { Session, type ChannelListener, type Exchange } from './session/session';
+import type { Dialogue } from './session/dialogue';
+import { Session, type Ending } from './session/session';
 
 // A timer that fires this late shows that the app itself has stood still.
 const FREEZE_MS = 100;
 
-export interface LinkConfig {
-  pins: PinSetup[];
-  pollMs: number;
-  restoreOnConnect: boolean;
-  /** After repeated resets, until the user says otherwise. */
-  areOutputsHalted: boolean;
-}
+const FROM_SCRATCH: PinStart = {
+  needsMode: true,
+  needsSetup: true,
+  reason: null,
+  ifStopped: 'changedOnBoard',
+};
 
-/** The saved board behind a link. The first two give its present state. */
-export interface LinkOwner
-  extends
-    PublisherListener,
-    ChannelListener,
-    Pick<OpenerListener, 'keys' | 'onSecrets'>,
-    Pick<PinContext, 'onSample' | 'onRefusal' | 'dateOf'> {
-  config(): LinkConfig;
-  memoryOf(setup: PinSetup): PinMemory;
-  /** Null unlocks. Undefined if the lock is as wished. */
-  keyToSet(abilities: Abilities): string | null | undefined;
-  onLockRefused(text: string): void;
-  onBoardError(text: string): void;
-  onAllOff(outcome: AllOffOutcome): void;
-}
-
-interface LinkParts extends Omit<OpenerListener, 'keys' | 'onSecrets'> {
+interface LinkParts {
   transport: Pick<Transport, 'write' | 'isWriting' | 'onWritten' | 'onLine'>;
   clock: Clock;
   abilities: Abilities;
   owner: LinkOwner;
-  onReset(): void;
+  meter: Meter;
+  onEnd(ending: Ending): void;
 }
 
 /** Keeps a greeted board's pins and the app in step, until it is stopped or the board restarts. */
@@ -67,32 +52,31 @@ export class Link {
   private dueAt = Infinity;
   private isRestoring = false;
   private awaitsAllOff = false;
-  private isSettingKey = false;
   private isUpdating = false;
 
   constructor(private readonly parts: LinkParts) {
-    const { transport, clock, abilities, owner, onReset } = parts;
+    const { transport, clock, abilities, owner, meter, onEnd } = parts;
     const dialect = dialectFor(abilities);
     this.context = {
-      ...owner,
+      owner,
       clock,
       abilities,
       dialect,
-      onReset,
-      epoch: new Epoch(),
+      epoch: null,
+      onReset: () => onEnd('reset'),
       isSilent: () => this.session.isSilent,
       silentAt: () => this.session.silentAt,
     };
-    this.session = new Session(transport, clock, abilities, dialect, {
-      ...owner,
-      ...parts,
+    this.session = new Session(transport, clock, dialect, meter, {
+      onEnd,
+      onBoardError: (text) => owner.tell({ type: 'error', text }),
       onReading: (reading) => this.pin(reading.pinKey)?.take(reading),
       onLapse: () => this.outputs.forEach((pin) => pin.lapse()),
       onMissedPushes: () => this.inputs.forEach((pin) => pin.isPushed && pin.markUnread()),
       onSilenceOver: () => this.inputs.forEach((pin) => pin.markUnread()),
       offToRepeat: () => this.scheduler.offToRepeat(this.pins),
     });
-    this.scheduler = new Scheduler(this.session, clock, owner.config().pollMs, (mayRepeat) =>
+    this.scheduler = new Scheduler(this.session, clock, owner.saved().settings.pollMs, (mayRepeat) =>
       this.awaitsAllOff && has(abilities, 'allOff') ? allOffStep(this.outputs, mayRepeat) : undefined,
     );
     this.publisher = new Publisher(owner);
@@ -101,7 +85,7 @@ export class Link {
   }
 
   /** Touches no pin: first it must be known which board this is. */
-  open(): void {
+  open(dialogue: Dialogue<void>): void {
     const { transport } = this.parts;
     this.subscriptions = [
       transport.onWritten(() => this.update()),
@@ -110,44 +94,37 @@ export class Link {
         this.update();
       }),
     ];
-    this.session.start();
+    this.session.open(dialogue);
     this.update();
   }
 
-  start(isFresh: boolean): void {
-    const { abilities, owner } = this.parts;
-    const setups = owner.config().pins.filter(({ pinKey }) => !abilities.radioPins.includes(pinKey));
-    this.pins = setups.map((setup) => this.createPin(setup));
-    // A board with a start-up record drives its pins as it starts.
-    this.restore(this.outputs, isFresh && !has(abilities, 'identity'));
+  start(epoch: number | null, pins: PinTakenOver[]): void {
+    this.session.takeOpen();
+    this.context.epoch = epoch;
+    this.isRestoring = pins.some(({ memory }) => memory.asked?.kind === 'restore');
+    this.pins = pins
+      .filter(({ pin }) => !this.parts.abilities.radioPins.includes(pin.pinKey))
+      .map(({ pin, memory, start }) => this.createPin(pin, memory, start));
+    this.update();
   }
 
-  /** Starts the outputs that a halt has left undriven. */
   resumeOutputs(): void {
-    this.restore(
-      this.outputs.filter(({ setup, memory }) => isHeldBack(setup, memory)),
-      false,
-    );
-  }
-
-  private restore(outputs: OutputPin[], isFresh: boolean): void {
-    const { areOutputsHalted, restoreOnConnect } = this.parts.owner.config();
-    const how: Start['how'] = areOutputsHalted ? 'leaveUndriven' : restoreOnConnect ? 'restore' : 'readBack';
     this.isRestoring = true;
-    for (const pin of outputs) pin.start({ how, isFresh });
+    this.outputs.forEach((pin) => pin.resume());
     this.update();
   }
 
   /** Takes up edits of pins and settings. */
   refreshConfig(): void {
-    const { owner } = this.parts;
-    const { pins: setups, pollMs } = owner.config();
-    this.scheduler.pollMs = pollMs;
+    const { pins, states, settings } = this.parts.owner.saved();
+    this.scheduler.pollMs = settings.pollMs;
     this.pins = this.pins.map((pin) => {
-      const setup = setups.find(({ pinKey }) => pinKey === pin.setup.pinKey) ?? pin.setup;
-      if (setup !== pin.setup && (changesMeaning(pin.setup, setup) || pin.isRefused))
-        return this.replacePin(pin, setup);
-      if (changesSetup(pin.setup, setup)) pin.edit(setup, owner.memoryOf(setup));
+      const setup = pins[pin.setup.pinKey];
+      if (!setup || setup === pin.setup) return pin;
+      const memory = states[setup.pinKey] ?? BLANK_MEMORY;
+      if (changesMeaning(pin.setup, setup) || pin.isRefused)
+        return this.createPin(setup, afterNewMeaning(setup, pin.memoryAfterEdit(memory)), FROM_SCRATCH);
+      pin.edit(setup, memory);
       return pin;
     });
     this.update();
@@ -191,7 +168,7 @@ export class Link {
       pin.abandon();
       pin.lapse();
     }
-    // A mark that the board does not hold needs its write, while that can still be sent.
+    // A fail-safe that the board does not hold needs its write, while that can still be sent.
     this.update();
     this.session.suspend();
     this.update();
@@ -209,7 +186,7 @@ export class Link {
 
   stop(): void {
     this.remember();
-    if (this.awaitsAllOff) this.parts.owner.onAllOff('remembered');
+    if (this.awaitsAllOff) this.parts.owner.tell({ type: 'allOff', outcome: 'remembered' });
     this.session.stop();
     this.subscriptions.forEach((cancel) => cancel());
     this.alarm.clear();
@@ -227,19 +204,8 @@ export class Link {
     return this.pins.find((pin) => pin.setup.pinKey === pinKey);
   }
 
-  private createPin(setup: PinSetup): Pin {
-    return new (isWritable(setup.mode) ? OutputPin : InputPin)(
-      setup,
-      this.parts.owner.memoryOf(setup),
-      this.context,
-    );
-  }
-
-  private replacePin(old: Pin, setup: PinSetup): Pin {
-    const pin = this.createPin(setup);
-    // Another mode releases the pin on the board.
-    if (pin instanceof OutputPin) pin.start({ how: 'restore', isFresh: old.setup.mode !== setup.mode });
-    return pin;
+  private createPin(setup: PinSetup, memory: PinMemory, start: PinStart): Pin {
+    return new (isWritable(setup.mode) ? OutputPin : InputPin)(setup, memory, start, this.context);
   }
 
   /** Runs after every line, gesture and timer: sends what is due, and publishes what has changed. */
@@ -265,31 +231,14 @@ export class Link {
     if (!session.isSilent) this.aliveAt = session.lastReplyAt;
     if (this.isRestoring) this.restoredAt = this.aliveAt;
     this.isRestoring &&= this.pins.some((pin) => pin.hasWork);
-    this.setKey();
-    if (!this.isSettingKey && this.pins.length > 0) this.scheduler.fill(this.pins);
+    if (this.pins.length > 0) this.scheduler.fill(this.pins);
     session.keepAlive();
     if (!this.awaitsAllOff || this.outputs.some((pin) => pin.hasOff && pin.hasWork)) return;
     this.awaitsAllOff = false;
     const hasLeftServo = this.outputs.some(
-      (pin) => pin.setup.failSafe && !pin.hasOff && pin.memory.reported !== null,
+      (pin) => pin.setup.failSafe && !pin.hasOff && pin.memory.seen.value !== null,
     );
-    this.parts.owner.onAllOff(hasLeftServo ? 'servoLeft' : 'done');
-  }
-
-  /** Whatever comes of it, only a new greeting can tell how the board stands. */
-  private setKey(): void {
-    const { abilities, owner, clock, onChanged } = this.parts;
-    const key = this.isSettingKey ? undefined : owner.keyToSet(abilities);
-    if (key === undefined) return;
-    const exchange: Exchange = {
-      command: { verb: 'L', hex: key ?? undefined },
-      onAnswer: (answer) => {
-        if (answer.kind === 'error') owner.onLockRefused(answer.text);
-        onChanged();
-      },
-    };
-    this.isSettingKey = this.session.turnAt(exchange, 'press') <= clock.now();
-    if (this.isSettingKey) this.session.send(exchange);
+    this.parts.owner.tell({ type: 'allOff', outcome: hasLeftServo ? 'servoLeft' : 'done' });
   }
 
   private nextDeadline(now: number): number {

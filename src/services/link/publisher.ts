@@ -1,16 +1,6 @@
 import type { PinMemory, PinView } from '../../model/types';
+import type { LinkOwner, Remembered } from './news';
 import type { Pin } from './pins/pin';
-
-export interface Remembered {
-  memory: PinMemory;
-  /** Null if the board has not shown the pin's value on this link. */
-  seenMsAgo: number | null;
-}
-
-export interface PublisherListener {
-  onViews(views: Record<string, PinView>): void;
-  onRemember(pins: Record<string, Remembered>): void;
-}
 
 interface Told {
   view: PinView;
@@ -33,7 +23,7 @@ const isSame = <Flat extends object>(one: Flat, other?: Flat) =>
 export class Publisher {
   private readonly told = new WeakMap<Pin, Told>();
 
-  constructor(private readonly listener: PublisherListener) {}
+  constructor(private readonly owner: LinkOwner) {}
 
   /** With `isFull`, every memory goes out, to date it. */
   publish(pins: Pin[], board: { isSilent: boolean; lastReplyAt: number }, now: number, isFull = false): void {
@@ -44,15 +34,15 @@ export class Publisher {
       const { memory, setup } = pin;
       const view = pin.view(isSilent);
       const before = this.told.get(pin);
-      const isNewReport = before !== undefined && memory.reported !== before.memory.reported;
+      const isNewReport = before !== undefined && memory.seen.value !== before.memory.seen.value;
       const seenAt =
         SEEN.includes(view.status) || (isNewReport && !isFull) ? lastReplyAt : (before?.seenAt ?? null);
       this.told.set(pin, { view, memory, seenAt });
       if (!isSame(view, before?.view)) views[setup.pinKey] = view;
-      if (isFull || !isSame(memory, before?.memory))
+      if (isFull || memory !== before?.memory)
         memories[setup.pinKey] = { memory, seenMsAgo: seenAt === null ? null : now - seenAt };
     }
-    if (Object.keys(memories).length > 0) this.listener.onRemember(memories);
-    if (Object.keys(views).length > 0) this.listener.onViews(views);
+    if (Object.keys(memories).length > 0) this.owner.tell({ type: 'memories', memories });
+    if (Object.keys(views).length > 0) this.owner.tell({ type: 'views', views });
   }
 }

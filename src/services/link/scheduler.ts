@@ -11,8 +11,10 @@ const pollsPerDoubleCheck = (pins: Pin[]) => (pins.length > 30 ? 2 : 6);
 const READS_PER_HEARTBEAT = 4;
 const POLLS_PER_COUNT = 4;
 const DOUBTS_PER_POLL = 4;
-// A lane that has been passed over this often goes next, after any off or press.
+// A lane that has been passed over this often goes next, after any off.
 const STARVED_TURNS = 4;
+// A Hold that is pressed again within this time may merge with the press before.
+const DRUMMING_MS = 400;
 
 type Lane = WriteLane | 'read';
 
@@ -63,10 +65,13 @@ export class Scheduler {
     for (;;) {
       const steps = this.nextSteps(pins);
       const ready = LANES.filter((lane) => steps[lane]);
-      const lane =
-        ready.find(
-          (waiting) => waiting === 'off' || waiting === 'press' || this.passedOver[waiting] >= STARVED_TURNS,
-        ) ?? ready[0];
+      const isFirstPress = (pin: Pin) =>
+        pin.lane === 'press' && this.clock.now() - pin.lastWriteAt > DRUMMING_MS;
+      const goesFirst = (waiting: Lane) =>
+        waiting === 'off' ||
+        this.passedOver[waiting] >= STARVED_TURNS ||
+        (waiting === 'press' && pins.some(isFirstPress));
+      const lane = ready.find(goesFirst) ?? ready[0];
       const step = lane && steps[lane];
       this.turnAt = step ? this.session.turnAt(step, URGENCIES[lane]) : Infinity;
       if (!step || this.turnAt > this.clock.now()) return;
@@ -77,10 +82,10 @@ export class Scheduler {
     }
   }
 
-  /** Marked pins that are being stopped take turns. */
+  /** Fail-safe pins that are being stopped take turns. */
   offToRepeat(pins: Pin[]): Step | undefined {
     const pin = leastRecentlyWritten(
-      pins.filter((each) => each instanceof OutputPin && each.awaitsMarkedOff),
+      pins.filter((each) => each instanceof OutputPin && each.awaitsFailSafeOff),
     );
     return pin && (this.allOffStep(true) ?? pin.nextWrite());
   }

@@ -1,13 +1,16 @@
 import type { PinMode, PinSetup } from '../../model/types';
+import type { Secrets } from './lock';
 
 export type Command =
   | { verb: 'C' | 'B' | 'X' }
-  | { verb: 'R' | 'N'; pinKey: string }
+  | { verb: 'R' | 'N' | 'T'; pinKey: string }
   /** Off: that pin, or all. */
   | { verb: 'Q'; pinKey?: string }
-  /** An identity to take, a proof, or a key. */
-  | { verb: 'I' | 'F' | 'L'; hex?: string }
-  | { verb: 'G'; proposal: number }
+  /** An identity to take, or a key. */
+  | { verb: 'I' | 'L'; hex?: string }
+  | { verb: 'F'; key: string; secrets: Secrets }
+  | { verb: 'G'; epoch: number; phone?: number }
+  | { verb: 'U'; pinKey: string; code: number }
   | { verb: 'P'; pinKey: string; ms: number; serial: number }
   | { verb: 'M'; pinKey: string; mode: PinMode }
   | { verb: 'O'; pinKey: string; value: number }
@@ -27,14 +30,18 @@ export function encodeCommand(command: Command): string {
   switch (command.verb) {
     case 'R':
     case 'N':
+    case 'T':
     case 'Q':
       return command.pinKey ? `${command.verb},${command.pinKey}` : command.verb;
     case 'I':
-    case 'F':
     case 'L':
       return command.hex ? `${command.verb},${command.hex}` : command.verb;
+    case 'F':
+      return `F,${command.secrets.proof}`;
     case 'G':
-      return `G,${command.proposal}`;
+      return command.phone ? `G,${command.epoch},${command.phone}` : `G,${command.epoch}`;
+    case 'U':
+      return `U,${command.pinKey},${command.code.toString(16).toUpperCase()}`;
     case 'P':
       return `P,${command.pinKey},${command.ms},${command.serial}`;
     case 'M':
@@ -47,8 +54,11 @@ export function encodeCommand(command: Command): string {
   }
 }
 
-export function optionsOf({ mode, visible, pullUp, activeLow, failSafe, startUp }: PinSetup): number {
-  if (mode === 'INPUT') return (pullUp ? OPTION.pullUp : 0) | (visible ? 0 : OPTION.muted);
+export function optionsOf(
+  { mode, pullUp, activeLow, failSafe, startUp }: PinSetup,
+  isMuted: boolean,
+): number {
+  if (mode === 'INPUT') return (pullUp ? OPTION.pullUp : 0) | (isMuted ? OPTION.muted : 0);
   return (
     (failSafe ? OPTION.failSafe : 0) |
     (activeLow ? OPTION.offIsHigh : 0) |

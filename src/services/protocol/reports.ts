@@ -1,6 +1,6 @@
 import { ANALOG_MAX } from '../../model/pins';
 import type { Count } from '../../model/tally';
-import { FEATURES, type Abilities, type Feature } from '../../model/types';
+import { FEATURES, type Abilities, type Feature, type HeldPin } from '../../model/types';
 
 export type Reading =
   | { kind: 'level' | 'value'; pinKey: string; value: number }
@@ -15,7 +15,13 @@ export type Report =
   | { kind: 'identity'; identity: string; challenge: string | null }
   | { kind: 'done'; options: number }
   | ({ kind: 'count'; secondsAgo: number } & Count)
-  | { kind: 'epoch'; epoch: number }
+  | {
+      kind: 'summary';
+      epoch: number;
+      isHeldOff: boolean;
+      digests: { ofPins: number; ofLastValues: number } | null;
+    }
+  | { kind: 'table'; from: string; rows: HeldPin[] }
   | { kind: 'beat'; nextPush: number }
   | { kind: 'closed'; fresh: boolean };
 
@@ -29,6 +35,7 @@ export const FLAG = {
   identity: 64,
   lock: 128,
   locked: 256,
+  setups: 512,
 } as const;
 
 // A later sketch may add fields to the end of these replies.
@@ -36,7 +43,18 @@ const extensible = (shape: RegExp) => new RegExp(`^${shape.source}((?:,[^,]*)*)$
 
 const offers = (flags: number, feature: Feature) => feature === 'checks' || (flags & FLAG[feature]) !== 0;
 
-type Rule = [RegExp, (first: string, second: string, third: string) => Report | null];
+const ROW = /,([0-9A-F]{1,6})(?::(\d{1,3}))?(\/(\d{1,3})?(\*)?)?/g;
+
+const numberOrNull = (digits: string | undefined) => (digits ? Number(digits) : null);
+
+const rowsIn = (text: string) =>
+  Array.from(text.matchAll(ROW), ([, setup = '', value, isUnwritten, last, isMine]): HeldPin => ({
+    setup: parseInt(setup, 16),
+    value: numberOrNull(value),
+    ...(isUnwritten && { last: { value: numberOrNull(last), isMine: Boolean(isMine) } }),
+  }));
+
+type Rule = [RegExp, (first: string, second: string, third: string, fourth: string) => Report | null];
 
 const RULES: Rule[] = [
   [/^E,([ -~]+)$/, (text) => ({ kind: 'error', text })],
@@ -60,20 +78,33 @@ const RULES: Rule[] = [
     }),
   ],
   [
-    extensible(/Y,(\d{1,10}),(\d{1,10})(?:,(\d{1,5}))?/),
-    (edgesAndLevel, seconds, sinceChatter) => ({
+    extensible(/Y,(\d{1,10}),(\d{1,10})(?:,(\d{1,5}))?(?:,R(\d{1,5}))?/),
+    (edgesAndLevel, seconds, sinceChatter, restarts) => ({
       kind: 'count',
       edges: Math.floor(Number(edgesAndLevel) / 2),
       level: Number(edgesAndLevel) % 2,
       secondsAgo: Number(seconds),
-      edgesSinceChatter: sinceChatter ? Number(sinceChatter) : null,
+      edgesSinceChatter: numberOrNull(sinceChatter),
+      restarts: Number(restarts),
     }),
   ],
   [
     extensible(/S,([0-9A-F]{8})(?:,([0-9A-F]{16}))?/),
     (identity, challenge) => ({ kind: 'identity', identity, challenge: challenge || null }),
   ],
-  [extensible(/J,(\d{1,4})/), (epoch) => ({ kind: 'epoch', epoch: Number(epoch) })],
+  [
+    extensible(/J,(\d{1,4})(?:,([01]),([0-9A-F]{8}),([0-9A-F]{8}))?/),
+    (epoch, isHeldOff, ofPins, ofLastValues) => ({
+      kind: 'summary',
+      epoch: Number(epoch),
+      isHeldOff: isHeldOff === '1',
+      digests: ofPins ? { ofPins: parseInt(ofPins, 16), ofLastValues: parseInt(ofLastValues, 16) } : null,
+    }),
+  ],
+  [
+    new RegExp(`^C,(D\\d{1,2})((?:${ROW.source})+)$`),
+    (from, rows) => ({ kind: 'table', from, rows: rowsIn(rows) }),
+  ],
   [extensible(/B,(\d)/), (nextPush) => ({ kind: 'beat', nextPush: Number(nextPush) })],
   [extensible(/Z,([01])/), (fresh) => ({ kind: 'closed', fresh: fresh === '1' })],
   [
@@ -96,7 +127,7 @@ const RULES: Rule[] = [
 export function parseReport(line: string): Report | null {
   for (const [pattern, build] of RULES) {
     const match = pattern.exec(line);
-    if (match) return build(match[1] ?? '', match[2] ?? '', match[3] ?? '');
+    if (match) return build(match[1] ?? '', match[2] ?? '', match[3] ?? '', match[4] ?? '');
   }
   return null;
 }

@@ -12,22 +12,14 @@ import {
   LOCK_WISHES,
   MODULE_FAMILIES,
   PIN_MODES,
-  REASONS,
   START_UPS,
   type AppSettings,
-  type BoardProfile,
-  type PinConfig,
   type PinState,
+  type SavedBoard,
 } from '../../model/types';
-import { boardFromFormatOne } from './migrations';
+import { boardFromFormatOne, stateFromFormatTwo } from './migrations';
 
-const FORMAT_VERSION = 2;
-
-export interface SavedBoard {
-  profile: BoardProfile;
-  pins: Record<string, PinConfig>;
-  states: Record<string, PinState>;
-}
+const FORMAT_VERSION = 3;
 
 export class NewerFormatError extends Error {}
 
@@ -50,16 +42,20 @@ const OMITTED = {
 
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
-const value = z.int().min(0).nullable().default(null);
+const natural = z.int().min(0);
 
 // Null and false are left out.
 const stateRecord = z.object({
-  reported: value,
-  wanted: value,
-  asked: value,
-  hasFailSafe: z.boolean().default(false),
-  isEditPending: z.boolean().default(false),
-  reason: z.enum(REASONS).nullable().default(null),
+  setup: natural.nullable().default(null),
+  value: natural.nullable().default(null),
+  isTripped: z.boolean().default(false),
+  asked: z
+    .union([
+      z.object({ kind: z.literal('off') }),
+      z.object({ kind: z.enum(['less', 'more', 'restore', 'heldBack']), value: natural }),
+    ])
+    .nullable()
+    .default(null),
   tally: z
     .object({
       count: z.int(),
@@ -67,6 +63,7 @@ const stateRecord = z.object({
       changedAt: z.string().nullable(),
       edges: z.int(),
       epoch: z.int(),
+      restarts: z.int().default(0),
     })
     .nullable()
     .default(null),
@@ -89,12 +86,13 @@ const pinRecord = z.object({
   displayType: z.enum(DISPLAY_TYPES).nullable().default(OMITTED.displayType),
   vRef: within(LIMITS.vRef).default(OMITTED.vRef),
   windowSize: within(LIMITS.windowSize).default(OMITTED.windowSize),
-  state: stateRecord.optional(),
+  state: z.unknown().optional(),
 });
 
 const key = z.string().regex(/^[0-9A-F]{20}$/);
 
 const boardRecord = z.object({
+  version: z.int(),
   profile: z.object({
     id: z.string(),
     name: z.string(),
@@ -117,6 +115,7 @@ const boardRecord = z.object({
     formerKeys: z.array(key).default([]),
     lockWish: z.enum(LOCK_WISHES).nullable().default('ask'),
     identity: z.string().nullable().default(null),
+    epoch: z.int().nullable().default(null),
     isUnproven: z.boolean().default(false),
     lastConnectedAt: z.string().nullable(),
     createdAt: z.string(),
@@ -146,8 +145,10 @@ export const encodeSettings = (settings: AppSettings) => seal(settings);
 
 export const decodeSettings = (text: string): AppSettings => settingsRecord.parse(open(text));
 
-const isWorthSaving = ([field, held]: [string, unknown]) =>
-  field !== 'pinId' && held !== null && held !== false;
+const recordOf = ({ seen, asked, updatedAt }: PinState) =>
+  Object.fromEntries(
+    Object.entries({ ...seen, asked, updatedAt }).filter(([, held]) => held !== null && held !== false),
+  );
 
 export function encodeBoard({ profile, pins, states }: SavedBoard): string {
   const records = inOrder(pins).map((pin) => {
@@ -161,7 +162,7 @@ export function encodeBoard({ profile, pins, states }: SavedBoard): string {
       mode,
       label: label === pinKey ? undefined : label,
       ...Object.fromEntries(unusual),
-      state: state && Object.fromEntries(Object.entries(state).filter(isWorthSaving)),
+      state: state && recordOf(state),
     };
   });
   return seal({ profile, pins: records });
@@ -169,23 +170,26 @@ export function encodeBoard({ profile, pins, states }: SavedBoard): string {
 
 /** Throws unless the record holds exactly the pins of its board type, each in a mode that it has. */
 export function decodeBoard(text: string): SavedBoard {
-  const { profile, pins: records } = boardRecord.parse(open(text, boardFromFormatOne));
+  const { version, profile, pins: records } = boardRecord.parse(open(text, boardFromFormatOne));
   const missing = new Map(catalogueOf(profile.boardType).map((spec) => [spec.pinKey, spec]));
   const board: SavedBoard = { profile, pins: {}, states: {} };
   records.forEach((record, order) => {
     const { state, ...fields } = record;
     const { pinKey, mode, label = pinKey } = fields;
     const spec = missing.get(pinKey);
-    const highest = Math.max(state?.reported ?? 0, state?.wanted ?? 0, state?.asked ?? 0);
-    if (!spec || !allowedModes(spec).includes(mode) || highest > MAX_VALUE[mode]) {
-      throw new Error(`${pinKey} does not fit the board`);
-    }
+    if (!spec || !allowedModes(spec).includes(mode)) throw new Error(`${pinKey} does not fit the board`);
     missing.delete(pinKey);
     const id = pinIdOf(profile.id, pinKey);
     const pin = { ...spec, ...fields, id, boardId: profile.id, label, order };
     board.pins[pinKey] = pin;
+    if (state === undefined) return;
+    const { asked, updatedAt, ...seen } = stateRecord.parse(
+      version === 2 ? stateFromFormatTwo(state, pin, profile) : state,
+    );
+    const highest = Math.max(seen.value ?? 0, asked && 'value' in asked ? asked.value : 0);
+    if (highest > MAX_VALUE[mode]) throw new Error(`${pinKey} cannot hold ${highest}`);
     // The app may have been ended in mid-session.
-    if (state) board.states[pinKey] = { ...state, ...afterFailSafe(pin, state), pinId: id };
+    board.states[pinKey] = { ...afterFailSafe(pin, { seen, asked }), pinId: id, updatedAt };
   });
   if (missing.size > 0) throw new Error('Pins are missing');
   return board;

@@ -20,11 +20,12 @@ export class Counter {
 
   constructor(
     public tally: Tally | null,
+    private readonly epoch: number,
     private readonly context: PinContext,
   ) {}
 
   get dueAt(): number {
-    if (this.isAsking || this.context.epoch.isAsking) return Infinity;
+    if (this.isAsking) return Infinity;
     return this.askedAt + (this.hasChanged ? this.gapMs : SWEEP_MS);
   }
 
@@ -44,9 +45,7 @@ export class Counter {
   }
 
   nextStep(setup: PinSetup): Step {
-    const { epoch, clock, dateOf } = this.context;
-    const { value } = epoch;
-    if (value === null) return epoch.nextStep();
+    const { clock, owner } = this.context;
     return {
       command: { verb: 'N', pinKey: setup.pinKey },
       begin: () => {
@@ -58,7 +57,13 @@ export class Counter {
         this.isAsking = false;
         if (answer.kind !== 'count') return this.noteChange();
         this.gapMs = answer.edgesSinceChatter === 0 ? CHATTER_GAP_MS : CALM_GAP_MS;
-        const tally = afterCount(setup, this.tally, answer, value, dateOf(1000 * answer.secondsAgo));
+        const tally = afterCount(
+          setup,
+          this.tally,
+          answer,
+          this.epoch,
+          owner.dateOf(1000 * answer.secondsAgo),
+        );
         this.tally = this.isRestarting ? fromZero(tally) : tally;
         this.isRestarting = false;
       },

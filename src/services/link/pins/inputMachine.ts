@@ -43,9 +43,8 @@ export function nextInput(state: InputState, event: InputEvent): InputState {
     }
     case 'time':
       if (state.name !== 'holding' || event.now < state.until) return state;
-      // A whole pulse has come and gone behind the hold, and gets its own.
-      if (state.hasLeft && state.latest === state.value)
-        return hold(1 - state.value, state.latest, event.now, state.staleAt);
+      // The other level has come behind the hold, and gets its own.
+      if (state.hasLeft) return hold(1 - state.value, state.latest, event.now, state.staleAt);
       return { name: 'live', value: state.latest };
   }
 }

@@ -1,5 +1,5 @@
-import { has } from '../../../model/abilities';
-import type { PinMemory, PinSetup, PinView } from '../../../model/types';
+import { withAsked, withSeen } from '../../../model/memory';
+import type { PinMemory, PinSetup, PinStart, PinView, Tally } from '../../../model/types';
 import type { Reading } from '../../protocol/reports';
 import type { Step } from '../session/step';
 import { Counter } from './counter';
@@ -11,15 +11,10 @@ export class InputPin extends Pin {
   private state: InputState;
   private counter: Counter | null;
 
-  constructor(
-    setup: PinSetup,
-    public memory: PinMemory,
-    context: PinContext,
-  ) {
-    super(setup, context);
-    this.state = { name: 'unread', value: memory.reported };
-    const isCounted = setup.mode === 'INPUT' && has(context.abilities, 'counts');
-    this.counter = isCounted ? new Counter(memory.tally, context) : null;
+  constructor(setup: PinSetup, memory: PinMemory, start: PinStart, context: PinContext) {
+    super(setup, withAsked(memory, null), start, context);
+    this.state = { name: 'unread', value: memory.seen.value };
+    this.counter = this.counterFrom(memory.seen.tally);
   }
 
   /** Otherwise it is polled. */
@@ -68,23 +63,25 @@ export class InputPin extends Pin {
 
   /** Readings come too often to be remembered each. */
   rememberReading(): void {
-    this.memory = { ...this.memory, reported: latestOf(this.state), tally: this.counter?.tally ?? null };
+    this.memory = withSeen(this.memory, { value: latestOf(this.state), tally: this.counter?.tally ?? null });
   }
 
   override edit(setup: PinSetup, memory: PinMemory): void {
     if (setup.visible !== this.setup.visible || setup.pullUp !== this.setup.pullUp) this.markUnread();
     // The board starts its own count over with the pull-up.
-    if (this.counter && setup.pullUp !== this.setup.pullUp) this.counter = new Counter(null, this.context);
+    if (this.counter && setup.pullUp !== this.setup.pullUp) this.counter = this.counterFrom(null);
     if (setup.activeLow !== this.setup.activeLow) this.counter?.restart();
     super.edit(setup, memory);
   }
 
   protected takeReading({ value }: Reading): void {
+    // A hidden pin that stays calm costs no command.
+    if (!this.setup.visible && this.isPushed) this.mute();
     if (value === null || !this.setup.visible) return;
     const isAnalog = this.setup.mode === 'ANALOG';
     // A stall may have held it for seconds, and a chart would take it for new.
     if (isAnalog && this.context.isSilent()) return;
-    if (isAnalog) this.context.onSample(this.setup.pinKey, value);
+    if (isAnalog) this.context.owner.tell({ type: 'sample', pinKey: this.setup.pinKey, value });
     if (value !== latestOf(this.state)) this.counter?.noteChange();
     const { clock, silentAt } = this.context;
     this.handle({ type: isAnalog ? 'measured' : 'level', value, now: clock.now(), staleAt: silentAt() });
@@ -93,6 +90,11 @@ export class InputPin extends Pin {
   // The sketch counts a level as told once it has left, and will not push it again.
   protected override missReading(): void {
     if (this.isPushed) this.markUnread();
+  }
+
+  private counterFrom(tally: Tally | null): Counter | null {
+    const { epoch } = this.context;
+    return this.setup.mode === 'INPUT' && epoch !== null ? new Counter(tally, epoch, this.context) : null;
   }
 
   private handle(event: InputEvent): void {

@@ -3,27 +3,26 @@ import {
   afterFailSafe,
   afterReport,
   afterRequest,
-  afterUndriven,
+  afterRestore,
   isAboveAsked,
-  isHeldBack,
   mayBeOn,
+  openValueOf,
+  reasonFor,
+  withAsked,
+  withSeen,
 } from '../../../model/memory';
-import { clampValue, offValueOf, staysOff } from '../../../model/pins';
-import { isStopping, requestOf, SETTLED, write, type OutputState, type Request } from './outputState';
+import { clampValue, offValueOf } from '../../../model/pins';
+import type { PinStart, Reason } from '../../../model/types';
+import { isStopping, requestOf, write, type OutputState, type Request } from './outputState';
 import { takePulseReport, tapPulse, type PulseReport } from './pulseTransitions';
 
 export const CONFIRM_MS = 2000;
 /** How long after its end a pulse may be called running, while the board's word is awaited. */
 export const PULSE_GRACE_MS = 500;
 
-export interface Start {
-  how: 'restore' | 'readBack' | 'leaveUndriven';
-  /** The board has just restarted, and drives nothing. */
-  isFresh: boolean;
-}
-
 export type OutputEvent =
-  | ({ type: 'start'; canRead: boolean } & Start)
+  | { type: 'start'; start: PinStart }
+  | { type: 'resume' }
   | { type: 'ask'; value: number; now: number }
   | { type: 'allOff'; now: number }
   | { type: 'pulse'; report: PulseReport; now: number; isLate: boolean }
@@ -33,127 +32,114 @@ export type OutputEvent =
   | { type: 'time'; now: number; canRead: boolean }
   /** The session has ended or is about to, and with it go the fail-safes. */
   | { type: 'lapse'; isSetUp: boolean }
-  | { type: 'abandon'; canRead: boolean }
-  /** The board has confirmed the pin's mode and options. */
-  | { type: 'setUp' };
+  | { type: 'abandon'; canRead: boolean };
 
-const restore = (state: OutputState, value: number) => write(state, { value, askedAt: null });
+const restore = (state: OutputState, value: number) =>
+  write({ ...state, memory: afterRestore(state.memory, value) }, { value, askedAt: null });
 
 const readAgain = (state: OutputState): OutputState => ({
   ...state,
-  phase: { name: 'reading', isFirst: false, ifUndriven: offValueOf(state.setup) },
+  phase: { name: 'reading', ifStopped: null },
 });
 
 /** A pin that cannot be read is made true again by writing the value that it last had. */
 function giveUp(state: OutputState, canRead: boolean): OutputState {
-  const { reported } = state.memory;
-  if (canRead || reported === null) return readAgain(state);
-  return restore({ ...state, memory: { ...state.memory, reason: 'notCarriedOut' } }, reported);
+  const { value } = state.memory.seen;
+  return canRead || value === null ? readAgain(state) : restore({ ...state, reason: 'notCarriedOut' }, value);
 }
 
-/** Written off even where the board has done so itself, since it may never have had the mark. */
-function trip(state: OutputState, off: number): OutputState {
-  const { setup, memory } = state;
-  const isUnasked = mayBeOn(setup, memory) && memory.asked !== off;
-  return restore({ ...state, memory: isUnasked ? { ...memory, reason: 'failSafe' } : memory }, off);
-}
-
-function start(before: OutputState, { how, isFresh, canRead }: Start & { canRead: boolean }): OutputState {
-  const state = { ...before, memory: afterFailSafe(before.setup, before.memory) };
-  const { asked, reported } = state.memory;
-  const { startUp } = state.setup;
-  const off = offValueOf(state.setup);
-  const wanted = staysOff(state.setup) ? off : state.memory.wanted;
-  // The board has started it as it was told to, and the app must not contradict that.
-  const followsBoard =
-    canRead && startUp !== 'OFF' && (reported === null || !isHeldBack(state.setup, state.memory));
-  if (how !== 'leaveUndriven') {
-    if (state.setup.failSafe && off !== null) return trip(state, off);
-    // An unconfirmed request for more may have been carried out, so that pin is read first if it can be.
-    // So is a Pulse, which may be running.
-    const isPlain =
-      how === 'restore' &&
-      !followsBoard &&
-      (asked === wanted || (asked === null && state.setup.behaviour !== 'PULSE'));
-    if (wanted !== null && (isPlain || (!canRead && asked !== null))) return restore(state, wanted);
-  }
-  const ifUndriven = {
-    restore: startUp === 'STAY_OFF' ? off : (wanted ?? off),
-    readBack: off,
-    leaveUndriven: null,
-  }[how];
-  const reading: OutputState = { ...state, phase: { name: 'reading', isFirst: canRead, ifUndriven } };
-  return isFresh ? read(reading, null, false) : reading;
-}
-
-function findUndriven(state: OutputState): OutputState {
-  const { setup, memory, phase } = state;
-  const next = phase.name === 'reading' ? phase.ifUndriven : null;
-  // The reset that released it may have gone unheard.
-  const hasStopped = ![null, offValueOf(setup), next].includes(memory.reported) && memory.asked === null;
-  const told = hasStopped ? { ...memory, reason: 'changedOnBoard' as const } : memory;
-  const undriven: OutputState = { ...state, memory: afterUndriven(setup, told), phase: SETTLED };
-  return next === null ? undriven : restore(undriven, next);
-}
-
-function read(state: OutputState, value: number | null, mayFloat: boolean): OutputState {
-  const { setup, memory, phase } = state;
-  if (phase.name === 'writing' || (phase.name === 'settled' && (mayFloat || value === memory.reported)))
-    return state;
-  // A level that may float is believed only as an on that the app has asked of a pin it had seen driven.
-  const expected = memory.reported === null ? [] : [memory.reported, memory.asked];
-  const isBelieved = !mayFloat || (value !== offValueOf(setup) && expected.includes(value));
-  if (value === null || !isBelieved) return findUndriven(state);
+function start(before: OutputState, { value, reason, ifStopped }: PinStart): OutputState {
+  const { setup, memory } = before;
+  const state: OutputState = { ...before, reason, phase: { name: 'reading', ifStopped } };
+  const kind = memory.asked?.kind;
   const off = offValueOf(setup);
-  const seen = { ...state, memory: { ...memory, reported: value } };
-  // No finger and no timer stands behind this on.
-  if (setup.behaviour !== 'SWITCH' && off !== null && value !== off) return restore(seen, off);
-  const isFirst = phase.name === 'reading' && phase.isFirst;
-  // The board's own off during a halt is no reason to forget what the pin is to have afterwards.
-  if (isFirst && phase.ifUndriven === null && value === off)
-    return { ...seen, memory: { ...seen.memory, asked: null }, phase: SETTLED };
-  if (isFirst && memory.wanted !== null && isAboveAsked(setup, memory, value))
-    return restore(seen, memory.wanted);
-  const isSurprise = value !== (memory.asked ?? memory.reported ?? value);
-  const reason = !isSurprise ? memory.reason : memory.asked === null ? 'changedOnBoard' : 'notCarriedOut';
-  return {
+  const owed =
+    kind === 'restore' ? openValueOf(setup, memory) : kind === 'off' || kind === 'heldBack' ? off : null;
+  // An off goes ahead of the others if the pin is known to be on.
+  if (owed !== null)
+    return restore(
+      owed === off && value !== undefined ? { ...state, memory: withSeen(memory, { value }) } : state,
+      owed,
+    );
+  // A running pulse is read, for its time left.
+  const isTold = value !== undefined && (setup.behaviour !== 'PULSE' || value === off);
+  return isTold ? read(state, value, false) : state;
+}
+
+function reasonOnReading({ setup, memory, phase, reason }: OutputState, found: number | null): Reason | null {
+  if (phase.name === 'reading' && phase.ifStopped)
+    return reason ?? reasonFor(setup, memory, found, phase.ifStopped);
+  const value = found ?? offValueOf(setup);
+  const asked = openValueOf(setup, memory);
+  if (value === (asked ?? memory.seen.value ?? value)) return reason;
+  return asked === null ? 'changedOnBoard' : 'notCarriedOut';
+}
+
+function read(state: OutputState, level: number | null, mayFloat: boolean): OutputState {
+  const { setup, memory, phase } = state;
+  const { seen } = memory;
+  // A board that has a pulse to tell of gives no plain level.
+  if (phase.name === 'writing') return phase.request.isPulse ? { ...state, lastSerial: 0 } : state;
+  if (phase.name === 'settled' && (mayFloat || level === seen.value)) return state;
+  const [off, asked] = [offValueOf(setup), openValueOf(setup, memory)];
+  // A level that may float is believed only as an on that the app has asked of a pin it had seen driven.
+  const isBelieved =
+    !mayFloat || (level !== off && seen.value !== null && [seen.value, asked].includes(level));
+  const value = isBelieved ? level : null;
+  const found: OutputState = {
     ...state,
-    memory: { ...afterReport(setup, memory, value), reason },
+    lastSerial: 0,
+    memory: afterReport(setup, memory, value),
     phase: { name: 'settled', isProven: !mayFloat },
   };
+  if (
+    value !== null &&
+    asked !== null &&
+    isAboveAsked(setup, memory, value) &&
+    phase.name === 'reading' &&
+    phase.ifStopped
+  )
+    return restore(found, asked);
+  const told = { ...found, reason: reasonOnReading(state, value) };
+  // An output must not float, and a Hold or Pulse pin that is unexpectedly on is turned off.
+  const mustStop = value === null || (setup.behaviour !== 'SWITCH' && value !== off);
+  return mustStop && off !== null ? restore(told, off) : told;
 }
 
-function lapse(before: OutputState, isSetUp: boolean): OutputState {
-  const state = { ...before, memory: afterFailSafe(before.setup, before.memory) };
-  const off = offValueOf(state.setup);
-  if (!state.setup.failSafe) {
-    // Its mark may have been taken off too late.
-    return !isSetUp && state.phase.name === 'settled' && state.memory.reported !== null
-      ? readAgain(state)
+function lapse(state: OutputState, isSetUp: boolean): OutputState {
+  const { setup, memory, phase } = state;
+  if (!mayBeOn(setup, memory)) return state;
+  // The edit that drops its fail-safe may have come too late.
+  if (!setup.failSafe)
+    return !isSetUp && phase.name === 'settled'
+      ? { ...state, phase: { name: 'reading', ifStopped: 'failSafe' } }
       : state;
-  }
-  if (!mayBeOn(before.setup, before.memory)) return state;
-  return off === null ? readAgain(state) : trip(state, off);
+  const off = offValueOf(setup);
+  const isAskedOff = memory.asked?.kind === 'off' || (off !== null && openValueOf(setup, memory) === off);
+  const tripped: OutputState = {
+    ...state,
+    memory: afterFailSafe(setup, memory),
+    reason: isAskedOff ? state.reason : 'failSafe',
+  };
+  // Written off even where the board has done so itself, since it may never have had the fail-safe.
+  return off === null ? readAgain(tripped) : restore(tripped, off);
 }
 
 function ask(state: OutputState, value: number, now: number): OutputState {
   const { setup, memory } = state;
   if (setup.behaviour === 'PULSE' && value !== offValueOf(setup)) return tapPulse(state, now);
-  return write({ ...state, memory: afterRequest(setup, memory, value) }, { value, askedAt: now });
+  return write(
+    { ...state, reason: null, memory: afterRequest(setup, memory, value) },
+    { value, askedAt: now },
+  );
 }
 
 function written(state: OutputState, done: Request, isProven: boolean): OutputState {
-  const { setup, memory, phase } = state;
+  const { setup, memory } = state;
   const request = requestOf(state);
-  const isOvertaken = request ? request !== done : done.value !== memory.asked;
-  return {
-    ...state,
-    memory:
-      done.value === null
-        ? { ...memory, reported: null, asked: request === done ? null : memory.asked }
-        : afterReport(setup, memory, done.value, isOvertaken),
-    phase: isOvertaken ? phase : { name: 'settled', isProven },
-  };
+  const isOvertaken = request ? request !== done : done.value !== openValueOf(setup, memory);
+  const told = { ...state, lastSerial: 0, memory: afterReport(setup, memory, done.value, isOvertaken) };
+  return isOvertaken ? told : { ...told, phase: { name: 'settled', isProven } };
 }
 
 function passTime(state: OutputState, now: number, canRead: boolean): OutputState {
@@ -168,22 +154,25 @@ function passTime(state: OutputState, now: number, canRead: boolean): OutputStat
 
 /** Returns the same object for an event that changes nothing. */
 export function nextOutput(state: OutputState, event: OutputEvent): OutputState {
-  const { setup, memory, phase } = state;
+  const { setup, memory } = state;
   const request = requestOf(state);
   switch (event.type) {
     case 'start':
-      return start(state, event);
+      return start(state, event.start);
+    case 'resume':
+      if (memory.asked?.kind !== 'heldBack') return state;
+      return restore({ ...state, reason: null, memory: withAsked(memory, null) }, memory.asked.value);
     case 'ask':
       return ask(state, clampValue(setup.mode, event.value), event.now);
     case 'allOff':
       return write(
-        { ...state, memory: afterAllOff(setup, memory) },
+        { ...state, reason: null, memory: afterAllOff(setup, memory) },
         { value: offValueOf(setup), askedAt: event.now, isPartOfAllOff: true },
       );
     case 'written':
       return written(state, event.request, event.isProven);
     case 'pulse': {
-      if (request && !request.pulseSerial) return state;
+      if (request && !request.isPulse) return state;
       const told = takePulseReport(state, event.report, event.now);
       // A stall may have held the report for longer than the pulse had left.
       return event.isLate && told.phase.name === 'pulsing' ? readAgain(told) : told;
@@ -196,12 +185,5 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
       return lapse(state, event.isSetUp);
     case 'abandon':
       return request && request.askedAt !== null && !isStopping(state) ? giveUp(state, event.canRead) : state;
-    case 'setUp':
-      // A pin that has lost its mark is remembered as on only now: until then the board could trip it.
-      return phase.name === 'settled' &&
-        memory.reported !== null &&
-        !isAboveAsked(setup, memory, memory.reported)
-        ? { ...state, memory: afterReport(setup, memory, memory.reported) }
-        : state;
   }
 }

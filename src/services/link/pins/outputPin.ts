@@ -1,12 +1,12 @@
 import { canBehave, has } from '../../../model/abilities';
 import { mayBeOn } from '../../../model/memory';
 import { isOn, levelFor, offValueOf, staysOff } from '../../../model/pins';
-import type { PinMemory, PinSetup, PinView } from '../../../model/types';
+import type { PinMemory, PinSetup, PinStart, PinView, Reason } from '../../../model/types';
 import type { Command } from '../../protocol/commands';
 import type { Reading } from '../../protocol/reports';
 import type { Step } from '../session/step';
 import { LAPSE_MS } from '../session/timing';
-import { CONFIRM_MS, nextOutput, PULSE_GRACE_MS, type OutputEvent, type Start } from './outputMachine';
+import { CONFIRM_MS, nextOutput, PULSE_GRACE_MS, type OutputEvent } from './outputMachine';
 import {
   isStopping,
   outputViewOf,
@@ -16,7 +16,7 @@ import {
   type Request,
 } from './outputState';
 import { Pin, type PinContext, type WriteLane } from './pin';
-import type { PulseReport } from './pulseTransitions';
+import { serialAfter, type PulseReport } from './pulseTransitions';
 
 const THROTTLE_MS = 50;
 // Sent within this time, a write arrives before it expires or else meets a closed session.
@@ -24,8 +24,9 @@ const SEND_WITHIN_MS = CONFIRM_MS - LAPSE_MS - 50;
 
 /** An Output, PWM or servo pin: puts its machine's requests on the wire, and feeds it the answers. */
 export class OutputPin extends Pin {
-  private phase: OutputPhase = { name: 'reading', isFirst: true, ifUndriven: null };
-  private pulseSerial = 0;
+  private phase: OutputPhase = { name: 'reading', ifStopped: null };
+  private reason: Reason | null = null;
+  private lastSerial: number | null = null;
   /** Oldest first. An off that has been repeated is in it more than once. */
   private readonly inFlight: Request[] = [];
   /** An on has gone out since the last confirmed off. Its reply may be all that was lost. */
@@ -33,12 +34,9 @@ export class OutputPin extends Pin {
   /** A lapse is announced ahead of the trip, so the next reading may still be from before it. */
   private isReadingEarly = false;
 
-  constructor(
-    setup: PinSetup,
-    public memory: PinMemory,
-    context: PinContext,
-  ) {
-    super(setup, context);
+  constructor(setup: PinSetup, memory: PinMemory, start: PinStart, context: PinContext) {
+    super(setup, memory, start, context);
+    this.handle({ type: 'start', start });
   }
 
   get needsReading(): boolean {
@@ -62,7 +60,7 @@ export class OutputPin extends Pin {
     if (!this.isSetUp) return super.lane && lane;
     const now = this.context.clock.now();
     const isThrottled = this.setup.mode !== 'OUTPUT' && now < this.lastWriteAt + THROTTLE_MS;
-    if (isThrottled || this.isUnanswered) return null;
+    if (isThrottled || this.isUnanswered || (this.needsSerial && this.isReading)) return null;
     if (isStopping(this.state)) return lane;
     // A slider's value waits for the write before it, and a newer one replaces it meanwhile.
     const isHeld = this.inFlight.length > 0 && lane !== 'press';
@@ -87,9 +85,9 @@ export class OutputPin extends Pin {
   }
 
   /** It has the fail-safe, has been asked to stop, and may still be running. */
-  get awaitsMarkedOff(): boolean {
-    const isMarked = this.setup.failSafe && this.context.dialect.hasSessions && this.isSetUp;
-    return isMarked && isStopping(this.state) && !this.isKnownOff;
+  get awaitsFailSafeOff(): boolean {
+    const hasFailSafe = this.setup.failSafe && this.context.dialect.hasSessions && this.isSetUp;
+    return hasFailSafe && isStopping(this.state) && !this.isKnownOff;
   }
 
   protected get ownView(): PinView {
@@ -105,8 +103,9 @@ export class OutputPin extends Pin {
     return mayHaveTripped ? { ...view, status: 'unknown' } : view;
   }
 
-  start(start: Start): void {
-    this.handle({ type: 'start', ...start, canRead: this.isReadable });
+  /** Restores what a halt has held back. */
+  resume(): void {
+    this.handle({ type: 'resume' });
   }
 
   ask(value: number): void {
@@ -142,9 +141,12 @@ export class OutputPin extends Pin {
   override nextWrite(): Step {
     const request = requestOf(this.state);
     if (!request || !this.isSetUp) return super.nextWrite();
+    if (this.needsSerial) return this.nextRead();
+    // If a fail-safe pin's off cannot get through, ending the link stops it.
+    const mayBeLate = isStopping(this.state) && !this.awaitsFailSafeOff;
     return {
       command: this.commandFor(request),
-      expiresAt: isStopping(this.state) ? Infinity : (request.askedAt ?? Infinity) + CONFIRM_MS,
+      expiresAt: mayBeLate ? Infinity : (request.askedAt ?? Infinity) + CONFIRM_MS,
       begin: () => {
         this.inFlight.push(request);
         this.hasSentOn ||= request.value !== offValueOf(this.setup);
@@ -167,30 +169,27 @@ export class OutputPin extends Pin {
     const isOutdated = this.isReadingEarly || this.inFlight.length > 0;
     this.isReadingEarly = false;
     if (isOutdated) return;
-    if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE') {
-      // Word of the pulse before says nothing about a tap that still waits for its turn.
-      const awaited = requestOf(this.state)?.pulseSerial ?? reading.serial;
-      return awaited === reading.serial ? this.takePulse(reading) : undefined;
-    }
+    if (reading.kind === 'pulse' && this.setup.behaviour === 'PULSE') return this.takePulse(reading);
     // Another profile may have pulsed it.
     const value = reading.kind === 'pulse' ? levelFor(this.setup, reading.msLeft > 0) : reading.value;
     const mayFloat = !this.context.dialect.tellsUndriven;
-    const { reported } = this.memory;
-    if (mayFloat && this.phase.name === 'settled' && reported !== null && value !== reported)
+    const { seen } = this.memory;
+    if (mayFloat && this.phase.name === 'settled' && seen.value !== null && value !== seen.value)
       this.context.onReset();
     else this.handle({ type: 'read', value, mayFloat });
   }
 
-  protected override finishSetUp(): void {
-    this.handle({ type: 'setUp' });
+  private get needsSerial(): boolean {
+    return this.lastSerial === null && Boolean(requestOf(this.state)?.isPulse);
   }
 
   private get state(): OutputState {
-    return { setup: this.setup, memory: this.memory, phase: this.phase, pulseSerial: this.pulseSerial };
+    const { setup, memory, phase, reason, lastSerial } = this;
+    return { setup, memory, phase, reason, lastSerial };
   }
 
   private get isKnownOff(): boolean {
-    return this.memory.reported === offValueOf(this.setup) && !this.hasSentOn;
+    return this.memory.seen.value === offValueOf(this.setup) && !this.hasSentOn;
   }
 
   private takePulse(report: PulseReport): void {
@@ -205,9 +204,9 @@ export class OutputPin extends Pin {
     return isPartOfAllOff && this.isKnownOff ? 'gesture' : 'off';
   }
 
-  private commandFor({ value, pulseSerial }: Request): Command {
+  private commandFor({ value, isPulse }: Request): Command {
     const { pinKey, mode, pulseMs } = this.setup;
-    if (pulseSerial) return { verb: 'P', pinKey, ms: pulseMs, serial: pulseSerial };
+    if (isPulse) return { verb: 'P', pinKey, ms: pulseMs, serial: serialAfter(this.lastSerial ?? 0) };
     return value === null ? { verb: 'Q', pinKey } : { verb: 'W', pinKey, mode, value };
   }
 
@@ -215,7 +214,8 @@ export class OutputPin extends Pin {
     ({
       memory: this.memory,
       phase: this.phase,
-      pulseSerial: this.pulseSerial,
+      reason: this.reason,
+      lastSerial: this.lastSerial,
     } = nextOutput(this.state, event));
   }
 }

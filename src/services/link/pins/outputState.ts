@@ -1,7 +1,7 @@
 // The states of an Output, PWM or servo pin, which docs/architecture.md draws.
 import { mayBeOn } from '../../../model/memory';
 import { offValueOf } from '../../../model/pins';
-import type { PinMemory, PinSetup, PinView } from '../../../model/types';
+import type { PinMemory, PinSetup, PinView, Reason } from '../../../model/types';
 
 export interface Request {
   /** Null takes a servo's pulses away. */
@@ -9,13 +9,12 @@ export interface Request {
   /** Null for a restore, which is nobody's gesture. */
   askedAt: number | null;
   isPartOfAllOff?: boolean;
-  /** Makes it a pulse. The board does nothing for a number that it has just had, so a retry gives no second one. */
-  pulseSerial?: number;
+  isPulse?: boolean;
 }
 
 export type OutputPhase =
-  /** Only the board can say what the pin holds. `ifUndriven` is written if it holds nothing. */
-  | { name: 'reading'; isFirst: boolean; ifUndriven: number | null }
+  /** Only the board can say what the pin holds. A link's first read has a reason ready, in case it has stopped. */
+  | { name: 'reading'; ifStopped: Reason | null }
   /** Late after two seconds, which only an off outlives. */
   | { name: 'writing'; request: Request; isLate: boolean }
   /** The board is timing a pulse. Once it should be over, the board is asked. */
@@ -26,14 +25,17 @@ export interface OutputState {
   setup: PinSetup;
   memory: PinMemory;
   phase: OutputPhase;
-  /** Of the latest pulse on this link, or 0. */
-  pulseSerial: number;
+  reason: Reason | null;
+  /** Of the board's latest pulse: 0 if it has none, and null if that must be asked first. */
+  lastSerial: number | null;
 }
 
 export const SETTLED: OutputPhase = { name: 'settled', isProven: true };
 
 export const write = (state: OutputState, request: Request): OutputState => ({
   ...state,
+  // Any other write clears the board's serial, if it arrives.
+  lastSerial: request.isPulse ? state.lastSerial : null,
   phase: { name: 'writing', request, isLate: false },
 });
 
@@ -48,21 +50,21 @@ export function isStopping(state: OutputState): boolean {
   );
 }
 
-export function outputViewOf({ setup, memory: { reported, asked, reason }, phase }: OutputState): PinView {
-  const value = reported ?? offValueOf(setup);
+export function outputViewOf({ setup, memory: { seen }, phase, reason }: OutputState): PinView {
+  const value = seen.value ?? offValueOf(setup);
   switch (phase.name) {
     case 'reading':
-      return { value, reason, status: phase.isFirst ? 'waiting' : 'unknown' };
+      return { value, reason, status: phase.ifStopped ? 'waiting' : 'unknown' };
     case 'writing':
       if (phase.request.askedAt === null) return { value, reason, status: 'restoring' };
       return { value: phase.request.value, reason, status: phase.isLate ? 'unknown' : 'pending' };
     case 'pulsing':
-      return { value: asked, reason, status: 'running' };
+      return { value, reason, status: 'running' };
     case 'settled':
       return {
         value,
         reason,
-        status: reported === null ? 'undriven' : phase.isProven ? 'confirmed' : 'sent',
+        status: seen.value === null ? 'undriven' : phase.isProven ? 'confirmed' : 'sent',
       };
   }
 }

@@ -1,26 +1,24 @@
-import { honouredSetup } from '../../../model/abilities';
-import { afterOptionsSent, afterSetUp } from '../../../model/memory';
+import { has, honouredSetup } from '../../../model/abilities';
+import { afterSetUp, withSeen } from '../../../model/memory';
 import { MAX_VALUE } from '../../../model/pins';
-import type { Abilities, PinMemory, PinSetup, PinView } from '../../../model/types';
+import { encodeSetup } from '../../../model/setupCode';
+import type { Abilities, PinMemory, PinSetup, PinStart, PinView } from '../../../model/types';
 import type { Clock } from '../../clock';
 import { optionsOf, type Command } from '../../protocol/commands';
 import type { Reading } from '../../protocol/reports';
+import type { LinkOwner } from '../news';
 import type { Answer, Dialect } from '../session/dialect';
 import type { Step } from '../session/step';
-import type { Epoch } from './epoch';
 
 export interface PinContext {
   clock: Clock;
   abilities: Abilities;
   dialect: Dialect;
-  epoch: Epoch;
+  epoch: number | null;
+  owner: LinkOwner;
   isSilent(): boolean;
   /** When the board counts as silent, unless it answers before. */
   silentAt(): number;
-  dateOf(msAgo: number): string;
-  /** Every analog reading, changed or not. */
-  onSample(pinKey: string, value: number): void;
-  onRefusal(pinKey: string, text: string): void;
   /** An output has changed on a board that has no other way to show a reset. */
   onReset(): void;
 }
@@ -34,15 +32,23 @@ type Taken = 'nothing' | 'mode' | 'everything' | 'refused';
 /** What inputs and outputs share: the mode and then the options go out, and the pin can be read. */
 export abstract class Pin {
   lastWriteAt = -Infinity;
-  abstract memory: PinMemory;
   protected isReading = false;
-  private taken: Taken = 'nothing';
+  protected isMuted = false;
+  private taken: Taken;
+  /** The code that the board is known to hold, or null. */
+  private heldCode: number | null;
   private isSettingUp = false;
 
   constructor(
     public setup: PinSetup,
+    public memory: PinMemory,
+    { needsMode, needsSetup }: PinStart,
     protected readonly context: PinContext,
-  ) {}
+  ) {
+    const lacksCode = needsSetup && this.takesCode;
+    this.heldCode = lacksCode ? null : encodeSetup(setup);
+    this.taken = needsMode ? 'nothing' : lacksCode ? 'mode' : 'everything';
+  }
 
   /** The app's value is in doubt, so the pin is read ahead of the polls. */
   abstract get needsReading(): boolean;
@@ -90,30 +96,34 @@ export abstract class Pin {
       : view;
   }
 
+  /** The store's memory of the pin after an edit. With an earlier edit still on its way, the board may hold either. */
+  memoryAfterEdit(memory: PinMemory): PinMemory {
+    return this.taken === 'mode' ? withSeen(memory, { setup: null }) : memory;
+  }
+
   /** For an edit that leaves the meaning of its values as it was. */
   edit(setup: PinSetup, memory: PinMemory): void {
-    const options = this.options;
+    const { options } = this;
+    this.memory = encodeSetup(setup) === encodeSetup(this.setup) ? memory : this.memoryAfterEdit(memory);
     this.setup = setup;
-    this.memory = memory;
+    this.isMuted &&= !setup.visible;
     if (this.isSetUp) this.takeOptions(options);
   }
 
   nextWrite(): Step {
-    const { pinKey, mode } = this.setup;
-    const { options } = this;
-    const command: Command = this.needsMode
-      ? { verb: 'M', pinKey, mode }
-      : { verb: 'O', pinKey, value: options };
+    const command = this.setUpCommand;
     return {
       command,
       begin: () => {
         this.isSettingUp = true;
-        if (command.verb === 'O') this.memory = afterOptionsSent(this.setup, this.memory);
+        if (command.verb === 'U') this.heldCode = null;
       },
       onAnswer: (answer) => {
         this.isSettingUp = false;
         this.takeRefusal(answer);
-        if (answer.kind === 'done') this.takeOptions(answer.options ?? this.options);
+        if (answer.kind !== 'done') return;
+        if (command.verb === 'U') this.heldCode = command.code;
+        this.takeOptions(answer.options ?? this.options);
       },
     };
   }
@@ -141,8 +151,6 @@ export abstract class Pin {
 
   protected missReading(): void {}
 
-  protected finishSetUp(): void {}
-
   protected forgetSetup(): void {
     this.taken = 'nothing';
   }
@@ -150,19 +158,39 @@ export abstract class Pin {
   protected takeRefusal(answer: Answer): void {
     if (answer.kind !== 'error') return;
     this.taken = 'refused';
-    this.context.onRefusal(this.setup.pinKey, answer.text);
+    this.context.owner.tell({ type: 'error', text: `${this.setup.pinKey}: ${answer.text}` });
+  }
+
+  protected mute(): void {
+    const { options } = this;
+    this.isMuted = true;
+    this.takeOptions(options);
+  }
+
+  private get takesCode(): boolean {
+    return this.setup.mode !== 'ANALOG' && has(this.context.abilities, 'setups');
+  }
+
+  private get lacksCode(): boolean {
+    return this.takesCode && this.heldCode !== encodeSetup(this.setup);
+  }
+
+  private get setUpCommand(): Command {
+    const { pinKey, mode } = this.setup;
+    if (this.needsMode) return { verb: 'M', pinKey, mode };
+    return this.lacksCode
+      ? { verb: 'U', pinKey, code: encodeSetup(this.setup) }
+      : { verb: 'O', pinKey, value: this.options };
   }
 
   private get options(): number {
-    return this.context.dialect.hasSessions
-      ? optionsOf(honouredSetup(this.setup, this.context.abilities))
-      : 0;
+    const { dialect, abilities } = this.context;
+    return dialect.hasSessions ? optionsOf(honouredSetup(this.setup, abilities), this.isMuted) : 0;
   }
 
   private takeOptions(options: number): void {
-    this.taken = options === this.options ? 'everything' : 'mode';
-    if (!this.isSetUp) return;
-    this.memory = afterSetUp(honouredSetup(this.setup, this.context.abilities), this.memory);
-    this.finishSetUp();
+    this.taken = this.lacksCode || options !== this.options ? 'mode' : 'everything';
+    if (this.isSetUp)
+      this.memory = afterSetUp(honouredSetup(this.setup, this.context.abilities), this.memory);
   }
 }

@@ -1,7 +1,7 @@
-// What a Pulse adds to an output's machine. Its on stays in `asked` until the board says that it is over.
-import { afterReport, afterRequest } from '../../../model/memory';
+// What a Pulse adds to an output's machine.
+import { afterReport, afterRequest, withSeen } from '../../../model/memory';
 import { levelFor } from '../../../model/pins';
-import { SETTLED, write, type OutputState } from './outputState';
+import { requestOf, SETTLED, write, type OutputState } from './outputState';
 
 const SERIALS = 9;
 
@@ -10,15 +10,18 @@ export interface PulseReport {
   msLeft: number;
 }
 
-/** Only a settled pin is pulsed: a tap while one is on its way, running or in doubt does nothing. */
+/** The board does nothing for the serial that it had last, so a retry gives no second pulse. */
+export const serialAfter = (last: number) => (last % SERIALS) + 1;
+
+/** A tap while one pulse is on its way or running adds none. */
 export function tapPulse(state: OutputState, now: number): OutputState {
   const { setup, memory, phase } = state;
-  if (phase.name !== 'settled') return state;
+  if (phase.name === 'pulsing' || requestOf(state)?.isPulse) return state;
   const value = levelFor(setup, true);
-  const pulseSerial = (state.pulseSerial % SERIALS) + 1;
+  const lastSerial = phase.name === 'settled' ? state.lastSerial : null;
   return write(
-    { ...state, pulseSerial, memory: afterRequest(setup, memory, value) },
-    { value, askedAt: now, pulseSerial },
+    { ...state, lastSerial, reason: null, memory: afterRequest(setup, memory, value) },
+    { value, askedAt: now, isPulse: true },
   );
 }
 
@@ -27,18 +30,19 @@ export function takePulseReport(
   { serial, msLeft }: PulseReport,
   now: number,
 ): OutputState {
-  const { setup, memory } = state;
-  const [on, off] = [levelFor(setup, true), levelFor(setup, false)];
-  const told = { ...state, pulseSerial: serial };
-  // All off was pressed while the board was out of reach.
-  if (msLeft > 0 && memory.asked === off) return write(told, { value: off, askedAt: now });
-  if (msLeft > 0) {
-    const phase = { name: 'pulsing', endsAt: now + msLeft, isOver: false } as const;
-    return { ...told, memory: afterRequest(setup, memory, on), phase };
-  }
-  // A tap from before this link cannot be matched to the board's number.
-  const outcome =
-    serial === state.pulseSerial ? 'pulsed' : state.pulseSerial ? 'notCarriedOut' : 'pulseUnknown';
-  const reason = memory.asked === on ? outcome : memory.reason;
-  return { ...told, memory: { ...afterReport(setup, memory, off), reason }, phase: SETTLED };
+  const { setup, memory, lastSerial } = state;
+  const value = levelFor(setup, msLeft > 0);
+  const isOwn = lastSerial !== null && serial === serialAfter(lastSerial);
+  // This is word of the pulse before, and the tap still waits for its turn.
+  if (requestOf(state) && !isOwn && msLeft === 0)
+    return { ...state, lastSerial: serial, memory: withSeen(memory, { value }) };
+  const isOldTap = state.phase.name === 'reading' && state.phase.ifStopped !== null;
+  const outcome = isOldTap ? 'pulseUnknown' : isOwn ? 'pulsed' : 'notCarriedOut';
+  return {
+    ...state,
+    lastSerial: serial,
+    reason: memory.asked?.kind === 'more' ? outcome : state.reason,
+    memory: afterReport(setup, memory, value),
+    phase: msLeft > 0 ? { name: 'pulsing', endsAt: now + msLeft, isOver: false } : SETTLED,
+  };
 }

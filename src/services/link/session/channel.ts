@@ -1,5 +1,6 @@
 import type { Clock } from '../../clock';
 import type { Command } from '../../protocol/commands';
+import type { Secrets } from '../../protocol/lock';
 import type { Transport } from '../../transport/types';
 import type { Answer, Dialect, News, Outgoing } from './dialect';
 import { Pace, type Flight } from './pace';
@@ -10,15 +11,16 @@ export interface Exchange {
   command: Command;
   /** An off that goes again in a heartbeat's turn. It counts as one, or it would use up the room of a newer off. */
   isRepeat?: boolean;
-  /** It must not be carried out after this. */
+  /** By then it must have arrived, or the board's session must have ended. */
   expiresAt?: number;
   onAnswer(answer: Answer): void;
 }
 
-export interface ChannelListener {
-  onRoundTrip(ms: number): void;
-  /** A command or its reply was lost, so what it was for goes out again. */
-  onRetry(): void;
+/** For Diagnostics. */
+export interface Meter {
+  noteRoundTrip(ms: number): void;
+  noteLoss(): void;
+  noteSecrets(secrets: Secrets): void;
 }
 
 type Unanswered = Exchange & Flight & Outgoing;
@@ -48,7 +50,7 @@ export class Channel {
     private readonly transport: Pick<Transport, 'write'>,
     private readonly clock: Clock,
     private readonly dialect: Dialect,
-    private readonly listener: ChannelListener,
+    private readonly meter: Meter,
   ) {
     this.lastSentAt = this.lastHeardAt = this.lastReplyAt = this.provenAt = clock.now();
   }
@@ -74,6 +76,7 @@ export class Channel {
     const isSecond = this.unanswered.length > 0 && now - this.lastSentAt < 0.9 * this.pace.intervalMs;
     this.unanswered.push({ ...exchange, ...outgoing, sentAt: now, heardAt: this.lastHeardAt, isSecond });
     this.lastSentAt = now;
+    if (exchange.command.verb === 'F') this.meter.noteSecrets(exchange.command.secrets);
     this.transport.write(...outgoing.lines);
   }
 
@@ -90,7 +93,7 @@ export class Channel {
       this.lastHeardAt = this.lastReplyAt = now;
       this.provenAt = exchange.sentAt;
       this.pace.answered(exchange, now);
-      this.listener.onRoundTrip(now - exchange.sentAt);
+      this.meter.noteRoundTrip(now - exchange.sentAt);
       exchange.onAnswer(answer);
       return null;
     }
@@ -107,7 +110,7 @@ export class Channel {
     for (const exchange of this.unanswered.splice(0, count)) {
       this.lostAt = this.clock.now();
       this.pace.lost(exchange);
-      this.listener.onRetry();
+      this.meter.noteLoss();
       exchange.onAnswer({ kind: 'lost' });
     }
   }

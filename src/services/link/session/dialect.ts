@@ -1,4 +1,4 @@
-// The whole difference between a basic and a checked sketch. Everything above speaks the checked commands.
+// How commands go on the wire, to a checked sketch or a basic one.
 import { has } from '../../../model/abilities';
 import type { Abilities, PinMode } from '../../../model/types';
 import { checkLineFor, COMMAND_TAGS, FrameReader, isCheckLine, PUSH_TAGS } from '../../protocol/checks';
@@ -40,8 +40,6 @@ export interface Dialect {
   readonly hasSessions: boolean;
   /** Otherwise an output that is not driven reads as whatever floats on it. */
   readonly tellsUndriven: boolean;
-  /** Of a locked board's latest session. */
-  secrets?: Secrets;
   canRead(mode: PinMode): boolean;
   /** `count` is the number of commands before it. */
   encode(command: Command, count: number): Outgoing;
@@ -52,6 +50,8 @@ const isReading = (report: Report | null): report is Reading => report !== null 
 
 function checkedDialect(): Dialect {
   const frames = new FrameReader();
+  // Of a locked board's latest session.
+  let secrets: Secrets | undefined;
 
   function newsIn(report: Report | null, tag: string | null): News | null {
     if (tag !== null) {
@@ -69,16 +69,16 @@ function checkedDialect(): Dialect {
     canRead: () => true,
     encode(command, count) {
       const line = encodeCommand(command);
+      if (command.verb === 'F') secrets = command.secrets;
       // The handshake has used the first tag.
       const ownTag = COMMAND_TAGS.charAt((count + 1) % COMMAND_TAGS.length);
       return {
-        lines: [checkLineFor(ownTag, line, this.secrets?.toBoard), line],
+        lines: [checkLineFor(ownTag, line, secrets?.toBoard), line],
         answerIn: ({ tag, report }) =>
           tag !== ownTag ? null : report?.kind === 'done' ? { ...report, isProven: true } : report,
       };
     },
     decode(text) {
-      const { secrets } = this;
       const { line = '', tag = null } = frames.read(text, secrets?.fromBoard) ?? {};
       const report = parseReport(secrets && tag ? unmasked(line, Number(tag), secrets) : line);
       return { report, tag, news: newsIn(report, tag) };

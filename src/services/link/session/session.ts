@@ -1,23 +1,22 @@
-import { has } from '../../../model/abilities';
-import type { Abilities } from '../../../model/types';
 import type { Clock } from '../../clock';
 import type { Reading } from '../../protocol/reports';
 import type { Transport } from '../../transport/types';
-import { Channel, HEARTBEAT, type ChannelListener, type Exchange } from './channel';
+import { Channel, HEARTBEAT, type Exchange, type Meter } from './channel';
 import type { Answer, Dialect, News } from './dialect';
-import { Opener, type OpenerListener } from './opener';
+import { reopening, type Dialogue } from './dialogue';
 import { PushCounter } from './pushCounter';
 import type { Step } from './step';
 import { Timing, type Urgency } from './timing';
-
-export type { ChannelListener, Exchange };
 
 // A write needs this long to get from the module into the pin.
 const WIRE_MS = 100;
 // The most pushes that the sketch sends ahead of our commands.
 const PUSH_CREDIT = 4;
 
-export interface SessionListener extends ChannelListener, OpenerListener {
+/** The board has restarted, is not as it was at the greeting, or is out of reach. */
+export type Ending = 'reset' | 'changed' | 'dropped';
+
+export interface SessionListener {
   /** A reading that nobody asked for. */
   onReading(reading: Reading): void;
   onBoardError(text: string): void;
@@ -26,18 +25,19 @@ export interface SessionListener extends ChannelListener, OpenerListener {
   onMissedPushes(): void;
   /** The board is heard again after a silence, so every reading is old. */
   onSilenceOver(): void;
-  /** The board has restarted, perhaps with another sketch. */
-  onReset(): void;
+  onEnd(ending: Ending): void;
   /** An off that is to go again in place of a heartbeat. */
   offToRepeat(): Step | undefined;
 }
 
 /** Keeps the board's session alive, opens it again after a lapse, and tells when there is room to send. */
 export class Session {
-  private phase: 'open' | 'opening' | 'suspended' | 'stopped' = 'open';
+  private phase: 'open' | 'opening' | 'suspended' | 'stopped' = 'opening';
   /** A locked board calls itself fresh until then. */
   private hasOpened = false;
-  private readonly opener: Opener;
+  /** One at a time: a second, held up by the radio, would open the way for a late write behind it. */
+  private opening: { dialogue: Dialogue<void>; since: number } | null = null;
+  private key: string | null = null;
   private readonly channel: Channel;
   private readonly timing: Timing;
   private readonly pushes: PushCounter;
@@ -50,33 +50,28 @@ export class Session {
   constructor(
     private readonly transport: Pick<Transport, 'write' | 'isWriting'>,
     private readonly clock: Clock,
-    private readonly abilities: Abilities,
     private readonly dialect: Dialect,
+    meter: Meter,
     private readonly listener: SessionListener,
   ) {
-    this.channel = new Channel(transport, clock, dialect, listener);
+    this.channel = new Channel(transport, clock, dialect, meter);
     this.timing = new Timing(this.channel);
     this.pushes = new PushCounter(listener.onMissedPushes);
     this.beatAt = clock.now();
-    this.opener = new Opener(
-      abilities,
-      (exchange) => this.send(exchange),
-      () => this.takeOpen(),
-      {
-        ...listener,
-        onSecrets: (secrets) => {
-          dialect.secrets = secrets;
-          listener.onSecrets(secrets);
-        },
-      },
-    );
   }
 
-  /** Finds out which board this is. The greeting has opened the session of one that is not locked. */
-  start(): void {
-    if (has(this.abilities, 'identity')) return this.reopen();
-    this.takeOpen();
-    this.listener.onIdentity(null, null);
+  /** Runs the dialogue that opens the session. Its last step calls `takeOpen`, or ends the link. */
+  open(dialogue: Dialogue<void>): void {
+    this.phase = 'opening';
+    this.opening = { dialogue, since: this.clock.now() };
+    this.converse(dialogue, []);
+  }
+
+  takeOpen(): void {
+    if (this.hasOpened) this.pushes.restart();
+    this.hasOpened = true;
+    this.phase = 'open';
+    this.opening = this.heldError = null;
   }
 
   get isRunning(): boolean {
@@ -102,7 +97,7 @@ export class Session {
   /** The moments at which time alone changes something. */
   get deadlines(): number[] {
     const { timing } = this;
-    return [timing.silentAt, timing.dropAt, this.probeAt, this.cutAt];
+    return [timing.silentAt, this.dropAt, this.probeAt];
   }
 
   /** A heartbeat for a turn among the reads. It earns the board a push, which is worth only a turn that is spare. */
@@ -112,27 +107,33 @@ export class Session {
   }
 
   /** When that may be sent. All but an off wait here rather than in the write queue, where nothing overtakes. */
-  turnAt({ command }: Exchange, urgency: Urgency): number {
-    const { phase, opener } = this;
-    const isOff = urgency === 'off';
-    // What follows the opening may be obeyed however late, which does no harm to an off or a first mode.
-    const isEarly = phase === 'opening' && opener.isOpening && !this.hasOpened && command.verb === 'M';
-    const isAllowed = phase === 'open' || isEarly || (isOff && (phase !== 'opening' || opener.isOpening));
-    const isQueueing = this.transport.isWriting && urgency !== 'press' && !isOff;
-    return isAllowed && !isQueueing ? this.timing.turnAt(command, urgency, this.clock.now()) : Infinity;
+  turnAt(exchange: Exchange, urgency: Urgency): number {
+    const { phase, timing } = this;
+    const now = this.clock.now();
+    const isAllowed =
+      urgency === 'off'
+        ? phase !== 'opening' || this.isAboutToOpen
+        : phase === 'open' &&
+          (urgency === 'press' || !this.transport.isWriting) &&
+          now + timing.usualReplyMs <= this.cutTimeOf(exchange);
+    return isAllowed ? timing.turnAt(exchange.command, urgency, now) : Infinity;
   }
 
   send(exchange: Exchange): void {
     if (this.isStopped) return;
     if (exchange.command.verb === 'B') this.beatAt = this.clock.now();
+    if (exchange.command.verb === 'F') this.key = exchange.command.key;
     this.creditOwed = Math.max(0, this.creditOwed - 1);
     this.channel.send({
       ...exchange,
+      expiresAt: this.cutTimeOf(exchange),
       onAnswer: (answer) => {
+        const isReset = answer.kind === 'closed' && answer.fresh && this.isRunning && this.hasOpened;
+        if (isReset) return this.listener.onEnd('reset');
         exchange.onAnswer(answer);
         // Losses come in bursts, so a push may have gone with it.
         if (answer.kind === 'lost') this.beatAt = -Infinity;
-        if (answer.kind === 'closed') this.takeClosed(answer.fresh);
+        if (answer.kind === 'closed' && this.phase === 'open') this.takeLapse();
       },
     });
   }
@@ -148,13 +149,12 @@ export class Session {
   watch(frozenMs: number): void {
     const now = this.clock.now();
     this.channel.lastHeardAt = Math.min(now, this.channel.lastHeardAt + frozenMs);
-    if (now >= this.timing.dropAt || now >= this.cutAt) this.listener.onLost();
+    if (this.opening) this.opening.since += frozenMs;
+    if (now >= this.dropAt) this.listener.onEnd('dropped');
   }
 
   keepAlive(): void {
-    const isDue = this.clock.now() >= this.probeAt && !this.transport.isWriting;
-    if (this.phase === 'opening' && this.opener.isIdle) this.opener.attempt();
-    else if (isDue) this.probe();
+    if (this.clock.now() >= this.probeAt && !this.transport.isWriting) this.probe();
   }
 
   /** Closes the board's session, and returns how long that may take to reach it. */
@@ -162,6 +162,7 @@ export class Session {
     if (this.isRunning && this.dialect.hasSessions)
       this.channel.send({ command: { verb: 'X' }, onAnswer: () => {} });
     if (this.isRunning) this.phase = 'suspended';
+    this.opening = null;
     return this.timing.flushMs;
   }
 
@@ -171,19 +172,31 @@ export class Session {
     if (this.dialect.hasSessions) this.channel.giveUp();
     // Time in the background is not silence.
     this.channel.lastHeardAt = this.clock.now();
-    this.reopen();
+    this.open(this.reopening());
   }
 
   stop(): void {
     this.phase = 'stopped';
+    this.opening = null;
   }
 
-  /** A sketch without sessions would obey a late write, and only ending the link empties the phone's queue. */
-  private get cutAt(): number {
-    const expiries = this.dialect.hasSessions
-      ? []
-      : this.channel.unanswered.map(({ expiresAt = Infinity }) => expiresAt);
-    return Math.min(...expiries) - WIRE_MS;
+  /** What follows that command may be obeyed however late, which does no harm to an off. */
+  private get isAboutToOpen(): boolean {
+    return this.channel.unanswered.some(({ command }) => command.verb === 'C' || command.verb === 'F');
+  }
+
+  /** If it could arrive after its expiry, the link must end first: nothing else empties the phone's queue. */
+  private cutTimeOf({ expiresAt = Infinity }: Exchange): number {
+    const isInTime = this.dialect.hasSessions && this.clock.now() + this.timing.longestDelayMs <= expiresAt;
+    return isInTime ? Infinity : expiresAt - WIRE_MS;
+  }
+
+  private get dropAt(): number {
+    const { opening, timing, channel } = this;
+    // A closed session obeys nothing that is still on its way.
+    const isClosed = opening !== null && this.dialect.hasSessions;
+    const cutTimes = isClosed ? [] : channel.unanswered.map(({ expiresAt = Infinity }) => expiresAt);
+    return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...cutTimes);
   }
 
   private get offToRepeat(): Step | undefined {
@@ -194,11 +207,11 @@ export class Session {
     return Math.min(this.timing.heartbeatAt(), this.offToRepeat ? this.timing.repeatAt() : Infinity);
   }
 
-  /** A heartbeat puts off the fail-safe, and so would keep a marked pin on whose off has been lost. */
+  /** A heartbeat puts off the fail-safe, and so would keep a pin on whose off has been lost. */
   private probe(): void {
     const off = this.offToRepeat;
     off?.begin();
-    this.send(off ? { ...off, isRepeat: true } : this.heartbeat());
+    this.send(off ? { ...off, isRepeat: true, expiresAt: Infinity } : this.heartbeat());
   }
 
   private heartbeat(): Exchange {
@@ -213,23 +226,26 @@ export class Session {
     this.heldError = null;
   }
 
-  private reopen(): void {
-    this.phase = 'opening';
-    this.keepAlive();
+  private converse(dialogue: Dialogue<void>, lastAnswers: Answer[]): void {
+    if (this.opening?.dialogue !== dialogue) return;
+    // A large board on a slow radio takes many pages.
+    if (lastAnswers[0]?.kind === 'table') this.opening.since = this.clock.now();
+    const { value: commands } = dialogue.next(lastAnswers);
+    const answers: Answer[] = [];
+    for (const command of commands ?? [])
+      this.send({
+        command,
+        onAnswer: (answer) => answers.push(answer) === commands?.length && this.converse(dialogue, answers),
+      });
   }
 
-  private takeOpen(): void {
-    this.hasOpened = true;
-    if (this.phase !== 'opening') return;
-    this.phase = 'open';
-    this.heldError = null;
-    this.pushes.restart();
+  private *reopening(): Dialogue<void> {
+    if (yield* reopening(this.key)) this.takeOpen();
+    else this.listener.onEnd('changed');
   }
 
-  private takeClosed(hasRestarted: boolean): void {
-    if (hasRestarted && this.isRunning && this.hasOpened) return this.listener.onReset();
-    if (this.phase !== 'open') return;
-    this.reopen();
+  private takeLapse(): void {
+    this.open(this.reopening());
     this.listener.onLapse();
   }
 
@@ -238,7 +254,7 @@ export class Session {
       case 'reading':
         if (news.pushNumber === null) return this.listener.onReading(news.reading);
         this.creditOwed = Math.min(PUSH_CREDIT, this.creditOwed + 1);
-        if (this.phase === 'open' && this.pushes.accept(news.pushNumber))
+        if ((this.phase === 'open' || !this.hasOpened) && this.pushes.accept(news.pushNumber))
           this.listener.onReading(news.reading);
         return;
       case 'error':
@@ -246,12 +262,12 @@ export class Session {
         else this.listener.onBoardError(news.text);
         return;
       case 'boot':
-        if (news.isProof) return this.listener.onReset();
+        if (news.isProof) return this.listener.onEnd('reset');
         // Its reply tells a restart from a stray OK.
         if (this.isRunning && this.isWaitingInVain) this.send(this.heartbeat());
         return;
       case 'otherSketch':
-        return this.listener.onLost();
+        return this.listener.onEnd('dropped');
     }
   }
 

@@ -33,6 +33,21 @@ export class Timing {
     return this.channel.lastHeardAt + DROP_MS;
   }
 
+  /** A session that has not opened in this time is a drop. */
+  get openingMs(): number {
+    return Math.max(5000, 16 * this.intervalMs);
+  }
+
+  /** A stalling radio can hand the board each packet ahead just in time to keep its session open. */
+  get longestDelayMs(): number {
+    return (this.channel.unanswered.length + 1) * LAPSE_MS;
+  }
+
+  /** Until the reply to a command that goes now, if the radio keeps its pace. */
+  get usualReplyMs(): number {
+    return (this.channel.unanswered.length + 2) * this.intervalMs;
+  }
+
   /** Among polls a heartbeat is still needed this often, since only its reply shows a lost push. */
   get pushCheckMs(): number {
     return Math.max(500, 4 * this.intervalMs);

@@ -1,0 +1,36 @@
+import { afterRestore, openValueOf, withAsked } from './memory';
+import { isNearerOff, offValueOf, staysOff } from './pins';
+import { withSetup } from './setupCode';
+import type { BoardProfile, Findings, HeldPin, PinMemory, PinSetup } from './types';
+
+export const hasRestarted = ({ epoch }: BoardProfile, findings: Findings) =>
+  findings.isFresh || (epoch !== null && epoch !== findings.epoch);
+
+export const comesBack = (setup: PinSetup) => !staysOff(setup) && setup.startUp !== 'STAY_OFF';
+
+/** What a restart restores. Null leaves a servo without pulses. `last` is the board's record, if it keeps one. */
+export function restoredValue(setup: PinSetup, memory: PinMemory, last: HeldPin['last']): number | null {
+  const { seen, asked } = memory;
+  const off = offValueOf(setup);
+  if (!comesBack(setup) || staysOff(withSetup(setup, seen.setup))) return off;
+  const isOwed = asked?.kind === 'restore' || asked?.kind === 'heldBack';
+  const remembered = isOwed ? asked.value : seen.value;
+  // The record may lag behind, so the phone that made the last change knows better.
+  const value = (last && !last.isMine ? last.value : (remembered ?? last?.value)) ?? off;
+  const unconfirmed = isOwed ? null : openValueOf(setup, memory);
+  if (unconfirmed === null || value === null) return value;
+  // That request is neither replayed nor undone.
+  return off === null ? null : isNearerOff(setup, unconfirmed, value) ? unconfirmed : value;
+}
+
+/** Asks for the value that is to be restored. A halt holds it back, and the pin is written off. */
+export function afterRestart(
+  setup: PinSetup,
+  memory: PinMemory,
+  value: number | null,
+  isHalted: boolean,
+): PinMemory {
+  if (value === null) return withAsked(memory, null);
+  if (isHalted && value !== offValueOf(setup)) return withAsked(memory, { kind: 'heldBack', value });
+  return afterRestore(memory.asked?.kind === 'off' ? memory : withAsked(memory, null), value);
+}

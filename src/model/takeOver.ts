@@ -1,0 +1,136 @@
+// The board owns its pins. This is what a phone makes of them as it connects.
+import { has } from './abilities';
+import { isOwnBoard } from './lock';
+import {
+  afterFailSafe,
+  afterNewMeaning,
+  BLANK_MEMORY,
+  forgotten,
+  reasonFor,
+  withAsked,
+  withSeen,
+} from './memory';
+import { changesMeaning, isPossible, isWritable, offValueOf, staysOff } from './pins';
+import { afterRestart, comesBack, hasRestarted, restoredValue } from './restart';
+import { NO_SETUP, withSetup } from './setupCode';
+import type {
+  Findings,
+  HeldPin,
+  PinConfig,
+  PinMemory,
+  PinSetup,
+  PinStart,
+  Reason,
+  SavedBoard,
+} from './types';
+import { chooseSetup, offerSetup, type SetupChoice } from './whoseSetup';
+
+/** A saved board, and the one that has answered. */
+export interface Meeting extends SavedBoard {
+  findings: Findings;
+  restoreOnConnect: boolean;
+  /** The app was connected until just now. */
+  wasInUse: boolean;
+  isHalted: boolean;
+}
+
+export interface PinTakenOver extends Omit<SetupChoice, 'needsSetup'> {
+  start: PinStart;
+}
+
+export const isBlank = (pins: Findings['pins']) =>
+  Object.values(pins).every(({ setup }) => setup === NO_SETUP);
+
+/** What the board holds if it is as this phone left it, or has only restarted since. */
+export function expectedPin(pin: PinSetup, { seen }: PinMemory, isAfterRestart: boolean): HeldPin {
+  const setup = seen.setup ?? NO_SETUP;
+  const held = withSetup(pin, setup);
+  if (setup === NO_SETUP || !isWritable(held.mode)) return { setup, value: null };
+  const off = offValueOf(held);
+  const value = staysOff(held) ? off : seen.value;
+  if (!isAfterRestart) return { setup, value };
+  return { setup, value: held.startUp === 'LAST' ? value : off, last: { value, isMine: true } };
+}
+
+function setupOf(own: PinConfig, { profile, states, findings }: Meeting): SetupChoice {
+  const saved = states[own.pinKey] ?? BLANK_MEMORY;
+  const memory = isOwnBoard(profile, findings.identity) ? saved : forgotten(saved);
+  const code = findings.pins[own.pinKey]?.setup;
+  const knowsBoard = profile.identity === findings.identity;
+  if (code === undefined) return { pin: own, memory, change: null, needsSetup: true };
+  if (code !== NO_SETUP && isPossible(withSetup(own, code)))
+    return chooseSetup(own, memory, code, knowsBoard);
+  return offerSetup(own, memory, !knowsBoard && !isBlank(findings.pins));
+}
+
+/** Whether the pin is still without the value that it had before the board restarted. */
+function awaitsRestore({ pin, memory }: SetupChoice, held: HeldPin | undefined, meeting: Meeting): boolean {
+  const { profile, findings, wasInUse } = meeting;
+  const isUnfinished = memory.asked?.kind === 'restore';
+  if (held)
+    return (
+      Boolean(held.last) &&
+      findings.identity === profile.identity &&
+      (findings.epoch !== profile.epoch || isUnfinished)
+    );
+  // A basic sketch cannot tell that it has restarted.
+  if (isUnfinished || !has(findings.abilities, 'checks')) return true;
+  // The sketch of 1.1.0 tells no last values, and may have started this pin at another phone's.
+  const hasOwnValue =
+    !has(findings.abilities, 'setups') && withSetup(pin, memory.seen.setup).startUp === 'LAST';
+  return findings.isFresh && (wasInUse || !hasOwnValue || !comesBack(pin));
+}
+
+function reasonIfStopped(pin: PinSetup, held: HeldPin | undefined, meeting: Meeting): Reason {
+  const wouldReturn =
+    comesBack(pin) && !meeting.isHalted && (meeting.restoreOnConnect || pin.startUp === 'LAST');
+  if (hasRestarted(meeting.profile, meeting.findings) && !wouldReturn) return 'restarted';
+  return !held && pin.failSafe ? 'stoppedLate' : 'changedOnBoard';
+}
+
+function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
+  const { profile, findings, restoreOnConnect, isHalted } = meeting;
+  const choice = setupOf(own, meeting);
+  const { pin, change, needsSetup } = choice;
+  const told = findings.pins[pin.pinKey];
+  const held = told?.setup && withSetup(pin, told.setup).mode === pin.mode ? told : undefined;
+  const needsMode = told ? !held : !has(findings.abilities, 'setups');
+  const ifStopped = reasonIfStopped(pin, held, meeting);
+  const taken = (memory: PinMemory, start?: Partial<PinStart>): PinTakenOver => ({
+    pin,
+    change,
+    memory,
+    start: { needsMode, needsSetup, ifStopped, reason: null, ...start },
+  });
+
+  if (!isWritable(pin.mode) || changesMeaning(withSetup(pin, choice.memory.seen.setup), pin))
+    return taken(afterNewMeaning(pin, choice.memory));
+  const memory = hasRestarted(profile, findings)
+    ? withSeen(choice.memory, { isTripped: false })
+    : afterFailSafe(pin, choice.memory);
+  // An older sketch may not have stopped a fail-safe pin.
+  const isWritten =
+    (pin.failSafe && !held) || ((restoreOnConnect || isHalted) && awaitsRestore(choice, held, meeting));
+  if (!isWritten)
+    return taken(memory.asked?.kind === 'restore' ? withAsked(memory, null) : memory, { value: held?.value });
+  const value = restoredValue(pin, memory, held?.last);
+  const reason = reasonFor(pin, memory, isHalted ? null : value, ifStopped);
+  return taken(afterRestart(pin, memory, value, isHalted), { value: held?.value, reason });
+}
+
+const anyAsks = (pins: PinTakenOver[], kind: 'restore' | 'heldBack') =>
+  pins.some(({ memory }) => memory.asked?.kind === kind);
+
+export function takeOver(meeting: Meeting): { pins: PinTakenOver[]; areOutputsHalted: boolean } {
+  const { profile, findings } = meeting;
+  const takeAll = (isHalted: boolean) =>
+    Object.values(meeting.pins).map((pin) => takePin(pin, { ...meeting, isHalted }));
+  // Short starts are no cause for advice if nothing was on.
+  const areOutputsHalted = meeting.isHalted || (findings.isHeldOff && anyAsks(takeAll(true), 'heldBack'));
+  const pins = takeAll(areOutputsHalted);
+  const isRestore = findings.epoch !== profile.epoch && anyAsks(pins, 'restore');
+  return {
+    areOutputsHalted,
+    pins: isRestore ? pins.map((pin) => ({ ...pin, start: { ...pin.start, needsMode: true } })) : pins,
+  };
+}

@@ -1,0 +1,43 @@
+// Whether a pin keeps the phone's set-up or takes the board's, as a phone connects.
+import { afterEdit, withSeen } from './memory';
+import { changesMeaning, PLAIN_INPUT } from './pins';
+import { completed, encodeSetup, hasSetup, isPartial, NO_SETUP, withSetup } from './setupCode';
+import type { PinConfig, PinMemory } from './types';
+
+export interface SetupChoice {
+  pin: PinConfig;
+  memory: PinMemory;
+  /** The board's set-up has replaced the phone's, or an edit of it. */
+  change: 'adopted' | 'editDropped' | null;
+  needsSetup: boolean;
+}
+
+/** The board's wins. An edit stands only if the board still has the set-up that the edit was made to. */
+export function chooseSetup(
+  own: PinConfig,
+  memory: PinMemory,
+  code: number,
+  knowsBoard: boolean,
+): SetupChoice {
+  const lastSeen = memory.seen.setup;
+  const fillsIn = knowsBoard && isPartial(code) && lastSeen !== code;
+  const held = fillsIn ? encodeSetup(completed(code, withSetup(own, lastSeen))) : code;
+  const stands = (knowsBoard && (lastSeen ?? held) === held) || hasSetup(own, held);
+  const pin = stands ? own : withSetup(own, held);
+  const wasEdited = Boolean(lastSeen) && !hasSetup(own, lastSeen);
+  const isValueVoid = changesMeaning(withSetup(own, lastSeen), withSetup(own, held));
+  return {
+    pin,
+    memory: withSeen(afterEdit(own, pin, memory), { setup: held, ...(isValueVoid && { value: null }) }),
+    change: stands ? null : wasEdited ? 'editDropped' : 'adopted',
+    needsSetup: fillsIn || !hasSetup(pin, held),
+  };
+}
+
+/** For a pin that the board has none for. A guest knows nothing of its wiring, and so drives nothing. */
+export const offerSetup = (own: PinConfig, memory: PinMemory, isGuest: boolean): SetupChoice => ({
+  pin: isGuest ? { ...own, ...PLAIN_INPUT } : own,
+  memory: withSeen(memory, { setup: memory.seen.setup ?? NO_SETUP }),
+  change: null,
+  needsSetup: true,
+});

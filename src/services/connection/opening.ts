@@ -1,0 +1,118 @@
+// From a greeting to knowing the board. No pin is touched here.
+import { has } from '../../model/abilities';
+import { newIdentity } from '../../model/key';
+import { keysOf } from '../../model/lock';
+import { BLANK_MEMORY } from '../../model/memory';
+import { digitalPinsOf } from '../../model/pins';
+import { expectedPin, isBlank } from '../../model/takeOver';
+import type { Abilities, Findings, SavedBoard } from '../../model/types';
+import type { Answer } from '../link/session/dialect';
+import { proofFor, untilAnswered, type Dialogue } from '../link/session/dialogue';
+import type { Command } from '../protocol/commands';
+import { digestsOf, phoneNumberOf } from '../protocol/digest';
+import { NO_IDENTITY } from '../protocol/lock';
+import type { ConnectionEvent } from './machine';
+import type { BoardOwner } from './owner';
+
+/** The board has restarted, or its session has lapsed, so it is greeted again. */
+export const CHANGED: ConnectionEvent = { type: 'changed' };
+
+type Summary = Extract<Answer, { kind: 'summary' }>;
+
+/** Proves the key if the board is locked, and gets the answer to that question. */
+function* logIn(
+  { isLocked }: Abilities,
+  keys: string[],
+  question: Command,
+): Dialogue<{ identity: string; provenKey: string | null; summary: Summary } | ConnectionEvent> {
+  for (;;) {
+    const told = yield* untilAnswered({ verb: 'I' });
+    if (told.kind !== 'identity' || isLocked !== (told.challenge !== null)) return CHANGED;
+    const proof = proofFor(told, keys);
+    if (isLocked && !proof) return { type: 'failed', problem: 'locked' };
+    const [admission, early] = proof ? yield [proof, question] : [];
+    if (proof && admission?.kind !== 'done' && early?.kind !== 'summary') continue;
+    const summary = early?.kind === 'summary' ? early : yield* untilAnswered(question);
+    return summary.kind === 'summary'
+      ? { identity: told.identity, provenKey: proof?.key ?? null, summary }
+      : CHANGED;
+  }
+}
+
+/** Asks for no pin if the summary shows that the board is as expected. Null if it stops telling. */
+function* learnPins(
+  { profile, pins, states }: SavedBoard,
+  { epoch, digests }: Summary,
+): Dialogue<Findings['pins'] | null> {
+  if (!digests) return {};
+  const digital = digitalPinsOf(pins);
+  const isRestoring = Object.values(states).some(({ asked }) => asked?.kind === 'restore');
+  const isAfterRestart = epoch !== profile.epoch || isRestoring;
+  let rows = digital.map((pin) => expectedPin(pin, states[pin.pinKey] ?? BLANK_MEMORY, isAfterRestart));
+  const expected = digestsOf(rows);
+  if (
+    expected.ofPins !== digests.ofPins ||
+    (isAfterRestart && expected.ofLastValues !== digests.ofLastValues)
+  )
+    rows = [];
+  for (let next = digital[rows.length]; next; next = digital[rows.length]) {
+    const page = yield* untilAnswered({ verb: 'T', pinKey: next.pinKey });
+    if (page.kind !== 'table' || page.from !== next.pinKey) return null;
+    rows.push(...page.rows);
+  }
+  return Object.fromEntries(
+    digital.flatMap(({ pinKey }, index) => (rows[index] ? [[pinKey, rows[index]]] : [])),
+  );
+}
+
+/** `epoch` is offered to the board, which keeps the first that it gets after a start. */
+export function* learnBoard(
+  owner: BoardOwner,
+  { abilities, isFresh }: Pick<Findings, 'abilities' | 'isFresh'>,
+  epoch: number,
+): Dialogue<Findings | ConnectionEvent> {
+  const { profile } = owner.saved();
+  const findings: Findings = {
+    abilities,
+    isFresh,
+    identity: null,
+    provenKey: null,
+    epoch: null,
+    isHeldOff: false,
+    pins: {},
+  };
+  if (has(abilities, 'identity')) {
+    const phone = has(abilities, 'setups') ? phoneNumberOf(profile.id) : undefined;
+    const entry = yield* logIn(abilities, owner.profiles().flatMap(keysOf), { verb: 'G', epoch, phone });
+    if ('type' in entry) return entry;
+    const { summary, identity, provenKey } = entry;
+    const pins = yield* learnPins(owner.saved(), summary);
+    if (!pins) return CHANGED;
+    Object.assign(findings, {
+      pins,
+      provenKey,
+      identity: identity === NO_IDENTITY ? null : identity,
+      epoch: summary.epoch,
+      // Unlike the greeting's flag, this outlasts a lost reply.
+      isFresh: summary.epoch === epoch,
+      isHeldOff: summary.isHeldOff,
+    } satisfies Partial<Findings>);
+  }
+
+  const { identity } = findings;
+  if (identity !== profile.identity) {
+    if (
+      identity &&
+      owner.profiles().some((other) => other.identity === identity && other.deviceId !== profile.deviceId)
+    )
+      return { type: 'failed', problem: 'anotherBoards' };
+    if (profile.identity !== null)
+      return {
+        type: 'unknownBoard',
+        stranger: { identity, epoch: findings.epoch, isBlank: isBlank(findings.pins) },
+      };
+  }
+  if (identity !== null || !has(abilities, 'identity')) return findings;
+  const named = yield* untilAnswered({ verb: 'I', hex: newIdentity() });
+  return named.kind === 'identity' ? { ...findings, identity: named.identity } : CHANGED;
+}

@@ -1,0 +1,28 @@
+import type { PinTakenOver } from '../../model/takeOver';
+import type { Abilities, BoardProfile, Findings, ModuleFamily } from '../../model/types';
+import type { LinkNews, LinkOwner } from '../link/news';
+import type { Phase } from './machine';
+
+export interface TakeOver {
+  findings: Findings;
+  pins: PinTakenOver[];
+  areOutputsHalted: boolean;
+  /** Whether the board has restarted since this phone last looked, and whether under its eyes. */
+  restart: 'inUse' | 'unseen' | null;
+}
+
+export type BoardNews =
+  | LinkNews
+  | { type: 'phase'; phase: Phase }
+  | { type: 'module'; moduleFamily: ModuleFamily }
+  | ({ type: 'takenOver' } & TakeOver)
+  | { type: 'lockRefused'; text: string };
+
+/** The store, as one board's connection sees it. */
+export interface BoardOwner extends LinkOwner {
+  /** Every saved board, this one included. */
+  profiles(): BoardProfile[];
+  /** Null unlocks. Undefined if the lock is as wished. */
+  keyToSet(abilities: Abilities): string | null | undefined;
+  tell(news: BoardNews): void;
+}

@@ -1,0 +1,39 @@
+// Opening a session takes several exchanges in a row, each of which may be lost.
+import type { Command } from '../../protocol/commands';
+import { secretsFor, type Secrets } from '../../protocol/lock';
+import { HEARTBEAT } from './channel';
+import type { Answer } from './dialect';
+
+/** Yields commands that go out together, and is resumed with their answers. The session bounds its time. */
+export type Dialogue<Result> = Generator<Command[], Result, Answer[]>;
+
+export function* untilAnswered(command: Command): Dialogue<Answer> {
+  for (;;) {
+    const [answer] = yield [command];
+    if (answer && answer.kind !== 'lost') return answer;
+  }
+}
+
+/** The command that answers a board's challenge, if one of the keys is the board's. None is given away by trying. */
+export function proofFor(told: Answer, keys: string[]): { verb: 'F'; key: string; secrets: Secrets } | null {
+  if (told.kind !== 'identity' || told.challenge === null) return null;
+  for (const key of keys) {
+    const secrets = secretsFor(key, told.identity, told.challenge);
+    if (secrets) return { verb: 'F', key, secrets };
+  }
+  return null;
+}
+
+/** After a lapse. `key` is null for a board that is not locked. False if the board is not as it was. */
+export function* reopening(key: string | null): Dialogue<boolean> {
+  if (key === null) return (yield* untilAnswered({ verb: 'C' })).kind !== 'closed';
+  for (;;) {
+    // The heartbeat reads the restart flag first, since a proof clears it.
+    const [told, beat] = yield [{ verb: 'I' }, HEARTBEAT];
+    if (!told || told.kind === 'lost' || beat?.kind === 'lost') continue;
+    const proof = proofFor(told, [key]);
+    if (!proof) return false;
+    const [answer] = yield [proof];
+    if (answer?.kind === 'done') return true;
+  }
+}

@@ -1,0 +1,85 @@
+import { mayBeOn } from '../model/memory';
+import { isWritable, listOf } from '../model/pins';
+import type { PinConfig, PinState, Reason } from '../model/types';
+import { noticeRaised } from '../reducers/notice';
+import type { Clock } from '../services/clock';
+import type { TakeOver } from '../services/connection/owner';
+import type { StoreAccess } from './environment';
+
+// An error that has been quiet this long is news again.
+const REPEAT_ERROR_MS = 10_000;
+// One toast replaces another, so what is said within this time is said together.
+const TOGETHER_MS = 1000;
+
+const SENTENCES = {
+  adopted: (pins) => `The set-up of ${pins} was taken over from the board.`,
+  editDropped: (pins) => `The board has a newer set-up of ${pins}, so your edit was dropped.`,
+  pulseUnknown: (pins) => `The pulse of ${pins} may or may not have happened.`,
+  failSafe: (pins) => `The fail-safe turned off ${pins} because the link had stopped.`,
+  stoppedLate: (pins) => `The board had no fail-safe for ${pins}, which kept running until now.`,
+  restarted: (pins) => `The restart left ${pins} off.`,
+  notCarriedOut: (pins) => `The request for ${pins} did not reach the board in time.`,
+  unconfirmed: (pins) => `The last request for ${pins} was never confirmed.`,
+  changedOnBoard: (pins) => `Something other than this phone changed ${pins}.`,
+} satisfies Record<string, (pins: string) => string>;
+
+type Topic = keyof typeof SENTENCES;
+
+function sentencesFor(pins: [PinConfig, Topic | 'pulsed' | null][]): string[] {
+  const labelsFor = (topic: Topic) => pins.flatMap(([{ label }, own]) => (own === topic ? [label] : []));
+  const topics = new Set(pins.flatMap(([, topic]) => (topic && topic !== 'pulsed' ? [topic] : [])));
+  return [...topics].map((topic) => SENTENCES[topic](listOf(labelsFor(topic))));
+}
+
+/** The toasts of one connection. */
+export class BoardNotices {
+  private readonly errorsHeardAt = new Map<string, number>();
+  private readonly reasonsTold = new Map<string, Reason | null>();
+  private recent: { sentence: string; at: number }[] = [];
+
+  constructor(
+    private readonly store: StoreAccess,
+    private readonly clock: Clock,
+  ) {}
+
+  tellTakeOver({ pins, restart, areOutputsHalted }: TakeOver, before: Record<string, PinState>): void {
+    let hadOutputOn = false;
+    for (const { pin } of pins) {
+      const memory = before[pin.pinKey];
+      hadOutputOn ||= memory !== undefined && isWritable(pin.mode) && mayBeOn(pin, memory);
+      this.reasonsTold.set(pin.pinKey, memory?.seen.isTripped ? 'failSafe' : null);
+    }
+    // A halt has advice of its own.
+    const tellsRestart = !areOutputsHalted && (restart === 'inUse' || (restart === 'unseen' && hadOutputOn));
+    this.say([
+      ...(tellsRestart ? ['The board restarted.'] : []),
+      ...sentencesFor(pins.map(({ pin, change }) => [pin, change])),
+    ]);
+  }
+
+  /** Says why those pins have changed without a gesture, where that is news. */
+  tellReasons(reasons: [PinConfig, Reason | null][]): void {
+    const news = reasons.filter(([{ pinKey }, reason]) => reason !== this.reasonsTold.get(pinKey));
+    for (const [{ pinKey }, reason] of news) this.reasonsTold.set(pinKey, reason);
+    this.say(sentencesFor(news));
+  }
+
+  tellError(text: string): void {
+    const now = this.clock.now();
+    for (const [known, at] of this.errorsHeardAt)
+      if (now - at > REPEAT_ERROR_MS) this.errorsHeardAt.delete(known);
+    if (!this.errorsHeardAt.has(text)) this.store.dispatch(noticeRaised({ text, tone: 'error' }));
+    this.errorsHeardAt.set(text, now);
+  }
+
+  private say(sentences: string[]): void {
+    if (sentences.length === 0) return;
+    const at = this.clock.now();
+    this.recent = [
+      ...this.recent.filter((said) => at - said.at < TOGETHER_MS),
+      ...sentences.map((sentence) => ({ sentence, at })),
+    ];
+    const text = [...new Set(this.recent.map(({ sentence }) => sentence))].join(' ');
+    this.store.dispatch(noticeRaised({ text, tone: 'error' }));
+  }
+}
