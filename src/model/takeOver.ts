@@ -108,14 +108,16 @@ function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
   const memory = hasRestarted(profile, findings)
     ? withSeen(choice.memory, { isTripped: false })
     : afterFailSafe(pin, choice.memory);
+  // A sketch with no record drives nothing as it starts.
+  const present = findings.isFresh && !has(findings.abilities, 'identity') ? null : held?.value;
   // An older sketch may not have stopped a fail-safe pin.
   const isWritten =
     (pin.failSafe && !held) || ((restoreOnConnect || isHalted) && awaitsRestore(choice, held, meeting));
   if (!isWritten)
-    return taken(memory.asked?.kind === 'restore' ? withAsked(memory, null) : memory, { value: held?.value });
+    return taken(memory.asked?.kind === 'restore' ? withAsked(memory, null) : memory, { value: present });
   const value = restoredValue(pin, memory, held?.last);
   const reason = reasonFor(pin, memory, isHalted ? null : value, ifStopped);
-  return taken(afterRestart(pin, memory, value, isHalted), { value: held?.value, reason });
+  return taken(afterRestart(pin, memory, value, isHalted), { value: present, reason });
 }
 
 const anyAsks = (pins: PinTakenOver[], kind: 'restore' | 'heldBack') =>

@@ -35,10 +35,10 @@ test('the committed sample of format 1 opens whole', async () => {
   expect(pins[id].D2).toMatchObject({ label: 'D2', pullUp: true, visible: false });
   expect(pins[id].A0).toMatchObject({ displayType: 'GAUGE', vRef: 3.3, windowSize: 120 });
   expect(pinStates[id]).toMatchObject({
-    D7: { reported: 1, wanted: 1, asked: 1, hasFailSafe: false },
-    D3: { reported: 90, wanted: 90, asked: null, updatedAt: '2027-01-06T08:00:00.000Z' },
-    D9: { reported: null, wanted: 200, asked: 200 },
-    A0: { reported: 512 },
+    D7: { seen: { setup: null, value: 1 }, asked: { kind: 'off' } },
+    D3: { seen: { value: 90 }, asked: null, updatedAt: '2027-01-06T08:00:00.000Z' },
+    D9: { seen: { value: null }, asked: { kind: 'restore', value: 200 } },
+    A0: { seen: { value: 512 } },
   });
   expect(settings).toMatchObject({ autoConnect: false, pollMs: 250, restoreOnConnect: false });
   expect(app.storage.writes).toEqual([]);

@@ -78,6 +78,19 @@ test('the app itself writes a marked pin off as it goes to the background', asyn
   expect(link.app.views.D13).toMatchObject({ value: 0, status: 'confirmed' });
 });
 
+test('a fail-safe pin that has run through an outage is stopped, and said to have run until now', async () => {
+  const link = await connected({ pins: { D13: { failSafe: true } } });
+  link.tap('D13', 1);
+  await link.settle();
+  link.module.dropLink();
+  await link.run(100);
+  await link.settle();
+  expect([link.fake.pins.get('D13').driven, link.app.notices]).toEqual([
+    0,
+    ['The board had no fail-safe for D13, which kept running until now.'],
+  ]);
+});
+
 test('field case 7: notifications that cut lines anywhere give whole readings only', async () => {
   const link = await connected({ pollMs: 1e9 });
   link.fake.apply('A0', 100);

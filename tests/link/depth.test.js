@@ -72,7 +72,7 @@ describe('a Pulse', () => {
     await link.run(2000);
     expect(link.app.views.D7.status).toBe('running');
     await link.run(5000);
-    expect([pulses, link.app.views.D7.reason]).toEqual([[3000], 'pulsed']);
+    expect([pulses, link.app.views.D7.reason]).toEqual([[3000], null]);
   });
 
   test.each([true, false])(
@@ -88,11 +88,11 @@ describe('a Pulse', () => {
     },
   );
 
-  test('that a reset has cut is unknown, and is not restored', async () => {
+  test('that a reset has cut says so, and is not restored', async () => {
     const { link, pulses } = await pulsing();
     link.fake.reset();
     await link.run(5000);
-    expect([pulses.length, driven(link, 'D7'), link.app.views.D7.reason]).toEqual([1, [1], 'pulseUnknown']);
+    expect([pulses.length, driven(link, 'D7'), link.app.views.D7.reason]).toEqual([1, [1], 'restarted']);
   });
 
   test('that never arrives is said so, and the next tap works', async () => {

@@ -1,3 +1,4 @@
+import { restoredValue } from '../../src/model/restart';
 import { linkToSketch, settled } from '../support/link';
 
 const pins = {
@@ -76,14 +77,14 @@ test('marking a pin that is on leaves it on, and it is remembered as off', async
   const link = await settled(linkToSketch({ remembered: { D13: 1 } }));
   link.app.change('D13', { failSafe: true });
   await link.run(1500);
-  expect([link.chip.drive('D13'), link.app.views.D13.value, link.app.memoryOf('D13').wanted]).toEqual([
-    'high',
-    1,
-    0,
-  ]);
+  expect([
+    link.chip.drive('D13'),
+    link.app.views.D13.value,
+    restoredValue(link.app.pins[0], link.app.memoryOf('D13')),
+  ]).toEqual(['high', 1, 0]);
   link.app.change('D13', { failSafe: false });
   await link.run(200);
-  expect(link.app.memoryOf('D13').wanted).toBe(1);
+  expect(restoredValue(link.app.pins[0], link.app.memoryOf('D13'))).toBe(1);
 });
 
 const isPulsing = async (link, pinKey) => {

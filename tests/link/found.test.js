@@ -64,7 +64,7 @@ test('an output that a reset has stopped says so, even if the reply that told of
   link.module.port.tamper = (text) => text.replace(/V,UNO,\d+/, (reply) => (lost++ ? reply : ''));
   link.app.reconnect();
   await link.settle();
-  expect(link.app.views.D7).toEqual({ value: 0, status: 'confirmed', reason: 'changedOnBoard' });
+  expect(link.app.views.D7).toEqual({ value: 0, status: 'confirmed', reason: 'restarted' });
 });
 
 test('making a marked output active-low is not blamed on the fail-safe', async () => {
@@ -83,7 +83,7 @@ test('a floating level is not taken for an on that expired before it was sent', 
   link.tap('D7', 1);
   await link.run(2200);
   await link.settle();
-  expect([drivenOn(link, 'D7'), link.app.memoryOf('D7').wanted]).toEqual([0, 0]);
+  expect([drivenOn(link, 'D7'), link.app.memoryOf('D7').seen.value]).toEqual([0, 0]);
 });
 
 test('an edit in the middle of a round of reads is no reset on a basic sketch', async () => {

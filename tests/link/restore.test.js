@@ -2,13 +2,13 @@ import { Random } from '../../rig/random';
 import { catalogueOf } from '../../src/model/boards';
 import { linkToSketch, settled, writesTo } from '../support/link';
 
-const commandsFor = (pinKey, sent) => sent.filter((line) => new RegExp(`^[MOW],${pinKey},`).test(line));
+const commandsFor = (pinKey, sent) => sent.filter((line) => new RegExp(`^[MOUW],${pinKey},`).test(line));
 
 test('field case 18: an active-low relay that is off is never low, through boot, restore, reset and reconnect', async () => {
   const link = await settled(
     linkToSketch({ pins: { D7: { mode: 'OUTPUT', activeLow: true, failSafe: true } } }),
   );
-  expect(commandsFor('D7', link.sent)).toEqual(['M,D7,O', 'O,D7,12', 'W,D7,1']);
+  expect(commandsFor('D7', link.sent)).toEqual(['M,D7,O', 'U,D7,1A', 'W,D7,1']);
   link.chip.reset(100);
   await link.until(() => link.chip.drive('D7') === 'high');
   link.module.dropLink();
@@ -20,7 +20,7 @@ test('field case 18: an active-low relay that is off is never low, through boot,
 
 test('no write goes out before the pin’s mode and options are confirmed', async () => {
   const link = linkToSketch({ pins: { D7: { mode: 'OUTPUT', failSafe: true } } });
-  link.module.tamper = (packet) => (packet.includes('O,D7') ? [] : [packet]);
+  link.module.tamper = (packet) => (packet.includes('U,D7') ? [] : [packet]);
   await link.run(1500);
   link.tap('D7', 1);
   await link.run(500);
@@ -115,7 +115,7 @@ test('a motor that browns out the module too is restored three times and no more
   await link.until(() => link.app.resets.includes(true), 10_000);
   await link.run(1500);
   expect(link.drivesOf('D13').filter((drive) => drive === 'high')).toHaveLength(3);
-  expect(link.app.views.D13).toMatchObject({ value: 0, status: 'undriven' });
+  expect(link.app.views.D13).toMatchObject({ value: 0, status: 'confirmed' });
 });
 
 test('resets that are far apart never stop the outputs', async () => {

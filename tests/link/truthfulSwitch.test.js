@@ -1,3 +1,4 @@
+import { restoredValue } from '../../src/model/restart';
 import { linkToSketch, settled, writesTo } from '../support/link';
 
 const PWM = { pins: { D9: { mode: 'PWM' } } };
@@ -9,10 +10,10 @@ test('a switch moves at once, and is remembered only when the board has confirme
   const link = await settled(linkToSketch());
   link.tap('D13', 1);
   expect(link.app.views.D13).toMatchObject({ value: 1, status: 'pending' });
-  expect(link.app.memoryOf('D13')).toMatchObject({ wanted: 0, reported: 0, asked: 1 });
+  expect(link.app.memoryOf('D13')).toMatchObject({ seen: { value: 0 }, asked: { kind: 'more', value: 1 } });
   await link.settle();
   expect(link.chip.drive('D13')).toBe('high');
-  expect(link.app.memoryOf('D13')).toMatchObject({ reported: 1, wanted: 1, asked: null });
+  expect(link.app.memoryOf('D13')).toMatchObject({ seen: { value: 1 }, asked: null });
 });
 
 test('a lost write is retried', async () => {
@@ -45,7 +46,7 @@ test('a request for off is remembered at once, and still retried after 2 s', asy
   const link = await settled(linkToSketch({ remembered: { D13: 1 } }));
   lose(link, /W,/);
   link.tap('D13', 0);
-  expect(link.app.memoryOf('D13')).toMatchObject({ wanted: 0, reported: 1, asked: 0 });
+  expect(link.app.memoryOf('D13')).toMatchObject({ seen: { value: 1 }, asked: { kind: 'off' } });
   await link.run(2600);
   expect(link.app.views.D13.status).toBe('unknown');
   link.block(null);
@@ -123,7 +124,9 @@ test('a confirmation of an overtaken on neither moves the switch nor is remember
   const seen = [];
   link.tap('D13', 1);
   link.tap('D13', 0);
-  link.app.viewChanges.add(() => seen.push(link.app.views.D13.value, link.app.memoryOf('D13').wanted));
+  link.app.viewChanges.add(() =>
+    seen.push(link.app.views.D13.value, restoredValue(link.app.pins[0], link.app.memoryOf('D13'))),
+  );
   await link.until(() => link.chip.drive('D13') === 'high');
   await link.settle();
   expect(new Set(seen)).toEqual(new Set([0]));

@@ -5,7 +5,7 @@ import { compile, TARGETS } from '../../scripts/lib/firmware';
 import { SKETCH_TEXT } from '../../src/assets/carried';
 import { linkToSketch } from '../support/link';
 
-test('the manual’s own code stops a pump, with the app and without it, until the next restore', async () => {
+test('the manual’s own code stops a pump, with the app and without it, and the next connection leaves it off', async () => {
   const [, place, code] = /just above `(.+?)`.*?```cpp\n(.+?)```/s.exec(
     readFileSync('docs/own-code.md', 'utf8'),
   );
@@ -43,5 +43,6 @@ test('the manual’s own code stops a pump, with the app and without it, until t
 
   chip.apply('A0', 300);
   app.reconnect();
-  await link.until(() => chip.drive('D7') === 'low');
+  await link.settle();
+  expect([chip.drive('D7'), app.views.D7.reason]).toEqual(['high', 'changedOnBoard']);
 });

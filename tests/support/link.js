@@ -1,6 +1,7 @@
 import { HeadlessApp } from '../../rig/headlessApp';
 import { FakePort } from '../../rig/radio/fakePort';
 import { Rig } from '../../rig/rig';
+import { isAttempt } from '../../src/services/connection/machine';
 import { FakeBoard } from '../../src/services/transport/fake/fakeBoard';
 
 function start(rig, module, boardType, options) {
@@ -32,6 +33,21 @@ function start(rig, module, boardType, options) {
       });
     },
     until,
+    /** Ends one phone's connection and connects another, or a new one with those options. */
+    async handOver(from, to = {}) {
+      from.disconnect();
+      await rig.clock.run(300);
+      const isNew = !(to instanceof HeadlessApp);
+      const next = isNew
+        ? new HeadlessApp(rig.clock, module.identity.id, boardType, { id: 'board-2', ...to })
+        : to;
+      if (!isNew) next.reconnect();
+      await until(
+        () => next.isSettled || (!isAttempt(next.phase) && next.phase.name !== 'connected'),
+        10_000,
+      );
+      return next;
+    },
     run: (ms) => rig.clock.run(ms),
     settle: (limitMs) => until(() => app.isSettled, limitMs),
     tap: (pinKey, value) => app.request(pinKey, value),

@@ -1,8 +1,14 @@
 import { savedEntries } from '../../rig/savedBoards';
-import { decodeBoard, decodeSettings, NewerFormatError } from '../../src/services/storage/format';
+import {
+  decodeBoard,
+  decodeSettings,
+  encodeBoard,
+  NewerFormatError,
+} from '../../src/services/storage/format';
 import formatOne from '../support/saved-format-1.json';
+import formatTwo from '../support/saved-format-2.json';
 
-const [[, BOARD], [, SETTINGS]] = savedEntries([{ values: { D2: 1 } }]);
+const [[, BOARD], [, SETTINGS]] = savedEntries([{ values: { D2: 1, D13: 1 } }]);
 const FORMAT_ONE_BOARD = JSON.stringify(Object.values(formatOne).find(({ profile }) => profile));
 
 function damaged(text, damage) {
@@ -14,9 +20,30 @@ function damaged(text, damage) {
 const lastOf = ({ pins }) => pins.find(({ last }) => last).last;
 
 test('the records that are damaged below open as they are', () => {
-  expect(decodeBoard(BOARD).states.D2).toMatchObject({ reported: 1, asked: null, hasFailSafe: false });
+  expect(decodeBoard(BOARD).states.D2).toMatchObject({ seen: { value: 1 }, asked: null });
   expect(decodeBoard(FORMAT_ONE_BOARD).profile.lockWish).toBe('ask');
   expect(decodeSettings(SETTINGS).pollMs).toBe(500);
+});
+
+test('what release 1.1.0 saved opens whole', () => {
+  const board = decodeBoard(JSON.stringify(formatTwo));
+  expect(board.profile).toEqual({ ...formatTwo.profile, epoch: null });
+  for (const { state, ...pin } of formatTwo.pins) {
+    expect(board.pins[pin.pinKey]).toMatchObject(pin);
+    expect(board.states[pin.pinKey]).toMatchObject({
+      seen: { value: state.reported ?? null, tally: state.tally ?? null },
+      updatedAt: state.updatedAt ?? null,
+    });
+  }
+  expect(board.states).toMatchObject({
+    D4: { seen: { setup: 0x13, isTripped: true } },
+    D7: { seen: { setup: 0x1770c }, asked: null },
+    D8: { seen: { setup: null } },
+    D9: { asked: { kind: 'less', value: 50 } },
+    D12: { asked: { kind: 'more', value: 1 } },
+    D13: { asked: { kind: 'off' } },
+  });
+  expect(decodeBoard(encodeBoard(board))).toEqual(board);
 });
 
 test.each([
@@ -35,9 +62,9 @@ test.each([
   ['a switch that is null', ({ pins }) => (pins[0].visible = null)],
   ['a pulse that is too long', ({ pins }) => (pins[0].pulseMs = 60_001)],
   ['a state that is a list', ({ pins }) => (pins[0].state = [])],
-  ['a value above its mode’s', ({ pins }) => (pins[0].state.wanted = 2)],
-  ['a value below zero', ({ pins }) => (pins[0].state.asked = -1)],
-  ['a value with a fraction', ({ pins }) => (pins[0].state.reported = 0.5)],
+  ['a value above its mode’s', ({ pins }) => (pins[0].state.value = 2)],
+  ['a value below zero', ({ pins }) => (pins[0].state.asked = { kind: 'less', value: -1 })],
+  ['a value with a fraction', ({ pins }) => (pins[0].state.value = 0.5)],
   ['half a tally', ({ pins }) => (pins[0].state.tally = { count: 1 })],
 ])('a board with %s is refused', (_, damage) => {
   expect(() => decodeBoard(damaged(BOARD, damage))).toThrow();
@@ -53,5 +80,5 @@ test.each([
 
 test('settings out of range are refused, and newer ones are told apart', () => {
   expect(() => decodeSettings(damaged(SETTINGS, (record) => (record.pollMs = 1)))).toThrow();
-  expect(() => decodeSettings(damaged(SETTINGS, (record) => (record.version = 3)))).toThrow(NewerFormatError);
+  expect(() => decodeSettings(damaged(SETTINGS, (record) => (record.version = 4)))).toThrow(NewerFormatError);
 });

@@ -21,7 +21,7 @@ export const CONFIRM_MS = 2000;
 export const PULSE_GRACE_MS = 500;
 
 export type OutputEvent =
-  | { type: 'start'; start: PinStart }
+  | { type: 'start'; start: PinStart; canRead: boolean }
   | { type: 'resume' }
   | { type: 'ask'; value: number; now: number }
   | { type: 'allOff'; now: number }
@@ -48,13 +48,18 @@ function giveUp(state: OutputState, canRead: boolean): OutputState {
   return canRead || value === null ? readAgain(state) : restore({ ...state, reason: 'notCarriedOut' }, value);
 }
 
-function start(before: OutputState, { value, reason, ifStopped }: PinStart): OutputState {
+function start(before: OutputState, { value, reason, ifStopped }: PinStart, canRead: boolean): OutputState {
   const { setup, memory } = before;
-  const state: OutputState = { ...before, reason, phase: { name: 'reading', ifStopped } };
+  const state: OutputState = {
+    ...before,
+    reason,
+    phase: { name: 'reading', ifStopped: canRead ? ifStopped : null },
+  };
   const kind = memory.asked?.kind;
   const off = offValueOf(setup);
-  const owed =
-    kind === 'restore' ? openValueOf(setup, memory) : kind === 'off' || kind === 'heldBack' ? off : null;
+  // Any other request may have been carried out or overtaken, so that pin is read first.
+  const isOwed = kind === 'restore' || kind === 'off' || (kind === 'less' && !canRead);
+  const owed = isOwed ? openValueOf(setup, memory) : kind === 'heldBack' ? off : null;
   // An off goes ahead of the others if the pin is known to be on.
   if (owed !== null)
     return restore(
@@ -158,7 +163,7 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
   const request = requestOf(state);
   switch (event.type) {
     case 'start':
-      return start(state, event.start);
+      return start(state, event.start, event.canRead);
     case 'resume':
       if (memory.asked?.kind !== 'heldBack') return state;
       return restore({ ...state, reason: null, memory: withAsked(memory, null) }, memory.asked.value);

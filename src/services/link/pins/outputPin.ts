@@ -36,7 +36,7 @@ export class OutputPin extends Pin {
 
   constructor(setup: PinSetup, memory: PinMemory, start: PinStart, context: PinContext) {
     super(setup, memory, start, context);
-    this.handle({ type: 'start', start });
+    this.handle({ type: 'start', start, canRead: this.isReadable });
   }
 
   get needsReading(): boolean {
