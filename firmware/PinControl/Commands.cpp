@@ -5,9 +5,9 @@
 #include "Outbox.h"
 #include "Parser.h"
 #include "Pins.h"
+#include "Recorder.h"
 #include "Records.h"
 #include "Session.h"
-#include "StartUp.h"
 
 namespace commands {
 namespace {
@@ -41,29 +41,39 @@ Refusal changePin(const Command &command) {
   if (command.isAnalog) return changeAnalogPin(command);
   if (command.verb == 'M') return pins::setMode(command.pin, Mode(command.argument));
   if (command.verb == 'O') return pins::setOptions(command.pin, command.argument);
-  return pins::write(command.pin, command.argument);
+  if (command.verb == 'U') return recorder::assign(command.pin, SetUp::fromCode(command.code));
+  return pins::write(command.pin, command.argument, session::phone());
 }
 
 Refusal pulse(char tag, const Command &command) {
   if (command.isAnalog) return Refusal::NotPlainOutput;
-  const Refusal refusal = pins::startPulse(command.pin, command.argument, command.serial);
+  const Refusal refusal = pins::startPulse(command.pin, command.argument, command.serial, session::phone());
   if (refusal == Refusal::None) queueReading(tag, command);
   return refusal;
 }
 
 void turnOff(const Command &command) {
   if (command.isAnalog) return;
-  if (command.pin == NO_PIN) pins::turnAllOff();
-  else pins::turnOff(command.pin);
+  if (command.pin == NO_PIN) pins::turnAllOff(session::phone());
+  else pins::turnOff(command.pin, session::phone());
 }
 
 void startOver(char tag) {
   // Whoever starts over has not asked for what the last session left running.
   if (session::isOpen()) pins::tripFailSafes();
-  startUp::follow(false);
+  recorder::follow(false);
+  session::introduce(NO_PHONE);
   lock::endSession();
   outbox::add(tag, Reply::Abilities, 0, session::isFresh());
   if (!lock::isLocked()) session::open(tag);
+}
+
+void introduce(char tag, const Command &command) {
+  session::offerEpoch(command.argument);
+  if (command.phone == NO_PHONE) return outbox::add(tag, Reply::Epoch);
+  session::introduce(command.phone);
+  pins::forgetPhone();
+  outbox::add(tag, Reply::Digests);
 }
 
 void identify(char tag, const Command &command) {
@@ -72,7 +82,7 @@ void identify(char tag, const Command &command) {
     lock::makeChallenge();
   } else {
     lock::offerId(command.bytes);
-    startUp::follow(true);
+    recorder::follow(true);
   }
   outbox::add(tag, Reply::Identity, 0, lock::isLocked());
 }
@@ -80,7 +90,7 @@ void identify(char tag, const Command &command) {
 void prove(char tag, const Command &command) {
   if (!lock::acceptsProof(command.bytes)) return outbox::add(tag, Reply::Closed, 0, session::isFresh());
   session::open(tag);
-  startUp::follow(true);
+  recorder::follow(true);
   outbox::add(tag, Reply::Done);
 }
 
@@ -130,8 +140,10 @@ Refusal run(char tag, const Command &command) {
       outbox::add(tag, Reply::Count, command.pin);
       return Refusal::None;
     case 'G':
-      session::offerEpoch(command.argument);
-      outbox::add(tag, Reply::Epoch);
+      introduce(tag, command);
+      return Refusal::None;
+    case 'T':
+      outbox::add(tag, Reply::Rows, command.pin);
       return Refusal::None;
     case 'R':
       queueReading(tag, command);

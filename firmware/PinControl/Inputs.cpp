@@ -29,6 +29,7 @@ struct Watch {
   bool hasChattered : 1;
   uint8_t edgeAt;
   uint8_t quietIntervals;
+  uint8_t restarts;
 };
 
 Watch watches[DIGITAL_COUNT];
@@ -98,6 +99,13 @@ void restartCount(uint8_t pin) {
   watch.isSettling = true;
   watch.edgeAt = millis();
   records::of(pin).tally = {0, uptime::ticks(), 0};
+  watch.restarts++;
+}
+
+uint8_t restartsOf(uint8_t pin) { return watches[pin - FIRST_DIGITAL].restarts; }
+
+void forgetRestarts() {
+  for (Watch &watch : watches) watch.restarts = 0;
 }
 
 void scan(bool hasListener) {

@@ -7,6 +7,9 @@ void watch(uint8_t pin, bool isWatched);
 // A muted pin is counted, but has no news.
 void mute(uint8_t pin, bool isMuted);
 void restartCount(uint8_t pin);
+// How often the pin's count has begun anew, modulo 256.
+uint8_t restartsOf(uint8_t pin);
+void forgetRestarts();
 // With nobody to tell, edges are only counted: as news they would be stale by the next session.
 void scan(bool hasListener);
 // The longest-quiet pin with news, among the calm pins or the chattering ones; or NO_PIN.

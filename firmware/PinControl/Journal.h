@@ -9,16 +9,22 @@ class Journal {
   static constexpr uint8_t OVERHEAD = 5;
 
   // The number of slots is a power of two, from 2 to 64.
-  constexpr Journal(uint16_t start, uint8_t slots, void *content, uint8_t size)
-      : start(start), content(content), slots(slots), size(size) {}
+  constexpr Journal(uint16_t start, uint8_t slots, void *content, uint8_t size, uint8_t version = 1)
+      : start(start), content(content), slots(slots), size(size), version(version) {}
 
-  // Leaves the content alone if no slot is whole.
-  void load();
+  // False if no slot is whole, which leaves the content alone.
+  bool load();
   // Call it again if the content changes while it is being saved.
   void save() { step = 0; }
   bool isSaving() const { return step != IDLE; }
   // Deals with one byte, and only while the EEPROM is ready. False if there was nothing to do.
   bool advance();
+  // True if the slot that the next save would fill already holds the content.
+  bool nextSlotMatches() const;
+  // Chooses the slot of the next save.
+  void skipTo(uint8_t index) { nextNumber += (index - nextNumber) & (slots - 1); }
+  // Moves the loaded content to slot 0 and frees the others for another use. It waits for the writes.
+  void shrinkToFirstSlot();
 
  private:
   static constexpr uint8_t IDLE = UINT8_MAX;
@@ -27,6 +33,7 @@ class Journal {
   void *const content;
   const uint8_t slots;
   const uint8_t size;
+  const uint8_t version;
   uint8_t nextNumber = 0;
   uint8_t step = IDLE;
 

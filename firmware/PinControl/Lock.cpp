@@ -1,10 +1,9 @@
 #include "Lock.h"
 
 #include "Cipher.h"
-#include "Inputs.h"
 #include "Memory.h"
-#include "Pins.h"
 #include "Session.h"
+#include "Urgent.h"
 
 namespace lock {
 namespace {
@@ -29,18 +28,13 @@ bool hasRun;
 bool awaitsProof;
 bool awaitsMemory;
 
-void mindPins() {
-  pins::endDuePulses();
-  inputs::scan(session::isOpen());
-}
-
 void signCounter(uint8_t purpose, uint8_t *mac) {
   uint8_t key[cipher::BLOCK_SIZE] = {};
   uint8_t message[1 + ID_BYTES + COUNTER_BYTES] = {purpose};
   memory::readKey(key);
   memory::readId(message + 1);
   memcpy(message + 1 + ID_BYTES, lastChallenge, COUNTER_BYTES);
-  cipher::sign(key, message, sizeof message, mac, mindPins);
+  cipher::sign(key, message, sizeof message, mac, urgent::mindPins);
 }
 
 void advanceCounter() {

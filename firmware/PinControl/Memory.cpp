@@ -24,8 +24,6 @@ Journal runJournal(memoryMap::RUN_AT, memoryMap::RUN_SLOTS, &run, memoryMap::RUN
 void begin() {
   ownerJournal.load();
   runJournal.load();
-  // Now, so that the first challenge need not wait.
-  if (owner.isLocked) claimRun();
 }
 
 void service() {

@@ -1,16 +1,19 @@
 #include "Parser.h"
 
 #include "Board.h"
+#include "Pins.h"
 #include "Radio.h"
 
 namespace {
 constexpr uint16_t NOT_A_NUMBER = UINT16_MAX;
 // Larger and negative numbers stop here, so that none wraps around to a valid one.
 constexpr uint16_t TOO_LARGE = UINT16_MAX - 1;
-constexpr uint16_t SHORTEST_PULSE_MS = 50;
-constexpr uint16_t LONGEST_PULSE_MS = 60000;
+constexpr uint32_t NOT_A_CODE = UINT32_MAX;
+constexpr uint32_t LAST_CODE = 0xFFFFFF;
 constexpr uint16_t LAST_SERIAL = 9;
 constexpr uint16_t LAST_EPOCH = 9999;
+
+uint8_t valueOfHex(char digit) { return digit <= '9' ? digit - '0' : digit - 'A' + 10; }
 
 class Cursor {
  public:
@@ -34,6 +37,21 @@ class Cursor {
 
   uint16_t field() { return next() == ',' ? number() : NOT_A_NUMBER; }
 
+  // A code that is too large stays so, and does not wrap around.
+  uint32_t codeField() {
+    if (next() != ',' || isAtEnd() || !isxdigit(*at)) return NOT_A_CODE;
+    uint32_t code = 0;
+    for (; isxdigit(*at); at++) {
+      if (code <= LAST_CODE) code = code << 4 | valueOfHex(toupper(*at));
+    }
+    return code;
+  }
+
+  bool isAtEnd() {
+    skipSpaces();
+    return !*at;
+  }
+
  private:
   const char *at;
 
@@ -46,7 +64,10 @@ bool isWithin(uint16_t value, uint16_t least, uint16_t most) { return value >= l
 
 Refusal parseEpoch(Cursor &cursor, Command &command) {
   command.argument = cursor.number();
-  if (command.argument == NOT_A_NUMBER || cursor.next()) return Refusal::Malformed;
+  const bool hasPhone = !cursor.isAtEnd();
+  if (hasPhone) command.phone = cursor.field();
+  if (command.argument == NOT_A_NUMBER || command.phone == NOT_A_NUMBER || cursor.next()) return Refusal::Malformed;
+  if (hasPhone && !isWithin(command.phone, NO_PHONE + 1, ANY_PHONE - 1)) return Refusal::OutOfRange;
   return isWithin(command.argument, 1, LAST_EPOCH) ? Refusal::None : Refusal::OutOfRange;
 }
 
@@ -54,7 +75,7 @@ Refusal parseBytes(Cursor &cursor, uint8_t count, Command &command) {
   for (uint8_t i = 0; i < 2 * count; i++) {
     const char digit = cursor.next();
     if (!isxdigit(digit)) return Refusal::Malformed;
-    command.bytes[i / 2] = command.bytes[i / 2] << 4 | (digit <= '9' ? digit - '0' : digit - 'A' + 10);
+    command.bytes[i / 2] = command.bytes[i / 2] << 4 | valueOfHex(digit);
   }
   command.hasBytes = true;
   return cursor.next() ? Refusal::Malformed : Refusal::None;
@@ -63,10 +84,12 @@ Refusal parseBytes(Cursor &cursor, uint8_t count, Command &command) {
 Refusal resolvePin(char family, uint16_t number, Command &command) {
   command.isAnalog = family == 'A';
   command.pin = number;
-  if (command.isAnalog) return number < ANALOG_COUNT ? Refusal::None : Refusal::UnknownPin;
+  // T pages through the digital pins, the radio's among them.
+  const bool isPage = command.verb == 'T';
+  if (command.isAnalog && !isPage) return number < ANALOG_COUNT ? Refusal::None : Refusal::UnknownPin;
   if (family != 'D' || number > LAST_DIGITAL) return Refusal::UnknownPin;
   if (number < FIRST_DIGITAL) return Refusal::SerialPin;
-  return radio::owns(number) ? Refusal::RadioPin : Refusal::None;
+  return radio::owns(number) && !isPage ? Refusal::RadioPin : Refusal::None;
 }
 }
 
@@ -74,7 +97,7 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
   Cursor cursor(text);
   const char verb = command.verb = cursor.next();
   const char afterVerb = cursor.next();
-  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVCBXPQNGIFL") : PSTR("MWRH"), verb);
+  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVCBXPQNGIFLUT") : PSTR("MWRH"), verb);
   if (!verb) return Refusal::Malformed;
   if (!isKnown || isalpha(afterVerb)) return Refusal::UnknownCommand;
   if (strchr_P(PSTR("HVCBX"), verb)) return afterVerb ? Refusal::Malformed : Refusal::None;
@@ -92,6 +115,8 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
   uint16_t argument = 0;
   if (verb == 'M') argument = cursor.next() == ',' ? uint8_t(cursor.next()) : NOT_A_NUMBER;
   if (verb == 'W' || verb == 'O' || verb == 'P') argument = cursor.field();
+  if (verb == 'U') command.code = cursor.codeField();
+  if (command.code == NOT_A_CODE) return Refusal::Malformed;
   const uint16_t serial = verb == 'P' ? cursor.field() : 0;
   if (argument == NOT_A_NUMBER || serial == NOT_A_NUMBER || cursor.next()) return Refusal::Malformed;
   command.argument = argument;
@@ -100,6 +125,6 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
   const Refusal refusal = resolvePin(family, number, command);
   const bool isInRange =
       verb == 'P' ? isWithin(argument, SHORTEST_PULSE_MS, LONGEST_PULSE_MS) && isWithin(serial, 1, LAST_SERIAL)
-                  : argument <= UINT8_MAX;
+                  : argument <= UINT8_MAX && command.code <= LAST_CODE;
   return refusal == Refusal::None && !isInRange ? Refusal::OutOfRange : refusal;
 }

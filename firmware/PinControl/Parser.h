@@ -11,6 +11,10 @@ struct Command {
   // The mode letter of M, the value of W, the options of O, the length of P or the epoch of G.
   uint16_t argument;
   uint8_t serial;
+  // NO_PHONE for a G that introduces none.
+  uint16_t phone;
+  // The set-up of U.
+  uint32_t code;
   // The id of I, the proof of F or the key of L.
   bool hasBytes;
   uint8_t bytes[lock::KEY_BYTES];

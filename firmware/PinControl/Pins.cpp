@@ -3,8 +3,9 @@
 #include "Board.h"
 #include "Inputs.h"
 #include "Pulses.h"
+#include "Recorder.h"
 #include "Records.h"
-#include "StartUp.h"
+#include "Urgent.h"
 
 namespace pins {
 namespace {
@@ -23,7 +24,7 @@ uint8_t optionsAllowedIn(Mode mode) {
   }
 }
 
-uint8_t largestValueIn(Mode mode) { return mode == Mode::Output ? 1 : mode == Mode::Servo ? 180 : 255; }
+uint8_t largestValueIn(Mode mode) { return mode == Mode::Output ? 1 : mode == Mode::Servo ? LARGEST_ANGLE : 255; }
 
 void release(uint8_t pin) {
   const PinState &state = at(pin);
@@ -57,27 +58,30 @@ void stop(uint8_t pin) {
   state.value = 0;
 }
 
+void enterMode(uint8_t pin, Mode mode, uint8_t options) {
+  release(pin);
+  at(pin) = {mode, options, false, false, false, 0};
+  if (options & OPTION_PULL_UP) {
+    // The end of a servo's last pulse would take the pull-up away again.
+    while (pulses::isFinishing()) urgent::mindPins();
+    pinMode(pin, INPUT_PULLUP);
+  }
+  inputs::watch(pin, mode == Mode::Input);
+}
+
 int32_t pulseUsLeft(uint8_t pin) { return records::of(pin).pulse.endsAtUs - micros(); }
 }
 
 const PinState &stateOf(uint8_t pin) { return at(pin); }
 
-Refusal setMode(uint8_t pin, Mode mode) {
+bool offers(uint8_t pin, Mode mode) {
   const bool needsTimer = mode == Mode::Pwm || mode == Mode::Servo;
-  if (mode == Mode::Analog || (needsTimer && !digitalPinHasPWM(pin))) return Refusal::ModeNotOnPin;
-  const bool isChange = at(pin).mode != mode;
-  if (isChange) {
-    release(pin);
-    at(pin) = {mode, 0, false, false, false, 0};
-    inputs::watch(pin, mode == Mode::Input);
-  }
-  startUp::noteSetUp(pin, isChange);
-  return Refusal::None;
+  return needsTimer ? digitalPinHasPWM(pin) : mode != Mode::Analog;
 }
 
-Refusal setOptions(uint8_t pin, uint8_t options) {
+void configure(uint8_t pin, Mode mode, uint8_t options) {
   PinState &state = at(pin);
-  if (options & ~optionsAllowedIn(state.mode)) return Refusal::OptionNotInMode;
+  if (state.mode != mode) return enterMode(pin, mode, options);
   const uint8_t changed = state.options ^ options;
   state.options = options;
   if (changed & OPTION_OFF_IS_HIGH) {
@@ -89,21 +93,41 @@ Refusal setOptions(uint8_t pin, uint8_t options) {
     inputs::restartCount(pin);
   }
   if (changed & OPTION_MUTED) inputs::mute(pin, options & OPTION_MUTED);
-  startUp::noteSetUp(pin, changed);
+}
+
+void preset(uint8_t pin, uint8_t value) {
+  drive(pin, value);
+  at(pin).hasPulse = false;
+}
+
+Refusal setMode(uint8_t pin, Mode mode) {
+  if (!offers(pin, mode)) return Refusal::ModeNotOnPin;
+  const bool isChange = at(pin).mode != mode;
+  if (isChange) configure(pin, mode, 0);
+  recorder::noteSetUp(pin, isChange);
   return Refusal::None;
 }
 
-Refusal write(uint8_t pin, uint8_t value) {
-  PinState &state = at(pin);
+Refusal setOptions(uint8_t pin, uint8_t options) {
+  const PinState &state = at(pin);
+  if (options & ~optionsAllowedIn(state.mode)) return Refusal::OptionNotInMode;
+  const bool isChange = (state.options ^ options) & ~OPTION_MUTED;
+  configure(pin, state.mode, options);
+  recorder::noteSetUp(pin, isChange);
+  return Refusal::None;
+}
+
+Refusal write(uint8_t pin, uint8_t value, uint16_t writer) {
+  const PinState &state = at(pin);
   if (!state.isOutput()) return Refusal::NotAnOutput;
   if (value > largestValueIn(state.mode)) return Refusal::OutOfRange;
-  drive(pin, value);
-  state.hasPulse = false;
-  startUp::noteWrite(pin);
+  const bool isChange = !state.isDriven || state.value != value;
+  preset(pin, value);
+  recorder::noteWrite(pin, writer, isChange);
   return Refusal::None;
 }
 
-Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial) {
+Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial, uint16_t writer) {
   PinState &state = at(pin);
   if (state.mode != Mode::Output) return Refusal::NotPlainOutput;
   TimedPulse &pulse = records::of(pin).pulse;
@@ -111,7 +135,7 @@ Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial) {
   drive(pin, !offLevelOf(pin));
   pulse = {micros() + ms * 1000UL, serial};
   state.hasPulse = state.isPulsing = isAnyPulsing = true;
-  startUp::noteWrite(pin);
+  recorder::noteWrite(pin, writer, true);
   return Refusal::None;
 }
 
@@ -131,21 +155,35 @@ uint16_t pulseMsLeft(uint8_t pin) {
   return us > 0 ? (us + 999) / 1000 : 1;
 }
 
-void turnOff(uint8_t pin) {
-  PinState &state = at(pin);
-  if (state.mode == Mode::Servo ? state.options & OPTION_FAIL_SAFE : state.isOutput()) stop(pin);
-  state.hasPulse = false;
-  if (state.isOutput()) startUp::noteWrite(pin);
+void turnOff(uint8_t pin, uint16_t writer) {
+  const PinState &state = at(pin);
+  if (state.mode != Mode::Servo) {
+    write(pin, offLevelOf(pin), writer);
+  } else if (state.options & OPTION_FAIL_SAFE) {
+    const bool isChange = state.isDriven;
+    stop(pin);
+    recorder::noteWrite(pin, writer, isChange);
+  }
 }
 
-void turnAllOff() {
-  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) turnOff(pin);
+void turnAllOff(uint16_t writer) {
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) turnOff(pin, writer);
 }
 
 // A pulse that is cut short keeps its serial, so that a retry cannot start it again.
 void tripFailSafes() {
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
     if (at(pin).isDriven && at(pin).options & OPTION_FAIL_SAFE) stop(pin);
+  }
+}
+
+void forgetPhone() {
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
+    PinState &state = at(pin);
+    if (state.options & OPTION_MUTED) inputs::mute(pin, false);
+    state.options &= ~OPTION_MUTED;
+    state.hasPulse = state.isPulsing;
+    if (state.isPulsing) records::of(pin).pulse.serial = NO_SERIAL;
   }
 }
 }

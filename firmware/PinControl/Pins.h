@@ -1,6 +1,7 @@
 // The mode, options and value of each digital pin, and the only code that starts or stops driving one.
 #pragma once
 #include "Refusal.h"
+#include "Writers.h"
 
 enum class Mode : uint8_t { None = 0, Output = 'O', Pwm = 'P', Servo = 'S', Input = 'I', Analog = 'A' };
 
@@ -11,6 +12,10 @@ constexpr uint8_t OPTION_MUTED = 2;
 constexpr uint8_t OPTION_FAIL_SAFE = 4;
 constexpr uint8_t OPTION_OFF_IS_HIGH = 8;
 constexpr uint8_t OPTION_LAST_VALUE = 16;
+
+constexpr uint8_t LARGEST_ANGLE = 180;
+constexpr uint16_t SHORTEST_PULSE_MS = 50;
+constexpr uint16_t LONGEST_PULSE_MS = 60000;
 
 struct PinState {
   Mode mode;
@@ -26,15 +31,23 @@ struct PinState {
 
 namespace pins {
 const PinState &stateOf(uint8_t pin);
+bool offers(uint8_t pin, Mode mode);
+
+// These two carry out what the record says, so they check nothing and do not report back to it.
+void configure(uint8_t pin, Mode mode, uint8_t options);
+void preset(uint8_t pin, uint8_t value);
+
 Refusal setMode(uint8_t pin, Mode mode);
 Refusal setOptions(uint8_t pin, uint8_t options);
-Refusal write(uint8_t pin, uint8_t value);
+Refusal write(uint8_t pin, uint8_t value, uint16_t writer = NO_PHONE);
 // Does nothing while a pulse runs, or for the serial of the last one.
-Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial);
+Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial, uint16_t writer);
 void endDuePulses();
 // Rounded up, and 0 only once the pin is off.
 uint16_t pulseMsLeft(uint8_t pin);
-void turnOff(uint8_t pin);
-void turnAllOff();
+void turnOff(uint8_t pin, uint16_t writer = NO_PHONE);
+void turnAllOff(uint16_t writer = NO_PHONE);
 void tripFailSafes();
+// Drops what only the last phone knew of: its mutes, and the serials of its pulses.
+void forgetPhone();
 }

@@ -9,6 +9,9 @@ struct Tally {
   uint16_t edgesSinceChatter;
 };
 
+// Of a pulse that began before the phone was introduced.
+constexpr uint8_t NO_SERIAL = 0;
+
 struct TimedPulse {
   uint32_t endsAtUs;
   uint8_t serial;

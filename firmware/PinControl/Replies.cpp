@@ -9,8 +9,11 @@
 #include "Radio.h"
 #include "Records.h"
 #include "Refusal.h"
+#include "Rows.h"
 #include "Session.h"
+#include "ShortStarts.h"
 #include "Uptime.h"
+#include "Urgent.h"
 
 namespace {
 constexpr uint8_t FLAG_FRESH = 1;
@@ -22,8 +25,11 @@ constexpr uint8_t FLAG_COUNTS = 32;
 constexpr uint8_t FLAG_IDENTITY = 64;
 constexpr uint8_t FLAG_LOCKABLE = 128;
 constexpr uint16_t FLAG_LOCKED = 256;
-constexpr uint8_t ABILITY_FLAGS = FLAG_SERVO_FAIL_SAFE | FLAG_PULSE | FLAG_ALL_OFF | FLAG_COUNTS | FLAG_IDENTITY |
-                                  (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
+constexpr uint16_t FLAG_SET_UPS = 512;
+constexpr uint16_t ABILITY_FLAGS = FLAG_SERVO_FAIL_SAFE | FLAG_PULSE | FLAG_ALL_OFF | FLAG_COUNTS | FLAG_IDENTITY |
+                                   FLAG_SET_UPS | (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
+// A frame also holds a check line and two line ends.
+constexpr uint8_t LONGEST_REPLY = FRAME_SIZE - CHECK_LENGTH - 2;
 
 struct Writer {
   char *end;
@@ -39,6 +45,14 @@ struct Writer {
   }
 
   Writer &field(uint32_t value) { return text(PSTR(",")).number(value); }
+
+  void hexNumberField(uint32_t value, uint8_t leastDigits) {
+    uint8_t digits = 0;
+    for (uint32_t rest = value; rest || digits < leastDigits; rest >>= 4) digits++;
+    *end++ = ',';
+    for (uint8_t i = digits; i > 0; i--, value >>= 4) end[i - 1] = check::hexDigit(value);
+    end += digits;
+  }
 
   void hexField(const uint8_t *bytes, uint8_t count) {
     *end++ = ',';
@@ -72,10 +86,43 @@ void writeCount(Writer &out, uint8_t pin) {
   out.text(PSTR("Y")).field(2 * tally.edges + inputs::debouncedLevel(pin));
   out.field(uptime::secondsSince(tally.changedAt));
   if (inputs::hasChattered(pin)) out.field(tally.edgesSinceChatter);
+  if (session::phone() != NO_PHONE && inputs::restartsOf(pin)) out.text(PSTR(",R")).number(inputs::restartsOf(pin));
+}
+
+void writeDigests(Writer &out) {
+  const rows::Digests digests = rows::digest();
+  out.text(PSTR("J")).field(session::epoch()).field(shortStarts::isHeldOff());
+  out.hexNumberField(digests.ofPins, 8);
+  out.hexNumberField(digests.ofLastValues, 8);
+  urgent::mindPins();
+}
+
+void writeRow(Writer &out, const rows::Row &row) {
+  out.hexNumberField(row.setUp.code(), 1);
+  if (row.value != NO_VALUE) out.text(PSTR(":")).number(row.value);
+  if (row.isUnwritten) out.text(PSTR("/"));
+  if (row.last != NO_VALUE) out.number(row.last);
+  if (row.isByThisPhone) out.text(PSTR("*"));
+}
+
+void writeRows(Writer &out, uint8_t pin) {
+  const char *limit = out.end + LONGEST_REPLY;
+  out.text(PSTR("C,D")).number(pin);
+  for (; pin <= LAST_DIGITAL; pin++) {
+    char text[sizeof ",FFFFFF:255/255*"];
+    Writer row = {text};
+    writeRow(row, rows::of(pin));
+    urgent::mindPins();
+    const uint8_t length = row.end - text;
+    if (length > limit - out.end) return;
+    memcpy(out.end, text, length);
+    out.end += length;
+  }
 }
 
 void writePulse(Writer &out, uint8_t pin, uint8_t serial) {
-  const bool isLatest = records::of(pin).pulse.serial == serial;
+  const uint8_t latest = records::of(pin).pulse.serial;
+  const bool isLatest = latest == serial || latest == NO_SERIAL;
   out.text(PSTR("T,D")).number(pin).field(serial).field(isLatest ? pins::pulseMsLeft(pin) : 0);
 }
 
@@ -112,6 +159,8 @@ void writeLine(Writer &out, const Message &message) {
     case Reply::Undriven: out.text(PSTR("U,D")).number(pin); break;
     case Reply::Pulse: writePulse(out, pin, message.value); break;
     case Reply::Epoch: out.text(PSTR("J")).field(session::epoch()); break;
+    case Reply::Digests: writeDigests(out); break;
+    case Reply::Rows: writeRows(out, pin); break;
     case Reply::MaskedInput: writeMaskedInput(out, pin, message.tag - '0'); break;
     case Reply::Identity: writeIdentity(out, message.value); break;
   }

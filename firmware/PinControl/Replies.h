@@ -18,6 +18,8 @@ enum class Reply : uint8_t {
   Undriven,
   Pulse,
   Epoch,
+  Digests,
+  Rows,
   MaskedInput,
   // These two wait for the EEPROM.
   Identity,

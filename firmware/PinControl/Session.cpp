@@ -16,6 +16,7 @@ uint8_t pushCount;
 uint8_t credits;
 uint16_t heardAt;
 uint16_t keptEpoch;
+uint16_t introduced;
 
 void hear(char tag) {
   lastTag = tag;
@@ -51,6 +52,10 @@ uint16_t epoch() { return keptEpoch; }
 void offerEpoch(uint16_t number) {
   if (!keptEpoch) keptEpoch = number;
 }
+
+uint16_t phone() { return introduced; }
+
+void introduce(uint16_t phone) { introduced = phone; }
 
 bool advance(char tag) {
   const uint8_t ahead = uint8_t(tag + COMMAND_TAGS - lastTag) % COMMAND_TAGS;

@@ -8,11 +8,14 @@ void open(char tag);
 void close();
 void closeIfSilent();
 bool isOpen();
-// True from boot until the first session: the app must set every pin up again.
+// True from boot until the first session, by which an app learns of the reset.
 bool isFresh();
 // The first number given since boot, by which an app knows that the counts have run on.
 uint16_t epoch();
 void offerEpoch(uint16_t number);
+// The phone that has introduced itself, or NO_PHONE. It outlasts a lapse.
+uint16_t phone();
+void introduce(uint16_t phone);
 // Accepts a command's tag, unless it is a repeat of one already seen.
 bool advance(char tag);
 // The tag that the next pushed input will carry.

@@ -2,8 +2,10 @@
 #pragma once
 
 namespace shortStarts {
-// False after three in a row. Otherwise it counts this start, and waits for that one write.
-bool admit();
+// Marks this start, and waits for that one write. After three in a row it holds the start off instead.
+void count();
+bool isHeldOff();
+bool hasLasted();
 // Forgets them once this start has lasted. Only while the EEPROM is ready; false if it has nothing to do.
 bool advance();
 }

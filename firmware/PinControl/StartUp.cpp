@@ -2,113 +2,71 @@
 
 #include <avr/eeprom.h>
 
+#include "Inputs.h"
+#include "LastValues.h"
 #include "Memory.h"
-#include "MemoryMap.h"
-#include "Pins.h"
-#include "Radio.h"
+#include "Migration.h"
+#include "Recorder.h"
+#include "Session.h"
+#include "SetUps.h"
 #include "ShortStarts.h"
 
 namespace startUp {
 namespace {
-// A dragged slider is saved when it comes to rest, but a pin that never rests must not hold up the others.
-constexpr uint16_t REST_MS = 500;
-constexpr uint16_t LONGEST_WAIT_MS = 30000;
-
-enum Kind : uint8_t { ABSENT, AS_INPUT, AS_OUTPUT, AS_PWM };
-
-struct Entry {
-  uint8_t options : 6;
-  uint8_t kind : 2;
-  uint8_t value;
-
-  Mode mode() const { return kind == AS_INPUT ? Mode::Input : kind == AS_OUTPUT ? Mode::Output : Mode::Pwm; }
-  uint8_t offValue() const { return options & OPTION_OFF_IS_HIGH ? HIGH : LOW; }
-  bool isOn() const { return value != offValue(); }
-};
-
-Entry entries[DIGITAL_COUNT];
-static_assert(sizeof entries == memoryMap::PINS_SIZE, "The map must match");
-Journal journal(memoryMap::PINS_AT, memoryMap::PINS_SLOTS, entries, sizeof entries);
-bool hasBegun;
-bool isFollowing;
-bool isWaiting;
-uint16_t changedAt;
-uint16_t waitingSince;
-
-Entry &entryOf(uint8_t pin) { return entries[pin - FIRST_DIGITAL]; }
-
-Entry entryFor(const PinState &state) {
-  if (state.mode == Mode::Input) return {uint8_t(state.options & OPTION_PULL_UP), AS_INPUT, 0};
-  if (state.mode != Mode::Output && state.mode != Mode::Pwm) return {};
-  Entry entry = {state.options, state.mode == Mode::Output ? AS_OUTPUT : AS_PWM, 0};
-  const bool keepsValue = (state.options & (OPTION_LAST_VALUE | OPTION_FAIL_SAFE)) == OPTION_LAST_VALUE;
-  entry.value = keepsValue && !state.hasPulse ? state.value : entry.offValue();
-  return entry;
+void forgetValues() {
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) lastValues::begin(pin, {0, NO_PHONE, rings::FULL_CREDIT});
 }
 
-void record(uint8_t pin, Entry entry) {
-  if (!hasBegun || !memcmp(&entryOf(pin), &entry, sizeof entry)) return;
-  // An off does not wait, or a power cut would switch the load back on.
-  const bool isStop = entryOf(pin).isOn() && !entry.isOn();
-  entryOf(pin) = entry;
-  changedAt = millis();
-  if (isStop || journal.isSaving()) {
-    isWaiting = false;
-    return journal.save();
-  }
-  if (!isWaiting) waitingSince = changedAt;
-  isWaiting = true;
-}
-
-// Sets up the pins that start on, or the others. True if it passed any over.
-bool apply(bool thoseOn, bool mayBeOn) {
-  bool hasOthers = false;
+void loadValues() {
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
-    const Entry entry = entryOf(pin);
-    // The sketch may have been uploaded again for another module.
-    if (entry.kind == ABSENT || radio::owns(pin)) continue;
-    if (entry.isOn() != thoseOn) {
-      hasOthers = true;
-      continue;
-    }
-    pins::setMode(pin, entry.mode());
-    pins::setOptions(pin, entry.options);
-    if (entry.kind != AS_INPUT) pins::write(pin, mayBeOn ? entry.value : entry.offValue());
+    const SetUp setUp = setUps::of(pin);
+    if (!setUp.exists()) continue;
+    const rings::Entry entry = rings::newestOf(pin);
+    if (entry.distance <= setUp.largestDistance()) lastValues::begin(pin, entry);
   }
-  return hasOthers;
+}
+
+bool startsOn(uint8_t pin) { return lastValues::distanceOf(pin) && setUps::of(pin).startsAtLast(); }
+
+void start(uint8_t pin, uint8_t distance) {
+  const SetUp setUp = setUps::of(pin);
+  const Mode mode = setUp.mode();
+  pins::configure(pin, mode, setUp.options());
+  if (mode == Mode::Output || mode == Mode::Pwm) pins::preset(pin, setUp.valueAt(distance));
+}
+
+// The mark is written after the offs, which must not wait, and before any load can brown the board out.
+void startPins() {
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
+    if (!startsOn(pin)) start(pin, 0);
+  }
+  shortStarts::count();
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
+    if (startsOn(pin)) start(pin, shortStarts::isHeldOff() ? 0 : lastValues::distanceOf(pin));
+  }
+  inputs::forgetRestarts();
+  if (!shortStarts::isHeldOff()) lastValues::creditStart(memory::claimRun());
 }
 }
 
 void begin(bool clears) {
-  journal.load();
+  forgetValues();
+  const bool isCurrent = setUps::load();
+  if (isCurrent) loadValues();
+  const bool migrates = !isCurrent && migration::load();
   if (clears) {
-    memset(entries, 0, sizeof entries);
-    journal.save();
+    setUps::clear();
+    forgetValues();
   }
-  if (apply(false, false)) apply(true, shortStarts::admit());
-  hasBegun = true;
+  if (!setUps::isEmpty()) startPins();
+  if (migrates) migration::finish();
 }
 
 void service() {
-  if (isWaiting) {
-    const uint16_t now = millis();
-    isWaiting = uint16_t(now - changedAt) < REST_MS && uint16_t(now - waitingSince) < LONGEST_WAIT_MS;
-    if (!isWaiting) journal.save();
-  }
-  if (memory::isSaved() && eeprom_is_ready() && !shortStarts::advance()) journal.advance();
-}
-
-void follow(bool follows) { isFollowing = follows; }
-
-void noteSetUp(uint8_t pin, bool hasChanged) {
-  const PinState &state = pins::stateOf(pin);
-  if (!hasChanged && !(isFollowing && state.mode == Mode::Input)) return;
-  // Until an output is written, its off level may be still to come.
-  const bool isKnown = state.mode == Mode::Input || (state.isDriven && entryOf(pin).kind != ABSENT);
-  record(pin, isFollowing && isKnown ? entryFor(state) : Entry{});
-}
-
-void noteWrite(uint8_t pin) {
-  if (isFollowing) record(pin, entryFor(pins::stateOf(pin)));
+  lastValues::keepTime();
+  if (!memory::isSaved() || !eeprom_is_ready() || shortStarts::advance()) return;
+  // Own code must not wear out a board that keeps resetting. What a phone asks for is still saved.
+  if (shortStarts::isHeldOff() && !shortStarts::hasLasted() && session::isFresh()) return;
+  recorder::advance();
 }
 }

@@ -1,4 +1,4 @@
-// What each pin does as the board starts: keeps that record up to date, and applies it.
+// Starts the pins as the record says, and gives the record its turns at the EEPROM.
 #pragma once
 #include "Board.h"
 
@@ -7,9 +7,4 @@ namespace startUp {
 void begin(bool clears);
 // Never waits.
 void service();
-// Whether changes enter the record. If not, a pin whose mode or options change leaves it.
-void follow(bool follows);
-// A pin was given a mode or options, which may be those that it had.
-void noteSetUp(uint8_t pin, bool hasChanged);
-void noteWrite(uint8_t pin);
 }

@@ -76,7 +76,7 @@ describe.each([
     const frames = ['V', 'M,D13,O', 'R,D13', 'W,D13,1', 'B']
       .map((line, index) => framed('abcde'[index], line))
       .join('');
-    expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,253', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
+    expect(await board.typeChecked(frames)).toEqual(['a:V,UNO,765', 'b:K', 'c:U,D13', 'd:K', 'e:B,0']);
     expect(board.level('D13')).toBe(1);
   });
 
@@ -233,7 +233,7 @@ describe.each([
     await board.ask('V', 'B');
     board.reset();
     await board.type('');
-    expect(await board.ask('B', 'C', 'V', 'V', 'B')).toEqual(['Z,1', 'Z,1', 'V,UNO,253', 'V,UNO,252', 'B,0']);
+    expect(await board.ask('B', 'C', 'V', 'V', 'B')).toEqual(['Z,1', 'Z,1', 'V,UNO,765', 'V,UNO,764', 'B,0']);
   });
 });
 

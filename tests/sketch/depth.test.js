@@ -22,7 +22,7 @@ describe.each([
     expect(ignored).toMatch(/^T,D7,3,3\d\d$/);
     expect(await board.type('R,D7\n')).toEqual(['D,D7,0']);
     await board.clock.run(400);
-    expect(await board.ask('V', 'P,D7,400,3', 'R,D7')).toEqual(['V,UNO,252', 'T,D7,3,0', 'T,D7,3,0']);
+    expect(await board.ask('V', 'P,D7,400,3', 'R,D7')).toEqual(['V,UNO,764', 'T,D7,3,0', 'T,D7,3,0']);
     expect(board.level('D7')).toBe(1);
     await board.ask('P,D7,60000,4');
     expect(board.level('D7')).toBe(0);
@@ -81,7 +81,7 @@ describe.each([
     await board.ask('X');
     play(board, 'D2', [...bounceTo(1, 1), ...bounceTo(0, 80), [200, 1], [202, 0], ...bounceTo(1, 300)]);
     await board.clock.run(1600);
-    expect(await board.ask('V', 'M,D2,I', 'O,D2,0', 'N,D2')).toEqual(['V,UNO,252', 'K,2', 'K', 'Y,11,1']);
+    expect(await board.ask('V', 'M,D2,I', 'O,D2,0', 'N,D2')).toEqual(['V,UNO,764', 'K,2', 'K', 'Y,11,1']);
   });
 
   test('restarts a count with the pull-up, whose own change of level is no edge', async () => {
@@ -107,10 +107,10 @@ describe.each([
   });
 
   test('keeps the first epoch until a reset', async () => {
-    expect(await board.ask('G,9999', 'V', 'G,7')).toEqual(['J,9999', 'V,UNO,252', 'J,9999']);
+    expect(await board.ask('G,9999', 'V', 'G,7')).toEqual(['J,9999', 'V,UNO,764', 'J,9999']);
     board.reset();
     await board.type('');
-    expect(await board.ask('V', 'G,7')).toEqual(['V,UNO,253', 'J,7']);
+    expect(await board.ask('V', 'G,7')).toEqual(['V,UNO,765', 'J,7']);
   });
 });
 

@@ -16,14 +16,14 @@ describe.each(BOARDS)('%s, unlocked', (_, open) => {
     const board = await open();
     expect(await board.ask('I', 'V', 'I', `L,${KEY}`, 'F,0000000000', 'L,12')).toEqual([
       'Z,1',
-      'V,UNO,253',
+      'V,UNO,765',
       'S,00000000',
       'E,set an identity first',
       'Z,0',
     ]);
     expect(await askPatiently(board, `I,${ID}`)).toBe(`S,${ID}`);
     await restart(board);
-    expect(await board.ask('V', 'I,11111111')).toEqual(['V,UNO,253', `S,${ID}`]);
+    expect(await board.ask('V', 'I,11111111')).toEqual(['V,UNO,765', `S,${ID}`]);
   });
 
   test('starts its pins as a session that asked for its identity left them', async () => {
@@ -51,7 +51,7 @@ describe.each(BOARDS)('%s, unlocked', (_, open) => {
     );
     await board.clock.run(2100);
     await restart(board);
-    expect(levels()).toEqual([null, 1, 0, null, 0]);
+    expect(levels()).toEqual([null, 0, 0, null, 0]);
   });
 });
 
@@ -71,10 +71,10 @@ describe.each(BOARDS)('%s, locked', (_, open) => {
 
   test('obeys its key, also after a reset, and stays fresh until then', async () => {
     await restart(board);
-    expect(await board.ask('V', 'V', 'C')).toEqual(['V,UNO,509', 'V,UNO,509', 'Z,1']);
+    expect(await board.ask('V', 'V', 'C')).toEqual(['V,UNO,1021', 'V,UNO,1021', 'Z,1']);
     await logIn(board);
     expect(await board.ask('M,D7,O', 'W,D7,1', 'R,D7', 'C')).toEqual(['K', 'K', 'D,D7,1', 'K']);
-    expect(await board.ask('V', 'W,D7,0')).toEqual(['V,UNO,508', 'Z,0']);
+    expect(await board.ask('V', 'W,D7,0')).toEqual(['V,UNO,1020', 'Z,0']);
     expect(board.level('D7')).toBe(1);
   });
 
@@ -89,7 +89,7 @@ describe.each(BOARDS)('%s, locked', (_, open) => {
   test('obeys no plain check', async () => {
     await leave();
     const lines = ['C', 'W,D7,1', 'P,D7,500,1', 'R,D2', 'R,A0', 'N,D2', 'M,D7,I', 'Q', 'L', `L,${OTHER_KEY}`];
-    expect(await board.ask('V', ...lines)).toEqual(['V,UNO,508', ...lines.map(() => 'Z,0')]);
+    expect(await board.ask('V', ...lines)).toEqual(['V,UNO,1020', ...lines.map(() => 'Z,0')]);
     expect(board.level('D7')).toBe(0);
   });
 
@@ -132,7 +132,7 @@ describe.each(BOARDS)('%s, locked', (_, open) => {
       await interrupt(board);
     }
     await restart(board);
-    expect(await board.ask('V', 'I')).toEqual(['V,UNO,253', 'S,00000000']);
+    expect(await board.ask('V', 'I')).toEqual(['V,UNO,765', 'S,00000000']);
     await lock(board);
     seen.push(await challengeOf(board));
     expect(new Set(seen).size).toBe(7);
@@ -176,7 +176,7 @@ describe.each(BOARDS)('%s, locked', (_, open) => {
   test('unlocks, and confirms it under the check of the session that asked', async () => {
     expect(await askPatiently(board, 'L')).toBe('K');
     await restart(board);
-    expect(await board.ask('V', 'I', 'M,D8,O')).toEqual(['V,UNO,253', `S,${ID}`, 'K']);
+    expect(await board.ask('V', 'I', 'M,D8,O')).toEqual(['V,UNO,765', `S,${ID}`, 'K']);
   });
 });
 
@@ -186,7 +186,7 @@ describe('the compiled sketch', () => {
     await lock(board);
     board.chip.powerOff();
     await restart(board);
-    expect(await board.ask('V')).toEqual(['V,UNO,509']);
+    expect(await board.ask('V')).toEqual(['V,UNO,1021']);
   });
 
   test('sends no queued reading once the module says that the owner has gone', async () => {
@@ -206,7 +206,7 @@ describe('the compiled sketch', () => {
     board.chip.eeprom.bytes.set(locked.chip.eeprom.bytes);
     await restart(board);
     expect(await board.ask('V', 'I', `L,${KEY}`, 'M,D7,O')).toEqual([
-      'V,UNO,125',
+      'V,UNO,637',
       `S,${ID}`,
       'E,locking is forbidden',
       'K',

@@ -1,5 +1,6 @@
 import { Chip } from '../../rig/chip/chip';
 import { EmulatedClock } from '../../rig/emulatedClock';
+import { SdepPort } from '../../rig/radio/sdepPort';
 import { SerialPort } from '../../rig/radio/serialPort';
 import { checkLineFor, COMMAND_TAGS, FrameReader } from '../../src/services/protocol/checks';
 import { FakeBoard } from '../../src/services/transport/fake/fakeBoard';
@@ -41,6 +42,16 @@ function terminalOn(clock, send, read) {
       for (const line of lines) replies.push(...(await terminal.typeChecked(terminal.frame(line))));
       return replies.map((reply) => reply.replace(/^[a-z]:/, ''));
     },
+    /** Pages through the rows of D2 to D13. */
+    async rows() {
+      const rows = [];
+      while (rows.length < 12) {
+        const [page = 'no reply'] = await terminal.ask(`T,D${rows.length + 2}`);
+        if (!page.startsWith('C,')) throw new Error(`T got ${page}`);
+        rows.push(...page.split(',').slice(2));
+      }
+      return rows;
+    },
   };
   return terminal;
 }
@@ -50,7 +61,7 @@ export async function sketchTerminal(build = 'uno') {
   const baud = Number(/-(\d+)$/.exec(build)?.[1] ?? 9600);
   const clock = new EmulatedClock();
   const chip = new Chip(build, clock);
-  const port = new SerialPort(chip, clock, baud, Infinity);
+  const port = /spi|feather/.test(build) ? new SdepPort(chip) : new SerialPort(chip, clock, baud, Infinity);
   const changes = [];
   chip.changes.add((change) => changes.push(change));
   const send = async (text) => {
@@ -98,6 +109,7 @@ export async function fakeTerminal({ isBasic = false } = {}) {
     bootLines: await terminal.type(''),
     level: (pinKey) => board.pins.get(pinKey).driven,
     apply: (pinKey, value) => board.apply(pinKey, value),
+    writeAsOwnCode: (pinKey, value) => board.writeAsOwnCode(pinKey, value),
     reset: () => board.reset(),
     clear: async () => board.clear(),
   };

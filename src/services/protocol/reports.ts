@@ -29,6 +29,7 @@ export const FLAG = {
   identity: 64,
   lock: 128,
   locked: 256,
+  setups: 512,
 } as const;
 
 // A later sketch may add fields to the end of these replies.
