@@ -52,7 +52,7 @@ test('leaving an active-low Output asks first, and the change clears its value a
   await app.run(300);
   expect([sees('This may switch a load on'), chip.drive('D7')]).toEqual([true, 'high']);
   await app.press('Save anyway');
-  expect(app.state.pinStates['board-1'].D7).toMatchObject({ reported: null, wanted: null });
+  expect(app.state.pinStates['board-1'].D7).toMatchObject({ seen: { value: null }, asked: null });
   await app.settle();
   expect(chip.drive('D7')).toBe('released');
   expect(app.state.pins['board-1'].D7).toMatchObject({ activeLow: true, failSafe: false });

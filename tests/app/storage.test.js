@@ -122,7 +122,7 @@ test('readings are saved at backgrounding and at disconnect, and show their age 
   chip.apply('A0', 111);
   await app.see('111');
   await app.moveTo('background');
-  expect(app.storage.text).toContain('"reported":111');
+  expect(app.storage.text).toContain('"value":111');
 
   await app.moveTo('active');
   chip.apply('A0', 777);

@@ -64,6 +64,7 @@ export class Link {
       dialect,
       epoch: null,
       onReset: () => onEnd('reset'),
+      intervalMs: () => this.session.intervalMs,
       isSilent: () => this.session.isSilent,
       silentAt: () => this.session.silentAt,
     };

@@ -11,10 +11,8 @@ const pollsPerDoubleCheck = (pins: Pin[]) => (pins.length > 30 ? 2 : 6);
 const READS_PER_HEARTBEAT = 4;
 const POLLS_PER_COUNT = 4;
 const DOUBTS_PER_POLL = 4;
-// A lane that has been passed over this often goes next, after any off.
+// A lane that has been passed over this often goes next, after any off or press.
 const STARVED_TURNS = 4;
-// A Hold that is pressed again within this time may merge with the press before.
-const DRUMMING_MS = 400;
 
 type Lane = WriteLane | 'read';
 
@@ -65,13 +63,10 @@ export class Scheduler {
     for (;;) {
       const steps = this.nextSteps(pins);
       const ready = LANES.filter((lane) => steps[lane]);
-      const isFirstPress = (pin: Pin) =>
-        pin.lane === 'press' && this.clock.now() - pin.lastWriteAt > DRUMMING_MS;
-      const goesFirst = (waiting: Lane) =>
-        waiting === 'off' ||
-        this.passedOver[waiting] >= STARVED_TURNS ||
-        (waiting === 'press' && pins.some(isFirstPress));
-      const lane = ready.find(goesFirst) ?? ready[0];
+      const lane =
+        ready.find(
+          (waiting) => waiting === 'off' || waiting === 'press' || this.passedOver[waiting] >= STARVED_TURNS,
+        ) ?? ready[0];
       const step = lane && steps[lane];
       this.turnAt = step ? this.session.turnAt(step, URGENCIES[lane]) : Infinity;
       if (!step || this.turnAt > this.clock.now()) return;

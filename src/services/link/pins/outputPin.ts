@@ -19,6 +19,7 @@ import { Pin, type PinContext, type WriteLane } from './pin';
 import { serialAfter, type PulseReport } from './pulseTransitions';
 
 const THROTTLE_MS = 50;
+const MERGING_INTERVALS = 5;
 // Sent within this time, a write arrives before it expires or else meets a closed session.
 const SEND_WITHIN_MS = CONFIRM_MS - LAPSE_MS - 50;
 
@@ -111,7 +112,13 @@ export class OutputPin extends Pin {
   ask(value: number): void {
     const { setup, context } = this;
     const isPossible = canBehave(context.abilities, setup.behaviour) || !isOn(setup, value);
-    if (isPossible && !this.isRefused) this.handle({ type: 'ask', value, now: context.clock.now() });
+    if (!isPossible || this.isRefused) return;
+    const isMerged =
+      setup.behaviour === 'HOLD' &&
+      !isOn(setup, value) &&
+      requestOf(this.state)?.value === levelFor(setup, true);
+    this.handle({ type: 'ask', value, now: context.clock.now() });
+    if (isMerged) this.spareOff();
   }
 
   turnOffWithAll(): void {
@@ -179,6 +186,14 @@ export class OutputPin extends Pin {
     else this.handle({ type: 'read', value, mayFloat });
   }
 
+  /** A Hold's press waits for nothing, unless it follows another so soon that the two may merge. */
+  private get isFirstPress(): boolean {
+    const { clock, intervalMs } = this.context;
+    return (
+      this.setup.behaviour === 'HOLD' && clock.now() - this.lastWriteAt > MERGING_INTERVALS * intervalMs()
+    );
+  }
+
   private get needsSerial(): boolean {
     return this.lastSerial === null && Boolean(requestOf(this.state)?.isPulse);
   }
@@ -192,6 +207,14 @@ export class OutputPin extends Pin {
     return this.memory.seen.value === offValueOf(this.setup) && !this.hasSentOn;
   }
 
+  /** A press that never went out needs no off of its own. */
+  private spareOff(): void {
+    const [request, last] = [requestOf(this.state), this.inFlight.at(-1)];
+    if (!request) return;
+    if (last?.value === request.value) this.phase = { name: 'writing', request: last, isLate: false };
+    else if (this.isKnownOff) this.handle({ type: 'written', request, isProven: true });
+  }
+
   private takePulse(report: PulseReport): void {
     const { clock, isSilent } = this.context;
     this.handle({ type: 'pulse', report, now: clock.now(), isLate: isSilent() });
@@ -199,7 +222,7 @@ export class OutputPin extends Pin {
 
   private laneFor({ askedAt, isPartOfAllOff }: Request): WriteLane {
     if (!isStopping(this.state))
-      return askedAt === null ? 'restore' : this.setup.behaviour === 'HOLD' ? 'press' : 'gesture';
+      return askedAt === null ? 'restore' : this.isFirstPress ? 'press' : 'gesture';
     // Where All off takes a write for each pin, those that may be running go first.
     return isPartOfAllOff && this.isKnownOff ? 'gesture' : 'off';
   }

@@ -16,6 +16,7 @@ export interface PinContext {
   dialect: Dialect;
   epoch: number | null;
   owner: LinkOwner;
+  intervalMs(): number;
   isSilent(): boolean;
   /** When the board counts as silent, unless it answers before. */
   silentAt(): number;

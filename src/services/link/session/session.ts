@@ -90,6 +90,10 @@ export class Session {
     return this.timing.silentAt;
   }
 
+  get intervalMs(): number {
+    return this.channel.pace.intervalMs;
+  }
+
   get lastReplyAt(): number {
     return this.channel.lastReplyAt;
   }
