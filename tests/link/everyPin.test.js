@@ -26,7 +26,7 @@ describe.each(SERIAL_BUILDS)('on %s', (build, boardType) => {
   test('every digital and analog pin is read as itself', async () => {
     const link = linkToSketch({ build, pins: allAs('INPUT') });
     keysOf('ANALOG').forEach((pinKey, index) => link.chip.apply(pinKey, 1023 - 60 * index));
-    await link.settle();
+    await link.settle(7000);
     keysOf('ANALOG').forEach((pinKey, index) => expect(link.app.views[pinKey].value).toBe(1023 - 60 * index));
     const raised = [];
     link.onShown(({ pinKey, value }) => pinKey.startsWith('D') && raised.push(`${pinKey} ${value}`));

@@ -119,7 +119,7 @@ export class Session {
         ? phase !== 'opening' || this.isAboutToOpen
         : phase === 'open' &&
           (urgency === 'press' || !this.transport.isWriting) &&
-          now + timing.usualReplyMs <= this.cutTimeOf(exchange);
+          now + timing.usualDelayMs <= this.cutTimeOf(exchange);
     return isAllowed ? timing.turnAt(exchange.command, urgency, now) : Infinity;
   }
 
@@ -197,9 +197,13 @@ export class Session {
 
   private get dropAt(): number {
     const { opening, timing, channel } = this;
-    // A closed session obeys nothing that is still on its way.
-    const isClosed = opening !== null && this.dialect.hasSessions;
-    const cutTimes = isClosed ? [] : channel.unanswered.map(({ expiresAt = Infinity }) => expiresAt);
+    // A closed session obeys nothing, and the first in line left as the reply before it came.
+    const atRisk = !this.dialect.hasSessions
+      ? channel.unanswered
+      : opening
+        ? []
+        : channel.unanswered.slice(1);
+    const cutTimes = atRisk.map(({ expiresAt = Infinity }) => expiresAt);
     return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...cutTimes);
   }
 

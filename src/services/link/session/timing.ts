@@ -43,9 +43,9 @@ export class Timing {
     return (this.channel.unanswered.length + 1) * LAPSE_MS;
   }
 
-  /** Until the reply to a command that goes now, if the radio keeps its pace. */
-  get usualReplyMs(): number {
-    return (this.channel.unanswered.length + 2) * this.intervalMs;
+  /** The same if the radio keeps its pace. */
+  get usualDelayMs(): number {
+    return (this.channel.unanswered.length + 1) * this.intervalMs;
   }
 
   /** Among polls a heartbeat is still needed this often, since only its reply shows a lost push. */
