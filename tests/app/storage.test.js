@@ -75,7 +75,7 @@ test.each([
     (text) => text.replace('"D4","mode":"INPUT"', '"D4","mode":"PWM"'),
     /damaged/,
   ],
-  ['from a newer version', (text) => text.replace('"version":2', '"version":3'), /newer version/],
+  ['from a newer version', (text) => text.replace('"version":3', '"version":4'), /newer version/],
 ])(
   'a record %s is left alone until the user erases it, and the other boards are kept',
   async (_, damage, cause) => {

@@ -119,7 +119,7 @@ export class Session {
         ? phase !== 'opening' || this.isAboutToOpen
         : phase === 'open' &&
           (urgency === 'press' || !this.transport.isWriting) &&
-          now + timing.usualDelayMs <= this.cutTimeOf(exchange);
+          timing.firstInLineAt <= this.cutTimeOf(exchange);
     return isAllowed ? timing.turnAt(exchange.command, urgency, now) : Infinity;
   }
 
