@@ -48,6 +48,15 @@ void grantCredit(uint8_t amount) {
   }
 }
 
+void tick() {
+  for (Last &last : all) {
+    if (last.restLeft && !--last.restLeft) makeDue(last);
+  }
+  if (++ticksSinceCredit < TICKS_PER_CREDIT) return;
+  ticksSinceCredit = 0;
+  grantCredit(1);
+}
+
 // Saves as much as is allowed for now, unless the ring already holds it.
 void save(uint8_t pin) {
   Last &last = at(pin);
@@ -120,14 +129,7 @@ void noteSetUpsSaved() {
 }
 
 void keepTime() {
-  if (uint16_t(uint16_t(millis()) - tickedAt) < TICK_MS) return;
-  tickedAt += TICK_MS;
-  for (Last &last : all) {
-    if (last.restLeft && !--last.restLeft) makeDue(last);
-  }
-  if (++ticksSinceCredit < TICKS_PER_CREDIT) return;
-  ticksSinceCredit = 0;
-  grantCredit(1);
+  for (const uint16_t now = millis(); uint16_t(now - tickedAt) >= TICK_MS; tickedAt += TICK_MS) tick();
 }
 
 void advance() {

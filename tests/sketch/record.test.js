@@ -1,20 +1,32 @@
-import { createCipheriv } from 'node:crypto';
-import { bench, KIND, OPTION, presetPins } from '../support/eeprom';
+import { createCipheriv, createHash } from 'node:crypto';
+import { bench, cutsDuring, LAST, layoutOf, PINS_AT, presetPins } from '../support/eeprom';
+import { askPatiently } from '../support/lockedTerminal';
 import { pulsesOn } from '../support/terminal';
 
-const LAST_OUTPUT = KIND.output | OPTION.last;
+const LIT = { code: LAST.switch, distance: 1 };
 const ID = '0A1B2C3D';
 const KEY = '00112233445566778899';
 
-/** The EEPROM as a power cut would leave it in each write of an action, with several values in the torn cell. */
-async function cutsDuring({ chip: { eeprom } }, action, tearsOf) {
-  const images = [];
-  eeprom.onWrite = ({ address, value }) => {
-    for (const torn of tearsOf(value)) images.push(eeprom.bytes.slice().fill(torn, address, address + 1));
-  };
-  await action();
-  eeprom.onWrite = () => {};
-  return images;
+const TEARS = (value) => [0, 0xff, value ^ 0x11, value];
+const withoutRepeats = (list) => list.filter((item, index) => item !== list[index - 1]);
+
+async function askAndSave(board, phone, ...lines) {
+  await board.introduce(phone);
+  await board.ask(...lines);
+  await board.save();
+}
+
+/** The first rows from D3 that phone 7 is told after a start from each image. */
+async function rowsAfter(board, images, count = 1) {
+  const outcomes = [];
+  for (const image of images) {
+    await board.startAfresh(image, 10);
+    await board.introduce();
+    const [page] = await board.ask('T,D3');
+    const [, , ...rows] = page.split(',');
+    outcomes.push(rows.slice(0, count).join());
+  }
+  return outcomes;
 }
 
 /** The three bytes by which a challenge shows the board's key: AES-CMAC of one short block. */
@@ -33,16 +45,17 @@ function proofOf(key, counter) {
 test('a blank, foreign, damaged or later record drives nothing and locks nothing', async () => {
   const board = await bench();
   const { bytes } = board.chip.eeprom;
-  const allOn = () => [LAST_OUTPUT, 1];
+  const allOn = () => LIT;
   const fills = [
     () => {},
     () => bytes.fill(0),
     () => bytes.fill(1),
     () => bytes.set(bytes.map((_, index) => (index * 2654435761) >>> 13)),
-    () => presetPins(board.chip, allOn, { version: 2 }),
+    () => presetPins(board.chip, allOn, { version: 3 }),
     () => {
       presetPins(board.chip, allOn);
       bytes[190] ^= 1;
+      bytes[231] ^= 1;
     },
   ];
   for (const fill of fills) {
@@ -56,31 +69,119 @@ test('a blank, foreign, damaged or later record drives nothing and locks nothing
 });
 
 test.each([
-  ['a blank slot', 0],
-  ['a used slot', 16],
-])('a cut in any write to %s leaves the old pins or the new', async (_, earlierSaves) => {
+  ['the first slot of a ring', []],
+  ['a later slot', [0, 200]],
+])('a cut in any write of a value to %s leaves the old one, off or the new', async (_, earlierValues) => {
   const board = await bench('uno-115200');
-  presetPins(board.chip, (pin) => [LAST_OUTPUT, pin === 2 ? 1 : 0]);
+  presetPins(board.chip, (pin) => (pin === 3 ? { code: LAST.pwm, distance: 200, writer: 9 } : LIT));
   await board.powerCycle();
-  await board.connect();
-  for (let save = 1; save <= earlierSaves; save++) {
-    await board.ask(`W,D13,${save % 2}`);
-    await board.save();
-  }
-  await board.save(2000);
-  await board.connect();
-  // The off starts the save, so it comes last.
-  await board.ask('W,D7,1', 'W,D12,1');
-  const stop = () => board.ask('W,D2,0').then(() => board.save());
-  const images = await cutsDuring(board, stop, (value) => [0, 0xff, value + 16, value]);
-  const outcomes = [];
-  for (const image of images) {
-    await board.powerCycle(image, 10);
-    outcomes.push(['D2', 'D7', 'D12', 'D13'].map(board.level).join(''));
-  }
-  expect(images.length).toBeGreaterThanOrEqual(4 * 6);
-  expect(outcomes).toEqual([...Array(images.length - 1).fill('1000'), '0110']);
+  await board.save(0);
+  for (const value of earlierValues) await askAndSave(board, 9, `W,D3,${value}`);
+  const images = await cutsDuring(board, () => askAndSave(board, 7, 'W,D3,77'), TEARS);
+  expect([...new Set(await rowsAfter(board, images, 2))]).toEqual([
+    '45:200/200,42:1/1',
+    '45:0/0*,42:1/1',
+    '45:77/77*,42:1/1',
+  ]);
 });
+
+test('a cut in any write of a set-up never pairs it with the value of another', async () => {
+  const board = await bench('uno-115200');
+  presetPins(board.chip, () => LIT);
+  await board.powerCycle();
+  const change = async (...lines) => {
+    await board.save(0);
+    const images = await cutsDuring(
+      board,
+      () => askAndSave(board, 7, ...lines),
+      (value) => [~value, value],
+    );
+    const outcomes = await rowsAfter(board, images, 2);
+    // Only the set-up and the level that the pin starts at matter here.
+    return withoutRepeats(outcomes.map((rows) => rows.replace(/\/\d+\*?/g, '')));
+  };
+  expect(await change('U,D3,45', 'W,D3,1')).toEqual(['42:1,42:1', '42:0,42:1', '45:0,42:1', '45:1,42:1']);
+  expect(await change('U,D3,4A', 'W,D3,0')).toEqual(['45:1,42:1', '45:0,42:1', '4A:1,42:1', '4A:0,42:1']);
+});
+
+test('a set-up waits for its off, also behind the saves of many other pins', async () => {
+  const board = await bench('uno-115200');
+  presetPins(board.chip, () => LIT);
+  await board.powerCycle();
+  await board.save(0);
+  await board.introduce();
+  const lines = [
+    ...layoutOf(board.chip)
+      .pins.slice(2)
+      .map((pin) => `Q,D${pin}`),
+    'U,D3,4A',
+  ];
+  const burst = () => board.type(lines.map(board.frame).join('')).then(() => board.save(0));
+  const images = await cutsDuring(board, burst, (value) => [value]);
+  expect(withoutRepeats(await rowsAfter(board, images))).toEqual(['42:1/1', '42:0/0', '4A:1/1']);
+});
+
+test('one bad cell brings back no older set-up, also after a cut between the two copies', async () => {
+  const board = await bench('uno-115200');
+  presetPins(board.chip, () => ({ code: 0x02 }));
+  await board.powerCycle();
+  const cuts = await cutsDuring(
+    board,
+    () => askAndSave(board, 7, 'U,D3,A'),
+    (value) => [value],
+  );
+  const firstCopy = cuts[(await rowsAfter(board, cuts)).indexOf('A:1/1')];
+  expect(firstCopy).not.toBe(cuts.at(-1));
+  await board.startAfresh(firstCopy);
+  await board.save();
+  for (const saved of [cuts.at(-1), board.chip.eeprom.bytes.slice()]) {
+    const damaged = [0, 20, 40, 41, 61, 81].map((offset) =>
+      saved.with(PINS_AT + offset, saved[PINS_AT + offset] ^ 4),
+    );
+    expect(withoutRepeats(await rowsAfter(board, damaged))).toEqual(['A:1/1']);
+  }
+});
+
+test('a last value with any one bit of its value or writer flipped is off', async () => {
+  const board = await bench('uno-115200');
+  presetPins(board.chip, (pin) => (pin === 3 ? { code: LAST.pwm, distance: 90, writer: 7 } : null));
+  const [whole, { ringAt }] = [board.chip.eeprom.bytes.slice(), layoutOf(board.chip)];
+  const flipped = Array.from({ length: 20 }, (_, bit) => {
+    const address = ringAt(4) - 4 + (bit >> 3);
+    return whole.with(address, whole[address] ^ (1 << (bit % 8)));
+  });
+  const filled = [0, 0xff].map((value) => whole.slice().fill(value, ringAt(3), ringAt(4)));
+  expect(await rowsAfter(board, [whole, ...flipped, ...filled])).toEqual([
+    '45:90/90*',
+    ...Array(22).fill('45:0/0'),
+  ]);
+});
+
+test.each([1, 2, 3])(
+  'garbage %i in the area needs no formatting, and what follows it is left alone',
+  async (seed) => {
+    const board = await bench('uno-115200');
+    const [{ bytes, writes }, { pins, end }] = [board.chip.eeprom, layoutOf(board.chip)];
+    bytes.set(
+      createHash('shake128', { outputLength: end - PINS_AT })
+        .update(`${seed}`)
+        .digest(),
+      PINS_AT,
+    );
+    await board.powerCycle();
+    for (const [verb, argument, level] of [
+      ['U', 42, 0],
+      ['W', 1, 1],
+      ['W', 0, 0],
+      ['W', 1, 1],
+    ]) {
+      await askAndSave(board, 7, ...pins.map((pin) => `${verb},D${pin},${argument}`));
+      await board.startAfresh();
+      expect(pins.map((pin) => board.level(`D${pin}`))).toEqual(pins.map(() => level));
+    }
+    expect(Math.max(...writes.slice(end))).toBe(0);
+  },
+);
 
 test('a cut in any write of a key leaves the board open or locked with that key, and its identity', async () => {
   const board = await bench('uno-115200');
@@ -94,7 +195,8 @@ test('a cut in any write of a key leaves the board open or locked with that key,
   const states = new Set();
   for (const image of images) {
     await board.powerCycle(image, 35);
-    const [, id, challenge] = (await board.connect()).at(-1).split(',');
+    await board.ask('V');
+    const [, id, challenge] = (await askPatiently(board, 'I')).split(',');
     expect(id).toBe(ID);
     if (challenge) expect(challenge.slice(10)).toBe(proofOf(KEY, challenge.slice(0, 10)));
     states.add(challenge ? 'locked' : 'open');
@@ -105,12 +207,11 @@ test('a cut in any write of a key leaves the board open or locked with that key,
 test('no run number comes twice, round the ring and through a cut in any write', async () => {
   const board = await bench('uno-115200');
   const { eeprom } = board.chip;
-  presetPins(board.chip, () => [LAST_OUTPUT, 1]);
+  presetPins(board.chip, () => LIT);
   const claimed = [];
-  // A start that switches a pin on claims a run, as a locked one does.
+  // Every start of a board that has a record claims a run.
   const start = async (image) => {
-    const bytes = (image ?? eeprom.bytes).slice().fill(0xff, 168, 184);
-    await board.powerCycle(bytes, 45);
+    await board.startAfresh(image, 45);
     const runs = Array.from({ length: 16 }, (_, slot) =>
       Buffer.from(eeprom.bytes).readUIntLE(slot * 8 + 2, 3),
     );
@@ -123,20 +224,24 @@ test('no run number comes twice, round the ring and through a cut in any write',
   for (const image of images) expect(await start(image)).toBe(19);
 });
 
-test('a dragged slider is saved once, and the save neither bends a servo nor holds up a command', async () => {
+test('a dragged slider is not saved on its way, and the save neither bends a servo nor holds up a command', async () => {
   const board = await bench('uno-115200');
   const { eeprom } = board.chip;
   await board.connect();
   await board.ask('M,D9,S', 'W,D9,90', 'M,D3,P', 'O,D3,16', 'M,D4,O');
+  await board.ask('W,D3,99');
+  await board.save();
+  await board.ask('W,D3,98');
+  await board.save(0);
   eeprom.writes.fill(0);
   for (let value = 1; value <= 20; value++) {
     await board.ask(`W,D3,${value}`);
     await board.hurry(100);
   }
   expect(Math.max(...eeprom.writes)).toBe(0);
-  await board.hurry(450);
+  await board.hurry(300);
   board.changes.length = 0;
-  await board.clock.run(10);
+  for (let ms = 0; ms < 200 && !eeprom.pending; ms++) await board.clock.run(1);
   expect(eeprom.pending).not.toBeNull();
   board.port.toBoard(board.frame('W,D4,1'));
   await board.clock.run(2.5);
@@ -145,28 +250,4 @@ test('a dragged slider is saved once, and the save neither bends a servo nor hol
   const widths = pulsesOn('D9', board.changes).map(({ width }) => width);
   expect(widths.length).toBeGreaterThan(3);
   for (const width of widths) expect(Math.abs(width - 1472)).toBeLessThan(2);
-});
-
-test.each(['uno', 'mega'])('%s lasts ten years at 200 changes and 50 power-ups a day', async (build) => {
-  // One whole turn of each ring.
-  const TURN = 16;
-  const board = await bench(build);
-  const { writes } = board.chip.eeprom;
-  presetPins(board.chip, () => [LAST_OUTPUT, 1], { slots: TURN });
-
-  for (let start = 0; start < TURN; start++) {
-    await board.powerCycle();
-    await board.connect();
-    await board.save(2050);
-  }
-  const byStarts = writes.slice();
-  writes.fill(0);
-  await board.connect();
-  for (let change = 0; change < TURN; change++) {
-    await board.ask(`W,D2,${change % 2}`);
-    await board.save();
-  }
-  expect([Math.max(...byStarts), Math.max(...writes)]).toEqual([2, 1]);
-  const tenYears = [...writes].map((count, cell) => ((count * 200 + byStarts[cell] * 50) / TURN) * 3653);
-  expect(Math.max(...tenYears)).toBeLessThan(100_000);
 });

@@ -1,9 +1,11 @@
 import { PinState } from 'avr8js';
 import { HARDWARE } from '../../rig/chip/layouts';
-import { bench, KIND, OPTION, presetPins } from '../support/eeprom';
+import { OPTION } from '../../src/services/protocol/commands';
+import { bench, LAST, presetOldPins, presetPins } from '../support/eeprom';
 
-const LAST_RELAY = OPTION.offIsHigh | OPTION.last;
-const RELAY_ON = [KIND.output | LAST_RELAY, 0];
+const LAST_RELAY = OPTION.offIsHigh | OPTION.startsAtLast;
+const RELAY_ON = { code: LAST.relay, distance: 1 };
+const OLD_RELAY_ON = [0x80 | LAST_RELAY, 0];
 const drivesOf = (changes, pin) =>
   changes.filter(({ pinKey }) => pinKey === `D${pin}`).map(({ drive }) => drive);
 
@@ -84,22 +86,28 @@ test('three short starts leave everything off until one lasts, and the last valu
 });
 
 describe.each(['uno', 'pro8', 'mega', 'leonardo', 'uno-spi', 'feather'])('%s', (build) => {
-  test('starts within 20 ms with every pin on, and is cleared by the jumper', async () => {
-    const board = await bench(build);
-    presetPins(board.chip, () => RELAY_ON, { slots: 16 });
-    const changes = await board.powerCycle();
-    expect(board.level('D3')).toBe(0);
-    const lastPin = build === 'mega' ? 'D53' : 'D9';
-    expect(changes.find(({ pinKey }) => pinKey === lastPin).at).toBeLessThan(20);
+  test.each([
+    [2, (chip) => presetPins(chip, () => RELAY_ON)],
+    [1, (chip) => presetOldPins(chip, OLD_RELAY_ON)],
+  ])(
+    'starts every pin of a version %i record within 20 ms, and is cleared by the jumper',
+    async (_, preset) => {
+      const board = await bench(build);
+      preset(board.chip);
+      const changes = await board.powerCycle();
+      expect(board.level('D3')).toBe(0);
+      const lastPin = build === 'mega' ? 'D53' : 'D9';
+      expect(changes.find(({ pinKey }) => pinKey === lastPin).at).toBeLessThan(20);
 
-    board.chip.isJumpered = true;
-    await board.powerCycle();
-    expect(board.level('D3')).toBeNull();
-    await board.save();
-    board.chip.isJumpered = false;
-    await board.powerCycle();
-    expect(board.level('D3')).toBeNull();
-  });
+      board.chip.isJumpered = true;
+      await board.powerCycle();
+      expect(board.level('D3')).toBeNull();
+      await board.save();
+      board.chip.isJumpered = false;
+      await board.powerCycle();
+      expect(board.level('D3')).toBeNull();
+    },
+  );
 });
 
 describe('what is not a jumper', () => {
