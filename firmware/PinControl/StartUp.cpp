@@ -14,7 +14,9 @@
 namespace startUp {
 namespace {
 void forgetValues() {
-  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) lastValues::begin(pin, {0, NO_PHONE, rings::FULL_CREDIT});
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
+    lastValues::begin(pin, {0, NO_PHONE, rings::FULL_CREDIT});
+  }
 }
 
 void loadValues() {

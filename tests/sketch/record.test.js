@@ -231,11 +231,11 @@ test('a dragged slider is not saved on its way, and the save neither bends a ser
   await board.ask('M,D9,S', 'W,D9,90', 'M,D3,P', 'O,D3,16', 'M,D4,O');
   await board.ask('W,D3,99');
   await board.save();
-  await board.ask('W,D3,98');
+  await board.ask('C', 'W,D3,98');
   await board.save(0);
   eeprom.writes.fill(0);
   for (let value = 1; value <= 20; value++) {
-    await board.ask(`W,D3,${value}`);
+    expect(await board.ask(`W,D3,${value}`)).toEqual(['K']);
     await board.hurry(100);
   }
   expect(Math.max(...eeprom.writes)).toBe(0);
