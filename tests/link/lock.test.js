@@ -166,7 +166,10 @@ test('a reset in the background is noticed, though its boot line is lost', async
 });
 
 test.each([200, 400])('a locked board works on a radio of %i ms and one packet', async (intervalMs) => {
-  const link = await settled(linkToSketch({ key: KEY, module: { intervalMs, packetsPerEvent: 1 } }), 60_000);
+  const link = await settled(
+    linkToSketch({ build: 'pro8', key: KEY, module: { intervalMs, packetsPerEvent: 1 } }),
+    60_000,
+  );
   link.tap('D13', 1);
   await link.until(() => link.app.views.D13.status === 'confirmed' && link.chip.drive('D13') === 'high');
   expect(isLocked(link)).toBe(true);

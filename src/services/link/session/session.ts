@@ -112,14 +112,14 @@ export class Session {
 
   /** When that may be sent. All but an off wait here rather than in the write queue, where nothing overtakes. */
   turnAt(exchange: Exchange, urgency: Urgency): number {
-    const { phase, timing } = this;
+    const { phase, timing, channel, transport } = this;
     const now = this.clock.now();
+    const isQueueing = transport.isWriting && urgency !== 'press';
+    const isTooLate = now + channel.pace.lastRoundTripMs > this.cutTimeOf(exchange);
     const isAllowed =
       urgency === 'off'
         ? phase !== 'opening' || this.isAboutToOpen
-        : phase === 'open' &&
-          (urgency === 'press' || !this.transport.isWriting) &&
-          timing.firstInLineAt <= this.cutTimeOf(exchange);
+        : phase === 'open' && !isQueueing && !isTooLate;
     return isAllowed ? timing.turnAt(exchange.command, urgency, now) : Infinity;
   }
 
@@ -197,12 +197,8 @@ export class Session {
 
   private get dropAt(): number {
     const { opening, timing, channel } = this;
-    // A closed session obeys nothing, and the first in line left as the reply before it came.
-    const atRisk = !this.dialect.hasSessions
-      ? channel.unanswered
-      : opening
-        ? []
-        : channel.unanswered.slice(1);
+    // A closed session obeys nothing that is still on its way.
+    const atRisk = opening && this.dialect.hasSessions ? [] : channel.unanswered;
     const cutTimes = atRisk.map(({ expiresAt = Infinity }) => expiresAt);
     return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...cutTimes);
   }

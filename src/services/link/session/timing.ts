@@ -43,12 +43,6 @@ export class Timing {
     return (this.channel.unanswered.length + 1) * LAPSE_MS;
   }
 
-  /** When a command that goes now is first in line, if the radio keeps its pace. */
-  get firstInLineAt(): number {
-    const { unanswered, pace } = this.channel;
-    return (unanswered.at(-1)?.sentAt ?? -Infinity) + pace.lastRoundTripMs;
-  }
-
   /** Among polls a heartbeat is still needed this often, since only its reply shows a lost push. */
   get pushCheckMs(): number {
     return Math.max(500, 4 * this.intervalMs);
