@@ -5,6 +5,7 @@ import { pressWithSpace } from './src/browser/spaceKey';
 import { startOnBluetooth, startOnSimulator, type Started } from './src/browser/start';
 import { Shell } from './src/components/Shell';
 import { DemoFrame } from './src/demo/DemoFrame';
+import './src/navigation/coveredScreens.css';
 import { Listeners } from './src/services/listeners';
 
 const changes = new Listeners<void>();

@@ -1,0 +1,2 @@
+// Metro bundles a style sheet for the web.
+declare module '*.css';
