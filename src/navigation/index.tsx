@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NextTask } from '../components/Common/NextTask';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
 import { AddBoardScreen } from '../screens/AddBoardScreen';
@@ -47,6 +48,7 @@ export function Navigation() {
   return (
     <NavigationContainer theme={navigationTheme} onStateChange={followWithFocus}>
       <Stack.Navigator
+        screenLayout={({ children }) => <NextTask>{children}</NextTask>}
         screenOptions={{
           ...HEADER,
           contentStyle: clearOfNotch,

@@ -6,6 +6,7 @@ import { LIMITS } from '../../model/fields';
 import { allowedModes } from '../../model/pins';
 import type { PinConfig, PinMode } from '../../model/types';
 import { selectIsRadioPin } from '../../reducers/selectors';
+import { NextTask } from '../Common/NextTask';
 import { Section } from '../Common/Section';
 import { Text } from '../Common/Text';
 import { Choice } from '../Form/Choice';
@@ -49,15 +50,17 @@ export const PinFields = memo(function PinFields({ control, pin, offered, chosen
         )}
       </Section>
       {!isTaken && (
-        <>
+        <NextTask>
           {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
           <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />
-          {(mode === 'OUTPUT' || mode === 'PWM') && <StartUpFields control={control} pin={pin} />}
-          {mode === 'INPUT' && <WordFields control={control} />}
-          {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
-          {mode === 'ANALOG' && <AnalogFields control={control} />}
-          <OtherPins offered={offered} chosen={chosen} onToggle={onToggle} />
-        </>
+          <NextTask>
+            {(mode === 'OUTPUT' || mode === 'PWM') && <StartUpFields control={control} pin={pin} />}
+            {mode === 'INPUT' && <WordFields control={control} />}
+            {mode === 'INPUT' && pin.mode === 'INPUT' && <CountReset pin={pin} />}
+            {mode === 'ANALOG' && <AnalogFields control={control} />}
+            <OtherPins offered={offered} chosen={chosen} onToggle={onToggle} />
+          </NextTask>
+        </NextTask>
       )}
     </>
   );
