@@ -32,5 +32,8 @@ export function afterRestart(
 ): PinMemory {
   if (value === null) return withAsked(memory, null);
   if (isHalted && value !== offValueOf(setup)) return withAsked(memory, { kind: 'heldBack', value });
-  return afterRestore(memory.asked?.kind === 'off' ? memory : withAsked(memory, null), value);
+  return afterRestore(
+    memory.asked?.kind === 'off' && setup.mode !== 'SERVO' ? memory : withAsked(memory, null),
+    value,
+  );
 }

@@ -4,6 +4,7 @@ import { isOwnBoard } from './lock';
 import {
   afterFailSafe,
   afterNewMeaning,
+  afterRestore,
   BLANK_MEMORY,
   forgotten,
   reasonFor,
@@ -13,16 +14,7 @@ import {
 import { changesMeaning, isPossible, isWritable, offValueOf, staysOff } from './pins';
 import { afterRestart, comesBack, hasRestarted, restoredValue } from './restart';
 import { NO_SETUP, withSetup } from './setupCode';
-import type {
-  Findings,
-  HeldPin,
-  PinConfig,
-  PinMemory,
-  PinSetup,
-  PinStart,
-  Reason,
-  SavedBoard,
-} from './types';
+import type { Findings, HeldPin, PinConfig, PinMemory, PinSetup, PinStart, SavedBoard } from './types';
 import { chooseSetup, offerSetup, type SetupChoice } from './whoseSetup';
 
 /** A saved board, and the one that has answered. */
@@ -31,7 +23,8 @@ export interface Meeting extends SavedBoard {
   restoreOnConnect: boolean;
   /** The app was connected until just now. */
   wasInUse: boolean;
-  isHalted: boolean;
+  /** This restart is one too many. */
+  halts: boolean;
 }
 
 export interface PinTakenOver extends Omit<SetupChoice, 'needsSetup'> {
@@ -74,50 +67,53 @@ function awaitsRestore({ pin, memory }: SetupChoice, held: HeldPin | undefined, 
       (findings.epoch !== profile.epoch || isUnfinished)
     );
   // A basic sketch cannot tell that it has restarted.
-  if (isUnfinished || !has(findings.abilities, 'checks')) return true;
+  if ((isUnfinished && wasInUse) || (!has(findings.abilities, 'checks') && comesBack(pin))) return true;
   // The sketch of 1.1.0 tells no last values, and may have started this pin at another phone's.
   const hasOwnValue =
     !has(findings.abilities, 'setups') && withSetup(pin, memory.seen.setup).startUp === 'LAST';
   return findings.isFresh && (wasInUse || !hasOwnValue || !comesBack(pin));
 }
 
-function reasonIfStopped(pin: PinSetup, held: HeldPin | undefined, meeting: Meeting): Reason {
-  const wouldReturn =
-    comesBack(pin) && !meeting.isHalted && (meeting.restoreOnConnect || pin.startUp === 'LAST');
-  if (hasRestarted(meeting.profile, meeting.findings) && !wouldReturn) return 'restarted';
-  return !held && pin.failSafe ? 'stoppedLate' : 'changedOnBoard';
-}
-
 function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
-  const { profile, findings, restoreOnConnect, isHalted } = meeting;
+  const { profile, findings, restoreOnConnect } = meeting;
   const choice = setupOf(own, meeting);
   const { pin, change, needsSetup } = choice;
   const told = findings.pins[pin.pinKey];
   const held = told?.setup && withSetup(pin, told.setup).mode === pin.mode ? told : undefined;
   const needsMode = told ? !held : !has(findings.abilities, 'setups');
-  const ifStopped = reasonIfStopped(pin, held, meeting);
+  const isRestart = hasRestarted(profile, findings);
+  // An earlier halt says nothing against what someone else has turned on since.
+  const isHalted = meeting.halts || (profile.areOutputsHalted && held?.last?.isMine !== false);
+  const wouldReturn = comesBack(pin) && !isHalted && (restoreOnConnect || pin.startUp === 'LAST');
+  const ifStopped =
+    isRestart && !wouldReturn ? 'restarted' : pin.failSafe && !held ? 'stoppedLate' : 'changedOnBoard';
   const taken = (memory: PinMemory, start?: Partial<PinStart>): PinTakenOver => ({
     pin,
     change,
     memory,
-    start: { needsMode, needsSetup, ifStopped, reason: null, ...start },
+    start: { needsMode, needsSetup, ifStopped, ...start },
   });
 
   if (!isWritable(pin.mode) || changesMeaning(withSetup(pin, choice.memory.seen.setup), pin))
     return taken(afterNewMeaning(pin, choice.memory));
-  const memory = hasRestarted(profile, findings)
+  const memory = isRestart
     ? withSeen(choice.memory, { isTripped: false })
     : afterFailSafe(pin, choice.memory);
   // A sketch with no record drives nothing as it starts.
-  const present = findings.isFresh && !has(findings.abilities, 'identity') ? null : held?.value;
+  const value = findings.isFresh && !has(findings.abilities, 'identity') ? null : held?.value;
+  const isDue = awaitsRestore(choice, held, meeting);
   // An older sketch may not have stopped a fail-safe pin.
-  const isWritten =
-    (pin.failSafe && !held) || ((restoreOnConnect || isHalted) && awaitsRestore(choice, held, meeting));
-  if (!isWritten)
-    return taken(memory.asked?.kind === 'restore' ? withAsked(memory, null) : memory, { value: present });
-  const value = restoredValue(pin, memory, held?.last);
-  const reason = reasonFor(pin, memory, isHalted ? null : value, ifStopped);
-  return taken(afterRestart(pin, memory, value, isHalted), { value: present, reason });
+  if ((isDue && (restoreOnConnect || isHalted)) || (pin.failSafe && !held)) {
+    const restored = restoredValue(pin, memory, held?.last);
+    const reason = reasonFor(pin, memory, isHalted ? null : restored, ifStopped);
+    return taken(afterRestart(pin, memory, restored, isHalted), { value, restore: { reason } });
+  }
+  const asIs = memory.asked?.kind === 'restore' ? withAsked(memory, null) : memory;
+  // With restore off, the value that the pin has is written, or the next phone would bring the old one back.
+  const isDeclined = isDue && typeof value === 'number' && held?.last?.value !== value && !asIs.asked;
+  return isDeclined
+    ? taken(afterRestore(asIs, value), { value, restore: { reason: reasonFor(pin, asIs, value, ifStopped) } })
+    : taken(asIs, { value });
 }
 
 const anyAsks = (pins: PinTakenOver[], kind: 'restore' | 'heldBack') =>
@@ -125,14 +121,14 @@ const anyAsks = (pins: PinTakenOver[], kind: 'restore' | 'heldBack') =>
 
 export function takeOver(meeting: Meeting): { pins: PinTakenOver[]; areOutputsHalted: boolean } {
   const { profile, findings } = meeting;
-  const takeAll = (isHalted: boolean) =>
-    Object.values(meeting.pins).map((pin) => takePin(pin, { ...meeting, isHalted }));
+  const takeAll = (halts: boolean) =>
+    Object.values(meeting.pins).map((pin) => takePin(pin, { ...meeting, halts }));
   // Short starts are no cause for advice if nothing was on.
-  const areOutputsHalted = meeting.isHalted || (findings.isHeldOff && anyAsks(takeAll(true), 'heldBack'));
-  const pins = takeAll(areOutputsHalted);
+  const halts = meeting.halts || (findings.isHeldOff && anyAsks(takeAll(true), 'heldBack'));
+  const pins = takeAll(halts);
   const isRestore = findings.epoch !== profile.epoch && anyAsks(pins, 'restore');
   return {
-    areOutputsHalted,
+    areOutputsHalted: halts || profile.areOutputsHalted,
     pins: isRestore ? pins.map((pin) => ({ ...pin, start: { ...pin.start, needsMode: true } })) : pins,
   };
 }

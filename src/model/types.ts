@@ -171,7 +171,8 @@ export interface PinStart {
   needsSetup: boolean;
   /** As the board has just told it. Without one, the pin is read. */
   value?: number | null;
-  reason: Reason | null;
+  /** If it is being restored, and why to another value than the one last seen. */
+  restore?: { reason: Reason | null };
   /** The reason, if the pin turns out to have gone off. */
   ifStopped: Reason;
 }

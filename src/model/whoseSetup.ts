@@ -22,7 +22,9 @@ export function chooseSetup(
   const lastSeen = memory.seen.setup;
   const fillsIn = knowsBoard && isPartial(code) && lastSeen !== code;
   const held = fillsIn ? encodeSetup(completed(code, withSetup(own, lastSeen))) : code;
-  const stands = (knowsBoard && (lastSeen ?? held) === held) || hasSetup(own, held);
+  // Before this phone could give the pin its own, a guest may have made it a plain input.
+  const base = lastSeen === NO_SETUP ? encodeSetup({ ...own, ...PLAIN_INPUT }) : (lastSeen ?? held);
+  const stands = (knowsBoard && base === held) || hasSetup(own, held);
   const pin = stands ? own : withSetup(own, held);
   const wasEdited = Boolean(lastSeen) && !hasSetup(own, lastSeen);
   const isValueVoid = changesMeaning(withSetup(own, lastSeen), withSetup(own, held));

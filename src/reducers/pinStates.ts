@@ -1,5 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterAllOff, afterEdit, BLANK_MEMORY } from '../model/memory';
+import { afterAllOff, afterEdit, BLANK_MEMORY, forgotten } from '../model/memory';
 import { pinIdOf } from '../model/pins';
 import type { PinMemory, SavedData } from '../model/types';
 import {
@@ -34,7 +34,10 @@ function put(
 export const pinStates = createReducer<States>({}, (builder) =>
   builder
     .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = {}))
-    .addCase(anotherBoardAccepted, (state, { payload }) => void (state[payload.boardId] = {}))
+    .addCase(anotherBoardAccepted, (state, { payload: { boardId } }) => {
+      for (const [pinKey, memory] of Object.entries(state[boardId] ?? {}))
+        put(state, boardId, pinKey, forgotten(memory), null);
+    })
     .addCase(boardTakenOver, (state, { payload: { boardId, pins } }) => {
       for (const { pin, memory, change } of pins)
         put(state, boardId, pin.pinKey, memory, change && memory.seen.value === null ? null : undefined);

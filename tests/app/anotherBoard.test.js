@@ -5,8 +5,10 @@ import { linkToSketch, settled } from '../support/link';
 
 const RELAY = { mode: 'OUTPUT', activeLow: true };
 
-async function memoryOfBoardInUse() {
-  const other = await settled(linkToSketch({ build: 'pro8', pins: { D8: RELAY }, remembered: { D13: 1 } }));
+async function memoryOfBoardInUse(D13 = {}) {
+  const other = await settled(
+    linkToSketch({ build: 'pro8', pins: { D8: RELAY, D13 }, remembered: { D13: 1 } }),
+  );
   return other.chip.eeprom.bytes.slice();
 }
 
@@ -41,4 +43,13 @@ test.each([
   await app.settle();
   expect(['D7', 'D8', 'D13'].map((pinKey) => chip.drive(pinKey))).toEqual([...drives, 'low']);
   expect([tile('D7').queryByText('Heater') !== null, sees(/not the board/)]).toEqual([true, false]);
+});
+
+test('All off, pressed at the question, reaches the board once it is accepted', async () => {
+  const { app, chip } = await meet(await memoryOfBoardInUse({ startUp: 'LAST' }));
+  expect(chip.drive('D13')).toBe('high');
+  await app.press('All off');
+  await app.press('Use its set-up');
+  await app.settle();
+  expect(chip.drive('D13')).toBe('low');
 });

@@ -91,6 +91,14 @@ test('a fail-safe pin that has run through an outage is stopped, and said to hav
   ]);
 });
 
+test('a Stay off pin stays on through a mere drop', async () => {
+  const link = await connected({ pins: { D13: { startUp: 'STAY_OFF' } } });
+  link.tap('D13', 1);
+  await link.settle();
+  await link.handOver(link.app, link.app);
+  expect(link.fake.pins.get('D13').driven).toBe(1);
+});
+
 test('field case 7: notifications that cut lines anywhere give whole readings only', async () => {
   const link = await connected({ pollMs: 1e9 });
   link.fake.apply('A0', 100);

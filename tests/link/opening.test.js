@@ -56,6 +56,15 @@ test('All off while offline claims nothing of an idle Pulse', async () => {
   expect(link.app.views.D7).toEqual({ value: 1, status: 'unconfirmed', reason: null });
 });
 
+test('All off while offline leaves a servo without the fail-safe to its restore', async () => {
+  const link = await settled(linkToFake({ pins: { D3: { mode: 'SERVO' } }, remembered: { D3: 120 } }));
+  link.app.disconnect();
+  link.app.allOff();
+  link.fake.reset();
+  await link.handOver(link.app, link.app);
+  expect(link.fake.pins.get('D3').driven).toBe(120);
+});
+
 test('a restore that the link’s end cuts short leaves no relay under a tile that says Off', async () => {
   const relays = ['D2', 'D3', 'D4', 'D5', 'D6', 'D7', 'D8', 'D9'];
   const each = (value) => Object.fromEntries(relays.map((pinKey) => [pinKey, value]));

@@ -102,6 +102,40 @@ test('a phone that is new to a restarted board leaves the restore to one that kn
   expect(driven(link, 'D13')).toEqual([1]);
 });
 
+test('what a phone with restore off has left off is not restored by the next', async () => {
+  const link = await settled(linkToFake({ remembered: { D13: 1 } }));
+  const partner = await link.handOver(link.app, { restoreOnConnect: false });
+  await restart(link);
+  await link.until(() => partner.resets.length === 1 && partner.isSettled);
+  expect(partner.views.D13).toMatchObject({ value: 0, reason: 'restarted' });
+  await link.handOver(partner, link.app);
+  expect(driven(link, 'D13')).toEqual([0]);
+});
+
+test.each([false, true])(
+  'one phone’s halt spares what another has turned on since (restart: %s)',
+  async (restarts) => {
+    const link = await settled(linkToFake({ pins: { D13: { startUp: 'LAST' } }, remembered: { D13: 1 } }));
+    while (!link.app.profile.areOutputsHalted) {
+      link.fake.reset();
+      await link.run(1500);
+    }
+    const partner = await link.handOver(link.app);
+    await set(link, partner, 'D13', 1);
+    partner.disconnect();
+    if (restarts) await restart(link);
+    await link.handOver(partner, link.app);
+    expect(driven(link, 'D13')).toEqual([1]);
+  },
+);
+
+test('a first set-up that is cut short outlasts a guest’s visit', async () => {
+  const link = linkToFake({ pins: HOUSE });
+  await link.until(() => link.sent.some((line) => line.startsWith('U,')));
+  await link.handOver(await link.handOver(link.app), link.app);
+  expect([pinsOf(link.app), driven(link, 'D8')]).toMatchObject([HOUSE, [1]]);
+});
+
 test('an offline edit is sent, unless another phone has changed that pin meanwhile', async () => {
   const link = await settled(linkToFake());
   const partner = await link.handOver(link.app);
@@ -176,5 +210,14 @@ describe.each(['uno-1.0.0', 'uno-1.1.0'])('the sketch %s', (build) => {
     link.sent.length = 0;
     await link.handOver(partner, link.app);
     expect([link.chip.drive('D13'), link.sent.includes('M,D13,O')]).toEqual(['low', true]);
+  });
+
+  test('gets no rest of a restore that another phone may have overtaken', async () => {
+    const link = linkToSketch({ build, remembered: { D13: 1 } });
+    await link.until(() => link.sent.includes('W,D13,1'));
+    const partner = await link.handOver(link.app);
+    await set(link, partner, 'D13', 0);
+    await link.handOver(partner, link.app);
+    expect(link.chip.drive('D13')).toBe('low');
   });
 });

@@ -219,13 +219,13 @@ export class Connection {
     const { settings, ...saved } = this.owner.saved();
     const wasInUse = this.hasLinked;
     const isRestart = hasRestarted(saved.profile, findings);
-    const isHalted = (isRestart && this.resets.isOneTooMany()) || saved.profile.areOutputsHalted;
+    const halts = isRestart && this.resets.isOneTooMany();
     const taken = takeOver({
       ...saved,
       findings,
       restoreOnConnect: settings.restoreOnConnect,
       wasInUse,
-      isHalted,
+      halts,
     });
     this.epochOffer = newEpoch();
     this.owner.tell({

@@ -23,7 +23,6 @@ const FREEZE_MS = 100;
 const FROM_SCRATCH: PinStart = {
   needsMode: true,
   needsSetup: true,
-  reason: null,
   ifStopped: 'changedOnBoard',
 };
 

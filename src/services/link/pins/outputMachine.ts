@@ -48,7 +48,9 @@ function giveUp(state: OutputState, canRead: boolean): OutputState {
   return canRead || value === null ? readAgain(state) : restore({ ...state, reason: 'notCarriedOut' }, value);
 }
 
-function start(before: OutputState, { value, reason, ifStopped }: PinStart, canRead: boolean): OutputState {
+function start(before: OutputState, how: PinStart, canRead: boolean): OutputState {
+  const { value, ifStopped } = how;
+  const reason = how.restore?.reason ?? null;
   const { setup, memory } = before;
   const state: OutputState = {
     ...before,
@@ -59,7 +61,7 @@ function start(before: OutputState, { value, reason, ifStopped }: PinStart, canR
   const off = offValueOf(setup);
   // Any other request may have been carried out or overtaken, so that pin is read first.
   const isOwed = kind === 'restore' || kind === 'off' || (kind === 'less' && !canRead);
-  const owed = isOwed ? openValueOf(setup, memory) : kind === 'heldBack' ? off : null;
+  const owed = isOwed ? openValueOf(setup, memory) : kind === 'heldBack' && how.restore ? off : null;
   // An off goes ahead of the others if the pin is known to be on.
   if (owed !== null)
     return restore(
