@@ -210,7 +210,6 @@ export class Connection {
       // Only a new greeting shows what the board has kept.
       return this.handle(CHANGED);
     }
-    this.hasLinked = true;
     this.handle({ type: 'opened' });
     this.link?.start(findings.epoch, pins);
   }
@@ -227,6 +226,7 @@ export class Connection {
       wasInUse,
       halts,
     });
+    this.hasLinked = true;
     this.epochOffer = newEpoch();
     this.owner.tell({
       type: 'takenOver',
