@@ -144,6 +144,9 @@ test('a board in trouble is whole and accessible', async () => {
   await press('Save');
   await look('offline', 'Fail-safe not on the board yet');
   await simulate('transport.setPowered(true)');
+  await simulate('board.clear()');
+  await press('Reconnect');
+  await look('unknown-board', 'This is not the board');
   await simulate('swapBoard("MEGA", false)');
   await press('Reconnect');
   await look('wrong-board', 'This board says it is');

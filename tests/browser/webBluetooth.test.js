@@ -142,6 +142,7 @@ onLinux('over Web Bluetooth', () => {
 
     await press(/^Lamp, /);
     await chooser.pick(other);
+    await press('Set it up');
     await see('State: Connected');
     await confirmedD13(demo);
     expect(changes).not.toContain('D13 high');

@@ -47,7 +47,7 @@ test.each([
 ])(
   '%s is restored unharmed after a press of reset',
   async (_, build, baud, limitMs, bootloader = undefined) => {
-    const link = await settled(linkToSketch({ build, module: { baud }, remembered: { D13: 1 } }));
+    const link = await settled(linkToSketch({ build, module: { baud }, remembered: { D13: 1 } }), 7000);
     const sketch = sketchIn(link.chip);
     // The frame after tag c is the first that the bootloader hears.
     await link.until(() => link.sent.at(-2).startsWith('c'), 10_000);

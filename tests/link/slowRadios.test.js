@@ -131,6 +131,7 @@ test('an off waits behind one packet of a restore on a slow radio', async () => 
   const link = await settled(
     linkToSketch({ build: 'pro8', pins: { D2: { mode: 'OUTPUT' } }, remembered: { D2: 1 } }),
   );
+  link.chip.reset();
   Object.assign(link.module, radio(200, 1)).dropLink();
   link.sent.length = 0;
   await link.until(() => link.sent.includes('M,D8,I'), 8000);

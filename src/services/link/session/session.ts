@@ -6,7 +6,7 @@ import type { Answer, Dialect, News } from './dialect';
 import { reopening, type Dialogue } from './dialogue';
 import { PushCounter } from './pushCounter';
 import type { Step } from './step';
-import { Timing, type Urgency } from './timing';
+import { LAPSE_MS, Timing, type Urgency } from './timing';
 
 // A write needs this long to get from the module into the pin.
 const WIRE_MS = 100;
@@ -197,9 +197,15 @@ export class Session {
 
   private get dropAt(): number {
     const { opening, timing, channel } = this;
-    // A closed session obeys nothing that is still on its way.
-    const atRisk = opening && this.dialect.hasSessions ? [] : channel.unanswered;
-    const cutTimes = atRisk.map(({ expiresAt = Infinity }) => expiresAt);
+    // A closed session obeys nothing. If a packet had kept it open, the next would have brought its reply.
+    const closedBy = !this.dialect.hasSessions
+      ? Infinity
+      : opening
+        ? -Infinity
+        : channel.lastHeardAt + 2 * LAPSE_MS;
+    const cutTimes = channel.unanswered
+      .map(({ expiresAt = Infinity }) => expiresAt)
+      .filter((at) => at + WIRE_MS < closedBy);
     return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...cutTimes);
   }
 
