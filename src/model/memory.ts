@@ -39,6 +39,8 @@ export const mayBeOn = (setup: PinSetup, memory: PinMemory) =>
     (value) => value !== null && value !== offValueOf(setup),
   );
 
+export const wasSeenOn = (setup: PinSetup, memory: PinMemory) => mayBeOn(setup, withAsked(memory, null));
+
 export const hasFailSafe = (setup: PinSetup, { seen }: PinMemory) =>
   Boolean(seen.setup) && withSetup(setup, seen.setup).failSafe;
 
@@ -82,11 +84,16 @@ export const afterSetUp = (taken: PinSetup, memory: PinMemory) =>
 /** The session has ended. Only a fail-safe that the board had confirmed is taken to have acted. */
 export function afterFailSafe(setup: PinSetup, memory: PinMemory): PinMemory {
   const { seen, asked } = memory;
-  if (!hasFailSafe(setup, memory) || !mayBeOn(withSetup(setup, seen.setup), memory)) return memory;
+  if (!hasFailSafe(setup, memory) || !wasSeenOn(withSetup(setup, seen.setup), memory)) return memory;
+  // A restart or an edit may have stopped it first.
+  if (asked?.kind === 'restore') return memory;
   if (hasSetup(setup, seen.setup))
     return withSeen(withAsked(memory, null), { value: offValueOf(setup), isTripped: true });
   // An edit may have reached the board first, so the value is merely in doubt.
-  return asked || seen.value === null ? memory : withAsked(memory, { kind: 'more', value: seen.value });
+  if (asked || seen.value === null) return memory;
+  return changesMeaning(withSetup(setup, seen.setup), setup)
+    ? afterNewMeaning(setup, memory)
+    : withAsked(memory, { kind: 'more', value: seen.value });
 }
 
 function tallyAfterEdit(before: PinSetup, after: PinSetup, tally: Tally | null): Tally | null {
@@ -110,6 +117,12 @@ export function afterNewMeaning(setup: PinSetup, memory: PinMemory): PinMemory {
   return off === null ? memory : afterRestore(memory, off);
 }
 
+/** Null unless the last connection has left a tap open that the pin does not show. */
+export function reasonForOpenTap(setup: PinSetup, { asked }: PinMemory, value: number | null): Reason | null {
+  if ((asked?.kind !== 'more' && asked?.kind !== 'less') || value === asked.value) return null;
+  return setup.behaviour === 'PULSE' ? 'pulseUnknown' : 'unconfirmed';
+}
+
 /** Why a new connection finds the pin at that value, if it needs saying. `ifStopped` explains an off. */
 export function reasonFor(
   setup: PinSetup,
@@ -117,13 +130,15 @@ export function reasonFor(
   found: number | null,
   ifStopped: Reason,
 ): Reason | null {
-  const { seen, asked } = memory;
+  const { seen } = memory;
   const off = offValueOf(setup);
   const value = found ?? off;
   const isPulse = setup.behaviour === 'PULSE';
-  if (asked?.kind === 'more' && value !== asked.value) return isPulse ? 'pulseUnknown' : 'unconfirmed';
+  const tapReason = reasonForOpenTap(setup, memory, value);
+  const mayHaveTripped = hasFailSafe(setup, memory) && openValueOf(setup, memory) === seen.value;
+  if (tapReason && !mayHaveTripped) return tapReason;
   const isAsAsked = value !== null && value === openValueOf(setup, memory);
-  if (seen.value === null || value === seen.value || isAsAsked)
+  if ((seen.value === null && off !== null) || value === seen.value || isAsAsked)
     return seen.isTripped && value === off ? 'failSafe' : null;
   if (value !== off) return 'changedOnBoard';
   // A pulse ends by itself.

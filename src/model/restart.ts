@@ -1,4 +1,4 @@
-import { afterRestore, openValueOf, withAsked } from './memory';
+import { afterRestore, openValueOf, withAsked, withSeen } from './memory';
 import { isNearerOff, offValueOf, staysOff } from './pins';
 import { withSetup } from './setupCode';
 import type { BoardProfile, Findings, HeldPin, PinMemory, PinSetup } from './types';
@@ -16,7 +16,7 @@ export function restoredValue(setup: PinSetup, memory: PinMemory, last: HeldPin[
   const isOwed = asked?.kind === 'restore' || asked?.kind === 'heldBack';
   const remembered = isOwed ? asked.value : seen.value;
   // The record may lag behind, so the phone that made the last change knows better.
-  const value = (last && !last.isMine ? last.value : (remembered ?? last?.value)) ?? off;
+  const value = (last && !last.isMine ? last.value : remembered) ?? off;
   const unconfirmed = isOwed ? null : openValueOf(setup, memory);
   if (unconfirmed === null || value === null) return value;
   // That request is neither replayed nor undone.
@@ -30,7 +30,7 @@ export function afterRestart(
   value: number | null,
   isHalted: boolean,
 ): PinMemory {
-  if (value === null) return withAsked(memory, null);
+  if (value === null) return withSeen(withAsked(memory, null), { value });
   if (isHalted && value !== offValueOf(setup)) return withAsked(memory, { kind: 'heldBack', value });
   return afterRestore(
     memory.asked?.kind === 'off' && setup.mode !== 'SERVO' ? memory : withAsked(memory, null),

@@ -7,14 +7,25 @@ import {
   afterRestore,
   BLANK_MEMORY,
   forgotten,
+  hasFailSafe,
   reasonFor,
+  reasonForOpenTap,
   withAsked,
   withSeen,
 } from './memory';
 import { changesMeaning, isPossible, isWritable, offValueOf, staysOff } from './pins';
 import { afterRestart, comesBack, hasRestarted, restoredValue } from './restart';
 import { NO_SETUP, withSetup } from './setupCode';
-import type { Findings, HeldPin, PinConfig, PinMemory, PinSetup, PinStart, SavedBoard } from './types';
+import type {
+  Findings,
+  HeldPin,
+  PinConfig,
+  PinMemory,
+  PinSetup,
+  PinStart,
+  Reason,
+  SavedBoard,
+} from './types';
 import { chooseSetup, offerSetup, type SetupChoice } from './whoseSetup';
 
 /** A saved board, and the one that has answered. */
@@ -48,12 +59,16 @@ export function expectedPin(pin: PinSetup, { seen }: PinMemory, isAfterRestart: 
 function setupOf(own: PinConfig, { profile, states, findings }: Meeting): SetupChoice {
   const saved = states[own.pinKey] ?? BLANK_MEMORY;
   const memory = isOwnBoard(profile, findings.identity) ? saved : forgotten(saved);
-  const code = findings.pins[own.pinKey]?.setup;
+  const told = findings.pins[own.pinKey];
   const knowsBoard = profile.identity === findings.identity;
-  if (code === undefined) return { pin: own, memory, change: null, needsSetup: true };
-  if (code !== NO_SETUP && isPossible(withSetup(own, code)))
-    return chooseSetup(own, memory, code, knowsBoard);
-  return offerSetup(own, memory, !knowsBoard && !isBlank(findings.pins));
+  if (!told) return { pin: own, memory, change: null, needsSetup: true };
+  if (told.setup === NO_SETUP || !isPossible(withSetup(own, told.setup)))
+    return offerSetup(own, memory, !knowsBoard && !isBlank(findings.pins));
+  const choice = chooseSetup(own, memory, told.setup, knowsBoard);
+  // A servo that was never seen would pass for one that was seen without pulses, and has since been started.
+  const isNewServo = choice.pin.mode === 'SERVO' && memory.seen.setup !== choice.memory.seen.setup;
+  const value = choice.memory.seen.value ?? told.value;
+  return isNewServo ? { ...choice, memory: withSeen(choice.memory, { value }) } : choice;
 }
 
 /** Whether the pin is still without the value that it had before the board restarted. */
@@ -74,6 +89,25 @@ function awaitsRestore({ pin, memory }: SetupChoice, held: HeldPin | undefined, 
   return findings.isFresh && (wasInUse || !hasOwnValue || !comesBack(pin));
 }
 
+/** Drops a restore that is no longer due. If the pin shows that it has arrived, that is nobody else's change. */
+function withoutRestore(memory: PinMemory, value: PinStart['value']): PinMemory {
+  if (memory.asked?.kind !== 'restore') return memory;
+  return withAsked(memory.asked.value === value ? withSeen(memory, { value }) : memory, null);
+}
+
+function reasonIfStopped(
+  { pin, memory }: SetupChoice,
+  held: HeldPin | undefined,
+  isRestart: boolean,
+  { restoreOnConnect, isHalted }: { restoreOnConnect: boolean; isHalted: boolean },
+): Reason {
+  const isRestored = restoreOnConnect || withSetup(pin, memory.seen.setup).startUp === 'LAST';
+  const wouldReturn = isRestored && !isHalted && restoredValue(pin, memory, undefined) !== offValueOf(pin);
+  if (isRestart && !wouldReturn) return 'restarted';
+  if (hasFailSafe(pin, memory)) return 'failSafe';
+  return pin.failSafe && !held ? 'stoppedLate' : 'changedOnBoard';
+}
+
 function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
   const { profile, findings, restoreOnConnect } = meeting;
   const choice = setupOf(own, meeting);
@@ -84,9 +118,7 @@ function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
   const isRestart = hasRestarted(profile, findings);
   // An earlier halt says nothing against what someone else has turned on since.
   const isHalted = meeting.halts || (profile.areOutputsHalted && held?.last?.isMine !== false);
-  const wouldReturn = comesBack(pin) && !isHalted && (restoreOnConnect || pin.startUp === 'LAST');
-  const ifStopped =
-    isRestart && !wouldReturn ? 'restarted' : pin.failSafe && !held ? 'stoppedLate' : 'changedOnBoard';
+  const ifStopped = reasonIfStopped(choice, held, isRestart, { restoreOnConnect, isHalted });
   const taken = (memory: PinMemory, start?: Partial<PinStart>): PinTakenOver => ({
     pin,
     change,
@@ -94,8 +126,10 @@ function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
     start: { needsMode, needsSetup, ifStopped, ...start },
   });
 
-  if (!isWritable(pin.mode) || changesMeaning(withSetup(pin, choice.memory.seen.setup), pin))
-    return taken(afterNewMeaning(pin, choice.memory));
+  if (!isWritable(pin.mode) || changesMeaning(withSetup(pin, choice.memory.seen.setup), pin)) {
+    const reason = reasonForOpenTap(pin, choice.memory, null);
+    return taken(afterNewMeaning(pin, choice.memory), { restore: { reason } });
+  }
   const memory = isRestart
     ? withSeen(choice.memory, { isTripped: false })
     : afterFailSafe(pin, choice.memory);
@@ -108,7 +142,7 @@ function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
     const reason = reasonFor(pin, memory, isHalted ? null : restored, ifStopped);
     return taken(afterRestart(pin, memory, restored, isHalted), { value, restore: { reason } });
   }
-  const asIs = memory.asked?.kind === 'restore' ? withAsked(memory, null) : memory;
+  const asIs = withoutRestore(memory, value);
   // With restore off, the value that the pin has is written, or the next phone would bring the old one back.
   const isDeclined = isDue && typeof value === 'number' && held?.last?.value !== value && !asIs.asked;
   return isDeclined

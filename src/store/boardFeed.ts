@@ -113,7 +113,8 @@ export class BoardFeed implements BoardOwner {
       store.dispatch(boardGreeted({ boardId, abilities: phase.abilities, wasLowVoltage, at: timestamp() }));
     } else if (wasConnected) {
       store.dispatch(boardLeft({ boardId, at: timestamp() }));
-      if (this.trips.length > 0)
+      const hasRestarted = phase.name === 'greeting' && phase.isFresh;
+      if (this.trips.length > 0 && !hasRestarted)
         this.failSafe.set(FAIL_SAFE_MS, () => this.isConnected || this.concludeTrips());
     }
   }

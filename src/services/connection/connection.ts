@@ -28,7 +28,11 @@ import type { BoardOwner } from './owner';
 // Readings change all the time, and each save wears the phone's storage.
 const REMEMBER_EVERY_MS = 120_000;
 
-const newEpoch = () => 1000 + Math.floor(9000 * Math.random());
+/** The one that the board already has would pass for a restart, or hide one. */
+function epochOtherThan(last: number | null): number {
+  const epoch = 1000 + Math.floor(8999 * Math.random());
+  return epoch === last ? epoch + 1 : epoch;
+}
 
 /** Runs the life cycle of the connection to one board. Once closed it leaves nothing behind. */
 export class Connection {
@@ -39,7 +43,7 @@ export class Connection {
   private stopListening: Cancel = () => {};
   private hasLinked = false;
   /** Kept until an opening succeeds, so that a board which took it is still known as fresh. */
-  private epochOffer = newEpoch();
+  private epochOffer: number;
   private readonly deadline: Alarm;
   private readonly resets = new ResetWatch();
 
@@ -51,6 +55,7 @@ export class Connection {
     private presence: Presence = 'active',
   ) {
     this.deadline = new Alarm(clock);
+    this.epochOffer = epochOtherThan(owner.saved().profile.epoch);
   }
 
   open(): void {
@@ -227,7 +232,7 @@ export class Connection {
       halts,
     });
     this.hasLinked = true;
-    this.epochOffer = newEpoch();
+    this.epochOffer = epochOtherThan(findings.epoch);
     this.owner.tell({
       type: 'takenOver',
       findings,

@@ -38,7 +38,7 @@ const ROUND_GAP_MS = 60;
 // A board is taken to lack the checks only after it has answered this many hellos and not one
 // of the questions in front of them.
 const ROUNDS = 8;
-const ROUNDS_IF_KNOWN_TO_CHECK = 20;
+const MOST_ROUNDS = 20;
 
 const QUESTION_CHECK = checkLineFor(COMMAND_TAGS.charAt(0), 'V');
 
@@ -53,6 +53,7 @@ export function startHandshake(
   const repeat = new Alarm(clock);
   const silence = new Alarm(clock);
   let rounds = 0;
+  let bareHellos = 0;
   let heardCheck = false;
   let heardHello = isAwake;
   let awaitsRound = false;
@@ -66,7 +67,10 @@ export function startHandshake(
     const endsBurst = !silence.isSet && lateHellos++ % HELLOS_PER_BURST === 0;
     repeat.set(endsBurst ? PAUSE_MS : REPEAT_MS, ask);
     if (heardHello) transport.write(QUESTION_CHECK, 'V', 'H');
-    else if (!transport.isWriting) transport.write('H');
+    else if (!transport.isWriting) {
+      bareHellos++;
+      transport.write('H');
+    }
   }
 
   function onHello(board: string) {
@@ -83,8 +87,9 @@ export function startHandshake(
   }
 
   function endRound(board: string) {
-    if (++rounds < (hadChecks || heardCheck ? ROUNDS_IF_KNOWN_TO_CHECK : ROUNDS))
-      return repeat.set(ROUND_GAP_MS, ask);
+    // After a stall, the answers to the hellos before the first question pass for rounds.
+    const needed = hadChecks || heardCheck ? Infinity : ROUNDS + Math.max(0, bareHellos - 1);
+    if (++rounds < Math.min(needed, MOST_ROUNDS)) return repeat.set(ROUND_GAP_MS, ask);
     if (!heardCheck) return finish({ board, abilities: BASIC_SKETCH, fresh: false });
     stop();
     listener.onSilence('strangeSketch');

@@ -73,7 +73,7 @@ export class Link {
       onReading: (reading) => this.pin(reading.pinKey)?.take(reading),
       onLapse: () => this.outputs.forEach((pin) => pin.lapse()),
       onMissedPushes: () => this.inputs.forEach((pin) => pin.isPushed && pin.markUnread()),
-      onSilenceOver: () => this.inputs.forEach((pin) => pin.markUnread()),
+      onSilenceOver: () => this.pins.forEach((pin) => pin.markUnread()),
       offToRepeat: () => this.scheduler.offToRepeat(this.pins),
     });
     this.scheduler = new Scheduler(this.session, clock, owner.saved().settings.pollMs, (mayRepeat) =>

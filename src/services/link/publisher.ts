@@ -32,8 +32,9 @@ export class Publisher {
     const { isSilent, lastReplyAt } = board;
     for (const pin of pins) {
       const { memory, setup } = pin;
-      const view = pin.view(isSilent);
       const before = this.told.get(pin);
+      // The reply that ends a link must not make an old value live again.
+      const view = isFull && before ? before.view : pin.view(isSilent);
       const isNewReport = before !== undefined && memory.seen.value !== before.memory.seen.value;
       const seenAt =
         SEEN.includes(view.status) || (isNewReport && !isFull) ? lastReplyAt : (before?.seenAt ?? null);

@@ -8,12 +8,14 @@ import {
   mayBeOn,
   openValueOf,
   reasonFor,
+  reasonForOpenTap,
+  wasSeenOn,
   withAsked,
   withSeen,
 } from '../../../model/memory';
 import { clampValue, offValueOf } from '../../../model/pins';
 import type { PinStart, Reason } from '../../../model/types';
-import { isStopping, requestOf, write, type OutputState, type Request } from './outputState';
+import { isStopping, requestOf, SETTLED, write, type OutputState, type Request } from './outputState';
 import { takePulseReport, tapPulse, type PulseReport } from './pulseTransitions';
 
 export const CONFIRM_MS = 2000;
@@ -23,6 +25,8 @@ export const PULSE_GRACE_MS = 500;
 export type OutputEvent =
   | { type: 'start'; start: PinStart; canRead: boolean }
   | { type: 'resume' }
+  /** A change may have gone unheard. */
+  | { type: 'missed' }
   | { type: 'ask'; value: number; now: number }
   | { type: 'allOff'; now: number }
   | { type: 'pulse'; report: PulseReport; now: number; isLate: boolean }
@@ -60,7 +64,8 @@ function start(before: OutputState, how: PinStart, canRead: boolean): OutputStat
   const kind = memory.asked?.kind;
   const off = offValueOf(setup);
   // Any other request may have been carried out or overtaken, so that pin is read first.
-  const isOwed = kind === 'restore' || kind === 'off' || (kind === 'less' && !canRead);
+  const isOwed =
+    kind === 'restore' || kind === 'off' || (!canRead && isAboveAsked(setup, memory, memory.seen.value ?? 0));
   const owed = isOwed ? openValueOf(setup, memory) : kind === 'heldBack' && how.restore ? off : null;
   // An off goes ahead of the others if the pin is known to be on.
   if (owed !== null)
@@ -68,6 +73,8 @@ function start(before: OutputState, how: PinStart, canRead: boolean): OutputStat
       owed === off && value !== undefined ? { ...state, memory: withSeen(memory, { value }) } : state,
       owed,
     );
+  const isServoToStop = kind === 'off' && setup.failSafe && typeof value === 'number';
+  if (isServoToStop) return write(state, { value: null, askedAt: null });
   // A running pulse is read, for its time left.
   const isTold = value !== undefined && (setup.behaviour !== 'PULSE' || value === off);
   return isTold ? read(state, value, false) : state;
@@ -78,8 +85,9 @@ function reasonOnReading({ setup, memory, phase, reason }: OutputState, found: n
     return reason ?? reasonFor(setup, memory, found, phase.ifStopped);
   const value = found ?? offValueOf(setup);
   const asked = openValueOf(setup, memory);
-  if (value === (asked ?? memory.seen.value ?? value)) return reason;
-  return asked === null ? 'changedOnBoard' : 'notCarriedOut';
+  const expected = asked ?? memory.seen.value ?? (setup.mode === 'SERVO' ? null : value);
+  if (value === expected) return reason;
+  return asked === null ? 'changedOnBoard' : (reason ?? 'notCarriedOut');
 }
 
 function read(state: OutputState, level: number | null, mayFloat: boolean): OutputState {
@@ -87,7 +95,8 @@ function read(state: OutputState, level: number | null, mayFloat: boolean): Outp
   const { seen } = memory;
   // A board that has a pulse to tell of gives no plain level.
   if (phase.name === 'writing') return phase.request.isPulse ? { ...state, lastSerial: 0 } : state;
-  if (phase.name === 'settled' && (mayFloat || level === seen.value)) return state;
+  if (phase.name === 'settled' && (mayFloat || level === seen.value))
+    return phase.isOld ? { ...state, phase: SETTLED } : state;
   const [off, asked] = [offValueOf(setup), openValueOf(setup, memory)];
   // A level that may float is believed only as an on that the app has asked of a pin it had seen driven.
   const isBelieved =
@@ -108,9 +117,12 @@ function read(state: OutputState, level: number | null, mayFloat: boolean): Outp
   )
     return restore(found, asked);
   const told = { ...found, reason: reasonOnReading(state, value) };
+  // Once the tile has said that it was not carried out, no later connection may do so.
+  if (told.memory.asked?.kind === 'less') told.memory = withAsked(told.memory, null);
   // An output must not float, and a Hold or Pulse pin that is unexpectedly on is turned off.
   const mustStop = value === null || (setup.behaviour !== 'SWITCH' && value !== off);
-  return mustStop && off !== null ? restore(told, off) : told;
+  if (!mustStop || off === null) return told;
+  return restore({ ...told, reason: told.reason ?? reasonForOpenTap(setup, memory, off) }, off);
 }
 
 function lapse(state: OutputState, isSetUp: boolean): OutputState {
@@ -126,7 +138,7 @@ function lapse(state: OutputState, isSetUp: boolean): OutputState {
   const tripped: OutputState = {
     ...state,
     memory: afterFailSafe(setup, memory),
-    reason: isAskedOff ? state.reason : 'failSafe',
+    reason: isAskedOff ? state.reason : wasSeenOn(setup, memory) ? 'failSafe' : 'unconfirmed',
   };
   // Written off even where the board has done so itself, since it may never have had the fail-safe.
   return off === null ? readAgain(tripped) : restore(tripped, off);
@@ -169,6 +181,9 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
     case 'resume':
       if (memory.asked?.kind !== 'heldBack') return state;
       return restore({ ...state, reason: null, memory: withAsked(memory, null) }, memory.asked.value);
+    case 'missed':
+      if (state.phase.name === 'pulsing') return readAgain(state);
+      return state.phase.name === 'settled' ? { ...state, phase: { ...state.phase, isOld: true } } : state;
     case 'ask':
       return ask(state, clampValue(setup.mode, event.value), event.now);
     case 'allOff':

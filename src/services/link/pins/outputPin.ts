@@ -41,7 +41,9 @@ export class OutputPin extends Pin {
   }
 
   get needsReading(): boolean {
-    return this.phase.name === 'reading' || (this.phase.name === 'pulsing' && this.phase.isOver);
+    const { phase } = this;
+    if (phase.name === 'settled') return Boolean(phase.isOld);
+    return phase.name === 'reading' || (phase.name === 'pulsing' && phase.isOver);
   }
 
   get deadlines(): number[] {
@@ -104,6 +106,11 @@ export class OutputPin extends Pin {
     return mayHaveTripped ? { ...view, status: 'unknown' } : view;
   }
 
+  /** A change may have gone unheard. A basic sketch's readings prove nothing. */
+  markUnread(): void {
+    if (this.setup.visible && this.context.dialect.tellsUndriven) this.handle({ type: 'missed' });
+  }
+
   /** Restores what a halt has held back. */
   resume(): void {
     this.handle({ type: 'resume' });
@@ -111,6 +118,8 @@ export class OutputPin extends Pin {
 
   ask(value: number): void {
     const { setup, context } = this;
+    // A silent board's Pulse no longer says Running, so its button takes a tap.
+    if (this.phase.name === 'pulsing' && context.isSilent()) this.markUnread();
     const isPossible = canBehave(context.abilities, setup.behaviour) || !isOn(setup, value);
     if (!isPossible || this.isRefused) return;
     const isMerged =

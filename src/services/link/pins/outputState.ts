@@ -19,7 +19,8 @@ export type OutputPhase =
   | { name: 'writing'; request: Request; isLate: boolean }
   /** The board is timing a pulse. Once it should be over, the board is asked. */
   | { name: 'pulsing'; endsAt: number; isOver: boolean }
-  | { name: 'settled'; isProven: boolean };
+  /** Old after a silence, in which the sketch's own code may have changed it. */
+  | { name: 'settled'; isProven: boolean; isOld?: true };
 
 export interface OutputState {
   setup: PinSetup;
@@ -61,6 +62,7 @@ export function outputViewOf({ setup, memory: { seen }, phase, reason }: OutputS
     case 'pulsing':
       return { value, reason, status: 'running' };
     case 'settled':
+      if (phase.isOld) return { value, reason, status: 'waiting' };
       return {
         value,
         reason,

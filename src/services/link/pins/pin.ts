@@ -55,6 +55,7 @@ export abstract class Pin {
   abstract get needsReading(): boolean;
   /** The moments at which time alone changes something. */
   abstract get deadlines(): number[];
+  abstract markUnread(): void;
   abstract passTime(now: number): void;
   protected abstract get ownView(): PinView;
   protected abstract takeReading(reading: Reading): void;

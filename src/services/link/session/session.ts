@@ -143,7 +143,7 @@ export class Session {
   }
 
   receive(line: string): void {
-    const wasSilent = this.isSilent;
+    const wasSilent = this.hasOpened && this.isSilent;
     const news = this.channel.receive(line);
     if (news) this.takeNews(news);
     if (wasSilent && !this.isSilent) this.listener.onSilenceOver();
