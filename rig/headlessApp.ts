@@ -1,7 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { honouredSetup } from '../src/model/abilities';
 import { BLANK_MEMORY } from '../src/model/memory';
 import { editedPin, isWritable } from '../src/model/pins';
+import { hasSetup } from '../src/model/setupCode';
 import type {
   AppSettings,
   BoardProfile,
@@ -10,6 +12,7 @@ import type {
   PinMemory,
   PinSetup,
   PinView,
+  SavedData,
 } from '../src/model/types';
 import { rootReducer } from '../src/reducers';
 import { pinEdited } from '../src/reducers/events';
@@ -18,6 +21,7 @@ import type { Clock } from '../src/services/clock';
 import type { Phase, Presence } from '../src/services/connection/machine';
 import { Listeners } from '../src/services/listeners';
 import { Samples } from '../src/services/samples';
+import { decodeBoard, encodeBoard } from '../src/services/storage/format';
 import { BleTransport } from '../src/services/transport/ble/bleTransport';
 import { PlxAdapter } from '../src/services/transport/plx/plxAdapter';
 import type { Transport } from '../src/services/transport/types';
@@ -37,42 +41,84 @@ export interface HeadlessOptions extends Partial<AppSettings> {
 
 const UNSETTLED: PinView['status'][] = ['waiting', 'restoring', 'pending', 'unknown', 'silent'];
 
+/** One run of the app, from its launch until the system ends it. */
+function launch(data: SavedData, clock: Clock, given?: Transport) {
+  const transport =
+    given ?? new BleTransport(new PlxAdapter(Phone.current.os, async () => null, clock), clock);
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: data,
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+  });
+  const deaths = new Listeners<void>();
+  const mortalClock: Clock = {
+    now: () => clock.now(),
+    after(ms, action) {
+      const cancel = clock.after(ms, () => {
+        forget();
+        action();
+      });
+      const forget = deaths.add(cancel);
+      return () => {
+        forget();
+        cancel();
+      };
+    },
+  };
+  const samples = new Samples();
+  const control = new BoardControl({ transport, clock: mortalClock }, store, samples);
+  const kill = () => {
+    deaths.emit();
+    transport.disconnect();
+  };
+  return { transport, store, samples, control, kill };
+}
+
 /** The app's store, connection, link and Bluetooth adapter with one saved board, and no screens or storage. */
 export class HeadlessApp {
   /** What each tile shows, connected or not. */
   readonly views: Record<string, PinView | undefined> = {};
   readonly viewChanges = new Listeners<PinView & { pinKey: string }>();
+  /** Each change of the store, ahead of the views that it changes. */
+  readonly changes = new Listeners<void>();
   readonly samples = new Listeners<{ pinKey: string; value: number }>();
   /** Every toast. */
   readonly notices: string[] = [];
   /** For each reset noticed, whether the outputs were halted after it. */
   readonly resets: boolean[] = [];
-  readonly transport: Transport;
   readonly boardId: string;
-  readonly store;
-  readonly control: BoardControl;
+  presence: Presence = 'active';
+  private run;
+  private resetsOfEarlierRuns = 0;
   private lastNotice: unknown = null;
 
-  constructor(clock: Clock, deviceId: string, boardType: BoardType, options: HeadlessOptions = {}) {
+  constructor(
+    private readonly clock: Clock,
+    deviceId: string,
+    boardType: BoardType,
+    options: HeadlessOptions = {},
+  ) {
     const { pins, remembered: values, transport, key = null, id = 'board-1', ...settings } = options;
     this.boardId = id;
-    this.transport =
-      transport ?? new BleTransport(new PlxAdapter(Phone.current.os, async () => null, clock), clock);
-    this.store = configureStore({
-      reducer: rootReducer,
-      preloadedState: savedData([{ id, deviceId, boardType, pins, values, key }], settings),
-      middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
-    });
-    const samples = new Samples();
-    this.control = new BoardControl({ transport: this.transport, clock }, this.store, samples);
-    this.store.subscribe(() => this.follow());
-    this.follow();
+    this.run = launch(
+      savedData([{ id, deviceId, boardType, pins, values, key }], settings),
+      clock,
+      transport,
+    );
+    this.subscribe();
     this.reconnect();
-    for (const { id, pinKey } of this.pins) {
-      samples
-        .of(id)
-        .subscribe(() => this.samples.emit({ pinKey, value: samples.of(id).newest()?.value ?? NaN }));
-    }
+  }
+
+  get transport(): Transport {
+    return this.run.transport;
+  }
+
+  get store() {
+    return this.run.store;
+  }
+
+  get control(): BoardControl {
+    return this.run.control;
   }
 
   get profile(): BoardProfile | undefined {
@@ -104,6 +150,14 @@ export class HeadlessApp {
     return this.store.getState().pinStates[this.boardId]?.[pinKey] ?? BLANK_MEMORY;
   }
 
+  /** Its tile says that a setting is not on the board yet. */
+  isSetupPending(pinKey: string): boolean {
+    const abilities = this.profile?.abilities;
+    return (
+      !abilities || !hasSetup(honouredSetup(this.pin(pinKey), abilities), this.memoryOf(pinKey).seen.setup)
+    );
+  }
+
   request(pinKey: string, value: number): void {
     this.control.request(this.boardId, pinKey, value);
   }
@@ -130,13 +184,48 @@ export class HeadlessApp {
   }
 
   setPresence(presence: Presence): void {
+    this.presence = presence;
     this.control.setPresence(presence);
   }
 
-  private pin(pinKey: string): PinConfig {
+  /** The system ends the app, which says no goodbye. It starts again from what it had saved, offline. */
+  killAndRelaunch(): void {
+    const { boardId, profile } = this;
+    const { pins, pinStates, settings } = this.store.getState();
+    if (!profile) throw new Error('The board has been deleted');
+    const saved = decodeBoard(
+      encodeBoard({ profile, pins: pins[boardId] ?? {}, states: pinStates[boardId] ?? {} }),
+    );
+    this.run.kill();
+    this.resetsOfEarlierRuns = this.resets.length;
+    this.presence = 'active';
+    this.run = launch(
+      {
+        boards: { [boardId]: saved.profile },
+        pins: { [boardId]: saved.pins },
+        pinStates: { [boardId]: saved.states },
+        settings,
+      },
+      this.clock,
+    );
+    this.subscribe();
+  }
+
+  pin(pinKey: string): PinConfig {
     const pin = this.store.getState().pins[this.boardId]?.[pinKey];
     if (!pin) throw new Error(`The board has no pin ${pinKey}`);
     return pin;
+  }
+
+  private subscribe(): void {
+    const { store, samples } = this.run;
+    store.subscribe(() => this.follow());
+    this.follow();
+    for (const { id, pinKey } of this.pins) {
+      samples
+        .of(id)
+        .subscribe(() => this.samples.emit({ pinKey, value: samples.of(id).newest()?.value ?? NaN }));
+    }
   }
 
   private follow(): void {
@@ -146,9 +235,10 @@ export class HeadlessApp {
     this.lastNotice = state.notice;
     if (
       this.phase.name === 'connected' &&
-      this.control.diagnosticsOf(this.boardId).resets > this.resets.length
+      this.resetsOfEarlierRuns + this.control.diagnosticsOf(this.boardId).resets > this.resets.length
     )
       this.resets.push(state.boards[this.boardId]?.areOutputsHalted ?? false);
+    this.changes.emit();
     for (const pin of this.pins) {
       const [before, view] = [this.views[pin.pinKey], selectView(state, pin)];
       if (shallowEqual(before, view)) continue;

@@ -9,6 +9,7 @@ import { RadioModule, type ModuleOptions } from './radio/radioModule';
 import { SdepPort } from './radio/sdepPort';
 import { SerialPort } from './radio/serialPort';
 import type { Random } from './random';
+import { WiredFake } from './wiredFake';
 
 const FLOATING_TOGGLE_MS = 10;
 
@@ -51,6 +52,14 @@ export class Board {
     this.chip.reset();
   }
 
+  reset(): void {
+    this.chip.reset();
+  }
+
+  apply(pinKey: string, value: number): void {
+    this.chip.apply(pinKey, value);
+  }
+
   /** Lets an input float until the returned function is called. */
   float(pinKey: string, random: Random, toggleMs = FLOATING_TOGGLE_MS): () => void {
     let level = 0;
@@ -74,6 +83,12 @@ export class Rig {
 
   addBoard(build: Build, options: BoardOptions = {}): Board {
     const board = new Board(build, this.clock, options);
+    this.phone.modules.push(board.module);
+    return board;
+  }
+
+  addFake(options: ModuleOptions = {}): WiredFake {
+    const board = new WiredFake(this.clock, options);
     this.phone.modules.push(board.module);
     return board;
   }

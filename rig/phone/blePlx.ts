@@ -207,6 +207,7 @@ export class BleManager {
     if (uuid === peer.module.identity.gatt.rejects)
       throw bleError('CharacteristicWriteFailed', BleATTErrorCode.WriteNotPermitted);
     this.phone.writes.push({ deviceId: id, characteristic: uuid, withResponse, packet });
+    this.phone.written.emit(packet);
     this.phone.mostWritesAtOnce = Math.max(this.phone.mostWritesAtOnce, ++this.writesUnderWay);
     await this.whileConnected(peer, (done) => {
       const { clock, writeMs } = this.phone;

@@ -23,6 +23,8 @@ export class Phone {
   readonly modules: RadioModule[] = [];
   readonly stateChanges = new Listeners<AdapterState>();
   readonly writes: Write[] = [];
+  /** Packets as the app hands them over, after which it cannot take them back. */
+  readonly written = new Listeners<string>();
   readonly scanStarts: number[] = [];
   readonly connectStarts: number[] = [];
   readonly appStates = new Listeners<AppState>();

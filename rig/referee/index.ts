@@ -1,206 +1,207 @@
-import type { PinConfig, PinView } from '../../src/model/types';
+import { editedPin, offValueOf } from '../../src/model/pins';
+import type { PinSetup } from '../../src/model/types';
+import type { Presence } from '../../src/services/connection/machine';
 import type { EmulatedClock } from '../emulatedClock';
 import type { HeadlessApp } from '../headlessApp';
 import type { Board } from '../rig';
-import { CountJudge } from './countJudge';
-import { DriveJudge } from './driveJudge';
-import { HoldJudge } from './holdJudge';
+import type { WiredFake } from '../wiredFake';
+import type { BoardBooks, PhoneBooks, PinBooks } from './books';
+import { explainDrive, explainStart } from './driveJudge';
 import { LinkWatch } from './linkWatch';
-import { PinHistory } from './pinHistory';
-import { dutyOf, levelOf, REFEREED_PWM_PIN } from './probes';
-import { PulseJudge } from './pulseJudge';
-import { isLiveClaim, STALE_MS, ViewJudge } from './viewJudge';
+import { PinHistory, ValueHistory } from './pinHistory';
+import { probe } from './probes';
+import { SetupBook } from './setupBook';
+import { TileJudge, type Findings } from './tileJudge';
 
-export { REFEREED_PWM_PIN };
+export { REFEREED_PWM_PIN } from './probes';
 
-// A reading may be this old when it is shown: the lamp's holds, and the way to the phone.
-const JUST_NOW_MS = 500;
-const LOOK_MS = 2;
-const START_UP_MS = 20;
-
-interface Watched {
-  setup: PinConfig;
-  off: number | null;
-  history: PinHistory;
-  views: ViewJudge;
-  drives: DriveJudge | null;
-  hold: HoldJudge | null;
-  pulse: PulseJudge | null;
-  counts: CountJudge | null;
-}
+const LOOK_MS = 20;
 
 /**
- * Judges drives, tiles and counts from the chip's pins and the wire. It starts on a settled link whose
- * inputs are low, the pins keep their settings, and taps and inputs must go through it.
+ * Holds one board and its phones to the link's promises. It starts on a new board or a settled link, with
+ * every input low, and each gesture and input must go through it.
  */
-export class Referee {
+export class Referee implements Findings {
   readonly wrongActuations: string[] = [];
   readonly wrongReadings: string[] = [];
-  private readonly pins = new Map<string, Watched>();
-  private readonly link: LinkWatch;
-  private resetAt = -Infinity;
-  private startedAt = -Infinity;
-  private lastDuty: number | null = null;
+  private readonly books: BoardBooks;
+  private readonly pins = new Map<string, PinBooks>();
+  private readonly phones = new Map<HeadlessApp, PhoneBooks & { tiles: TileJudge[] }>();
 
-  /** `inputPollMs` is for a basic sketch, on which nothing can tell of an edge before the next poll. */
+  /** `holder` is the phone that has had the link last. A gesture is made on it unless another is named. */
   constructor(
-    private readonly board: Board,
-    private readonly app: HeadlessApp,
+    private readonly board: Board | WiredFake,
+    private holder: HeadlessApp,
     private readonly clock: EmulatedClock,
-    private readonly inputPollMs = 0,
+    { isBasic = false, isLocked = false } = {},
   ) {
-    app.pins.forEach((setup) => this.watch(setup));
-    this.link = new LinkWatch(board.module, clock, app.profile?.abilities?.isLocked ?? false);
-    this.link.writes.add(({ pinKey, value }) => this.pins.get(pinKey)?.drives?.written(value));
-    this.link.pulses.add((pinKey) => {
-      const { drives, off } = this.pin(pinKey);
-      drives?.written(Number(!off));
-    });
-    this.link.allOffs.add(() => this.pins.forEach(({ drives, off }) => off !== null && drives?.written(off)));
-    board.chip.starts.add(() => (this.startedAt = board.chip.now));
-    board.chip.changes.add(({ pinKey, at }) => {
-      if (!board.chip.core) this.resetAt = at;
-      if (this.pins.get(pinKey)?.setup.mode !== 'PWM')
-        this.judgeDrive(pinKey, levelOf(board.chip, pinKey), at);
-    });
-    app.viewChanges.add(({ pinKey, ...view }) => this.judgeView(pinKey, view));
-    app.samples.add(({ pinKey, value }) => {
-      if (clock.now() - this.pin(pinKey).history.lastHeldAt(value) > this.allowedAgeMs)
-        this.blame(this.wrongReadings, `${pinKey} charted ${value}`);
-    });
-    for (const [pinKey, view] of Object.entries(app.views)) if (view) this.judgeView(pinKey, view);
+    const link = new LinkWatch(board.module, clock, isLocked);
+    this.books = { link, isBasic, starts: [] };
+    holder.pins.forEach((setup) => this.watch(setup));
+    link.commands.add((fields) =>
+      this.tilesOf(this.holder).forEach((tile) => tile.sent(fields, clock.now())),
+    );
+    ('fake' in board ? board : board.chip).starts.add(() => this.noteStart());
+    this.addPhone(holder);
     this.look();
   }
 
-  tap(pinKey: string, value: number): void {
-    const { drives, hold, pulse, off } = this.pin(pinKey);
-    const status = this.app.views[pinKey]?.status;
-    const isTileBusy = pulse && (status === 'pending' || status === 'running' || status === 'unknown');
-    hold?.touched(value !== off, this.clock.now());
-    if (this.app.phase.name === 'connected' && !isTileBusy) {
-      drives?.tapped(value, this.clock.now());
-      pulse?.tapped();
-    }
-    this.app.request(pinKey, value);
+  addPhone(app: HeadlessApp): void {
+    const { clock } = this;
+    const phone = { app, openedAt: -Infinity, pausedAt: -Infinity, tiles: [] as TileJudge[] };
+    phone.tiles = app.pins.map(
+      (setup) =>
+        new TileJudge(this.pin(setup.pinKey), phone, setup, (kind, what) =>
+          this.blame(kind, setup.pinKey, what),
+        ),
+    );
+    this.phones.set(app, phone);
+    let phase = app.phase.name;
+    app.changes.add(() => {
+      if (app.presence === 'background') phone.pausedAt = clock.now();
+      if (phase === app.phase.name) return;
+      phase = app.phase.name;
+      if (phase === 'opening') [this.holder, phone.openedAt] = [app, clock.now()];
+      if (phase === 'connected') for (const tile of phone.tiles) tile.connected(app.pin(tile.setup.pinKey));
+    });
+    app.viewChanges.add(({ pinKey, ...view }) => this.tile(app, pinKey).shown(view, clock.now()));
+    app.samples.add(({ pinKey, value }) => {
+      if (clock.now() - this.pin(pinKey).applied.lastHeldAt(value) > this.books.link.readingAgeMs)
+        this.blame('wrongReadings', pinKey, `charted ${value}`);
+    });
+    for (const [pinKey, view] of Object.entries(app.views))
+      if (view) this.tile(app, pinKey).shown(view, clock.now());
   }
 
-  allOff(): void {
-    for (const { drives, hold, off } of this.pins.values()) {
-      if (off !== null) drives?.tapped(off, this.clock.now());
-      hold?.touched(false, this.clock.now());
-    }
-    this.app.allOff();
+  /** Does nothing while the tile's control is disabled. */
+  tap(pinKey: string, value: number, app = this.holder): void {
+    if (!this.tile(app, pinKey).tapped(value, this.clock.now())) return;
+    app.request(pinKey, value);
+    const view = app.views[pinKey];
+    const hasMoved =
+      view?.value === value && (view.status === 'pending' || value === offValueOf(app.pin(pinKey)));
+    if (app.phase.name === 'connected' && !hasMoved)
+      this.blame('wrongReadings', pinKey, 'did not move at once');
+  }
+
+  allOff(app = this.holder): void {
+    for (const tile of this.tilesOf(app)) tile.allOff(this.clock.now());
+    app.allOff();
+  }
+
+  edit(pinKey: string, changes: Partial<PinSetup>, app = this.holder): void {
+    this.tile(app, pinKey).edited(editedPin(app.pin(pinKey), changes));
+    app.change(pinKey, changes);
+  }
+
+  resumeOutputs(app = this.holder): void {
+    for (const tile of this.tilesOf(app)) tile.resumeOutputs();
+    app.resumeOutputs();
+  }
+
+  setPresence(presence: Presence, app = this.holder): void {
+    if (presence !== 'active') for (const tile of this.tilesOf(app)) tile.leftScreen(this.clock.now());
+    app.setPresence(presence);
+  }
+
+  kill(app = this.holder): void {
+    for (const tile of this.tilesOf(app)) tile.killed();
+    app.killAndRelaunch();
   }
 
   apply(pinKey: string, value: number): void {
-    const { setup, history, counts } = this.pin(pinKey);
-    if (value !== history.value) counts?.edge(value !== Number(setup.activeLow), this.clock.now());
-    history.change(value, this.clock.now());
-    this.board.chip.apply(pinKey, value);
+    const { applied } = this.pin(pinKey);
+    if (value !== applied.value)
+      for (const app of this.phones.keys()) this.tile(app, pinKey).edge(value, this.clock.now());
+    applied.set(value, this.clock.now());
+    this.board.apply(pinKey, value);
   }
 
-  valueOf(pinKey: string): number | null {
-    return this.pin(pinKey).history.value;
+  /** `write` has the sketch's own code write that value, and ends once it has. */
+  async byOwnCode(pinKey: string, value: number, write: () => unknown): Promise<void> {
+    const pin = this.pin(pinKey);
+    if (value === pin.driven.value) pin.driven.add({ value, at: this.clock.now(), cause: 'ownCode' });
+    pin.ownValue = value;
+    await write();
+    delete pin.ownValue;
+  }
+
+  appliedTo(pinKey: string): number | null {
+    return this.pin(pinKey).applied.value;
+  }
+
+  drivenOn(pinKey: string): number | null {
+    return this.pin(pinKey).driven.value;
   }
 
   /** Pins whose tile does not state what the pin holds. */
-  mismatches(): string[] {
-    return [...this.pins].flatMap(([pinKey, { history, counts }]) => {
-      const view = this.app.views[pinKey];
-      if (view?.tally && counts?.isCurrent(view.tally) === false)
-        return [`${pinKey} counts ${view.tally.count}`];
-      const isRight = view && isLiveClaim(view) && view.value === history.value;
-      return isRight ? [] : [`${pinKey} holds ${history.value} and shows ${view?.value}, ${view?.status}`];
-    });
-  }
-
-  private get allowedAgeMs(): number {
-    return this.clock.now() - this.link.heldUpAt <= STALE_MS ? STALE_MS : JUST_NOW_MS;
-  }
-
-  // An analog tile shows its last sample, whose age is judged as it arrives.
-  private pollMsOf({ mode }: PinConfig): number {
-    return mode === 'ANALOG' ? Number.MAX_SAFE_INTEGER : mode === 'INPUT' ? this.inputPollMs : 0;
-  }
-
-  private watch(setup: PinConfig): void {
-    const { pinKey, mode, activeLow, behaviour } = setup;
-    const { chip } = this.board;
-    if (mode === 'SERVO' || (mode === 'PWM' && pinKey !== REFEREED_PWM_PIN))
-      throw new Error(`The referee cannot follow ${pinKey} as ${mode}`);
-    const off = mode === 'OUTPUT' ? Number(activeLow) : mode === 'PWM' ? 0 : null;
-    const history = new PinHistory(
-      mode === 'OUTPUT' ? levelOf(chip, pinKey) : mode === 'PWM' ? dutyOf(chip) : 0,
+  mismatches(app = this.holder): string[] {
+    return this.tilesOf(app).flatMap(({ setup, mismatch }) =>
+      mismatch ? [`${setup.pinKey} ${mismatch}`] : [],
     );
-    const drives = off === null ? null : new DriveJudge(off, history.value);
-    const tally = this.app.views[pinKey]?.tally;
-    this.pins.set(pinKey, {
-      setup,
-      off,
-      history,
-      drives,
-      views: new ViewJudge(history, off),
-      hold: behaviour === 'HOLD' ? new HoldJudge() : null,
-      pulse: behaviour === 'PULSE' ? new PulseJudge(setup.pulseMs) : null,
-      counts: tally ? new CountJudge(tally.count) : null,
+  }
+
+  private watch(setup: PinSetup): void {
+    const { pinKey } = setup;
+    const driven = new PinHistory(null);
+    const pin = {
+      board: this.books,
+      driven,
+      applied: new ValueHistory(0),
+      setups: new SetupBook(),
+      attendedAt: -Infinity,
+      offsSentAt: new Map(),
+    };
+    this.pins.set(pinKey, pin);
+    probe(this.board, this.clock, setup, (value, at, isRestart) => {
+      const drive = { value, at };
+      if (driven.changes.length === 0) return driven.add({ ...drive, cause: 'setUp' });
+      if (value === driven.value) return;
+      const why = isRestart
+        ? explainStart(pin, drive)
+        : explainDrive(pin, this.tile(this.holder, pinKey), drive);
+      if (!why) this.blame('wrongActuations', pinKey, `went to ${value}`);
+      driven.add({ ...drive, cause: 'unknown', ...why });
     });
   }
 
-  private pin(pinKey: string): Watched {
+  private noteStart(): void {
+    const at = this.clock.now();
+    this.books.starts.push(at);
+    for (const { driven, setups } of this.pins.values()) {
+      // The power may have gone well before this start.
+      setups.restarted(this.books.link.reachedAt);
+      driven.add({ value: null, at, cause: 'restart' });
+    }
+  }
+
+  private pin(pinKey: string): PinBooks {
     const pin = this.pins.get(pinKey);
-    if (!pin) throw new Error(`The profile has no pin ${pinKey}`);
+    if (!pin) throw new Error(`The board has no pin ${pinKey}`);
     return pin;
+  }
+
+  private tilesOf(app: HeadlessApp): TileJudge[] {
+    return this.phones.get(app)?.tiles ?? [];
+  }
+
+  private tile(app: HeadlessApp, pinKey: string): TileJudge {
+    const tile = this.tilesOf(app).find(({ setup }) => setup.pinKey === pinKey);
+    if (!tile) throw new Error(`The referee does not follow ${pinKey} on ${app.boardId}`);
+    return tile;
   }
 
   private look(): void {
     const now = this.clock.now();
-    this.link.look();
-    for (const [pinKey, { setup, views, hold, pulse }] of this.pins) {
-      if ((hold ?? pulse)?.hasStuck(now)) this.blame(this.wrongActuations, `${pinKey} stuck on`);
-      if (setup.mode === 'PWM') this.followDuty(now);
-      if (views.hasGoneStale(now, STALE_MS + this.pollMsOf(setup), this.link.frozenMsSince))
-        this.blame(this.wrongReadings, `${pinKey} still showed ${this.app.views[pinKey]?.value}`);
+    this.books.link.look();
+    for (const phone of this.phones.values()) {
+      if (this.clock.isAppFrozen || phone.app.presence === 'background') phone.pausedAt = now;
+      for (const tile of phone.tiles) if (tile.isInUse) tile.look(now);
     }
     this.clock.wireAfter(LOOK_MS, () => this.look());
   }
 
-  // One look may fall between the sketch's writes to two registers.
-  private followDuty(now: number): void {
-    const duty = dutyOf(this.board.chip);
-    if (duty === this.lastDuty && duty !== this.valueOf(REFEREED_PWM_PIN))
-      this.judgeDrive(REFEREED_PWM_PIN, duty, now - LOOK_MS);
-    this.lastDuty = duty;
-  }
-
-  private judgeDrive(pinKey: string, value: number | null, at: number): void {
-    const { setup, off, history, drives, hold, pulse } = this.pin(pinKey);
-    const isReleased = value === null && (!drives || at - this.resetAt <= 2 * LOOK_MS);
-    if (drives) history.change(value, at);
-    const isTrip = setup.failSafe && value === off && this.link.givesCauseToTrip(at);
-    const isStartUp = value === off && at - this.startedAt <= START_UP_MS;
-    const isOn = value !== null && value !== off;
-    hold?.driven(isOn, at);
-    const isRepeat = isOn && pulse?.acceptsStart(at) === false;
-    const isPulseEnd = !isOn && pulse?.endsOnTime(at);
-    if (isRepeat || (!isReleased && !isStartUp && !isTrip && !isPulseEnd && !drives?.accepts(value, at)))
-      this.blame(this.wrongActuations, `${pinKey} went to ${value}`);
-  }
-
-  private judgeView(pinKey: string, view: PinView): void {
-    const { setup, views, drives, pulse, counts } = this.pin(pinKey);
-    if (view.status === 'restoring') drives?.restoreBegan(setup.failSafe || pulse !== null);
-    if (isLiveClaim(view) && view.status !== 'undriven' && view.value !== null) drives?.confirmed(view.value);
-    if (!views.accepts(view, this.clock.now(), this.allowedAgeMs + this.pollMsOf(setup)))
-      this.blame(this.wrongReadings, `${pinKey} showed ${view.value}, ${view.status}`);
-    if (isLiveClaim(view) && pulse?.acceptsOutcome(view) === false)
-      this.blame(this.wrongReadings, `${pinKey} told of a pulse that it did not give`);
-    // A tile that is not live shows the last count seen, whatever its age.
-    const ageMs = isLiveClaim(view) ? this.allowedAgeMs : Number.MAX_SAFE_INTEGER;
-    if (view.tally && counts?.accepts(view.tally, this.clock.now(), ageMs) === false)
-      this.blame(this.wrongReadings, `${pinKey} counted ${view.tally.count}`);
-  }
-
-  private blame(list: string[], what: string): void {
-    list.push(`${what} at ${this.clock.now().toFixed(0)} ms`);
+  private blame(kind: keyof Findings, pinKey: string, what: string): void {
+    this[kind].push(`${pinKey} ${what} at ${this.clock.now().toFixed(0)} ms`);
   }
 }

@@ -1,54 +1,51 @@
 import type { PinView } from '../../src/model/types';
-import type { PinHistory } from './pinHistory';
+import type { ValueHistory } from './pinHistory';
 
-/** No claim outlives its truth by more than this, whatever the radio does. */
-export const STALE_MS = 1000;
+/** The tile states what the pin holds now. */
+export const isClaim = ({ status }: PinView) => ['confirmed', 'sent', 'undriven', 'running'].includes(status);
+export const isOffline = ({ status }: PinView) => status === 'offline' || status === 'unconfirmed';
+export const claimedValue = ({ status, value }: PinView) => (status === 'undriven' ? null : value);
 
-export const isLiveClaim = ({ status }: PinView) => ['confirmed', 'sent', 'undriven'].includes(status);
-const isOffline = ({ status }: PinView) => status === 'offline' || status === 'unconfirmed';
-const claimedValue = ({ status, value }: PinView) => (status === 'undriven' ? null : value);
-
-/** Decides whether one tile tells the truth. */
+/** Decides whether the value on one tile is true. */
 export class ViewJudge {
-  /** What the tile says that the pin holds now, and when that may be said from. */
-  private claim: { value: number | null; from: number } | null = null;
-  private lastSeen: { value: number | null; at: number } | null = null;
+  /** What the tile says that the pin may hold now, and when that may be said from. */
+  private claim: { values: (number | null)[]; from: number } | null = null;
+  /** Whatever the app has last heard of the pin is from this moment or later. */
+  private seenSince = -Infinity;
 
+  /** `mayFloat` is for an Output on a basic sketch, which cannot tell a pin that floats on from one that is driven on. */
   constructor(
-    private readonly history: PinHistory,
+    private readonly history: ValueHistory,
     private readonly off: number | null,
+    private readonly mayFloat = false,
   ) {}
+
+  /** Since when the tile has been wrong, or Infinity. */
+  get wrongSince(): number {
+    const { claim, history } = this;
+    return claim ? Math.max(claim.from, ...claim.values.map((value) => history.lastHeldAt(value))) : Infinity;
+  }
 
   /** Judges a view as it appears. A reading may be `ageMs` old by then. */
   accepts(view: PinView, now: number, ageMs: number): boolean {
+    if (this.claim) this.seenSince = Math.min(now, this.wrongSince) - ageMs;
     this.claim = null;
-    if (isLiveClaim(view) || view.status === 'running') {
+    if (isClaim(view)) {
       const value = claimedValue(view);
-      this.lastSeen = { value, at: now };
-      if (now - this.history.lastHeldAt(value) > ageMs) return false;
-      this.claim = { value, from: -Infinity };
-    } else if (view.status === 'offline' && view.reason === 'failSafe') {
+      this.claim = {
+        values: this.mayFloat && view.status === 'sent' ? [value, null] : [value],
+        from: -Infinity,
+      };
+    } else if (isOffline(view) && view.reason === 'failSafe') {
       // The board may still be counting down.
-      this.claim = { value: view.value, from: now };
+      this.claim = { values: [view.value, null], from: now };
     } else if (isOffline(view)) return this.couldBeLastSeen(view.value);
-    return true;
-  }
-
-  /** True, once, when the claim has stood wrong for too long. A frozen app can withdraw nothing. */
-  hasGoneStale(now: number, limitMs: number, frozenMsSince: (at: number) => number): boolean {
-    if (!this.claim) return false;
-    const wrongSince = Math.max(this.claim.from, this.history.lastHeldAt(this.claim.value));
-    if (now - wrongSince <= limitMs || now - wrongSince - frozenMsSince(wrongSince) <= limitMs) return false;
-    this.claim = null;
-    return true;
+    return now - this.wrongSince <= ageMs;
   }
 
   // A report may have reached the app and not the tile, as behind a pending request.
   private couldBeLastSeen(shown: number | null): boolean {
-    const { lastSeen, history } = this;
-    if (shown === null || !lastSeen) return true;
-    return (shown === this.off ? [shown, null] : [shown]).some(
-      (value) => value === lastSeen.value || history.lastHeldAt(value) >= lastSeen.at - STALE_MS,
-    );
+    const values = shown === this.off ? [shown, null] : [shown];
+    return shown === null || values.some((value) => this.history.lastHeldAt(value) >= this.seenSince);
   }
 }
