@@ -102,3 +102,125 @@ test('a short time in the background does not let an expired on reach a basic sk
   await link.run(3000);
   expect(link.sent).not.toContain('W,D7,1');
 });
+
+test('an epoch that is drawn twice is not taken for a restart', async () => {
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  const link = await running('D7', { mode: 'OUTPUT' }, 1);
+  link.app.reconnect();
+  random.mockRestore();
+  await link.settle();
+  expect(link.app.notices).toEqual([]);
+});
+
+test('hellos that a stall has held back do not make a new sketch pass for a basic one', async () => {
+  const link = linkToFake({ module: { intervalMs: 200, packetsPerEvent: 1 } });
+  link.module.stall(4000);
+  await link.until(() => link.app.phase.name === 'connected', 20_000);
+  expect(link.app.phase.abilities.features).toContain('checks');
+});
+
+// D3 is a relay, D5 a dimmer, D9 a servo, D10 a Pulse and D11 a fail-safe pin.
+describe('before the referee', () => {
+  const step = (type, waitMs, fields) => ({ type, waitMs, ...fields });
+  const tap = (pinKey, share, waitMs = 1100) => step('tap', waitMs, { pinKey, share });
+  const ownCode = (pinKey, share) => step('ownCode', 0, { pinKey, share });
+  const toggleFailSafe = (pinKey) => step('toggle', 0, { pinKey, option: 'failSafe' });
+  const stall = step('stall', 0, { ms: 4000 });
+  const disconnect = step('disconnect', 1100);
+  const handOver = step('handOver', 2500);
+
+  test.each(
+    Object.entries({
+      'a trip is told as one when the fail-safe is dropped just after it': [
+        tap('D11', 1),
+        step('drop', 0),
+        toggleFailSafe('D11'),
+      ],
+      'a lower value that was not carried out is not sent at the next connection': [
+        tap('D5', 1, 20),
+        step('stall', 220, { ms: 2500 }),
+        tap('D5', 0.5, 4000),
+        disconnect,
+      ],
+      'a tap on a Pulse whose board has fallen silent is not swallowed': [
+        tap('D10', 1, 70),
+        step('stall', 900, { ms: 1200 }),
+        tap('D10', 1),
+      ],
+      'an off that an edit has made just before a drop is not blamed on others': [
+        tap('D3', 1),
+        step('edit', 70, { pinKey: 'D3', changes: { behaviour: 'HOLD' } }),
+        step('drop', 1100),
+      ],
+      'an on that never arrived is not said to be off by the fail-safe': [
+        stall,
+        tap('D11', 1, 0),
+        disconnect,
+      ],
+      'a restart is not blamed on the fail-safe while the board is slow to answer': [
+        tap('D11', 1),
+        step('reset', 40),
+        step('stall', 0, { ms: 1500 }),
+      ],
+      'a restart is not blamed on others when the fail-safe is dropped just after it': [
+        tap('D11', 1),
+        disconnect,
+        step('reconnect', 1100),
+        tap('D11', 1, 70),
+        step('reset', 50),
+        toggleFailSafe('D11'),
+      ],
+      'a servo that own code starts says so': [ownCode('D9', 1)],
+      'a servo that own code has started meanwhile says so': [disconnect, ownCode('D9', 1)],
+      'All off while offline stops a fail-safe servo that is running': [
+        tap('D9', 1),
+        disconnect,
+        toggleFailSafe('D9'),
+        step('allOff', 0),
+      ],
+      'a tap behind an edit is not swallowed when the link drops': [
+        stall,
+        step('edit', 0, { pinKey: 'D10', changes: { behaviour: 'SWITCH' } }),
+        tap('D10', 1),
+      ],
+      'a drag up and back that never arrived says so': [stall, tap('D5', 1, 70), tap('D5', 0.5)],
+      'an output is read again before it is called confirmed after the background': [
+        ownCode('D3', 0),
+        step('background', 0, { ms: 1500 }),
+      ],
+    }),
+  )('%s', async (_, steps) => {
+    expect(await play({ board: 'fake', radio: 'reference', restoreOnConnect: true, steps })).toEqual([]);
+  });
+
+  test('a Hold that the app lets go, as its press was confirmed too late, says so', async () => {
+    const steps = [
+      step('edit', 1100, { pinKey: 'D5', changes: {} }),
+      step('faults', 2500, { count: 11 }),
+      tap('D6', 1, 70),
+      step('freeze', 1100, { ms: 1000 }),
+    ];
+    expect(await play({ board: 'fake', radio: '200x1', restoreOnConnect: true, steps })).toEqual([]);
+  });
+
+  test('with restore off, a restart is not blamed on others when Last value is chosen after it', async () => {
+    const steps = [
+      tap('D3', 1),
+      disconnect,
+      step('reset', 0),
+      step('edit', 0, { pinKey: 'D3', changes: { startUp: 'LAST' } }),
+    ];
+    expect(await play({ board: 'fake', radio: 'reference', restoreOnConnect: false, steps })).toEqual([]);
+  });
+
+  test.each([
+    ['an expired drag is not replayed', false, [stall, tap('D5', 1, 70), tap('D5', 0.5)]],
+    [
+      'a second restore does not undo a servo’s unconfirmed move',
+      true,
+      [tap('D9', 1), tap('D9', 0, 0), disconnect, step('reconnect', 2500), step('reset', 0)],
+    ],
+  ])('on a basic sketch, %s', async (_, restoreOnConnect, steps) => {
+    expect(await play({ board: 'basic', radio: 'reference', restoreOnConnect, steps })).toEqual([]);
+  });
+});
