@@ -66,7 +66,8 @@ function byRestore(pin: PinBooks, tile: TileBooks, { value }: Drive, sentAt: num
     latest.at <= Math.max(phone.openedAt, phone.pausedAt, pin.board.link.lapsedAt)
   )
     return {
-      cause: tile.settledIn < phone.openedAt && latest.at <= phone.openedAt ? 'stoppedLate' : 'failSafe',
+      cause:
+        Math.max(tile.settledIn, phone.pausedAt, latest.at) < phone.openedAt ? 'stoppedLate' : 'failSafe',
     };
   // The protocol has no conditional write, so a restore under way overwrites what own code writes meanwhile.
   const learnt = pin.driven.changes.filter(({ cause, at }) => cause !== 'ownCode' || at < phone.openedAt);
