@@ -127,7 +127,6 @@ describe('before the referee', () => {
   const toggleFailSafe = (pinKey) => step('toggle', 0, { pinKey, option: 'failSafe' });
   const stall = step('stall', 0, { ms: 4000 });
   const disconnect = step('disconnect', 1100);
-  const handOver = step('handOver', 2500);
 
   test.each(
     Object.entries({
@@ -214,6 +213,11 @@ describe('before the referee', () => {
   });
 
   test.each([
+    [
+      'giving up a lower value does not raise the pin again',
+      true,
+      [tap('D5', 1, 0), step('freeze', 0, { ms: 200 }), tap('D5', 0.5, 0), step('background', 0, { ms: 50 })],
+    ],
     ['an expired drag is not replayed', false, [stall, tap('D5', 1, 70), tap('D5', 0.5)]],
     [
       'a second restore does not undo a servo’s unconfirmed move',

@@ -46,10 +46,13 @@ const readAgain = (state: OutputState): OutputState => ({
   phase: { name: 'reading', ifStopped: null },
 });
 
-/** A pin that cannot be read is made true again by writing the value that it last had. */
+/** A pin that cannot be read is made true again by writing the value that it last had, or a lower one asked for. */
 function giveUp(state: OutputState, canRead: boolean): OutputState {
-  const { value } = state.memory.seen;
-  return canRead || value === null ? readAgain(state) : restore({ ...state, reason: 'notCarriedOut' }, value);
+  const { setup, memory } = state;
+  const { value } = memory.seen;
+  if (canRead || value === null) return readAgain(state);
+  if (isAboveAsked(setup, memory, value)) return restore(state, openValueOf(setup, memory) ?? value);
+  return restore({ ...state, reason: 'notCarriedOut' }, value);
 }
 
 function start(before: OutputState, how: PinStart, canRead: boolean): OutputState {
