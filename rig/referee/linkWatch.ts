@@ -23,8 +23,6 @@ export class LinkWatch {
   lapsedAt = -Infinity;
   /** The last moment at which the module had power. */
   reachedAt = -Infinity;
-  /** Nothing is polled while modes go out. */
-  modeSentAt = -Infinity;
   private readonly freezes: { from: number; until: number }[] = [];
   private wasFrozen = false;
   private readonly intactAt: number[] = [];
@@ -43,7 +41,6 @@ export class LinkWatch {
     const closing = isLocked ? /^[XVIL](,\w+)?$/m : /^[XVL](,\w+)?$/m;
     phone.written.add((packet) => {
       sent.push(packet);
-      if (/^M,/m.test(packet)) this.modeSentAt = clock.now();
       for (const line of splitter.split(packet)) this.commands.emit(line.split(','));
     });
     module.traffic.add(({ packet, direction }) => {

@@ -231,8 +231,8 @@ export class TileJudge implements TileBooks {
     if (this.setup.mode === 'ANALOG') return Number.MAX_SAFE_INTEGER;
     const roundMs = this.phone.app.store.getState().settings.pollMs + board.link.slowRoundMs;
     if (this.setup.mode === 'INPUT') return board.isBasic ? roundMs : 0;
-    const ownWrite = driven.changes.slice(-3).find(({ cause }) => cause === 'ownCode');
-    return ownWrite ? roundMs + Math.min(roundMs, Math.max(0, board.link.modeSentAt - ownWrite.at)) : 0;
+    // A lost read or a restore costs a round.
+    return driven.changes.slice(-3).some(({ cause }) => cause === 'ownCode') ? 2 * roundMs : 0;
   }
 
   private followSetupClaim(now: number): void {

@@ -45,7 +45,7 @@ export class ViewJudge {
 
   // A report may have reached the app and not the tile, as behind a pending request.
   private couldBeLastSeen(shown: number | null): boolean {
-    const values = shown === this.off ? [shown, null] : [shown];
+    const values = shown === this.off || this.mayFloat ? [shown, null] : [shown];
     return shown === null || values.some((value) => this.history.lastHeldAt(value) >= this.seenSince);
   }
 }
