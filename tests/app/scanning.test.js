@@ -211,6 +211,8 @@ test('a profile pointed at another module keeps its pins, and starts that boardâ
   await app.press(/^Spare/);
   await app.press('Save');
   await app.press(/^Desk lamp/);
+  await app.see('This is not the board that you saved');
+  await app.press('Set it up');
   await app.settle();
   expect(tile('D13').getByText('Porch')).toBeVisible();
   expect([board.module.isConnected, spare.module.isConnected, spare.chip.drive('D13')]).toEqual([
