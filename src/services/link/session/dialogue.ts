@@ -28,9 +28,9 @@ export function proofFor(told: Answer, keys: string[]): { verb: 'F'; key: string
 export function* reopening(key: string | null): Dialogue<boolean> {
   if (key === null) return (yield* untilAnswered({ verb: 'C' })).kind !== 'closed';
   for (;;) {
-    // The heartbeat reads the restart flag first, since a proof clears it.
-    const [told, beat] = yield [{ verb: 'I' }, HEARTBEAT];
-    if (!told || told.kind === 'lost' || beat?.kind === 'lost') continue;
+    // A proof clears the restart flag. The heartbeat reads it first, as does any reply that shows its loss.
+    const [told] = yield [{ verb: 'I' }, HEARTBEAT];
+    if (!told || told.kind === 'lost') continue;
     const proof = proofFor(told, [key]);
     if (!proof) return false;
     const [answer] = yield [proof];
