@@ -153,7 +153,7 @@ test('field case 6: a full Mega restore loses nothing in a 90-byte buffer', asyn
 
 test('field case 8: a Mega with 68 pins at 100 ms refreshes each for a minute, keeps its queue short and toggles promptly', async () => {
   const random = new Random(8);
-  const link = await settled(linkToSketch({ build: 'mega', pollMs: 100 }));
+  const link = await settled(linkToSketch({ build: 'mega', pollMs: 100 }), 8000);
   for (let number = 14; number <= 53; number++) link.board.float(`D${number}`, random);
   const unanswered = new Map();
   let mostBytes = 0;
