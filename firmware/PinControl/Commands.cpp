@@ -1,6 +1,7 @@
 #include "Commands.h"
 
 #include "Lock.h"
+#include "Memory.h"
 #include "Noise.h"
 #include "Outbox.h"
 #include "Parser.h"
@@ -94,13 +95,21 @@ void prove(char tag, const Command &command) {
   outbox::add(tag, Reply::Done);
 }
 
-Refusal changeKey(char tag, const Command &command) {
-  if (command.hasBytes && !lock::isAllowed()) return Refusal::LockForbidden;
-  if (command.hasBytes && !lock::hasId()) return Refusal::NoIdentity;
+// L locks or unlocks, and Y clears.
+Refusal changeOwner(char tag, const Command &command) {
+  const bool locks = command.byteCount == lock::KEY_BYTES;
+  const bool hasProof = command.byteCount == lock::PROOF_BYTES;
+  if (lock::isLocked() && !(hasProof && lock::acceptsRemoval(command.bytes))) return Refusal::NoProof;
+  if (locks && !lock::isAllowed()) return Refusal::LockForbidden;
+  if (locks && !lock::hasId()) return Refusal::NoIdentity;
   // Queued first, to carry the check of the session that asked.
   outbox::add(tag, Reply::Saved);
   session::close();
-  lock::setKey(command.hasBytes ? command.bytes : nullptr);
+  lock::setKey(locks ? command.bytes : nullptr);
+  if (command.verb == 'Y') {
+    memory::clear();
+    recorder::clear();
+  }
   return Refusal::None;
 }
 
@@ -118,7 +127,8 @@ Refusal run(char tag, const Command &command) {
     case 'F':
       prove(tag, command);
       return Refusal::None;
-    case 'L': return changeKey(tag, command);
+    case 'L':
+    case 'Y': return changeOwner(tag, command);
     case 'C':
       session::open(tag);
       outbox::add(tag, Reply::Done);

@@ -3,6 +3,7 @@
 #include "Cipher.h"
 #include "Memory.h"
 #include "Session.h"
+#include "Uptime.h"
 #include "Urgent.h"
 
 namespace lock {
@@ -11,6 +12,9 @@ constexpr uint8_t COUNTER_BYTES = 5;
 constexpr uint8_t RUN_BYTES = 3;
 constexpr uint8_t FOR_CHALLENGE = 1;
 constexpr uint8_t FOR_SESSION = 2;
+constexpr uint8_t FOR_REMOVAL = 3;
+// The slowest radio takes under half of this to bring the proof.
+constexpr uint8_t CHALLENGE_SECONDS = 4;
 constexpr uint8_t PAD_COUNT = 5;
 constexpr uint8_t MOST_FAILURES = 8;
 
@@ -22,6 +26,7 @@ struct Secrets {
 
 // The run, the count within it, and a seal by which the app knows its key for this board's.
 uint8_t lastChallenge[CHALLENGE_BYTES];
+uint32_t challengedAt;
 Secrets secrets;
 uint8_t failures;
 bool hasRun;
@@ -43,6 +48,13 @@ void advanceCounter() {
   uint32_t run = hasRun ? memory::claimAnotherRun() : memory::claimRun();
   for (uint8_t i = RUN_BYTES; i > 0; i--, run >>= 8) lastChallenge[i - 1] = run;
   hasRun = awaitsMemory = true;
+}
+
+// Every byte is compared, so that the time taken does not tell how many were right.
+bool isSameProof(const uint8_t *mac, const uint8_t *proof) {
+  uint8_t difference = 0;
+  for (uint8_t i = 0; i < PROOF_BYTES; i++) difference |= mac[i] ^ proof[i];
+  return !difference;
 }
 
 bool isZero(const uint8_t *id) { return !(id[0] | id[1] | id[2] | id[3]); }
@@ -75,23 +87,27 @@ void makeChallenge() {
   uint8_t mac[cipher::BLOCK_SIZE];
   signCounter(FOR_CHALLENGE, mac);
   memcpy(lastChallenge + COUNTER_BYTES, mac, CHALLENGE_BYTES - COUNTER_BYTES);
+  challengedAt = uptime::ticks();
   awaitsProof = true;
 }
 
 const uint8_t *challenge() { return lastChallenge; }
 
 bool acceptsProof(const uint8_t *proof) {
-  if (!awaitsProof) return false;
+  if (!awaitsProof || uptime::secondsSince(challengedAt) >= CHALLENGE_SECONDS) return false;
   awaitsProof = false;
   uint8_t mac[cipher::BLOCK_SIZE];
   signCounter(FOR_SESSION, mac);
-  // Every byte is compared, so that the time taken does not tell how many were right.
-  uint8_t difference = 0;
-  for (uint8_t i = 0; i < PROOF_BYTES; i++) difference |= mac[i] ^ proof[i];
-  if (difference) return false;
+  if (!isSameProof(mac, proof)) return false;
   memcpy(&secrets, mac + PROOF_BYTES, sizeof secrets);
   failures = 0;
   return true;
+}
+
+bool acceptsRemoval(const uint8_t *proof) {
+  uint8_t mac[cipher::BLOCK_SIZE];
+  signCounter(FOR_REMOVAL, mac);
+  return isSameProof(mac, proof);
 }
 
 bool isInSession() { return session::isOpen() && isLocked(); }

@@ -23,6 +23,8 @@ void makeChallenge();
 const uint8_t *challenge();
 // Right or wrong, this uses the challenge up.
 bool acceptsProof(const uint8_t *proof);
+// A listener can learn a session's check, so removing the key takes a second answer to its challenge.
+bool acceptsRemoval(const uint8_t *proof);
 
 // True during a locked board's session, which alone has the secrets below.
 bool isInSession();

@@ -5,6 +5,7 @@
 #include "Lock.h"
 #include "Radio.h"
 #include "Session.h"
+#include "SetUps.h"
 
 namespace outbox {
 namespace {
@@ -33,7 +34,10 @@ void send(const Message &message) {
   radio::write(frame, composeFrame(frame, message));
 }
 
-bool awaitsMemory(Reply reply) { return (reply == Reply::Identity || reply == Reply::Saved) && lock::isSaving(); }
+bool awaitsMemory(Reply reply) {
+  if (reply == Reply::Saved) return lock::isSaving() || setUps::isSaving();
+  return reply == Reply::Identity && lock::isSaving();
+}
 
 // What the owner asked about a pin is not told to whoever has come since.
 bool isOrphan(const Message &message) {

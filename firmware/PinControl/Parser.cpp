@@ -71,13 +71,13 @@ Refusal parseEpoch(Cursor &cursor, Command &command) {
   return isWithin(command.argument, 1, LAST_EPOCH) ? Refusal::None : Refusal::OutOfRange;
 }
 
-Refusal parseBytes(Cursor &cursor, uint8_t count, Command &command) {
+Refusal parseBytes(Cursor cursor, uint8_t count, Command &command) {
   for (uint8_t i = 0; i < 2 * count; i++) {
     const char digit = cursor.next();
     if (!isxdigit(digit)) return Refusal::Malformed;
     command.bytes[i / 2] = command.bytes[i / 2] << 4 | valueOfHex(digit);
   }
-  command.hasBytes = true;
+  command.byteCount = count;
   return cursor.next() ? Refusal::Malformed : Refusal::None;
 }
 
@@ -97,16 +97,16 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
   Cursor cursor(text);
   const char verb = command.verb = cursor.next();
   const char afterVerb = cursor.next();
-  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVCBXPQNGIFLUT") : PSTR("MWRH"), verb);
+  const bool isKnown = strchr_P(isChecked ? PSTR("MWROVCBXPQNGIFLUTY") : PSTR("MWRH"), verb);
   if (!verb) return Refusal::Malformed;
   if (!isKnown || isalpha(afterVerb)) return Refusal::UnknownCommand;
   if (strchr_P(PSTR("HVCBX"), verb)) return afterVerb ? Refusal::Malformed : Refusal::None;
-  if (strchr_P(PSTR("QIL"), verb) && !afterVerb) return Refusal::None;
+  if (strchr_P(PSTR("QILY"), verb) && !afterVerb) return Refusal::None;
   if (afterVerb != ',') return Refusal::Malformed;
   if (verb == 'G') return parseEpoch(cursor, command);
   if (verb == 'I') return parseBytes(cursor, lock::ID_BYTES, command);
-  if (verb == 'F') return parseBytes(cursor, lock::PROOF_BYTES, command);
-  if (verb == 'L') return parseBytes(cursor, lock::KEY_BYTES, command);
+  if (verb == 'L' && parseBytes(cursor, lock::KEY_BYTES, command) == Refusal::None) return Refusal::None;
+  if (strchr_P(PSTR("FLY"), verb)) return parseBytes(cursor, lock::PROOF_BYTES, command);
 
   const char family = cursor.next();
   const uint16_t number = cursor.number();

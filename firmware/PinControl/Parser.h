@@ -15,8 +15,8 @@ struct Command {
   uint16_t phone;
   // The set-up of U.
   uint32_t code;
-  // The id of I, the proof of F or the key of L.
-  bool hasBytes;
+  // The id of I, the key of L, or the proof of F, L or Y.
+  uint8_t byteCount;
   uint8_t bytes[lock::KEY_BYTES];
 };
 

@@ -33,6 +33,11 @@ Refusal assign(uint8_t pin, SetUp setUp) {
   return Refusal::None;
 }
 
+void clear() {
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) assign(pin, {});
+  setUps::clear();
+}
+
 void follow(bool follows) { isFollowing = follows; }
 
 void noteSetUp(uint8_t pin, bool hasChanged) {

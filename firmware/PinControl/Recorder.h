@@ -6,6 +6,8 @@
 namespace recorder {
 // Gives a pin its whole set-up, and records it.
 Refusal assign(uint8_t pin, SetUp setUp);
+// Releases every pin, and forgets its set-up.
+void clear();
 // Whether the app has asked for the identity. Release 1.1.0 shows so that it sends every off level.
 void follow(bool follows);
 // A pin was given a mode or options, which may be those that it had.

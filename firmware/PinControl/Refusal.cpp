@@ -18,6 +18,7 @@ PGM_P describe(Refusal refusal) {
     case Refusal::Locked: return PSTR("board is locked");
     case Refusal::LockForbidden: return PSTR("locking is forbidden");
     case Refusal::NoIdentity: return PSTR("set an identity first");
+    case Refusal::NoProof: return PSTR("needs proof of the key");
     default: return PSTR("malformed line");
   }
 }

@@ -21,6 +21,7 @@ enum class Refusal : uint8_t {
   Locked,
   LockForbidden,
   NoIdentity,
+  NoProof,
 };
 
 // The text for the E line, in flash.

@@ -173,8 +173,38 @@ describe.each(BOARDS)('%s, locked', (_, open) => {
     expect(lines).toEqual(['D,D2,1', 'D,D2,0', 'D,D2,1']);
   });
 
+  test.each([
+    [3000, 'K'],
+    [4200, 'Z,0'],
+  ])('answers a proof that comes %i ms after its challenge with %s', async (lateMs, reply) => {
+    board.secrets.current = secretsFor(KEY, ID, await challengeOf(board));
+    await board.clock.run(lateMs);
+    expect(await board.ask(`F,${board.secrets.current.proof}`, 'W,D7,1')).toEqual([reply, reply]);
+  });
+
+  test('keeps its key against lines that have only the session’s check', async () => {
+    const earlier = board.secrets.current.removalProof;
+    await logIn(board);
+    const { proof } = board.secrets.current;
+    for (const line of ['L', 'Y', `L,${OTHER_KEY}`, `L,${proof}`, `Y,${proof}`, `L,${earlier}`])
+      expect(await askPatiently(board, line)).toBe('E,needs proof of the key');
+    await restart(board);
+    expect(await logIn(board)).toBe('K');
+  });
+
+  test('is cleared for good by the time that it says so', async () => {
+    await board.ask('U,D4,42', 'W,D4,1', 'U,D9,5', 'W,D9,100', 'U,D10,6', 'W,D10,90');
+    await board.clock.run(1000);
+    const levels = () => ['D4', 'D7', 'D9', 'D10'].map(board.level);
+    expect(await askPatiently(board, `Y,${board.secrets.current.removalProof}`)).toBe('K');
+    expect(levels()).toEqual([null, null, null, null]);
+    await restart(board);
+    expect(levels()).toEqual([null, null, null, null]);
+    expect(await board.ask('V', 'I')).toEqual(['V,UNO,765', 'S,00000000']);
+  });
+
   test('unlocks, and confirms it under the check of the session that asked', async () => {
-    expect(await askPatiently(board, 'L')).toBe('K');
+    expect(await askPatiently(board, `L,${board.secrets.current.removalProof}`)).toBe('K');
     await restart(board);
     expect(await board.ask('V', 'I', 'M,D8,O')).toEqual(['V,UNO,765', `S,${ID}`, 'K']);
   });

@@ -6,8 +6,8 @@ export type Command =
   | { verb: 'R' | 'N' | 'T'; pinKey: string }
   /** Off: that pin, or all. */
   | { verb: 'Q'; pinKey?: string }
-  /** An identity to take, or a key. */
-  | { verb: 'I' | 'L'; hex?: string }
+  /** An identity or a key to take, or the proof for removing the key. */
+  | { verb: 'I' | 'L' | 'Y'; hex?: string }
   | { verb: 'F'; key: string; secrets: Secrets }
   | { verb: 'G'; epoch: number; phone?: number }
   | { verb: 'U'; pinKey: string; code: number }
@@ -35,6 +35,7 @@ export function encodeCommand(command: Command): string {
       return command.pinKey ? `${command.verb},${command.pinKey}` : command.verb;
     case 'I':
     case 'L':
+    case 'Y':
       return command.hex ? `${command.verb},${command.hex}` : command.verb;
     case 'F':
       return `F,${command.secrets.proof}`;

@@ -5,11 +5,13 @@ import { hexOf } from '../../model/key';
 export const NO_IDENTITY = '00000000';
 
 const COUNTER_DIGITS = 10;
-const PURPOSE = { challenge: '01', session: '02' };
+const PURPOSE = { identity: '00', challenge: '01', session: '02', removal: '03' };
 
 /** What one challenge gives the holder of the key. */
 export interface Secrets {
   proof: string;
+  /** Sent only to unlock or clear the board. */
+  removalProof: string;
   /** Where each direction's checks start. */
   toBoard: number;
   fromBoard: number;
@@ -17,6 +19,10 @@ export interface Secrets {
 }
 
 const macOf = (key: string, message: string) => cmac(hexToBytes(message), hexToBytes(key.padEnd(32, '0')));
+
+/** Made from a key, so that a phone knows it for its own gift though the board's reply was lost. */
+export const identityFor = (key: string) =>
+  hexOf(macOf(key, PURPOSE.identity).subarray(0, 4)).replace(NO_IDENTITY, '00000001');
 
 export const challengeFor = (key: string, identity: string, counter: string) =>
   counter + hexOf(macOf(key, PURPOSE.challenge + identity + counter).subarray(0, 3));
@@ -29,6 +35,7 @@ export function secretsFor(key: string, identity: string, challenge: string): Se
   const words = new DataView(mac.buffer, mac.byteOffset);
   return {
     proof: hexOf(mac.subarray(0, 5)),
+    removalProof: hexOf(macOf(key, PURPOSE.removal + identity + counter).subarray(0, 5)),
     toBoard: words.getUint16(5),
     fromBoard: words.getUint16(7),
     pads: mac.subarray(9, 14),
