@@ -1,6 +1,6 @@
 import { has } from '../model/abilities';
 import { BOARDS, boardTypeNamed } from '../model/boards';
-import type { PinSwitch } from '../model/pins';
+import { listOf, type PinSwitch } from '../model/pins';
 import type {
   Abilities,
   BoardType,
@@ -10,7 +10,7 @@ import type {
   PinConfig,
   PinMode,
 } from '../model/types';
-import type { Heard, Phase, Problem } from '../services/connection/machine';
+import type { Heard, Phase, Problem, SetupQuestion } from '../services/connection/machine';
 import type { ChooserProblem, ScanProblem } from '../services/transport/types';
 
 export const MODE_TITLES: Record<PinMode, string> = {
@@ -139,17 +139,23 @@ const NO_SKETCH: Record<Heard, Explanation> = {
   ),
 };
 
-const unknownBoard = (isBlank: boolean): Explanation => ({
-  title: 'This is not the board that you saved',
-  advice: isBlank
-    ? 'It is new, cleared, or has another sketch. Set its pins up as yours only if it is wired the same way. Nothing has been changed.'
-    : 'Its pins have a set-up of their own. Give it yours only if it is wired the same way. Nothing has been changed.',
-});
+function explain({ about, conflicts }: SetupQuestion): Explanation {
+  const advice = {
+    blankBoard:
+      'It is new, cleared, or has another sketch. Set its pins up as yours only if it is wired the same way.',
+    otherBoard: 'Its pins have a set-up of their own. Give it yours only if it is wired the same way.',
+    paste: `It differs from the pasted one at ${listOf(Object.keys(conflicts))}. Replace it only if the board is wired for the pasted one.`,
+  }[about];
+  return {
+    title: about === 'paste' ? 'The board has another set-up' : 'This is not the board that you saved',
+    advice: `${advice} No pin has been changed.`,
+  };
+}
 
 /** Why a board of that type cannot be used in that phase, if there is a reason. */
 export function troubleOf(phase: Phase, savedType: BoardType): Explanation | null {
   if (phase.name === 'noSketch') return NO_SKETCH[phase.heard];
-  if (phase.name === 'unknownBoard') return unknownBoard(phase.stranger.isBlank);
+  if (phase.name === 'asking') return explain(phase.question);
   if (phase.name !== 'wrongBoard')
     return 'problem' in phase && phase.problem ? PROBLEMS[phase.problem] : null;
   const boardType = boardTypeNamed(phase.reported);
@@ -161,6 +167,9 @@ export function troubleOf(phase: Phase, savedType: BoardType): Explanation | nul
 
 export const unavailableOn = (abilities: Abilities | null) =>
   `Not available: this board’s sketch ${has(abilities, 'checks') ? 'is too old' : 'knows only the basic commands'}. Upload the app’s own sketch.`;
+
+export const whyNoLock = (abilities: Abilities | null) =>
+  has(abilities, 'identity') ? 'Its sketch forbids locking: ALLOW_LOCK is 0.' : unavailableOn(abilities);
 
 /** High and Low serve only a plain input: with Active low, a lit lamp would sit beside "Low". */
 export function inputWordOf({ activeWord, idleWord, activeLow }: PinConfig, isActive: boolean): string {

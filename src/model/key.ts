@@ -10,9 +10,6 @@ export const hexOf = (bytes: Uint8Array) => bytesToHex(bytes).toUpperCase();
 
 export const newKey = () => hexOf(randomBytes(KEY_BYTES));
 
-/** Never all zeros, which stands for none. */
-export const newIdentity = () => hexOf(randomBytes(4)).replace(/^0+$/, '00000001');
-
 function plainCodeOf(bytes: Uint8Array): string {
   const check = crc16ccitt(bytes);
   return base32crockford.encode(Uint8Array.of(...bytes, check >> 8, check));

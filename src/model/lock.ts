@@ -1,6 +1,6 @@
 // What a profile and the board that answers it make of each other.
 import { has } from './abilities';
-import type { Abilities, BoardProfile, Findings } from './types';
+import type { BoardProfile, Findings, LockStep } from './types';
 
 /** Whether the profile's remembered values came from the board with that identity. A sketch without one gives null. */
 export function isOwnBoard(profile: BoardProfile, identity: string | null): boolean {
@@ -10,45 +10,64 @@ export function isOwnBoard(profile: BoardProfile, identity: string | null): bool
 export const keysOf = ({ key, typedKey, formerKeys }: BoardProfile) =>
   [key, typedKey, ...formerKeys].filter((held) => held !== null);
 
-/** No key that the board before may hold is lost, and the user is asked again before a lock is changed. */
+/** The profile's key, if its board may hold it. */
+export const heldKeyOf = ({ key, identity, lockSeen }: BoardProfile) =>
+  identity !== null && lockSeen !== 'open' ? key : null;
+
+/** The keys that would be lost with the profile. */
+export const keysInUse = (profile: BoardProfile) =>
+  [heldKeyOf(profile), ...profile.formerKeys].filter((held) => held !== null);
+
+/** No key that the board before may hold is lost, and the user is asked before this one is locked. */
 export function onAnotherBoard(
   profile: BoardProfile,
   identity: string | null,
   epoch: number | null,
 ): BoardProfile {
-  const leftBehind = profile.key && mayHoldKey(profile) ? [profile.key] : [];
   return {
     ...profile,
     identity,
     epoch,
     areOutputsHalted: false,
+    isPasted: false,
     key: null,
-    formerKeys: [...profile.formerKeys, ...leftBehind],
-    lockWish: 'ask',
+    formerKeys: keysInUse(profile),
+    lockSeen: null,
+    nextLockStep: 'ask',
   };
 }
 
-export function afterIdentified(
-  profile: BoardProfile,
-  { identity, epoch, provenKey }: Findings,
-): BoardProfile {
-  const key = provenKey ?? profile.key;
-  const formerKeys = profile.formerKeys.filter((former) => former !== key);
-  return { ...profile, identity, epoch, isUnproven: false, key, typedKey: null, formerKeys };
+/** Why Add board's wish for a lock is not honoured, if it is not. */
+export function whyLeftUnlocked({ nextLockStep }: BoardProfile, { abilities, isNamedHere }: Findings) {
+  if (nextLockStep !== 'lock' || abilities.isLocked) return null;
+  if (!has(abilities, 'lock')) return has(abilities, 'identity') ? 'forbidden' : 'oldSketch';
+  return isNamedHere ? null : 'usedBefore';
 }
 
-export function wishAfterGreeting({ lockWish }: BoardProfile, { isLocked }: Abilities) {
-  return isLocked === (lockWish === 'unlock') ? lockWish : null;
+export const hasJustLocked = (profile: BoardProfile, { provenKey }: Findings) =>
+  profile.lockSeen === null && provenKey !== null && provenKey === heldKeyOf(profile);
+
+function lockStepAfter(profile: BoardProfile, findings: Findings): LockStep | null {
+  const { nextLockStep: step, lockSeen } = profile;
+  const { isLocked } = findings.abilities;
+  if (step === 'askUnlock') return isLocked ? step : null;
+  if (isLocked || whyLeftUnlocked(profile, findings)) return null;
+  return step === null && lockSeen !== null && heldKeyOf(profile) ? 'askAgain' : step;
 }
 
-/** A board that has been met may have taken its key without the app hearing so. */
-export const mayHoldKey = ({ abilities, identity, key, lockWish }: BoardProfile) =>
-  key !== null &&
-  (Boolean(abilities?.isLocked) ||
-    (identity !== null && has(abilities, 'lock') && (lockWish === 'lock' || lockWish === 'unlock')));
-
-/** The key that the board is to hold from now on, null for none, or undefined if it is as wished. */
-export function keyToSet({ key, lockWish }: BoardProfile, abilities: Abilities): string | null | undefined {
-  if (abilities.isLocked) return lockWish === 'unlock' ? null : undefined;
-  return lockWish === 'lock' && key !== null && has(abilities, 'lock') ? key : undefined;
+export function afterIdentified(profile: BoardProfile, findings: Findings): BoardProfile {
+  const { identity, epoch, provenKey } = findings;
+  const key = provenKey ?? (whyLeftUnlocked(profile, findings) ? null : profile.key);
+  return {
+    ...profile,
+    identity,
+    epoch,
+    isUnproven: false,
+    isPasted: false,
+    key,
+    typedKey: null,
+    formerKeys: profile.formerKeys.filter((former) => former !== key),
+    lockSeen: provenKey ? 'locked' : 'open',
+    nextLockStep: lockStepAfter(profile, findings),
+  };
 }

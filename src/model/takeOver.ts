@@ -63,7 +63,7 @@ function setupOf(own: PinConfig, { profile, states, findings }: Meeting): SetupC
   const knowsBoard = profile.identity === findings.identity;
   if (!told) return { pin: own, memory, change: null, needsSetup: true };
   if (told.setup === NO_SETUP || !isPossible(withSetup(own, told.setup)))
-    return offerSetup(own, memory, !knowsBoard && !isBlank(findings.pins));
+    return offerSetup(own, memory, !knowsBoard && !profile.isPasted && !isBlank(findings.pins));
   const choice = chooseSetup(own, memory, told.setup, knowsBoard);
   // A servo that was never seen would pass for one that was seen without pulses, and has since been started.
   const isNewServo = choice.pin.mode === 'SERVO' && memory.seen.setup !== choice.memory.seen.setup;

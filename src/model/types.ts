@@ -17,12 +17,15 @@ export const FEATURES = [
 ] as const;
 /** What an Output or PWM pin does when the board starts. `OFF` lasts until the app restores it. */
 export const START_UPS = ['OFF', 'STAY_OFF', 'LAST'] as const;
-/** `ask` puts the question to the user, once the board can lock. */
-export const LOCK_WISHES = ['lock', 'unlock', 'ask'] as const;
+/** `lock` is Add board's wish. The others are questions for the user, and `askAgain` is about a lock that has gone. */
+export const LOCK_STEPS = ['lock', 'ask', 'askAgain', 'askUnlock'] as const;
+/** `keyless` is locked against this phone. */
+export const LOCK_STATES = ['open', 'locked', 'keyless'] as const;
 
 export type Feature = (typeof FEATURES)[number];
 export type StartUp = (typeof START_UPS)[number];
-export type LockWish = (typeof LOCK_WISHES)[number];
+export type LockStep = (typeof LOCK_STEPS)[number];
+export type LockState = (typeof LOCK_STATES)[number];
 export type BoardType = (typeof BOARD_TYPES)[number];
 export type ModuleFamily = (typeof MODULE_FAMILIES)[number];
 export type PinMode = (typeof PIN_MODES)[number];
@@ -64,12 +67,15 @@ export interface BoardProfile {
   areOutputsHalted: boolean;
   /** In hex. It outlives an unlock, which may not have reached the board. */
   key: string | null;
-  /** Not yet known to open anything. */
+  /** Typed or pasted, and not yet known to open anything. */
   typedKey: string | null;
   /** Of boards that this profile has had before, which may still be locked. */
   formerKeys: string[];
-  /** Carried out once, when the board can. */
-  lockWish: LockWish | null;
+  /** Null until the board has been met, and from a change being sent until it is met again. */
+  lockSeen: LockState | null;
+  nextLockStep: LockStep | null;
+  /** A pasted set-up has yet to be compared with the board's. */
+  isPasted: boolean;
   /** Of the board that the remembered values came from. */
   identity: string | null;
   /** Names the board's run as of the last connection. Another number shows a restart. */
@@ -154,8 +160,11 @@ export interface HeldPin {
 export interface Findings {
   abilities: Abilities;
   identity: string | null;
+  /** Its identity is the one that this profile gave it, when it was added with the lock. */
+  isNamedHere: boolean;
   /** The key that has opened it, or null if it is not locked. */
   provenKey: string | null;
+  removalProof?: string;
   epoch: number | null;
   /** No phone has met it since it started. */
   isFresh: boolean;
@@ -237,6 +246,11 @@ export interface SavedBoard {
   profile: BoardProfile;
   pins: Record<string, PinConfig>;
   states: Record<string, PinState>;
+}
+
+/** What one phone hands to another. Its pins are in order, and belong to no board yet. */
+export interface SharedSetup extends Pick<BoardProfile, 'boardType' | 'name' | 'key'> {
+  pins: PinConfig[];
 }
 
 /** Everything that outlives the app. Pins and their states go by board id, then by pin key. */

@@ -2,7 +2,7 @@
 import { afterEdit, withSeen } from './memory';
 import { changesMeaning, PLAIN_INPUT } from './pins';
 import { completed, encodeSetup, hasSetup, isPartial, NO_SETUP, withSetup } from './setupCode';
-import type { PinConfig, PinMemory } from './types';
+import type { Findings, PinConfig, PinMemory, SavedBoard } from './types';
 
 export interface SetupChoice {
   pin: PinConfig;
@@ -43,3 +43,16 @@ export const offerSetup = (own: PinConfig, memory: PinMemory, isGuest: boolean):
   change: null,
   needsSetup: true,
 });
+
+/** The board's set-ups that a paste would replace. An older sketch tells none, so there it is those last sent. */
+export function pasteConflicts(
+  { profile, pins, states }: SavedBoard,
+  findings: Findings,
+): Record<string, number> {
+  const conflicts: Record<string, number> = {};
+  for (const pin of profile.isPasted ? Object.values(pins) : []) {
+    const held = findings.pins[pin.pinKey]?.setup ?? states[pin.pinKey]?.seen.setup;
+    if (held && !hasSetup(pin, held)) conflicts[pin.pinKey] = held;
+  }
+  return conflicts;
+}

@@ -1,5 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterIdentified, onAnotherBoard, wishAfterGreeting } from '../model/lock';
+import { afterIdentified, onAnotherBoard } from '../model/lock';
 import type { SavedData } from '../model/types';
 import {
   allDataDeleted,
@@ -14,6 +14,8 @@ import {
   lockEdited,
   moduleChosenAgain,
   moduleReached,
+  pasteAccepted,
+  setupPasted,
 } from './events';
 
 export const boards = createReducer<SavedData['boards']>({}, (builder) =>
@@ -36,19 +38,21 @@ export const boards = createReducer<SavedData['boards']>({}, (builder) =>
       const profile = state[boardId];
       if (profile) state[boardId] = onAnotherBoard(profile, identity, epoch);
     })
+    .addCase(setupPasted, (state, { payload: { boardId, key } }) => {
+      const profile = state[boardId];
+      if (profile) state[boardId] = { ...profile, isPasted: true, typedKey: key ?? profile.typedKey };
+    })
+    .addCase(pasteAccepted, (state, { payload: { boardId, identity, epoch } }) => {
+      const profile = state[boardId];
+      if (profile) state[boardId] = { ...profile, identity, epoch: profile.epoch ?? epoch, isPasted: false };
+    })
     .addCase(moduleReached, (state, { payload: { boardId, moduleFamily } }) => {
       const profile = state[boardId];
       if (profile) profile.moduleFamily = moduleFamily;
     })
     .addCase(boardGreeted, (state, { payload: { boardId, abilities, at } }) => {
       const profile = state[boardId];
-      if (profile)
-        state[boardId] = {
-          ...profile,
-          abilities,
-          lockWish: wishAfterGreeting(profile, abilities),
-          lastConnectedAt: at,
-        };
+      if (profile) state[boardId] = { ...profile, abilities, lastConnectedAt: at };
     })
     .addCase(haltChanged, (state, { payload: { boardId, areOutputsHalted } }) => {
       const profile = state[boardId];

@@ -1,6 +1,7 @@
 // Actions that more than one slice, or a slice and a service, respond to.
 import { createAction } from '@reduxjs/toolkit';
 import type { Abilities, BoardProfile, ModuleFamily, PinConfig, PinMemory } from '../model/types';
+import type { SetupQuestion } from '../services/connection/machine';
 import type { TakeOver } from '../services/connection/owner';
 
 export const boardAdded = createAction<BoardProfile>('boardAdded');
@@ -21,7 +22,7 @@ export const moduleChosenAgain = createAction<{ boardId: string; deviceId: strin
 export const moduleReached = createAction<{ boardId: string; moduleFamily: ModuleFamily }>('moduleReached');
 
 export const lockEdited = createAction<
-  { boardId: string } & Partial<Pick<BoardProfile, 'key' | 'typedKey' | 'lockWish'>>
+  { boardId: string } & Partial<Pick<BoardProfile, 'key' | 'typedKey' | 'lockSeen' | 'nextLockStep'>>
 >('lockEdited');
 
 export const boardTakenOver = createAction<{ boardId: string } & TakeOver>('boardTakenOver');
@@ -32,6 +33,11 @@ export const anotherBoardAccepted = createAction<{
   identity: string | null;
   epoch: number | null;
 }>('anotherBoardAccepted');
+
+export const setupPasted = createAction<{ boardId: string; key: string | null }>('setupPasted');
+
+/** The pasted set-ups are to replace those of the board, as edits of them would. */
+export const pasteAccepted = createAction<{ boardId: string } & SetupQuestion>('pasteAccepted');
 
 export const boardGreeted = createAction<{
   boardId: string;

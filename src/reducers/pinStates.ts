@@ -1,5 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterAllOff, afterEdit, BLANK_MEMORY, forgotten } from '../model/memory';
+import { afterAllOff, afterEdit, BLANK_MEMORY, forgotten, withSeen } from '../model/memory';
 import { pinIdOf } from '../model/pins';
 import type { PinMemory, SavedData } from '../model/types';
 import {
@@ -10,6 +10,7 @@ import {
   boardDeleted,
   boardEdited,
   boardTakenOver,
+  pasteAccepted,
   pinEdited,
   pinsRemembered,
 } from './events';
@@ -37,6 +38,13 @@ export const pinStates = createReducer<States>({}, (builder) =>
     .addCase(anotherBoardAccepted, (state, { payload: { boardId } }) => {
       for (const [pinKey, memory] of Object.entries(state[boardId] ?? {}))
         put(state, boardId, pinKey, forgotten(memory), null);
+    })
+    .addCase(pasteAccepted, (state, { payload: { boardId, conflicts } }) => {
+      for (const [pinKey, setup] of Object.entries(conflicts)) {
+        const memory = memoryOf(state, boardId, pinKey);
+        if (memory.seen.setup !== setup)
+          put(state, boardId, pinKey, withSeen(forgotten(memory), { setup }), null);
+      }
     })
     .addCase(boardTakenOver, (state, { payload: { boardId, pins } }) => {
       for (const { pin, memory, change } of pins)

@@ -1,5 +1,4 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { boardAdded, lockEdited } from './events';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type ReadProblem =
   { kind: 'failed' } | { kind: 'corrupt' | 'newer'; unreadableCount: number; readableBoards: number };
@@ -7,11 +6,9 @@ export type ReadProblem =
 interface StorageSlice {
   readProblem: ReadProblem | null;
   saveFailed: boolean;
-  /** No board may be given one of these yet. */
-  unsavedKeys: string[];
 }
 
-const initialState: StorageSlice = { readProblem: null, saveFailed: false, unsavedKeys: [] };
+const initialState: StorageSlice = { readProblem: null, saveFailed: false };
 
 const slice = createSlice({
   name: 'storage',
@@ -21,14 +18,8 @@ const slice = createSlice({
       void (state.readProblem = payload),
     saveEnded: (state, { payload }: PayloadAction<{ failed: boolean }>) =>
       void (state.saveFailed = payload.failed),
-    keysSaved: (state, { payload }: PayloadAction<string[]>) =>
-      void (state.unsavedKeys = state.unsavedKeys.filter((key) => !payload.includes(key))),
   },
-  extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(boardAdded, lockEdited), (state, { payload: { key, lockWish } }) => {
-      if (key && lockWish === 'lock') state.unsavedKeys.push(key);
-    }),
 });
 
-export const { keysSaved, readProblemChanged, saveEnded } = slice.actions;
+export const { readProblemChanged, saveEnded } = slice.actions;
 export const storage = slice.reducer;

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { selectLockWarning, unlockBeforeDeleting } from '../components/BoardLock/deletion';
+import { DeleteQuestion } from '../components/BoardLock/DeleteQuestion';
 import { ActionRow } from '../components/Common/ActionRow';
 import { Page } from '../components/Common/Page';
-import { Confirm, type Question } from '../components/Common/Prompt';
 import { Section } from '../components/Common/Section';
 import { SettingSwitch } from '../components/Common/SettingSwitch';
 import { Text } from '../components/Common/Text';
@@ -21,19 +20,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const dispatch = useAppDispatch();
   const { autoConnect, restoreOnConnect } = useAppSelector((state) => state.settings);
   const boards = useAppSelector(selectBoards);
-  const lockWarning = useAppSelector((state) => selectLockWarning(state, boards));
   const [isDeleting, setIsDeleting] = useState(false);
   const change = (changes: Partial<AppSettings>) => dispatch(settingsChanged(changes));
-  const question: Question = {
-    title: 'Delete all data?',
-    text: `Every board, with its pins and last values, and these settings. This cannot be undone.${lockWarning}`,
-    verb: 'Delete',
-    onConfirm: async () => {
-      if (!(await dispatch(unlockBeforeDeleting(boards)))) return;
-      if (!(await dispatch(deleteAllData()))) return;
-      dispatch(noticeRaised({ text: 'All data deleted.', tone: 'success' }));
-      if (navigation.isFocused()) navigation.goBack();
-    },
+  const deleteAll = async () => {
+    if (!(await dispatch(deleteAllData()))) return;
+    dispatch(noticeRaised({ text: 'All data deleted.', tone: 'success' }));
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return (
@@ -73,7 +65,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <Section title="About">
           <Text>{`Arduino Pin Control ${APP_VERSION}`}</Text>
         </Section>
-        <Confirm question={isDeleting ? question : null} onClose={() => setIsDeleting(false)} />
+        {isDeleting && (
+          <DeleteQuestion
+            title="Delete all data?"
+            loss="This phone forgets every board, with its pins and last values, and these settings."
+            boards={boards}
+            onDelete={deleteAll}
+            onClose={() => setIsDeleting(false)}
+          />
+        )}
       </Page>
     </AboveKeyboard>
   );

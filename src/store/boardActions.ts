@@ -3,52 +3,76 @@ import { pinsAfterChange } from '../model/boardChange';
 import type { PinEdits } from '../model/fields';
 import { newKey } from '../model/key';
 import { editedPin } from '../model/pins';
-import type { BoardProfile, PinConfig } from '../model/types';
+import { withSetup } from '../model/setupCode';
+import type { BoardProfile, PinConfig, SharedSetup } from '../model/types';
 import {
   allDataDeleted,
   anotherBoardAccepted,
   boardAdded,
   boardDeleted,
   boardEdited,
+  lockEdited,
+  pasteAccepted,
   pinEdited,
+  setupPasted,
 } from '../reducers/events';
 import { selectPhase, selectPins } from '../reducers/selectors';
-import type { Stranger } from '../services/connection/machine';
+import type { SetupQuestion } from '../services/connection/machine';
 import { timestamp } from './timestamp';
 import type { Thunk } from './thunk';
 
 export type ModuleChoice = Pick<BoardProfile, 'deviceId' | 'address' | 'moduleFamily'>;
 export type BoardEdits = ModuleChoice & Pick<BoardProfile, 'name' | 'boardType' | 'autoConnect'>;
 
+/** Only while the board is not connected: the next connection compares it with the board's own set-up. */
+const applyPaste =
+  (profile: BoardProfile, { pins, key }: SharedSetup): Thunk =>
+  (dispatch, getState) => {
+    const boardId = profile.id;
+    const edits = pinsAfterChange(pins, profile).pins.flatMap((pin) => {
+      const before = getState().pins[boardId]?.[pin.pinKey];
+      return before ? [{ before, after: { ...pin, id: before.id, boardId } }] : [];
+    });
+    dispatch(setupPasted({ boardId, key }));
+    for (const edit of edits) dispatch(pinEdited(edit));
+  };
+
 export const addBoard =
-  (edits: BoardEdits, locks: boolean): Thunk<string> =>
-  (dispatch, _, { board }) => {
+  (edits: BoardEdits, locks: boolean, pasted: SharedSetup | null): Thunk<string> =>
+  (dispatch, getState, { board, persistence }) => {
     const id = uuid();
+    const profile: BoardProfile = {
+      ...edits,
+      id,
+      abilities: null,
+      areOutputsHalted: false,
+      key: locks ? newKey() : null,
+      typedKey: null,
+      formerKeys: [],
+      lockSeen: null,
+      // Only a question until the key is saved.
+      nextLockStep: locks ? 'ask' : null,
+      isPasted: false,
+      identity: null,
+      epoch: null,
+      isUnproven: false,
+      lastConnectedAt: null,
+      createdAt: timestamp(),
+    };
     // First, so that the board that is left does not count as used after this one.
     board.release();
-    dispatch(
-      boardAdded({
-        ...edits,
-        id,
-        abilities: null,
-        areOutputsHalted: false,
-        key: locks ? newKey() : null,
-        typedKey: null,
-        formerKeys: [],
-        lockWish: locks ? 'lock' : null,
-        identity: null,
-        epoch: null,
-        isUnproven: false,
-        lastConnectedAt: null,
-        createdAt: timestamp(),
-      }),
-    );
+    dispatch(boardAdded(profile));
+    if (pasted) dispatch(applyPaste(profile, pasted));
     board.connect(id);
+    void persistence.save().then((isSaved) => {
+      const isUnmet = getState().boards[id]?.lockSeen === null;
+      if (locks && isSaved && isUnmet) dispatch(lockEdited({ boardId: id, nextLockStep: 'lock' }));
+    });
     return id;
   };
 
 export const editBoard =
-  (boardId: string, edits: Partial<BoardEdits>): Thunk =>
+  (boardId: string, edits: Partial<BoardEdits>, pasted: SharedSetup | null = null): Thunk =>
   (dispatch, getState, { board }) => {
     const before = getState().boards[boardId];
     if (!before) return;
@@ -59,17 +83,27 @@ export const editBoard =
     const isRetargeted = isOtherModule || profile.boardType !== before.boardType;
     const phase = selectPhase(getState(), boardId);
     const mustReconnect =
-      phase.name === 'idle' ? phase.problem !== null && 'deviceId' in edits : isRetargeted;
+      pasted || (phase.name === 'idle' ? phase.problem !== null && 'deviceId' in edits : isRetargeted);
     if (mustReconnect) board.release();
     dispatch(boardEdited({ profile, pins, forgotten: [...dropped, ...demoted] }));
+    if (pasted) dispatch(applyPaste(profile, pasted));
     if (mustReconnect) board.connect(boardId);
   };
 
-/** Takes that board in place of the one that the profile knew, with the phone's set-up or the board's own. */
-export const acceptBoard =
-  (boardId: string, { identity, epoch }: Stranger, setup: 'phone' | 'board'): Thunk =>
-  (dispatch, _, { board }) => {
-    dispatch(anotherBoardAccepted({ boardId, identity: setup === 'phone' ? identity : null, epoch }));
+export const answerSetupQuestion =
+  (boardId: string, question: SetupQuestion, whose: 'phone' | 'board'): Thunk =>
+  (dispatch, getState, { board }) => {
+    const { about, identity, epoch, conflicts } = question;
+    if (about !== 'paste') {
+      dispatch(anotherBoardAccepted({ boardId, identity: whose === 'phone' ? identity : null, epoch }));
+    } else if (whose === 'phone') {
+      dispatch(pasteAccepted({ boardId, ...question }));
+    } else {
+      for (const before of selectPins(getState(), boardId)) {
+        const code = conflicts[before.pinKey];
+        if (code) dispatch(pinEdited({ before, after: withSetup(before, code) }));
+      }
+    }
     board.connect(boardId);
   };
 
@@ -83,11 +117,10 @@ export const deleteBoard =
 /** True once it has gone from the storage too. */
 export const deleteAllData =
   (): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, { board, persistence }) => {
+  (dispatch, _, { board, persistence }) => {
     board.release();
     dispatch(allDataDeleted());
-    await persistence.save();
-    return !getState().storage.saveFailed;
+    return persistence.save();
   };
 
 export const editPin =

@@ -2,8 +2,8 @@ import type { BoardProfile } from '../model/types';
 import { phaseChanged } from '../reducers/connection';
 import { allOffRemembered, haltChanged, moduleChosenAgain } from '../reducers/events';
 import { selectBoardOnModule, selectBoards, selectIsLoaded, selectPins } from '../reducers/selectors';
-import { Alarm } from '../services/clock';
 import { Connection } from '../services/connection/connection';
+import type { LockChange } from '../services/connection/lockChange';
 import { isAttempt, PAIRING_MS, type Presence, type Problem } from '../services/connection/machine';
 import { Diagnostics } from '../services/diagnostics/diagnostics';
 import { Listeners } from '../services/listeners';
@@ -11,9 +11,6 @@ import type { Samples } from '../services/samples';
 import { allOffNotice } from './allOffNotice';
 import { BoardFeed } from './boardFeed';
 import type { Environment, StoreAccess } from './environment';
-
-// Enough for a command and a new greeting on the slowest radio.
-const LONGEST_WAIT_MS = 10_000;
 
 interface Current {
   boardId: string;
@@ -127,6 +124,10 @@ export class BoardControl {
     if (this.current?.boardId === boardId) this.current.connection.resetCount(pinKey);
   }
 
+  async changeLock(boardId: string, change: LockChange): Promise<boolean> {
+    return this.current?.boardId === boardId && this.current.connection.changeLock(change);
+  }
+
   resumeOutputs(): void {
     if (!this.current) return;
     this.store.dispatch(haltChanged({ boardId: this.current.boardId, areOutputsHalted: false }));
@@ -145,27 +146,26 @@ export class BoardControl {
     if (isReturn && now - this.promptedAt > PAIRING_MS) this.autoConnect();
   }
 
-  /** Until the store shows that, or the board has had its time. */
-  waitFor(isDone: () => boolean): Promise<void> {
+  /** Until the attempt that is under way has connected, or has not. */
+  attemptEnded(): Promise<void> {
     return new Promise((resolve) => {
-      const limit = new Alarm(this.environment.clock);
-      const stopListening = this.storeChanges.add(() => isDone() && finish());
-      const finish = () => {
-        limit.clear();
+      const look = () => {
+        if (isAttempt(this.store.getState().connection.phase)) return;
         stopListening();
         resolve();
       };
-      limit.set(isDone() ? 0 : LONGEST_WAIT_MS, finish);
+      const stopListening = this.storeChanges.add(look);
+      look();
     });
   }
 
-  /** Passes edits of pins, settings and the lock on to the link. */
+  /** Passes edits of pins and settings on to the link. */
   followStore(): void {
     this.storeChanges.emit();
     const { current } = this;
     if (!current) return;
-    const { boards, pins, settings, storage } = this.store.getState();
-    const parts = [pins[current.boardId], settings, boards[current.boardId]?.lockWish, storage.unsavedKeys];
+    const { pins, settings } = this.store.getState();
+    const parts = [pins[current.boardId], settings];
     if (parts.every((part, index) => part === current.told[index])) return;
     current.told = parts;
     current.connection.refreshConfig();

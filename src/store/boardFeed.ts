@@ -1,7 +1,7 @@
-import { keyToSet } from '../model/lock';
+import { hasJustLocked } from '../model/lock';
 import { afterFailSafe } from '../model/memory';
 import { pinIdOf } from '../model/pins';
-import type { Abilities, BoardProfile, PinView } from '../model/types';
+import type { BoardProfile, PinView } from '../model/types';
 import { phaseChanged, viewsChanged } from '../reducers/connection';
 import {
   boardGreeted,
@@ -17,6 +17,7 @@ import type { Phase } from '../services/connection/machine';
 import type { BoardNews, BoardOwner, TakeOver } from '../services/connection/owner';
 import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { Remembered } from '../services/link/news';
+import { askForLastingStorage } from '../services/platform/lastingStorage';
 import type { Samples } from '../services/samples';
 import { allOffNotice } from './allOffNotice';
 import { BoardNotices } from './boardNotices';
@@ -60,12 +61,6 @@ export class BoardFeed implements BoardOwner {
     return selectBoards(this.store.getState());
   }
 
-  keyToSet(abilities: Abilities): string | null | undefined {
-    const key = keyToSet(this.saved().profile, abilities);
-    // A key that a crash could still lose would lock its owner out.
-    return key && this.store.getState().storage.unsavedKeys.includes(key) ? undefined : key;
-  }
-
   tell(news: BoardNews): void {
     const { boardId, store } = this;
     switch (news.type) {
@@ -85,8 +80,10 @@ export class BoardFeed implements BoardOwner {
       }
       case 'allOff':
         return store.dispatch(allOffNotice(news.outcome));
+      case 'lockChanging':
+        return store.dispatch(lockEdited({ boardId, lockSeen: null }));
       case 'lockRefused':
-        store.dispatch(lockEdited({ boardId, lockWish: null }));
+        store.dispatch(lockEdited({ boardId, nextLockStep: null }));
         return this.notices.tellError(news.text);
       case 'error':
         return this.notices.tellError(news.text);
@@ -99,7 +96,12 @@ export class BoardFeed implements BoardOwner {
 
   private takeOver(takeOver: TakeOver): void {
     if (takeOver.restart === 'inUse') this.diagnostics.resets++;
-    this.notices.tellTakeOver(takeOver, this.saved().states);
+    const saved = this.saved();
+    if (hasJustLocked(saved.profile, takeOver.findings)) {
+      askForLastingStorage();
+      this.notices.tellLocked();
+    }
+    this.notices.tellTakeOver(takeOver, saved);
     this.store.dispatch(boardTakenOver({ boardId: this.boardId, ...takeOver }));
   }
 
@@ -108,6 +110,8 @@ export class BoardFeed implements BoardOwner {
     this.diagnostics.log.isConnected = phase.name === 'connected';
     store.dispatch(phaseChanged({ boardId, phase }));
     this.samples.interruptAll();
+    if (phase.name === 'idle' && phase.problem === 'locked')
+      store.dispatch(lockEdited({ boardId, lockSeen: 'keyless' }));
     if (phase.name === 'connected') {
       const wasLowVoltage = this.saved().profile.abilities?.lowVoltage ?? false;
       store.dispatch(boardGreeted({ boardId, abilities: phase.abilities, wasLowVoltage, at: timestamp() }));

@@ -1,6 +1,7 @@
+import { whyLeftUnlocked } from '../model/lock';
 import { mayBeOn } from '../model/memory';
 import { isWritable, listOf } from '../model/pins';
-import type { PinConfig, PinState, Reason } from '../model/types';
+import type { PinConfig, Reason, SavedBoard } from '../model/types';
 import { noticeRaised } from '../reducers/notice';
 import type { Clock } from '../services/clock';
 import type { TakeOver } from '../services/connection/owner';
@@ -23,6 +24,14 @@ const SENTENCES = {
   changedOnBoard: (pins) => `Something other than this phone changed ${pins}.`,
 } satisfies Record<string, (pins: string) => string>;
 
+const LEFT_UNLOCKED = {
+  usedBefore: 'The board was left unlocked, since others may be using it. Edit board can lock it.',
+  forbidden: 'The board was left unlocked, since its sketch has ALLOW_LOCK 0.',
+  oldSketch: 'The board was left unlocked, since its sketch has no lock.',
+};
+
+const LOCKED = 'The board is locked. For a spare key, use Copy set-up in Edit board, and include the key.';
+
 type Topic = keyof typeof SENTENCES;
 
 function sentencesFor(pins: [PinConfig, Topic | 'pulsed' | null][]): string[] {
@@ -42,10 +51,15 @@ export class BoardNotices {
     private readonly clock: Clock,
   ) {}
 
-  tellTakeOver({ pins, restart, areOutputsHalted }: TakeOver, before: Record<string, PinState>): void {
+  tellLocked(): void {
+    this.store.dispatch(noticeRaised({ text: LOCKED, tone: 'success' }));
+  }
+
+  tellTakeOver({ findings, pins, restart, areOutputsHalted }: TakeOver, before: SavedBoard): void {
+    const unlocked = whyLeftUnlocked(before.profile, findings);
     let hadOutputOn = false;
     for (const { pin } of pins) {
-      const memory = before[pin.pinKey];
+      const memory = before.states[pin.pinKey];
       hadOutputOn ||= memory !== undefined && isWritable(pin.mode) && mayBeOn(pin, memory);
       this.reasonsTold.set(pin.pinKey, memory?.seen.isTripped ? 'failSafe' : null);
     }
@@ -54,6 +68,7 @@ export class BoardNotices {
     this.say([
       ...(tellsRestart ? ['The board restarted.'] : []),
       ...sentencesFor(pins.map(({ pin, change }) => [pin, change])),
+      ...(unlocked ? [LEFT_UNLOCKED[unlocked]] : []),
     ]);
   }
 

@@ -2,7 +2,7 @@ import { persistReducer, type PersistConfig } from 'redux-persist';
 import type { SavedData } from '../model/types';
 import { rootReducer, type RootState } from '../reducers';
 import { selectIsLoaded } from '../reducers/selectors';
-import { keysSaved, readProblemChanged, saveEnded } from '../reducers/storage';
+import { readProblemChanged, saveEnded } from '../reducers/storage';
 import { Archive, emptyData, type KeyValueStore, type Reading } from '../services/storage/archive';
 import type { StoreAccess } from './environment';
 
@@ -65,15 +65,15 @@ export class Persistence {
     this.release(reading?.data ?? emptyData());
   }
 
-  async save(): Promise<void> {
+  /** True once all that the store held at the call is in the storage. */
+  async save(): Promise<boolean> {
     const state = this.store.getState();
-    if (!selectIsLoaded(state)) return;
+    if (!selectIsLoaded(state)) return false;
     const failed = await this.archive.save(state).then(
       () => false,
       () => true,
     );
-    const { unsavedKeys } = state.storage;
-    if (!failed && unsavedKeys.length > 0) this.store.dispatch(keysSaved(unsavedKeys));
     if (failed !== this.store.getState().storage.saveFailed) this.store.dispatch(saveEnded({ failed }));
+    return !failed;
   }
 }

@@ -1,44 +1,34 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { codeOf, keyIn, newKey } from '../../src/model/key';
 import { control, onDashboard, sees, TestApp } from '../support/app';
-import { MemoryStorage } from '../support/memoryStorage';
+import { add, addOnAnotherPhone, choose, hasButton, profileOf, takePhone } from '../support/household';
 
-const profileOf = (app) => Object.values(app.state.boards)[0];
-const hasButton = (name) => screen.queryByRole('button', { name }) !== null;
-const untilLocked = (app, isLocked = true) =>
-  app.until(() => profileOf(app).abilities?.isLocked === isLocked && profileOf(app).lockWish === null);
-
-async function add(app, edit) {
-  await app.press('Add board');
-  if (hasButton('Continue')) await app.press('Continue');
-  await app.see('HMSoft');
-  await app.press(/^HMSoft/);
-  await app.type('Name', 'Desk lamp');
-  await edit?.();
-  await app.press('Save');
-}
+const untilLocked = (app, lockSeen = 'locked') =>
+  app.until(() => profileOf(app).lockSeen === lockSeen && app.state.connection.phase.name === 'connected');
 
 async function lockedBoard() {
   const key = newKey();
-  const { app, ...rest } = await onDashboard({ build: 'pro8', key, lockWish: 'lock' });
-  await untilLocked(app);
-  await app.settle();
+  const { app, ...rest } = await onDashboard({ build: 'pro8', key });
+  expect(profileOf(app).lockSeen).toBe('locked');
   return { app, key, ...rest };
 }
 
-/** The same radio with nothing saved, which adds the board. */
-async function addOnAnotherPhone(app, edit) {
-  await app.saved();
-  app.storage = new MemoryStorage();
-  await app.restart();
-  await app.run(1000);
-  await add(app, edit);
+async function typeKey(app, key) {
+  await app.see(/Type the key/);
+  await app.press('Type the key');
+  await app.type('Key', codeOf(key));
+  await app.press('Save');
+  await app.settle();
 }
 
-async function choose(app, item) {
-  await app.press('Options for Desk lamp');
-  await app.press(item);
+/** From the list of boards to Edit board. */
+async function unlock(app) {
+  await app.settle();
+  await choose(app, 'Edit');
+  await app.press('Unlock');
+  await app.press('Unlock it');
+  await app.see('Not locked');
 }
 
 async function switchesLed(app, chip) {
@@ -53,6 +43,7 @@ test('adding a board locks it; a second phone is told so, and works once the cod
   await app.launch();
   await add(app, () => expect(control('switch', 'Lock this board')).toBeChecked());
   await untilLocked(app);
+  expect(sees(/spare key, use Copy set-up/)).toBe(true);
   await app.settle();
   await app.press('Back');
   await choose(app, 'Edit');
@@ -69,11 +60,11 @@ test('adding a board locks it; a second phone is told so, and works once the cod
   await app.press('Save');
   expect(sees(/typing slip/)).toBe(true);
   expect(screen.getByLabelText('Key')).toHaveDisplayValue(slip);
-  await app.type('Key', codeOf(newKey()));
+  const anotherBoards = codeOf(newKey());
+  await app.type('Key', anotherBoards);
   await app.press('Save');
-  await app.run(1000);
-  await app.see('This board is locked');
-  await app.press('Type the key');
+  await app.see('That key does not open this board.');
+  expect(screen.getByLabelText('Key')).toHaveDisplayValue(anotherBoards);
   await app.type('Key', ` ${[...code.replace(/\W/g, '').toLowerCase()].join(' ')}`);
   await app.press('Save');
   await switchesLed(app, chip);
@@ -89,12 +80,10 @@ test('a board gets no key that the phone has not saved', async () => {
   await add(app);
   await app.saved();
   await app.settle();
-  expect(board.takeLines().filter((line) => line.startsWith('L'))).toEqual([]);
-  app.storage.before = async () => {};
-  await app.press('D13', 'switch');
-  await app.saved();
-  expect(app.storage.text).toContain(profileOf(app).key);
-  await untilLocked(app);
+  await app.press('Lock');
+  await app.see(/its key could not be saved/);
+  await app.run(500);
+  expect(board.takeLines().filter((line) => line.startsWith('L,'))).toEqual([]);
 });
 
 test('a key that may have reached the board is shown, and deleting it is warned of', async () => {
@@ -102,10 +91,14 @@ test('a key that may have reached the board is shown, and deleting it is warned 
   const app = new TestApp();
   await app.launch([{ name: 'Desk lamp', key, identity: '1A2B3C4D' }], { autoConnect: false });
   await choose(app, 'Delete');
-  expect(sees(/left locked: Desk lamp/)).toBe(true);
+  expect([sees(/stays locked/), sees(codeOf(key)), hasButton(/clear the board/)]).toEqual([
+    true,
+    true,
+    false,
+  ]);
   await app.press('Cancel');
   await choose(app, 'Edit');
-  expect(sees(codeOf(key))).toBe(true);
+  expect([sees('Not known whether it is locked'), sees(codeOf(key))]).toEqual([true, true]);
 });
 
 test('a lost phone’s board is recovered by the jumper', async () => {
@@ -128,60 +121,121 @@ test.each([
   ['Lock', true],
   ['Leave unlocked', false],
 ])('an older profile is asked once, and answers %s', async (answer, isLocked) => {
-  const { app } = await onDashboard({ build: 'pro8', lockWish: 'ask' });
+  const { app } = await onDashboard({ build: 'pro8', nextLockStep: 'ask' });
   expect(sees('Lock this board?')).toBe(true);
   await app.press(answer);
-  await untilLocked(app, isLocked);
+  await untilLocked(app, isLocked ? 'locked' : 'open');
   await app.restart();
   await app.press(/^Desk lamp/);
   await app.settle();
   expect([sees('Lock this board?'), profileOf(app).abilities.isLocked]).toEqual([false, isLocked]);
 });
 
-test('Edit board unlocks at the next connection, and locks at once while connected', async () => {
+test('Unlock and then Lock shuts a former guest out, and neither is offered offline', async () => {
   const { app, key } = await lockedBoard();
+  await app.press('Back');
+  await unlock(app);
+  const lock = control('button', 'Lock');
+  for (let tap = 0; tap < 2; tap++) fireEvent.press(lock, { nativeEvent: {} });
+  await app.see('Locked');
+  const owner = await addOnAnotherPhone(app);
+  await app.see('This board is locked');
+  await app.press('Type the key');
+  await app.type('Key', codeOf(key));
+  await app.press('Save');
+  await app.see('That key does not open this board.');
+
+  await takePhone(app, owner);
+  await app.press(/^Desk lamp/);
+  await app.settle();
   await app.press('Disconnect');
   await app.press('Back');
+  await choose(app, 'Edit');
+  expect([sees('Locked'), sees(/As last seen/), hasButton('Unlock')]).toEqual([true, true, false]);
+});
+
+test('a guest who deletes the board leaves it locked', async () => {
+  const { app, key } = await lockedBoard();
+  const owner = await addOnAnotherPhone(app);
+  await typeKey(app, key);
+  await app.press('Back');
   await choose(app, 'Delete');
-  expect(sees(/left locked: Desk lamp.*its key.*jumper/)).toBe(true);
-  await app.press('Cancel');
-  await choose(app, 'Edit');
-  await app.press('Unlock');
-  expect([sees('Will be unlocked at the next connection'), sees(codeOf(key))]).toEqual([true, true]);
-  await app.press('Back');
-  await app.press(/^Desk lamp/);
-  await untilLocked(app, false);
+  expect(sees(/stays locked and goes on driving its pins, also after a new upload/)).toBe(true);
+  await app.press('Delete');
+  await app.see('No boards yet');
+  await takePhone(app, owner);
   await app.settle();
+  expect(profileOf(app).abilities.isLocked).toBe(true);
+});
+
+test('an owner who finds the lock gone is told, and offered it again', async () => {
+  const { app, key } = await lockedBoard();
+  const owner = await addOnAnotherPhone(app);
+  await typeKey(app, key);
   await app.press('Back');
-  await choose(app, 'Edit');
-  expect([sees('Not locked'), hasButton('Copy')]).toEqual([true, false]);
+  await unlock(app);
+  await takePhone(app, owner);
+  await app.press(/^Desk lamp/);
+  await app.see('This board is no longer locked');
   await app.press('Lock');
-  await app.see('Locked');
+  await untilLocked(app);
+});
+
+test.each(['was refused before', 'adds it with the defaults'])(
+  'a board that its owner has unlocked stays so for a phone that %s',
+  async (history) => {
+    const { app } = await lockedBoard();
+    let guest;
+    if (history === 'was refused before') {
+      const owner = await addOnAnotherPhone(app);
+      await app.see('This board is locked');
+      guest = await takePhone(app, owner);
+    } else await app.press('Back');
+    await unlock(app);
+    await (guest ? takePhone(app, guest) : addOnAnotherPhone(app));
+    await app.settle();
+    expect([sees(/left unlocked, since others/), profileOf(app).abilities.isLocked]).toEqual([true, false]);
+    await app.restart();
+    await app.settle();
+    expect([sees(/left unlocked/), profileOf(app).abilities.isLocked]).toEqual([false, false]);
+  },
+);
+
+test('a phone that was refused knows so after a restart, and the key changes nothing of the lock', async () => {
+  const { app, key } = await lockedBoard();
+  await addOnAnotherPhone(app, () => app.press('Auto-connect', 'switch'));
+  await app.see('This board is locked');
+  await app.restart();
+  await choose(app, 'Edit');
+  expect(sees('Locked, and this phone lacks its key')).toBe(true);
+  await typeKey(app, key);
+  expect([sees('Locked'), sees(codeOf(key))]).toEqual([true, true]);
 });
 
 test.each([
   ['the board', (app) => choose(app, 'Delete')],
   ['all data', (app) => app.press('Settings').then(() => app.press('Delete all data'))],
-])('deleting %s unlocks it first', async (_, ask) => {
-  const { app } = await lockedBoard();
+])('deleting %s can clear it, which unlocks it and releases its pins', async (_, ask) => {
+  const { app, chip } = await lockedBoard();
   await app.press('Back');
   await ask(app);
-  expect(sees(/Desk lamp is unlocked first/)).toBe(true);
-  await app.press('Delete');
+  await app.press('Delete and clear the board');
   await app.see('No boards yet');
-  await app.run(1000);
-  await add(app, () => app.press('Lock this board', 'switch'));
-  await app.settle();
-  expect(profileOf(app).abilities.isLocked).toBe(false);
+  expect(chip.drive('D13')).toBe('released');
+  chip.reset();
+  await app.run(2000);
+  expect(chip.drive('D13')).toBe('released');
+  await add(app);
+  await untilLocked(app);
 });
 
-test('a board that does not confirm the unlocking keeps its profile and key', async () => {
+test('a board that does not confirm the clearing keeps its profile and key', async () => {
   const { app, chip, key } = await lockedBoard();
   await app.press('Back');
   await choose(app, 'Delete');
   chip.powerOff();
-  await app.press('Delete');
-  await app.see(/Desk lamp has not confirmed that it is unlocked, so nothing was deleted/, 20_000);
+  await app.press('Delete and clear the board');
+  await app.see(/has not confirmed that it is cleared, so nothing was deleted/);
   expect(profileOf(app).key).toBe(key);
 });
 

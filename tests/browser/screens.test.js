@@ -1,4 +1,5 @@
 // Visits every screen and state upright and on its side, on phones and a tablet.
+import { readFileSync } from 'node:fs';
 import { savedEntries } from '../../rig/savedBoards';
 import { FAKE_MODULE } from '../../src/services/transport/fake/fakeTransport';
 import { setUpDemo } from './demo';
@@ -6,6 +7,7 @@ import { lookAt } from './look';
 
 const openDemo = setUpDemo();
 
+const LESSON = readFileSync('tests/support/set-up-1.txt', 'utf8');
 const LONGEST_NAME = 'Greenhouse ventilation & watering, north';
 const UNBROKEN_LABEL = 'W'.repeat(24);
 
@@ -159,12 +161,15 @@ test('a board in trouble is whole and accessible', async () => {
 
 test('the lock is whole and accessible', async () => {
   const { page, press, look, see } = await open({
-    saved: savedEntries([{ ...BOARDS[0], lockWish: 'ask' }]),
+    saved: savedEntries([{ ...BOARDS[0], nextLockStep: 'ask' }]),
   });
   const show = (text) => page.getByText(text, { exact: true }).scrollIntoViewIfNeeded();
   await press(/^Greenhouse/);
   await look('lock-question', 'Lock this board?');
+  await page.evaluate(() => void (navigator.storage.persist = () => (window.wasAskedToPersist = true)));
   await press('Lock');
+  await see('For a spare key');
+  expect(await page.evaluate('wasAskedToPersist')).toBe(true);
   await press('Settings for Porch lamp, D7');
   await show('Last value');
   await look('start-up', 'When the board starts');
@@ -175,12 +180,9 @@ test('the lock is whole and accessible', async () => {
   await show('Unlock');
   await look('lock-key', /^Locked$/);
   await press('Back');
-  await press(/^Greenhouse/);
-  await press('Disconnect');
-  await press('Back');
   await press(`Options for ${LONGEST_NAME}`);
   await press('Delete');
-  await look('lock-delete', 'left locked');
+  await look('lock-delete', 'stays locked');
   await press('Delete');
   await press('Add board');
   await press(/^Simulated board/);
@@ -197,6 +199,24 @@ test('the lock is whole and accessible', async () => {
   await page.getByLabel('Key', { exact: true }).fill('7KQ2 M9');
   await press('Save');
   await look('lock-slip', 'typing slip');
+});
+
+test('handing a set-up on is whole and accessible', async () => {
+  const { page, press, look, see } = await open({ saved: savedEntries(BOARDS) });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const paste = async (text) => {
+    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await press('Paste set-up');
+  };
+  await see(/^Connected$/);
+  await press(`Options for ${LONGEST_NAME}`);
+  await press('Edit');
+  await paste(LESSON.slice(0, -30));
+  await look('paste-cut', 'is cut short', NARROW);
+  await paste(LESSON);
+  await look('pasted', 'Save gives every pin');
+  await press('Save');
+  await look('paste-question', 'The board has another set-up');
 });
 
 test('unreadable storage is whole and accessible', async () => {

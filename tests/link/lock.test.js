@@ -21,8 +21,12 @@ async function secondPhone(link, options) {
 
 test('a new board is locked before any pin is set, and then works as ever', async () => {
   const link = await locked();
-  expect([isLocked(link), link.app.profile.lockWish, link.app.notices]).toEqual([true, null, []]);
-  expect(link.sent.indexOf(`L,${KEY}`)).toBeLessThan(link.sent.findIndex((line) => line.startsWith('M,')));
+  expect([isLocked(link), link.app.profile.nextLockStep, link.app.notices]).toEqual([
+    true,
+    null,
+    [expect.stringMatching(/spare key/)],
+  ]);
+  expect(link.sent.indexOf(`L,${KEY}`)).toBeLessThan(link.sent.findIndex((line) => /^[MU],/.test(line)));
   link.tap('D13', 1);
   link.chip.apply('D2', 1);
   await link.run(200);
@@ -89,15 +93,15 @@ test('a profile that meets other boards, and is given their keys, still opens it
     link.board.powerOn();
     await link.run(2000);
     link.app.reconnect();
-    await link.until(() => link.app.phase.name === 'unknownBoard');
-    link.app.store.dispatch(anotherBoardAccepted({ boardId: 'board-1', ...link.app.phase.stranger }));
+    await link.until(() => link.app.phase.name === 'asking');
+    link.app.store.dispatch(anotherBoardAccepted({ boardId: 'board-1', ...link.app.phase.question }));
     await link.handOver(link.app, link.app);
   };
   link.app.store.dispatch(lockEdited({ boardId: 'board-1', typedKey: OTHER_KEY }));
   await meet(own.map(() => 0xff));
-  expect(link.app.profile).toMatchObject({ key: null, formerKeys: [KEY], lockWish: 'ask' });
+  expect(link.app.profile).toMatchObject({ key: null, formerKeys: [KEY], nextLockStep: 'ask' });
   await meet(own);
-  expect(link.app.profile).toMatchObject({ key: KEY, formerKeys: [], lockWish: null });
+  expect(link.app.profile).toMatchObject({ key: KEY, formerKeys: [], nextLockStep: null });
 });
 
 test('the key is in no line of Diagnostics, even behind a module that echoes', async () => {
@@ -128,13 +132,59 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
 
 test('unlocking lets a phone without the key in, even if its confirmation is lost', async () => {
   const link = await locked();
+  link.sent.length = 0;
+  const unlocking = link.app.control.changeLock('board-1', { kind: 'unlock' });
+  await link.until(() => link.sent.some((line) => line.startsWith('L,')));
   link.block('toPhone');
-  link.app.store.dispatch(lockEdited({ boardId: 'board-1', key: KEY, lockWish: 'unlock' }));
   await link.run(400);
   link.block(null);
   await link.until(() => link.app.isSettled && !isLocked(link), 15_000);
-  expect(link.app.profile).toMatchObject({ key: KEY, lockWish: null });
+  expect(await unlocking).toBe(true);
+  expect(link.app.profile).toMatchObject({ lockSeen: 'open', nextLockStep: null });
   expect((await secondPhone(link)).isSettled).toBe(true);
+});
+
+test.each([
+  ['a drop', (link) => link.module.dropLink()],
+  ['the background', (link) => link.app.setPresence('background')],
+])('an unlock that %s cuts short is not carried out later', async (_, interrupt) => {
+  const link = await settled(linkToFake({ key: KEY }));
+  const unlocking = link.app.control.changeLock('board-1', { kind: 'unlock' });
+  interrupt(link);
+  await link.run(5000);
+  link.app.setPresence('active');
+  await link.settle();
+  expect([await unlocking, link.fake.memory.key]).toEqual([false, KEY]);
+});
+
+test('a new board is locked though the link ends just as it takes its identity', async () => {
+  const link = linkToFake({ key: KEY });
+  await link.until(() => link.fake.memory.id !== null);
+  link.app.killAndRelaunch();
+  expect(link.app.profile.identity).toBe(null);
+  await link.handOver(link.app, link.app);
+  expect(link.fake.memory.key).toBe(KEY);
+});
+
+test.each([
+  [{ build: 'uno-lockless' }, /left unlocked.*ALLOW_LOCK 0/],
+  [{ build: 'uno-1.0.0' }, /left unlocked.*has no lock/],
+  [{ isBasic: true }, /left unlocked.*has no lock/],
+])('a wish for the lock that %j cannot honour is told once', async (board, notice) => {
+  const link = await settled((board.build ? linkToSketch : linkToFake)({ ...board, key: KEY }), 10_000);
+  await link.handOver(link.app, link.app);
+  expect(link.app.notices).toEqual([expect.stringMatching(notice)]);
+});
+
+test('the sketch of 1.1.0 is cleared too', async () => {
+  const link = await locked({ build: 'uno-1.1.0', pins: { D7: { mode: 'OUTPUT', activeLow: true } } });
+  const clearing = link.app.control.changeLock('board-1', { kind: 'clear' });
+  await link.until(() => link.app.phase.name === 'idle');
+  await link.run(1000);
+  link.chip.reset();
+  await link.run(500);
+  expect([await clearing, link.chip.drive('D7')]).toEqual([true, 'released']);
+  expect((await link.handOver(link.app)).isSettled).toBe(true);
 });
 
 test('after a stall the session is opened again, with the fail-safe tripped and nothing else moved', async () => {

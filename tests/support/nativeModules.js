@@ -11,7 +11,13 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => {},
   isLoaded: () => true,
 }));
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-clipboard', () => {
+  let held = '';
+  return {
+    setStringAsync: jest.fn(async (text) => Boolean((held = text))),
+    getStringAsync: async () => held,
+  };
+});
 
 jest.mock('expo-keep-awake', () => {
   const { useEffect } = require('react');

@@ -21,13 +21,20 @@ const lastOf = ({ pins }) => pins.find(({ last }) => last).last;
 
 test('the records that are damaged below open as they are', () => {
   expect(decodeBoard(BOARD).states.D2).toMatchObject({ seen: { value: 1 }, asked: null });
-  expect(decodeBoard(FORMAT_ONE_BOARD).profile.lockWish).toBe('ask');
+  expect(decodeBoard(FORMAT_ONE_BOARD).profile.nextLockStep).toBe('ask');
   expect(decodeSettings(SETTINGS).pollMs).toBe(500);
 });
 
 test('what release 1.1.0 saved opens whole', () => {
   const board = decodeBoard(JSON.stringify(formatTwo));
-  expect(board.profile).toEqual({ ...formatTwo.profile, epoch: null });
+  expect(board.profile).toEqual({
+    ...formatTwo.profile,
+    lockWish: undefined,
+    epoch: null,
+    lockSeen: 'locked',
+    nextLockStep: null,
+    isPasted: false,
+  });
   for (const { state, ...pin } of formatTwo.pins) {
     expect(board.pins[pin.pinKey]).toMatchObject(pin);
     expect(board.states[pin.pinKey]).toMatchObject({
@@ -44,6 +51,16 @@ test('what release 1.1.0 saved opens whole', () => {
     D13: { asked: { kind: 'off' } },
   });
   expect(decodeBoard(encodeBoard(board))).toEqual(board);
+});
+
+test.each([
+  ['lock', 'ask'],
+  ['unlock', 'askUnlock'],
+])('a wish of release 1.1.0 to %s becomes the question %s', (lockWish, nextLockStep) => {
+  const { profile } = decodeBoard(
+    JSON.stringify({ ...formatTwo, profile: { ...formatTwo.profile, lockWish } }),
+  );
+  expect(profile).toMatchObject({ nextLockStep, lockSeen: null, key: formatTwo.profile.key });
 });
 
 test.each([

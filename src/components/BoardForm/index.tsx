@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { familyTitleOf, moduleIdOf } from '../../constants/Wording';
-import { BOARDS } from '../../model/boards';
+import { BOARDS, isSameChip } from '../../model/boards';
 import { boardForm } from '../../model/fields';
-import { BOARD_TYPES, type BoardType } from '../../model/types';
+import { BOARD_TYPES, type BoardType, type SharedSetup } from '../../model/types';
 import type { BoardEdits, ModuleChoice } from '../../store/boardActions';
 import { Identity } from '../Common/Identity';
 import { Section } from '../Common/Section';
@@ -12,14 +12,17 @@ import { SettingSwitch } from '../Common/SettingSwitch';
 import { Choice } from '../Form/Choice';
 import { FormPage, type Commit } from '../Form/FormPage';
 import { NameField } from './NameField';
+import { otherChip, PasteSetup, type Paste } from './PasteSetup';
 
 interface Props {
   initial: Omit<BoardEdits, keyof ModuleChoice>;
   module: ModuleChoice;
   hasOtherChanges?: boolean;
-  /** The name follows the board type, until the user types one. */
+  /** For a new board. Its name follows its type until the user types one, and a paste may set both. */
   suggestName?(boardType: BoardType): string;
-  onSave(edits: BoardEdits, commit: Commit): void;
+  onSave(edits: BoardEdits, pasted: SharedSetup | null, commit: Commit): void;
+  /** Goes below Paste set-up. */
+  copy?: ReactNode;
   /** The body of the Lock section. */
   lock: ReactNode;
   children?: ReactNode;
@@ -31,17 +34,28 @@ export function BoardForm({
   hasOtherChanges = false,
   suggestName,
   onSave,
+  copy,
   lock,
   children,
 }: Props) {
-  const { control, handleSubmit, formState, getValues, setValue } = useForm({
+  const { control, handleSubmit, formState, getFieldState, getValues, setValue } = useForm({
     resolver: zodResolver(boardForm),
     defaultValues: { name, boardType, autoConnect },
   });
+  const [paste, setPaste] = useState<Paste>({ setup: null, refusal: null });
   const changeType = (next: BoardType) => {
     const [typedName, current] = getValues(['name', 'boardType']);
     if (suggestName && typedName === suggestName(current)) setValue('name', suggestName(next));
     setValue('boardType', next, { shouldDirty: true });
+    if (paste.setup && !isSameChip(next, paste.setup.boardType))
+      setPaste({ setup: null, refusal: otherChip(paste.setup) });
+  };
+  const refusePaste = (refusal: string) => setPaste({ ...paste, refusal });
+  const takePaste = (setup: SharedSetup) => {
+    if (suggestName && !getFieldState('boardType').isDirty) setValue('boardType', setup.boardType);
+    if (!isSameChip(getValues('boardType'), setup.boardType)) return refusePaste(otherChip(setup));
+    setValue('name', setup.name, { shouldValidate: true });
+    setPaste({ setup, refusal: null });
   };
   const { deviceId, address, moduleFamily } = module;
   return (
@@ -53,9 +67,11 @@ export function BoardForm({
           detail={moduleIdOf(module)}
         />
       }
-      isDirty={formState.isDirty || hasOtherChanges}
+      isDirty={formState.isDirty || hasOtherChanges || paste.setup !== null}
       onSubmit={(commit) =>
-        void handleSubmit((edits) => onSave({ ...edits, deviceId, address, moduleFamily }, commit))()
+        void handleSubmit((edits) =>
+          onSave({ ...edits, deviceId, address, moduleFamily }, paste.setup, commit),
+        )()
       }
     >
       <NameField control={control} />
@@ -73,6 +89,10 @@ export function BoardForm({
             />
           )}
         />
+      </Section>
+      <Section title="Set-up">
+        <PasteSetup {...paste} onPaste={takePaste} onRefusal={refusePaste} />
+        {copy}
       </Section>
       <Section title="Connection">
         <Controller

@@ -1,62 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
-import { LOCK_PURPOSE, unavailableOn } from '../../constants/Wording';
+import { useState } from 'react';
+import { whyNoLock } from '../../constants/Wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { has } from '../../model/abilities';
 import { codeOf } from '../../model/key';
-import { mayHoldKey } from '../../model/lock';
+import { heldKeyOf, keysInUse } from '../../model/lock';
 import type { BoardProfile } from '../../model/types';
 import { selectPhase } from '../../reducers/selectors';
-import { wishLock } from '../../store/lockActions';
+import { isAttempt } from '../../services/connection/machine';
+import { lockBoard, unlockBoard } from '../../store/lockActions';
 import { ActionRow } from '../Common/ActionRow';
 import { CopyBox } from '../Common/CopyBox';
+import { Confirm } from '../Common/Prompt';
 import { Text } from '../Common/Text';
-import { selectLockState, type LockState } from './lockState';
 
-const FORBIDDEN = 'Its sketch forbids it: ALLOW_LOCK is 0.';
 const FORMER = 'Earlier keys, in case a board that you used here before is still locked:';
-const KEEP_IT = 'Type this key on another phone to let it in. Keep a copy, in case this phone is lost.';
+
+function describe({ lockSeen, nextLockStep, abilities }: BoardProfile): [title: string, note: string] {
+  switch (lockSeen) {
+    case 'keyless':
+      return ['Locked, and this phone lacks its key', 'Edit board shows the key on a phone that has it.'];
+    case 'locked':
+      return ['Locked', 'Another phone needs this key. Keep a copy, in case this phone is lost.'];
+    case 'open':
+      return has(abilities, 'lock')
+        ? ['Not locked', 'Anyone in range can switch and read its pins.']
+        : ['Cannot be locked', whyNoLock(abilities)];
+    case null:
+      return [
+        'Not known whether it is locked',
+        nextLockStep === 'lock'
+          ? 'If no phone has used it yet, it is locked as it connects.'
+          : 'The next connection will tell.',
+      ];
+  }
+}
 
 export function LockControls({ board }: { board: BoardProfile }) {
-  const { id, key, abilities } = board;
+  const { id, lockSeen, abilities } = board;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const state = useAppSelector((root) => selectLockState(root, id));
-  const isConnected = useAppSelector((root) => selectPhase(root, id).name === 'connected');
-  const wish = (what: 'lock' | 'unlock', label: string) => (
-    <ActionRow
-      icon={what === 'lock' ? 'lock-outline' : 'lock-open-variant-outline'}
-      label={label}
-      onPress={() => dispatch(wishLock(id, what))}
-    />
-  );
-  const wording: Record<LockState, [string, string]> = {
-    keyless: ['Locked, and this phone lacks its key', 'Edit board shows the key on a phone that has it.'],
-    locked: ['Locked', KEEP_IT],
-    unlocking: [isConnected ? 'Unlocking…' : 'Will be unlocked at the next connection', KEEP_IT],
-    unable: ['Cannot be locked', has(abilities, 'identity') ? FORBIDDEN : unavailableOn(abilities)],
-    locking: [isConnected ? 'Locking…' : 'Will be locked at the next connection', LOCK_PURPOSE],
-    open: ['Not locked', 'Anyone in range can switch and read its pins.'],
+  const phase = useAppSelector((root) => selectPhase(root, id));
+  const [isAsking, setIsAsking] = useState(false);
+  const canChange = has(abilities, 'lock') && (lockSeen === 'open' || lockSeen === 'locked');
+  const isConnected = phase.name === 'connected';
+  const ownKey = lockSeen === 'keyless' ? null : heldKeyOf(board);
+  const formerKeys = keysInUse(board).filter((key) => key !== ownKey);
+  const [title, note] = describe(board);
+  const status = isAttempt(phase) ? 'Waiting for the board…' : title;
+  const question = {
+    title: `Unlock ${board.name}?`,
+    text: 'Anyone in range can then switch and read its pins. Locking it again makes a new key.',
+    verb: 'Unlock it',
+    onConfirm: () => dispatch(unlockBoard(id)),
   };
-  const heldKeys = key && mayHoldKey(board) ? [key] : [];
-  const [ownKeys, formerKeys] =
-    state === 'keyless' ? [[], [...heldKeys, ...board.formerKeys]] : [heldKeys, board.formerKeys];
-  const codes = (keys: string[]) => keys.map((held) => <CopyBox key={held} text={codeOf(held)} />);
-  const [title, note] = wording[state];
-  useAnnouncement(title);
+  useAnnouncement(status);
   return (
     <>
       <Text role="status" aria-live="polite">
-        {title}
+        {status}
       </Text>
-      <Text variant="note">{note}</Text>
-      {codes(ownKeys)}
-      {state === 'locked' && wish('unlock', 'Unlock')}
-      {state === 'unlocking' && wish('lock', 'Keep it locked')}
-      {/* Unlock, not no wish: the key may have reached the board just before a drop. */}
-      {state === 'locking' && wish('unlock', 'Leave unlocked')}
-      {state === 'open' && wish('lock', 'Lock')}
-      {state === 'keyless' && (
+      {!isAttempt(phase) && (
+        <Text variant="note">
+          {canChange && !isConnected ? `As last seen: connect to change it. ${note}` : note}
+        </Text>
+      )}
+      {ownKey && <CopyBox text={codeOf(ownKey)} />}
+      {isConnected && lockSeen === 'locked' && (
+        <ActionRow icon="lock-open-variant-outline" label="Unlock" onPress={() => setIsAsking(true)} />
+      )}
+      {isConnected && canChange && lockSeen === 'open' && (
+        <ActionRow icon="lock-outline" label="Lock" onPress={() => dispatch(lockBoard(id))} />
+      )}
+      {lockSeen === 'keyless' && (
         <ActionRow
           icon="key-outline"
           label="Type the key"
@@ -64,7 +81,10 @@ export function LockControls({ board }: { board: BoardProfile }) {
         />
       )}
       {formerKeys.length > 0 && <Text variant="note">{FORMER}</Text>}
-      {codes(formerKeys)}
+      {formerKeys.map((key) => (
+        <CopyBox key={key} text={codeOf(key)} />
+      ))}
+      <Confirm question={isAsking ? question : null} onClose={() => setIsAsking(false)} />
     </>
   );
 }

@@ -12,10 +12,12 @@ interface PromptProps {
   title: string;
   onCancel(): void;
   confirm?: ReactNode;
+  /** For buttons that would not fit in a row. */
+  isStacked?: boolean;
   children: ReactNode;
 }
 
-function PromptBody({ title, onCancel, confirm, children }: PromptProps) {
+function PromptBody({ title, onCancel, confirm, isStacked, children }: PromptProps) {
   const box = useRef<View>(null);
   useDialogKeys(box, onCancel);
   return (
@@ -26,7 +28,7 @@ function PromptBody({ title, onCancel, confirm, children }: PromptProps) {
         </Text>
         {children}
       </ScrollView>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isStacked && styles.stacked]}>
         <TextAction label="Cancel" onPress={onCancel} />
         {confirm}
       </View>
@@ -89,4 +91,5 @@ const styles = StyleSheet.create({
     padding: Space.small,
     paddingRight: Space.large,
   },
+  stacked: { flexDirection: 'column-reverse', flexWrap: 'nowrap', alignItems: 'flex-end' },
 });

@@ -10,7 +10,7 @@ import { LockQuestion } from '../BoardLock/LockQuestion';
 import type { Action } from '../Common/Actions';
 import { DockedCallout } from '../Common/Callout';
 import { OPEN_LOCATION_SETTINGS, OPEN_SETTINGS } from '../Common/settingsActions';
-import { UnknownBoardQuestion } from './UnknownBoardQuestion';
+import { WhoseSetup } from './WhoseSetup';
 
 /** Says why the board cannot be used, if it cannot, and offers the way out. */
 export function ConnectionAdvice({ board }: { board: BoardProfile }) {
@@ -36,8 +36,8 @@ export function ConnectionAdvice({ board }: { board: BoardProfile }) {
 
   const trouble = troubleOf(phase, board.boardType);
   if (!trouble) return null;
-  if (phase.name === 'unknownBoard')
-    return <UnknownBoardQuestion boardId={board.id} stranger={phase.stranger} {...trouble} />;
+  if (phase.name === 'asking')
+    return <WhoseSetup boardId={board.id} question={phase.question} {...trouble} />;
 
   const stop = {
     label: phase.name === 'waiting' ? 'Stop trying' : 'Disconnect',

@@ -1,24 +1,26 @@
 import type { Explanation } from '../../constants/Wording';
 import { useAppDispatch } from '../../hooks/useStore';
-import type { Stranger } from '../../services/connection/machine';
-import { acceptBoard } from '../../store/boardActions';
+import type { SetupQuestion } from '../../services/connection/machine';
+import { answerSetupQuestion } from '../../store/boardActions';
 import { disconnect } from '../../store/controlActions';
 import { DockedCallout } from '../Common/Callout';
 
 interface Props extends Explanation {
   boardId: string;
-  stranger: Stranger;
+  question: SetupQuestion;
 }
 
-export function UnknownBoardQuestion({ boardId, stranger, ...explanation }: Props) {
+export function WhoseSetup({ boardId, question, ...explanation }: Props) {
   const dispatch = useAppDispatch();
-  const answer = (label: string, setup: 'phone' | 'board') => ({
+  const answer = (label: string, whose: 'phone' | 'board') => ({
     label,
-    onPress: () => dispatch(acceptBoard(boardId, stranger, setup)),
+    onPress: () => dispatch(answerSetupQuestion(boardId, question, whose)),
   });
-  const answers = stranger.isBlank
-    ? [answer('Set it up', 'phone')]
-    : [answer('Give it mine', 'phone'), answer('Use its set-up', 'board')];
+  const answers = {
+    blankBoard: [answer('Set it up', 'phone')],
+    otherBoard: [answer('Give it mine', 'phone'), answer('Use its set-up', 'board')],
+    paste: [answer('Replace it', 'phone'), answer('Keep it', 'board')],
+  }[question.about];
   return (
     <DockedCallout
       {...explanation}

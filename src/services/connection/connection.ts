@@ -10,9 +10,11 @@ import { ResetWatch } from '../link/resetWatch';
 import type { Meter } from '../link/session/channel';
 import type { Dialogue } from '../link/session/dialogue';
 import type { Transport } from '../transport/types';
+import { isDone, sendChange, wishedChange, type LockChange } from './lockChange';
 import {
   holdsLink,
   IDLE,
+  isAttempt,
   isGreeting,
   nextPhase,
   PAIRING_MS,
@@ -44,6 +46,7 @@ export class Connection {
   private hasLinked = false;
   /** Kept until an opening succeeds, so that a board which took it is still known as fresh. */
   private epochOffer: number;
+  private pending: { change: LockChange; end(isDone: boolean): void } | null = null;
   private readonly deadline: Alarm;
   private readonly resets = new ResetWatch();
 
@@ -79,6 +82,7 @@ export class Connection {
     this.waitAfresh();
     if (presence !== 'active') this.link?.releaseHolds();
     if (isAway === wasAway) return;
+    this.endChange(false);
     if (isAway) this.link?.suspend();
     else this.link?.resume();
     this.handle({ type: isAway ? 'background' : 'foreground' });
@@ -100,11 +104,16 @@ export class Connection {
   }
 
   refreshConfig(): void {
-    const { phase } = this;
-    if (phase.name !== 'connected') return;
-    this.link?.refreshConfig();
-    // A key is set while opening.
-    if (this.owner.keyToSet(phase.abilities) !== undefined) this.handle(CHANGED);
+    if (this.phase.name === 'connected') this.link?.refreshConfig();
+  }
+
+  /** True once the board has shown it done. It is given up with the link, and never carried out later. */
+  async changeLock(change: LockChange): Promise<boolean> {
+    if (this.phase.name !== 'connected' || this.presence === 'background') return false;
+    return new Promise((end) => {
+      this.pending = { change, end };
+      this.handle(CHANGED);
+    });
   }
 
   /** Drives the outputs again after repeated resets made the link stop. */
@@ -123,7 +132,13 @@ export class Connection {
     if (this.phase === phase) this.enter(phase);
   }
 
+  private endChange(isDone: boolean): void {
+    this.pending?.end(isDone);
+    this.pending = null;
+  }
+
   private leave(before: Phase, next: Phase): void {
+    if (!isAttempt(next)) this.endChange(next.name === 'connected');
     if (next.name === 'connected') return;
     const { link } = this;
     this.link = null;
@@ -208,15 +223,23 @@ export class Connection {
     const findings = yield* learnBoard(this.owner, greeting, this.epochOffer);
     if ('type' in findings) return this.handle(findings);
     const pins = this.takeOver(findings);
-    const key = this.owner.keyToSet(findings.abilities);
-    if (key !== undefined) {
-      const [answer] = yield [{ verb: 'L', hex: key ?? undefined }];
-      if (answer?.kind === 'error') this.owner.tell({ type: 'lockRefused', text: answer.text });
-      // Only a new greeting shows what the board has kept.
-      return this.handle(CHANGED);
-    }
+    const change = this.pending?.change ?? wishedChange(this.owner.saved().profile);
+    if (change && !isDone(change, findings)) return yield* this.changingLock(change, findings);
     this.handle({ type: 'opened' });
     this.link?.start(findings.epoch, pins);
+  }
+
+  private *changingLock(change: LockChange, findings: Findings): Dialogue<void> {
+    this.owner.tell({ type: 'lockChanging' });
+    const answer = yield* sendChange(change, findings, this.owner.saved().pins);
+    if (answer?.kind === 'error') {
+      this.owner.tell({ type: 'lockRefused', text: answer.text });
+      this.endChange(false);
+    }
+    // Only a new greeting shows what the board has kept.
+    if (change.kind !== 'clear' || answer?.kind !== 'done') return this.handle(CHANGED);
+    this.endChange(true);
+    this.close();
   }
 
   private takeOver(findings: Findings) {

@@ -16,8 +16,13 @@ export type Presence = 'active' | 'covered' | 'background';
 /** What has come from a board that does not finish the handshake. */
 export type Heard = 'nothing' | 'garbage' | 'text' | 'strangeSketch';
 
-/** Another board than the one that the profile knows. It is blank if it tells no set-up. */
-export type Stranger = Pick<Findings, 'identity' | 'epoch'> & { isBlank: boolean };
+/** The user must choose whose set-up the board gets. Until then nothing is sent. */
+export interface SetupQuestion extends Pick<Findings, 'identity' | 'epoch'> {
+  /** The first two are not the board that the profile knows. */
+  about: 'blankBoard' | 'otherBoard' | 'paste';
+  /** The board's own set-ups, where they differ from the pasted ones. */
+  conflicts: Record<string, number>;
+}
 
 /** `retry` counts from 1; 0 is an attempt that the user or auto-connect started. */
 export type Phase =
@@ -27,7 +32,7 @@ export type Phase =
   | { name: 'greeting'; retry: number; openings: number; isFresh: boolean }
   /** The session is being opened, and the board learnt. */
   | { name: 'opening'; retry: number; openings: number; isFresh: boolean; abilities: Abilities }
-  | { name: 'unknownBoard'; stranger: Stranger }
+  | { name: 'asking'; question: SetupQuestion }
   /** The link stays open and the hellos go on, with pauses. */
   | { name: 'noSketch'; heard: Heard }
   | { name: 'wrongBoard'; reported: string }
@@ -47,7 +52,7 @@ export type ConnectionEvent =
   | { type: 'silence'; heard: Heard }
   | { type: 'failed'; problem: Problem }
   | { type: 'greeted'; abilities: Abilities; isFresh: boolean }
-  | { type: 'unknownBoard'; stranger: Stranger }
+  | { type: 'mustAsk'; question: SetupQuestion }
   | { type: 'wrongBoard'; reported: string };
 
 export const IDLE: Phase = { name: 'idle', problem: null };
@@ -112,8 +117,8 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
     }
     case 'opened':
       return phase.name === 'opening' ? { name: 'connected', abilities: phase.abilities } : phase;
-    case 'unknownBoard':
-      return phase.name === 'opening' ? { name: 'unknownBoard', stranger: event.stranger } : phase;
+    case 'mustAsk':
+      return phase.name === 'opening' ? { name: 'asking', question: event.question } : phase;
     case 'wrongBoard':
       return isGreeting(phase) ? { name: 'wrongBoard', reported: event.reported } : phase;
     case 'failed':

@@ -1,17 +1,18 @@
 // From a greeting to knowing the board. No pin is touched here.
 import { has } from '../../model/abilities';
-import { newIdentity } from '../../model/key';
+import { newKey } from '../../model/key';
 import { keysOf } from '../../model/lock';
 import { BLANK_MEMORY } from '../../model/memory';
 import { digitalPinsOf } from '../../model/pins';
 import { expectedPin, isBlank } from '../../model/takeOver';
 import type { Abilities, Findings, SavedBoard } from '../../model/types';
+import { pasteConflicts } from '../../model/whoseSetup';
 import type { Answer } from '../link/session/dialect';
 import { proofFor, untilAnswered, type Dialogue } from '../link/session/dialogue';
 import type { Command } from '../protocol/commands';
 import { digestsOf, phoneNumberOf } from '../protocol/digest';
-import { NO_IDENTITY } from '../protocol/lock';
-import type { ConnectionEvent } from './machine';
+import { identityFor, NO_IDENTITY } from '../protocol/lock';
+import type { ConnectionEvent, SetupQuestion } from './machine';
 import type { BoardOwner } from './owner';
 
 /** The board has restarted, or its session has lapsed, so it is greeted again. */
@@ -24,7 +25,7 @@ function* logIn(
   { isLocked }: Abilities,
   keys: string[],
   question: Command,
-): Dialogue<{ identity: string; provenKey: string | null; summary: Summary } | ConnectionEvent> {
+): Dialogue<{ identity: string; proof: ReturnType<typeof proofFor>; summary: Summary } | ConnectionEvent> {
   for (;;) {
     const told = yield* untilAnswered({ verb: 'I' });
     if (told.kind !== 'identity' || isLocked !== (told.challenge !== null)) return CHANGED;
@@ -33,9 +34,7 @@ function* logIn(
     const [admission, early] = proof ? yield [proof, question] : [];
     if (proof && admission?.kind !== 'done' && early?.kind !== 'summary') continue;
     const summary = early?.kind === 'summary' ? early : yield* untilAnswered(question);
-    return summary.kind === 'summary'
-      ? { identity: told.identity, provenKey: proof?.key ?? null, summary }
-      : CHANGED;
+    return summary.kind === 'summary' ? { identity: told.identity, proof, summary } : CHANGED;
   }
 }
 
@@ -72,10 +71,12 @@ export function* learnBoard(
   epoch: number,
 ): Dialogue<Findings | ConnectionEvent> {
   const { profile } = owner.saved();
+  const ownIdentity = identityFor(profile.key ?? newKey());
   const findings: Findings = {
     abilities,
     isFresh,
     identity: null,
+    isNamedHere: false,
     provenKey: null,
     epoch: null,
     isHeldOff: false,
@@ -85,13 +86,15 @@ export function* learnBoard(
     const phone = has(abilities, 'setups') ? phoneNumberOf(profile.id) : undefined;
     const entry = yield* logIn(abilities, owner.profiles().flatMap(keysOf), { verb: 'G', epoch, phone });
     if ('type' in entry) return entry;
-    const { summary, identity, provenKey } = entry;
+    const { summary, identity, proof } = entry;
     const pins = yield* learnPins(owner.saved(), summary);
     if (!pins) return CHANGED;
     Object.assign(findings, {
       pins,
-      provenKey,
+      provenKey: proof?.key ?? null,
+      removalProof: proof?.secrets.removalProof,
       identity: identity === NO_IDENTITY ? null : identity,
+      isNamedHere: identity === NO_IDENTITY || identity === ownIdentity,
       epoch: summary.epoch,
       // Unlike the greeting's flag, this outlasts a lost reply.
       isFresh: summary.epoch === epoch,
@@ -100,19 +103,21 @@ export function* learnBoard(
   }
 
   const { identity } = findings;
+  const conflicts = pasteConflicts(owner.saved(), findings);
+  const ask = (about: SetupQuestion['about']): ConnectionEvent => ({
+    type: 'mustAsk',
+    question: { about, identity, epoch: findings.epoch, conflicts },
+  });
   if (identity !== profile.identity) {
     if (
       identity &&
       owner.profiles().some((other) => other.identity === identity && other.deviceId !== profile.deviceId)
     )
       return { type: 'failed', problem: 'anotherBoards' };
-    if (profile.identity !== null)
-      return {
-        type: 'unknownBoard',
-        stranger: { identity, epoch: findings.epoch, isBlank: isBlank(findings.pins) },
-      };
+    if (profile.identity !== null) return ask(isBlank(findings.pins) ? 'blankBoard' : 'otherBoard');
   }
+  if (Object.keys(conflicts).length > 0) return ask('paste');
   if (identity !== null || !has(abilities, 'identity')) return findings;
-  const named = yield* untilAnswered({ verb: 'I', hex: newIdentity() });
+  const named = yield* untilAnswered({ verb: 'I', hex: ownIdentity });
   return named.kind === 'identity' ? { ...findings, identity: named.identity } : CHANGED;
 }

@@ -1,5 +1,5 @@
 import type { PinTakenOver } from '../../model/takeOver';
-import type { Abilities, BoardProfile, Findings, ModuleFamily } from '../../model/types';
+import type { BoardProfile, Findings, ModuleFamily } from '../../model/types';
 import type { LinkNews, LinkOwner } from '../link/news';
 import type { Phase } from './machine';
 
@@ -16,13 +16,12 @@ export type BoardNews =
   | { type: 'phase'; phase: Phase }
   | { type: 'module'; moduleFamily: ModuleFamily }
   | ({ type: 'takenOver' } & TakeOver)
+  | { type: 'lockChanging' }
   | { type: 'lockRefused'; text: string };
 
 /** The store, as one board's connection sees it. */
 export interface BoardOwner extends LinkOwner {
   /** Every saved board, this one included. */
   profiles(): BoardProfile[];
-  /** Null unlocks. Undefined if the lock is as wished. */
-  keyToSet(abilities: Abilities): string | null | undefined;
   tell(news: BoardNews): void;
 }

@@ -28,7 +28,7 @@ function stateOf({ mode, failSafe, last }: FormatOnePin) {
   return mode === 'SERVO' ? { reported: value, asked: value, updatedAt } : { wanted: value, asked: value };
 }
 
-export function boardFromFormatOne(record: unknown): unknown {
+function boardFromFormatOne(record: unknown): unknown {
   const { profile, pins } = formatOneBoard.parse(record);
   const abilities = profile.abilities && {
     ...profile.abilities,
@@ -38,6 +38,28 @@ export function boardFromFormatOne(record: unknown): unknown {
     version: 2,
     profile: { ...profile, abilities },
     pins: pins.map((pin) => ({ ...pin, state: stateOf(pin) })),
+  };
+}
+
+const formatTwoBoard = z.looseObject({
+  profile: z.looseObject({
+    abilities: z.looseObject({}).nullable(),
+    lockWish: z.enum(['lock', 'unlock', 'ask']).nullable().default('ask'),
+  }),
+});
+
+const QUESTION_FOR_WISH = { lock: 'ask', ask: 'ask', unlock: 'askUnlock' } as const;
+
+/** Brings the profile up to date, and leaves the pins' states in format 2. */
+export function fromOlderFormat(record: unknown, version: number): unknown {
+  const board = formatTwoBoard.parse(version === 1 ? boardFromFormatOne(record) : record);
+  const { abilities, key, lockWish } = board.profile;
+  // A wish may have been carried out unheard.
+  const isKnown = abilities && (lockWish === null || lockWish === 'ask');
+  const lockSeen = !isKnown ? null : !abilities.isLocked ? 'open' : key ? 'locked' : 'keyless';
+  return {
+    ...board,
+    profile: { ...board.profile, lockSeen, nextLockStep: lockWish && QUESTION_FOR_WISH[lockWish] },
   };
 }
 

@@ -1,0 +1,34 @@
+// Locking, unlocking and clearing. Each ends the board's session, so they are sent while one is being opened.
+import { has } from '../../model/abilities';
+import { digitalPinsOf } from '../../model/pins';
+import type { BoardProfile, Findings, PinConfig } from '../../model/types';
+import type { Answer } from '../link/session/dialect';
+import { untilAnswered, type Dialogue } from '../link/session/dialogue';
+
+export type LockChange = { kind: 'lock'; key: string } | { kind: 'unlock' | 'clear' };
+
+export const wishedChange = ({ nextLockStep, key }: BoardProfile): LockChange | null =>
+  nextLockStep === 'lock' && key ? { kind: 'lock', key } : null;
+
+export const isDone = ({ kind }: LockChange, { abilities }: Findings) =>
+  kind === (abilities.isLocked ? 'lock' : 'unlock');
+
+/** Gives the board's last answer. */
+export function* sendChange(
+  change: LockChange,
+  { abilities, removalProof }: Findings,
+  pins: Record<string, PinConfig>,
+): Dialogue<Answer | undefined> {
+  if (change.kind === 'lock') return (yield [{ verb: 'L', hex: change.key }])[0];
+  if (has(abilities, 'setups'))
+    return (yield [{ verb: change.kind === 'clear' ? 'Y' : 'L', hex: removalProof }])[0];
+
+  // An older sketch needs no proof, and is cleared by making every pin an input.
+  let answer: Answer | undefined;
+  for (const { pinKey } of change.kind === 'clear' ? digitalPinsOf(pins) : []) {
+    if (abilities.radioPins.includes(pinKey)) continue;
+    answer = yield* untilAnswered({ verb: 'M', pinKey, mode: 'INPUT' });
+    if (answer.kind !== 'done') return answer;
+  }
+  return abilities.isLocked ? (yield [{ verb: 'L' }])[0] : answer;
+}

@@ -1,0 +1,2 @@
+// A phone never drops an app's data by itself.
+export function askForLastingStorage(): void {}
