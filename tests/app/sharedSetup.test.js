@@ -88,10 +88,10 @@ describe.each([
     await app.press(answer);
     await app.settle();
     expect(['D7', 'D13'].map((pinKey) => chip.drive(pinKey))).toEqual(drives);
-    expect([sees('Red LED'), moves.length > 0, app.state.notice]).toEqual([
+    expect([sees('Red LED'), sees(/dropped|taken over/), moves.length > 0]).toEqual([
       true,
+      false,
       answer === 'Replace it',
-      null,
     ]);
   });
 });

@@ -194,7 +194,7 @@ describe.each(BOARDS)('%s, locked', (_, open) => {
 
   test('is cleared for good by the time that it says so', async () => {
     await board.ask('U,D4,42', 'W,D4,1', 'U,D9,5', 'W,D9,100', 'U,D10,6', 'W,D10,90');
-    await board.clock.run(1000);
+    await board.clock.run(600);
     const levels = () => ['D4', 'D7', 'D9', 'D10'].map(board.level);
     expect(await askPatiently(board, `Y,${board.secrets.current.removalProof}`)).toBe('K');
     expect(levels()).toEqual([null, null, null, null]);
