@@ -139,7 +139,7 @@ const NO_SKETCH: Record<Heard, Explanation> = {
   ),
 };
 
-function explain({ about, conflicts }: SetupQuestion): Explanation {
+function explain({ about, conflicts, isLocked }: SetupQuestion): Explanation {
   const advice = {
     blankBoard:
       'It is new, cleared, or has another sketch. Set its pins up as yours only if it is wired the same way.',
@@ -148,7 +148,7 @@ function explain({ about, conflicts }: SetupQuestion): Explanation {
   }[about];
   return {
     title: about === 'paste' ? 'The board has another set-up' : 'This is not the board that you saved',
-    advice: `${advice} No pin has been changed.`,
+    advice: `${advice}${isLocked || about === 'paste' ? '' : ' It is not locked.'} No pin has been changed.`,
   };
 }
 

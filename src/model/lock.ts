@@ -45,7 +45,9 @@ export function whyLeftUnlocked({ nextLockStep }: BoardProfile, { abilities, isN
 }
 
 export const hasJustLocked = (profile: BoardProfile, { provenKey }: Findings) =>
-  profile.lockSeen === null && provenKey !== null && provenKey === heldKeyOf(profile);
+  (profile.nextLockStep === 'lock' || profile.nextLockStep === 'ask') &&
+  provenKey !== null &&
+  provenKey === heldKeyOf(profile);
 
 function lockStepAfter(profile: BoardProfile, findings: Findings): LockStep | null {
   const { nextLockStep: step, lockSeen } = profile;

@@ -7,7 +7,7 @@ import { troubleOf } from '../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { keyForm } from '../model/fields';
 import type { BoardType } from '../model/types';
-import type { ScreenProps } from '../navigation/routes';
+import { freshDashboard, type ScreenProps } from '../navigation/routes';
 import type { Phase } from '../services/connection/machine';
 import { tryKey } from '../store/lockActions';
 
@@ -29,9 +29,11 @@ export function EnterKeyScreen({ navigation, route }: ScreenProps<'EnterKey'>) {
   if (!board) return null;
   const submit = (commit: Commit) =>
     handleSubmit(async ({ key }) => {
-      const message = refusalIn(await dispatch(tryKey(board.id, key)), board.boardType);
+      const phase = await dispatch(tryKey(board.id, key));
+      const message = refusalIn(phase, board.boardType);
+      const showQuestion = () => navigation.reset(freshDashboard(board.id));
       if (message) setError('key', { message });
-      else if (navigation.isFocused()) commit(navigation.goBack);
+      else if (navigation.isFocused()) commit(phase.name === 'asking' ? showQuestion : navigation.goBack);
     })();
   return (
     <FormPage isDirty={isDirty} onSubmit={(commit) => isSubmitting || submit(commit)}>

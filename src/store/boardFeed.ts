@@ -1,7 +1,7 @@
 import { hasJustLocked } from '../model/lock';
 import { afterFailSafe } from '../model/memory';
 import { pinIdOf } from '../model/pins';
-import type { BoardProfile, PinView } from '../model/types';
+import type { BoardProfile, LockState, PinView } from '../model/types';
 import { phaseChanged, viewsChanged } from '../reducers/connection';
 import {
   boardGreeted,
@@ -26,6 +26,14 @@ import { timestamp } from './timestamp';
 
 // By then the board has closed its session, whatever was still on its way.
 const FAIL_SAFE_MS = 1000;
+
+/** What an attempt that has stopped short shows of the lock, if anything. Another board shows that it is not known. */
+function lockSeenIn(phase: Phase): LockState | null | undefined {
+  if (phase.name === 'idle' && phase.problem === 'locked') return 'keyless';
+  if (phase.name !== 'asking') return undefined;
+  if (phase.question.about !== 'paste') return null;
+  return phase.question.isLocked ? 'locked' : undefined;
+}
 
 /** Feeds one board's connection from the store, and the store from it. */
 export class BoardFeed implements BoardOwner {
@@ -110,8 +118,8 @@ export class BoardFeed implements BoardOwner {
     this.diagnostics.log.isConnected = phase.name === 'connected';
     store.dispatch(phaseChanged({ boardId, phase }));
     this.samples.interruptAll();
-    if (phase.name === 'idle' && phase.problem === 'locked')
-      store.dispatch(lockEdited({ boardId, lockSeen: 'keyless' }));
+    const lockSeen = lockSeenIn(phase);
+    if (lockSeen !== undefined) store.dispatch(lockEdited({ boardId, lockSeen }));
     if (phase.name === 'connected') {
       const wasLowVoltage = this.saved().profile.abilities?.lowVoltage ?? false;
       store.dispatch(boardGreeted({ boardId, abilities: phase.abilities, wasLowVoltage, at: timestamp() }));

@@ -61,7 +61,8 @@ export class BoardNotices {
     for (const { pin } of pins) {
       const memory = before.states[pin.pinKey];
       hadOutputOn ||= memory !== undefined && isWritable(pin.mode) && mayBeOn(pin, memory);
-      this.reasonsTold.set(pin.pinKey, memory?.seen.isTripped ? 'failSafe' : null);
+      const isTripTold = memory?.seen.isTripped && this.reasonsTold.get(pin.pinKey) !== null;
+      this.reasonsTold.set(pin.pinKey, isTripTold ? 'failSafe' : null);
     }
     // A halt has advice of its own.
     const tellsRestart = !areOutputsHalted && (restart === 'inUse' || (restart === 'unseen' && hadOutputOn));

@@ -18,7 +18,7 @@ export const lockBoard =
     // Only then is the old key known to be of no use.
     if (phase.name !== 'connected' || phase.abilities.isLocked) return;
     const key = newKey();
-    dispatch(lockEdited({ boardId, key, nextLockStep: null }));
+    dispatch(lockEdited({ boardId, key, nextLockStep: 'ask' }));
     // A key that a crash could still lose would lock its owner out.
     const isSaved = await persistence.save();
     // A second tap has made another.

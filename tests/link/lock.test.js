@@ -156,6 +156,26 @@ test.each([
   expect([await unlocking, link.fake.memory.key]).toEqual([false, KEY]);
 });
 
+describe.each(['unlock', 'clear'])('to %s', (kind) => {
+  test.each(['toBoard', 'toPhone'])('outlasts a loss %s, and says only what is true', async (direction) => {
+    const link = await settled(linkToFake({ key: KEY, pins: { D7: { mode: 'OUTPUT', failSafe: true } } }));
+    link.tap('D7', 1);
+    await link.run(1200);
+    link.app.notices.length = 0;
+    let sentAt = null;
+    link.module.tamper = (packet, way) => {
+      if (/^[LY],/m.test(packet) && way === 'toBoard') sentAt ??= link.clock.now();
+      return way === direction && sentAt !== null && link.clock.now() < sentAt + 100 ? [] : [packet];
+    };
+    const change = link.app.control.changeLock('board-1', { kind });
+    await link.run(5000);
+    expect([await change, link.fake.memory.key]).toEqual([true, null]);
+    expect(link.app.notices).toEqual(
+      kind === 'clear' ? [] : [expect.stringMatching(/^The fail-safe turned off D7/)],
+    );
+  });
+});
+
 test('a new board is locked though the link ends just as it takes its identity', async () => {
   const link = linkToFake({ key: KEY });
   const stopWatching = link.fake.changes.add(() => link.fake.memory.id && link.block('toPhone'));
@@ -182,9 +202,9 @@ test('the sketch of 1.1.0 is cleared too', async () => {
   const link = await locked({ build: 'uno-1.1.0', pins: { D7: { mode: 'OUTPUT', activeLow: true } } });
   const clearing = link.app.control.changeLock('board-1', { kind: 'clear' });
   await link.until(() => link.app.phase.name === 'idle');
-  await link.run(1000);
+  await link.run(1500);
   link.chip.reset();
-  await link.run(500);
+  await link.run(100);
   expect([await clearing, link.chip.drive('D7')]).toEqual([true, 'released']);
   expect((await link.handOver(link.app)).isSettled).toBe(true);
 });

@@ -36,7 +36,7 @@ interface Props extends Paste {
 export function PasteSetup({ setup, refusal, onPaste, onRefusal }: Props) {
   const taken =
     setup &&
-    `Save gives every pin the set-up and label from ${setup.name}${setup.key ? ', and uses its key' : ''}.`;
+    `Save gives every pin the set-up and label from ${setup.name}${setup.key ? ', and tries its key if the board is locked' : ''}.`;
   useAnnouncement(refusal ?? taken ?? undefined);
   const paste = async () => {
     const found = await getStringAsync().then(setupIn, () => 'unreadable' as const);

@@ -54,7 +54,7 @@ export function BoardForm({
   const takePaste = (setup: SharedSetup) => {
     if (suggestName && !getFieldState('boardType').isDirty) setValue('boardType', setup.boardType);
     if (!isSameChip(getValues('boardType'), setup.boardType)) return refusePaste(otherChip(setup));
-    setValue('name', setup.name, { shouldValidate: true });
+    if (!getFieldState('name').isDirty) setValue('name', setup.name);
     setPaste({ setup, refusal: null });
   };
   const { deviceId, address, moduleFamily } = module;

@@ -10,7 +10,7 @@ import { ResetWatch } from '../link/resetWatch';
 import type { Meter } from '../link/session/channel';
 import type { Dialogue } from '../link/session/dialogue';
 import type { Transport } from '../transport/types';
-import { isDone, sendChange, wishedChange, type LockChange } from './lockChange';
+import { isDone, savingMsOf, sendChange, showsDone, wishedChange, type LockChange } from './lockChange';
 import {
   holdsLink,
   IDLE,
@@ -138,7 +138,7 @@ export class Connection {
   }
 
   private leave(before: Phase, next: Phase): void {
-    if (!isAttempt(next)) this.endChange(next.name === 'connected');
+    if (this.pending && !isAttempt(next)) this.endChange(showsDone(this.pending.change, next));
     if (next.name === 'connected') return;
     const { link } = this;
     this.link = null;
@@ -238,8 +238,10 @@ export class Connection {
     }
     // Only a new greeting shows what the board has kept.
     if (change.kind !== 'clear' || answer?.kind !== 'done') return this.handle(CHANGED);
-    this.endChange(true);
+    const { pending } = this;
+    this.pending = null;
     this.close();
+    this.clock.after(savingMsOf(findings), () => pending?.end(true));
   }
 
   private takeOver(findings: Findings) {

@@ -4,6 +4,7 @@ import { digitalPinsOf } from '../../model/pins';
 import type { BoardProfile, Findings, PinConfig } from '../../model/types';
 import type { Answer } from '../link/session/dialect';
 import { untilAnswered, type Dialogue } from '../link/session/dialogue';
+import type { Phase } from './machine';
 
 export type LockChange = { kind: 'lock'; key: string } | { kind: 'unlock' | 'clear' };
 
@@ -12,6 +13,13 @@ export const wishedChange = ({ nextLockStep, key }: BoardProfile): LockChange | 
 
 export const isDone = ({ kind }: LockChange, { abilities }: Findings) =>
   kind === (abilities.isLocked ? 'lock' : 'unlock');
+
+/** A clearing whose reply was lost shows in a board that is blank. */
+export const showsDone = ({ kind }: LockChange, phase: Phase) =>
+  kind === 'clear' ? phase.name === 'asking' && phase.question.identity === null : phase.name === 'connected';
+
+/** The sketch of 1.1.0 confirms a mode before it has saved it. */
+export const savingMsOf = ({ abilities }: Findings) => (has(abilities, 'setups') ? 0 : 1500);
 
 /** Gives the board's last answer. */
 export function* sendChange(

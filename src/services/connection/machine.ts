@@ -18,6 +18,7 @@ export type Heard = 'nothing' | 'garbage' | 'text' | 'strangeSketch';
 
 /** The user must choose whose set-up the board gets. Until then nothing is sent. */
 export interface SetupQuestion extends Pick<Findings, 'identity' | 'epoch'> {
+  isLocked: boolean;
   /** The first two are not the board that the profile knows. */
   about: 'blankBoard' | 'otherBoard' | 'paste';
   /** The board's own set-ups, where they differ from the pasted ones. */

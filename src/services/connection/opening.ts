@@ -106,7 +106,7 @@ export function* learnBoard(
   const conflicts = pasteConflicts(owner.saved(), findings);
   const ask = (about: SetupQuestion['about']): ConnectionEvent => ({
     type: 'mustAsk',
-    question: { about, identity, epoch: findings.epoch, conflicts },
+    question: { about, identity, epoch: findings.epoch, isLocked: abilities.isLocked, conflicts },
   });
   if (identity !== profile.identity) {
     if (

@@ -17,8 +17,9 @@ const CHECK_DIGITS = 8;
 const HEAD = `Pin Control set-up, version ${VERSION}, follows:`;
 const FOOT = 'End of set-up.';
 // Only letters and digits are read, so no line end, indent or quote mark matters.
-const BARE_HEAD = /PINCONTROLSETUPVERSION(\d+)FOLLOWS/;
+const BARE_HEAD = 'PINCONTROLSETUPVERSION';
 const BARE_FOOT = 'ENDOFSETUP';
+const BARE_SETUP = new RegExp(`${BARE_HEAD}(\\d+)FOLLOWS(.*?)(${BARE_FOOT}|(?=${BARE_HEAD})|$)`, 'g');
 
 export type PasteProblem = 'none' | 'several' | 'tooLong' | 'cut' | 'damaged' | 'newer';
 
@@ -44,13 +45,16 @@ export function setupTextOf({ boardType, name, key, pins }: SharedSetup): string
   return [HEAD, ...(body.match(/.{1,60}/g) ?? []), FOOT].join('\n');
 }
 
-/** Throws if it is damaged. */
-function unpack(body: string): SharedSetup {
-  const packed = base32crockford.decode(body.slice(0, -CHECK_DIGITS));
-  if (checkOf(packed) !== body.slice(-CHECK_DIGITS)) throw new Error('The check fails');
-  const json = strFromU8(inflateSync(packed, { out: new Uint8Array(LONGEST_UNPACKED) }));
-  const { pins, ...board } = setupRecord.parse(JSON.parse(json));
-  return { ...board, pins: pinsOfRecords(pins, board.boardType, '').map((pin) => editedPin(pin, {})) };
+function unpack(body: string): SharedSetup | 'damaged' {
+  try {
+    const packed = base32crockford.decode(body.slice(0, -CHECK_DIGITS));
+    if (checkOf(packed) !== body.slice(-CHECK_DIGITS)) return 'damaged';
+    const json = strFromU8(inflateSync(packed, { out: new Uint8Array(LONGEST_UNPACKED) }));
+    const { pins, ...board } = setupRecord.parse(JSON.parse(json));
+    return { ...board, pins: pinsOfRecords(pins, board.boardType, '').map((pin) => editedPin(pin, {})) };
+  } catch {
+    return 'damaged';
+  }
 }
 
 export function setupIn(text: string): SharedSetup | PasteProblem {
@@ -59,16 +63,12 @@ export function setupIn(text: string): SharedSetup | PasteProblem {
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '');
-  const found = [...bare.matchAll(new RegExp(`${BARE_HEAD.source}(.*?)(${BARE_FOOT}|$)`, 'g'))];
-  const [whole, version, body = '', foot] = found[0] ?? [];
-  if (!whole) return bare.includes(BARE_FOOT) ? 'cut' : 'none';
-  // A reply may quote the same one again.
-  if (found.some(([other]) => other !== whole)) return 'several';
-  if (Number(version) > VERSION) return 'newer';
-  if (!foot) return 'cut';
-  try {
-    return unpack(body);
-  } catch {
-    return 'damaged';
-  }
+  // A mail may quote the set-up again, whole or in part.
+  const found = [...bare.matchAll(BARE_SETUP)].map(([, version, body = '', foot]) => {
+    if (Number(version) > VERSION) return 'newer';
+    return foot ? unpack(body) : 'cut';
+  });
+  const whole = found.filter((setup) => typeof setup !== 'string');
+  if (new Set(whole.map((setup) => JSON.stringify(setup))).size > 1) return 'several';
+  return whole[0] ?? found.at(-1) ?? (bare.includes(BARE_FOOT) ? 'cut' : 'none');
 }

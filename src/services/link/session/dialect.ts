@@ -52,6 +52,7 @@ function checkedDialect(): Dialect {
   const frames = new FrameReader();
   // Of a locked board's latest session.
   let secrets: Secrets | undefined;
+  let checkStart: number | undefined;
 
   function newsIn(report: Report | null, tag: string | null): News | null {
     if (tag !== null) {
@@ -69,11 +70,14 @@ function checkedDialect(): Dialect {
     canRead: () => true,
     encode(command, count) {
       const line = encodeCommand(command);
-      if (command.verb === 'F') secrets = command.secrets;
+      if (command.verb === 'F') [secrets, checkStart] = [command.secrets, command.secrets.toBoard];
       // The handshake has used the first tag.
       const ownTag = COMMAND_TAGS.charAt((count + 1) % COMMAND_TAGS.length);
+      const lines = [checkLineFor(ownTag, line, checkStart), line];
+      // If the reply is lost, only a plain check gets an answer from a board that is now unlocked.
+      if (command.verb === 'L' || command.verb === 'Y') checkStart = undefined;
       return {
-        lines: [checkLineFor(ownTag, line, secrets?.toBoard), line],
+        lines,
         answerIn: ({ tag, report }) =>
           tag !== ownTag ? null : report?.kind === 'done' ? { ...report, isProven: true } : report,
       };

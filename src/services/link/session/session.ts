@@ -238,8 +238,9 @@ export class Session {
 
   private converse(dialogue: Dialogue<void>, lastAnswers: Answer[]): void {
     if (this.opening?.dialogue !== dialogue) return;
-    // A large board on a slow radio takes many pages.
-    if (lastAnswers[0]?.kind === 'table') this.opening.since = this.clock.now();
+    // A large board on a slow radio takes many steps.
+    if (lastAnswers[0]?.kind === 'table' || lastAnswers[0]?.kind === 'done')
+      this.opening.since = this.clock.now();
     const { value: commands } = dialogue.next(lastAnswers);
     const answers: Answer[] = [];
     for (const command of commands ?? [])
