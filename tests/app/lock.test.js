@@ -91,7 +91,7 @@ test('a key that may have reached the board is shown, and deleting it is warned 
   const app = new TestApp();
   await app.launch([{ name: 'Desk lamp', key, identity: '1A2B3C4D' }], { autoConnect: false });
   await choose(app, 'Delete');
-  expect([sees(/stays locked/), sees(codeOf(key)), hasButton(/clear the board/)]).toEqual([
+  expect([sees(/stays locked/), sees(codeOf(key)), hasButton('Delete and clear')]).toEqual([
     true,
     true,
     false,
@@ -219,7 +219,7 @@ test.each([
   const { app, chip } = await lockedBoard();
   await app.press('Back');
   await ask(app);
-  await app.press('Delete and clear the board');
+  await app.press('Delete and clear');
   await app.see('No boards yet');
   expect(chip.drive('D13')).toBe('released');
   chip.reset();
@@ -234,7 +234,7 @@ test('a board that does not confirm the clearing keeps its profile and key', asy
   await app.press('Back');
   await choose(app, 'Delete');
   chip.powerOff();
-  await app.press('Delete and clear the board');
+  await app.press('Delete and clear');
   await app.see(/has not confirmed that it is cleared, so nothing was deleted/);
   expect(profileOf(app).key).toBe(key);
 });

@@ -45,14 +45,13 @@ export function PasteSetup({ setup, refusal, onPaste, onRefusal }: Props) {
   };
   return (
     <View>
-      <ActionRow icon="content-paste" label="Paste set-up" onPress={paste} />
+      {/* Above the button: below it, Save could hide the answer. */}
       <View role="status" aria-live="polite">
         {refusal && <Badge icon="alert-circle" color={Colors.error} text={refusal} />}
         {taken && <Badge icon="check-circle" color={Colors.onText} text={taken} />}
-        {!refusal && !taken && (
-          <Text variant="note">Takes the pins and labels that another phone has copied.</Text>
-        )}
+        {!refusal && !taken && <Text variant="note">Have you been sent the pins and labels?</Text>}
       </View>
+      <ActionRow icon="content-paste" label="Paste set-up" onPress={paste} />
     </View>
   );
 }

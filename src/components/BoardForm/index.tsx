@@ -21,7 +21,7 @@ interface Props {
   /** For a new board. Its name follows its type until the user types one, and a paste may set both. */
   suggestName?(boardType: BoardType): string;
   onSave(edits: BoardEdits, pasted: SharedSetup | null, commit: Commit): void;
-  /** Goes below Paste set-up. */
+  /** Goes above Paste set-up. */
   copy?: ReactNode;
   /** The body of the Lock section. */
   lock: ReactNode;
@@ -91,8 +91,8 @@ export function BoardForm({
         />
       </Section>
       <Section title="Set-up">
-        <PasteSetup {...paste} onPaste={takePaste} onRefusal={refusePaste} />
         {copy}
+        <PasteSetup {...paste} onPaste={takePaste} onRefusal={refusePaste} />
       </Section>
       <Section title="Connection">
         <Controller

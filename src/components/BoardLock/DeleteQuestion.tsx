@@ -42,13 +42,14 @@ export function DeleteQuestion({ title, loss, boards, onDelete, onClose }: Props
     };
     return <TextAction label={label} color={Colors.error} onPress={onPress} />;
   };
+  const nameOf = ({ name }: BoardProfile) => (boards.length > 1 ? name : 'the board');
   const clearing = connected
-    ? `Clearing ${connected.name} unlocks it and releases its pins.`
+    ? `Clearing ${nameOf(connected)} unlocks it and releases its pins.`
     : 'To clear it, connect first.';
   const answers = (
     <>
       {answer('Delete')}
-      {connected && answer('Delete and clear the board', connected)}
+      {connected && answer('Delete and clear', connected)}
     </>
   );
   return (
@@ -58,7 +59,7 @@ export function DeleteQuestion({ title, loss, boards, onDelete, onClose }: Props
       {boards.flatMap((board) =>
         keysInUse(board).map((key) => (
           <Fragment key={board.id + key}>
-            <Text variant="note">{`${key === board.key ? 'The key' : 'An earlier key'} of ${board.name}:`}</Text>
+            <Text variant="note">{`${key === board.key ? 'The key' : 'An earlier key'} of ${nameOf(board)}:`}</Text>
             <CopyBox text={codeOf(key)} />
           </Fragment>
         )),

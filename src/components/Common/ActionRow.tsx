@@ -15,7 +15,11 @@ interface Props extends Action {
 export function ActionRow({ icon, label, destroys, onPress }: Props) {
   const color = destroys ? Colors.error : Colors.action;
   return (
-    <Touchable aria-label={label} onPress={useShielded(onPress)} style={[Surfaces.row, styles.row]}>
+    <Touchable
+      aria-label={label}
+      onPress={useShielded(onPress)}
+      style={[Surfaces.row, styles.row, destroys && styles.narrow]}
+    >
       <Icon name={icon} color={color} />
       <Text style={{ color }}>{label}</Text>
     </Touchable>
@@ -24,4 +28,6 @@ export function ActionRow({ icon, label, destroys, onPress }: Props) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-start', gap: Space.medium },
+  // The question that follows has its answers on the right, so none appears under the finger.
+  narrow: { alignSelf: 'flex-start' },
 });
