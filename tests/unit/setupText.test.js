@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { defaultPins } from '../../src/model/pins';
 import { setupIn, setupTextOf } from '../../src/services/storage/setupText';
 
