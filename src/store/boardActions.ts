@@ -40,6 +40,8 @@ const applyPaste =
 export const addBoard =
   (edits: BoardEdits, locks: boolean, pasted: SharedSetup | null): Thunk<string> =>
   (dispatch, getState, { board, persistence }) => {
+    // First, so that the board that is left does not count as used after this one.
+    board.release();
     const id = uuid();
     const profile: BoardProfile = {
       ...edits,
@@ -59,8 +61,6 @@ export const addBoard =
       lastConnectedAt: null,
       createdAt: timestamp(),
     };
-    // First, so that the board that is left does not count as used after this one.
-    board.release();
     dispatch(boardAdded(profile));
     if (pasted) dispatch(applyPaste(profile, pasted));
     board.connect(id);
