@@ -4,6 +4,7 @@
 #include <SPI.h>
 
 #include "Radio.h"
+#include "SharedBus.h"
 
 namespace radio {
 namespace {
@@ -104,15 +105,20 @@ void startExchange() {
 }
 }
 
-void begin() {
+void prepare() {
   digitalWrite(SELECT_PIN, HIGH);
   pinMode(SELECT_PIN, OUTPUT);
+}
+
+void begin() {
+  sharedBus::begin();
   SPI.begin();
   pinMode(RESET_PIN, OUTPUT);
   enter(Phase::Resetting);
 }
 
 void service() {
+  if (!sharedBus::isFree()) return;
   switch (phase) {
     case Phase::Resetting:
       if (msSince(phaseSince) <= RESET_PULSE_MS) return;

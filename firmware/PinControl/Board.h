@@ -43,6 +43,11 @@ constexpr uint8_t DIGITAL_COUNT = LAST_DIGITAL - FIRST_DIGITAL + 1;
 constexpr bool IS_LOW_VOLTAGE = F_CPU == 8000000L;
 
 // Unlike digitalRead, this leaves PWM on the pin running.
-inline bool levelOf(uint8_t pin) {
+inline bool readLevel(uint8_t pin) {
   return *portInputRegister(digitalPinToPort(pin)) & digitalPinToBitMask(pin);
 }
+
+inline bool isOutput(uint8_t pin) { return *portModeRegister(digitalPinToPort(pin)) & digitalPinToBitMask(pin); }
+
+// Driven high, or as an input pulled up.
+inline bool isSetHigh(uint8_t pin) { return *portOutputRegister(digitalPinToPort(pin)) & digitalPinToBitMask(pin); }

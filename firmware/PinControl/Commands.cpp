@@ -9,6 +9,7 @@
 #include "Recorder.h"
 #include "Records.h"
 #include "Session.h"
+#include "SetUps.h"
 
 namespace commands {
 namespace {
@@ -48,7 +49,10 @@ Refusal changePin(const Command &command) {
 
 Refusal pulse(char tag, const Command &command) {
   if (command.isAnalog) return Refusal::NotPlainOutput;
-  const Refusal refusal = pins::startPulse(command.pin, command.argument, command.serial, session::phone());
+  const SetUp setUp = setUps::of(command.pin);
+  if (command.isLong && setUp.kind() != Kind::PulseInSeconds) return Refusal::OutOfRange;
+  const uint32_t ms = command.isLong ? setUp.pulseLength() * 1000 : command.argument;
+  const Refusal refusal = pins::startPulse(command.pin, ms, command.serial, session::phone());
   if (refusal == Refusal::None) queueReading(tag, command);
   return refusal;
 }

@@ -5,6 +5,9 @@
 
 namespace inputs {
 namespace {
+// A new level is an edge once it has lasted this long. Spikes of 200 us are shorter.
+constexpr uint8_t STEADY_US = 216;
+constexpr uint16_t LONGEST_PAUSE_US = 2000 - STEADY_US;
 constexpr uint8_t BOUNCE_MS = 20;
 // A pull-up takes this long to charge a long cable or a 100 nF capacitor.
 constexpr uint8_t SETTLE_MS = 10;
@@ -25,7 +28,8 @@ struct Watch {
   bool isChattering : 1;
   bool isPushed : 1;
   bool isSettling : 1;
-  uint8_t heat : 7;
+  bool mayHaveEdge : 1;
+  uint8_t heat : 6;
   bool hasChattered : 1;
   uint8_t edgeAt;
   uint8_t quietIntervals;
@@ -33,6 +37,8 @@ struct Watch {
 };
 
 Watch watches[DIGITAL_COUNT];
+uint32_t scannedAtUs;
+uint16_t gapCount;
 uint8_t cooledAt;
 bool isListening;
 
@@ -49,18 +55,22 @@ void countEdge(Tally &tally, bool isChattering) {
   else if (tally.edgesSinceChatter < UINT16_MAX) tally.edgesSinceChatter++;
 }
 
-void sample(Watch &watch, uint8_t pin, uint8_t now) {
+bool hasChanged(Watch &watch, uint8_t pin, uint8_t now) {
+  const uint8_t age = now - watch.edgeAt;
   if (watch.isSettling) {
-    watch.level = levelOf(pin);
-    watch.isSettling = uint8_t(now - watch.edgeAt) <= SETTLE_MS;
-    return;
+    watch.level = readLevel(pin);
+    watch.isSettling = age <= SETTLE_MS;
+    return false;
   }
-  if (watch.isBouncing && uint8_t(now - watch.edgeAt) <= BOUNCE_MS) return;
-  watch.isBouncing = levelOf(pin) != watch.level;
-  if (!watch.isBouncing) {
-    if (uint8_t(now - watch.edgeAt) > LATCH_MS) watch.hasUnreportedEdge = false;
-    return;
-  }
+  if (watch.isBouncing && age <= BOUNCE_MS) return false;
+  watch.isBouncing = false;
+  if (age > LATCH_MS) watch.hasUnreportedEdge = false;
+  return readLevel(pin) != watch.level;
+}
+
+void takeEdge(Watch &watch, uint8_t pin, uint8_t now) {
+  watch.mayHaveEdge = false;
+  watch.isBouncing = true;
   watch.level = !watch.level;
   watch.edgeAt = now;
   if (watch.heat < CHATTER_HEAT) watch.heat++;
@@ -70,12 +80,28 @@ void sample(Watch &watch, uint8_t pin, uint8_t now) {
   countEdge(records::of(pin).tally, watch.isChattering);
 }
 
+// Watches all the pins that have changed together, and drops each one that falls back.
+void takeSteadyEdges(uint8_t now) {
+  const uint16_t startedAt = micros();
+  for (bool isOver = false; !isOver;) {
+    isOver = uint16_t(uint16_t(micros()) - startedAt) >= STEADY_US;
+    uint8_t pin = FIRST_DIGITAL;
+    for (Watch &watch : watches) {
+      if (watch.mayHaveEdge) watch.mayHaveEdge = readLevel(pin) != watch.level;
+      if (watch.mayHaveEdge && isOver) takeEdge(watch, pin, now);
+      pin++;
+    }
+  }
+}
+
 void cool(Watch &watch) {
   if (watch.heat > 0) watch.heat--;
   if (watch.heat == 0) watch.isChattering = false;
   if (watch.quietIntervals < UINT8_MAX) watch.quietIntervals++;
 }
 }
+
+void begin() { scannedAtUs = micros(); }
 
 void watch(uint8_t pin, bool isWatched) {
   Watch &watch = watches[pin - FIRST_DIGITAL];
@@ -93,7 +119,7 @@ void mute(uint8_t pin, bool isMuted) {
 
 void restartCount(uint8_t pin) {
   Watch &watch = watches[pin - FIRST_DIGITAL];
-  watch.level = levelOf(pin);
+  watch.level = readLevel(pin);
   watch.hasUnreportedEdge = watch.isBouncing = watch.isChattering = watch.hasChattered = false;
   watch.heat = 0;
   watch.isSettling = true;
@@ -114,15 +140,20 @@ void scan(bool hasListener) {
   const uint8_t now = millis();
   const bool isCoolingDue = uint8_t(now - cooledAt) >= COOLING_MS;
   if (isCoolingDue) cooledAt = now;
+  const uint32_t pauseUs = micros() - scannedAtUs;
+  scannedAtUs += pauseUs;
+  if (pauseUs > LONGEST_PAUSE_US) gapCount++;
+  bool hasAnyChanged = false;
   uint8_t pin = FIRST_DIGITAL;
   for (Watch &watch : watches) {
     if (watch.isWatched) {
       if (isNewListener) dropNews(watch);
-      sample(watch, pin, now);
+      if (hasChanged(watch, pin, now)) hasAnyChanged = watch.mayHaveEdge = true;
       if (isCoolingDue) cool(watch);
     }
     pin++;
   }
+  if (hasAnyChanged) takeSteadyEdges(now);
 }
 
 uint8_t nextWithNews(bool chattering) {
@@ -141,7 +172,7 @@ bool isQuiet(uint8_t pin) { return watches[pin - FIRST_DIGITAL].quietIntervals >
 
 bool takeLevel(uint8_t pin) {
   Watch &watch = watches[pin - FIRST_DIGITAL];
-  if (!watch.isPushed || !isListening) return levelOf(pin);
+  if (!watch.isPushed || !isListening) return readLevel(pin);
   const bool level = watch.hasUnreportedEdge ? !watch.reportedLevel : watch.level;
   // A read that only double-checks must not put a button's next edge behind the busy pins.
   if (level != watch.reportedLevel) watch.quietIntervals = 0;
@@ -153,4 +184,6 @@ bool takeLevel(uint8_t pin) {
 bool debouncedLevel(uint8_t pin) { return watches[pin - FIRST_DIGITAL].level; }
 
 bool hasChattered(uint8_t pin) { return watches[pin - FIRST_DIGITAL].hasChattered; }
+
+uint16_t gaps() { return gapCount; }
 }

@@ -3,6 +3,7 @@
 #include "Board.h"
 
 namespace inputs {
+void begin();
 void watch(uint8_t pin, bool isWatched);
 // A muted pin is counted, but has no news.
 void mute(uint8_t pin, bool isMuted);
@@ -21,4 +22,6 @@ bool takeLevel(uint8_t pin);
 bool debouncedLevel(uint8_t pin);
 // True if the pin has chattered since its count began.
 bool hasChattered(uint8_t pin);
+// How often the scans have paused for long enough to miss a pulse of 2 ms, modulo 65536.
+uint16_t gaps();
 }

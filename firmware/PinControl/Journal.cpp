@@ -44,19 +44,19 @@ bool Journal::load() {
   return isFound;
 }
 
-bool Journal::nextSlotMatches() const {
+void Journal::mendCopy() {
   const uint16_t slot = slotOf(nextNumber);
   const uint8_t *bytes = static_cast<uint8_t *>(content);
   for (uint8_t index = 0; index < size; index++) {
-    if (cells::read(slot + JOURNAL_HEADER + index) != bytes[index]) return false;
+    if (cells::read(slot + JOURNAL_HEADER + index) != bytes[index]) return save(1);
   }
-  return isWhole(slot);
+  if (!isWhole(slot)) save(1);
 }
 
 void Journal::shrinkToFirstSlot() {
   if (slotOf(nextNumber - 1) != start) {
     skipTo(0);
-    save();
+    save(1);
     while (advance()) continue;
   }
   for (uint8_t index = 1; index < slots; index++) {
@@ -78,7 +78,7 @@ bool Journal::advance() {
   } else if (step == numberOffset + 1) {
     cells::update(slot + numberOffset, nextNumber++);
   } else {
-    step = IDLE;
+    save(copiesLeft - 1);
     return true;
   }
   step++;

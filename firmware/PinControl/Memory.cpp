@@ -22,7 +22,7 @@ Journal runJournal(memoryMap::RUN_AT, memoryMap::RUN_SLOTS, &run, memoryMap::RUN
 }
 
 void begin() {
-  ownerJournal.load();
+  if (ownerJournal.load()) ownerJournal.mendCopy();
   runJournal.load();
 }
 

@@ -47,6 +47,14 @@ class Cursor {
     return code;
   }
 
+  // Passes a field that is that letter, and nothing else.
+  bool takesField(char letter) {
+    Cursor ahead = *this;
+    if (ahead.next() != ',' || ahead.next() != letter) return false;
+    *this = ahead;
+    return true;
+  }
+
   bool isAtEnd() {
     skipSpaces();
     return !*at;
@@ -89,7 +97,8 @@ Refusal resolvePin(char family, uint16_t number, Command &command) {
   if (command.isAnalog && !isPage) return number < ANALOG_COUNT ? Refusal::None : Refusal::UnknownPin;
   if (family != 'D' || number > LAST_DIGITAL) return Refusal::UnknownPin;
   if (number < FIRST_DIGITAL) return Refusal::SerialPin;
-  return radio::owns(number) && !isPage ? Refusal::RadioPin : Refusal::None;
+  if (isPage) return Refusal::None;
+  return radio::owns(number) ? Refusal::RadioPin : pins::isTaken(number) ? Refusal::TakenPin : Refusal::None;
 }
 }
 
@@ -114,7 +123,8 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
 
   uint16_t argument = 0;
   if (verb == 'M') argument = cursor.next() == ',' ? uint8_t(cursor.next()) : NOT_A_NUMBER;
-  if (verb == 'W' || verb == 'O' || verb == 'P') argument = cursor.field();
+  command.isLong = verb == 'P' && cursor.takesField('S');
+  if (verb == 'W' || verb == 'O' || (verb == 'P' && !command.isLong)) argument = cursor.field();
   if (verb == 'U') command.code = cursor.codeField();
   if (command.code == NOT_A_CODE) return Refusal::Malformed;
   const uint16_t serial = verb == 'P' ? cursor.field() : 0;
@@ -123,8 +133,8 @@ Refusal parse(const char *text, bool isChecked, Command &command) {
   command.serial = serial;
 
   const Refusal refusal = resolvePin(family, number, command);
+  const bool hasLength = command.isLong || isWithin(argument, SHORTEST_PULSE_MS, LONGEST_PULSE_MS);
   const bool isInRange =
-      verb == 'P' ? isWithin(argument, SHORTEST_PULSE_MS, LONGEST_PULSE_MS) && isWithin(serial, 1, LAST_SERIAL)
-                  : argument <= UINT8_MAX && command.code <= LAST_CODE;
+      verb == 'P' ? hasLength && isWithin(serial, 1, LAST_SERIAL) : argument <= UINT8_MAX && command.code <= LAST_CODE;
   return refusal == Refusal::None && !isInRange ? Refusal::OutOfRange : refusal;
 }

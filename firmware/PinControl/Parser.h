@@ -10,6 +10,8 @@ struct Command {
   uint8_t pin;
   // The mode letter of M, the value of W, the options of O, the length of P or the epoch of G.
   uint16_t argument;
+  // P lasts for the seconds of the pin's set-up.
+  bool isLong;
   uint8_t serial;
   // NO_PHONE for a G that introduces none.
   uint16_t phone;

@@ -8,6 +8,26 @@
 #define BAUD_RATE 9600
 // 0 keeps every phone from locking this board, as for a class set.
 #define ALLOW_LOCK 1
+
+// ---- Your own code ----------------------------------------------------------
+#include <Arduino.h>
+
+// If the compiler finds a name of yours in the sketch too, rename yours.
+// Your code may use delay(). It works the app's pins with these calls:
+namespace pins {
+void turnOn(long pin);
+void turnOff(long pin);
+void write(long pin, long value);
+}
+bool levelOf(long pin);
+
+// Runs once. A pin that it makes an output or pulls up is yours, and the app leaves it alone.
+void mySetup() {
+}
+
+// Runs over and over.
+void myLoop() {
+}
 // -----------------------------------------------------------------------------
 
 #define SERIAL_MODULE 1
@@ -24,45 +44,23 @@
 #error "MODULE must be SERIAL_MODULE or BLUEFRUIT_SPI"
 #endif
 
-#include "Commands.h"
-#include "Inputs.h"
-#include "Jumper.h"
-#include "LineReader.h"
 #include "Lock.h"
-#include "Memory.h"
-#include "Outbox.h"
-#include "Pins.h"
-#include "Pulses.h"
-#include "Session.h"
-#include "StartUp.h"
-#include "Uptime.h"
+#include "Work.h"
 
 bool lock::isAllowed() { return ALLOW_LOCK; }
 
 void setup() {
-  const bool clears = jumper::isFitted();
-  pulses::begin();
-  memory::begin();
-  if (clears) memory::clear();
-  startUp::begin(clears);
-  radio::begin();
-  outbox::add(NO_TAG, Reply::Hello);
+  work::prepare();
+  mySetup();
+  work::begin();
 }
 
 void loop() {
-  pins::endDuePulses();
-  uptime::advance();
-  memory::service();
-  startUp::service();
-  radio::service();
-  // Before any line is read, so that a write held up by a stalled radio meets a closed session.
-  session::closeIfSilent();
-  inputs::scan(session::isOpen());
-  // A pin that is finishing its last servo pulse must not be given a new job yet.
-  if (!pulses::isFinishing()) {
-    Line line = {};
-    if (lineReader::poll(line)) commands::handle(line);
-  }
-  // Your own code goes here. It must never wait: meanwhile the fail-safe cannot act.
-  outbox::sendNext();
+  work::catchUp();
+  myLoop();
+}
+
+// delay() calls this as it waits. With interrupts off, its caller is counting microseconds.
+void yield() {
+  if (bit_is_set(SREG, SREG_I)) work::doRound();
 }

@@ -3,6 +3,7 @@
 #include "Board.h"
 #include "Inputs.h"
 #include "Pulses.h"
+#include "Radio.h"
 #include "Recorder.h"
 #include "Records.h"
 #include "Urgent.h"
@@ -11,6 +12,7 @@ namespace pins {
 namespace {
 PinState states[DIGITAL_COUNT];
 bool isAnyPulsing;
+uint8_t followedPin = FIRST_DIGITAL;
 
 PinState &at(uint8_t pin) { return states[pin - FIRST_DIGITAL]; }
 
@@ -47,8 +49,6 @@ void drive(uint8_t pin, uint8_t value) {
   state.value = value;
 }
 
-uint8_t offLevelOf(uint8_t pin) { return at(pin).options & OPTION_OFF_IS_HIGH ? HIGH : LOW; }
-
 void stop(uint8_t pin) {
   PinState &state = at(pin);
   if (state.mode != Mode::Servo) return drive(pin, offLevelOf(pin));
@@ -69,7 +69,18 @@ void enterMode(uint8_t pin, Mode mode, uint8_t options) {
   inputs::watch(pin, mode == Mode::Input);
 }
 
-int32_t pulseUsLeft(uint8_t pin) { return records::of(pin).pulse.endsAtUs - micros(); }
+bool isOverwritten(uint8_t pin) {
+  const PinState &state = at(pin);
+  return state.mode == Mode::Output && state.isDriven && isSetHigh(pin) != state.value;
+}
+
+bool isForeign(uint8_t pin) {
+  if (bit_is_set(SPCR, SPE) && (pin == SCK || pin == MOSI || pin == MISO || pin == SS)) return true;
+  if (isOutput(pin)) return !at(pin).isDriven || isOverwritten(pin);
+  return isSetHigh(pin) && !(at(pin).options & OPTION_PULL_UP);
+}
+
+int32_t timeLeft(const TimedPulse &pulse) { return pulse.endsAt - (pulse.isLong ? millis() : micros()); }
 }
 
 const PinState &stateOf(uint8_t pin) { return at(pin); }
@@ -79,7 +90,25 @@ bool offers(uint8_t pin, Mode mode) {
   return needsTimer ? digitalPinHasPWM(pin) : mode != Mode::Analog;
 }
 
+uint8_t offLevelOf(uint8_t pin) { return at(pin).options & OPTION_OFF_IS_HIGH ? HIGH : LOW; }
+
+void noteTaken() {
+  for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
+    if (!isForeign(pin) || radio::owns(pin)) continue;
+    at(pin) = {Mode::Taken, 0, false, false, false, 0};
+    inputs::watch(pin, false);
+  }
+}
+
+bool isTaken(uint8_t pin) { return at(pin).mode == Mode::Taken; }
+
+void followNextPort() {
+  const uint8_t pin = followedPin = followedPin == LAST_DIGITAL ? FIRST_DIGITAL : followedPin + 1;
+  if (isOverwritten(pin)) writeAsOwnCode(pin, isSetHigh(pin));
+}
+
 void configure(uint8_t pin, Mode mode, uint8_t options) {
+  if (isTaken(pin)) return;
   PinState &state = at(pin);
   if (state.mode != mode) return enterMode(pin, mode, options);
   const uint8_t changed = state.options ^ options;
@@ -127,13 +156,14 @@ Refusal write(uint8_t pin, uint8_t value, uint16_t writer) {
   return Refusal::None;
 }
 
-Refusal startPulse(uint8_t pin, uint16_t ms, uint8_t serial, uint16_t writer) {
+Refusal startPulse(uint8_t pin, uint32_t ms, uint8_t serial, uint16_t writer) {
   PinState &state = at(pin);
   if (state.mode != Mode::Output) return Refusal::NotPlainOutput;
   TimedPulse &pulse = records::of(pin).pulse;
   if (state.isPulsing || (state.hasPulse && pulse.serial == serial)) return Refusal::None;
   drive(pin, !offLevelOf(pin));
-  pulse = {micros() + ms * 1000UL, serial};
+  const bool isLong = ms > LONGEST_PULSE_MS;
+  pulse = {isLong ? millis() + ms : micros() + ms * 1000, isLong, serial};
   state.hasPulse = state.isPulsing = isAnyPulsing = true;
   recorder::noteWrite(pin, writer, true);
   return Refusal::None;
@@ -144,15 +174,21 @@ void endDuePulses() {
   isAnyPulsing = false;
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
     if (!at(pin).isPulsing) continue;
-    if (pulseUsLeft(pin) > 0) isAnyPulsing = true;
+    if (timeLeft(records::of(pin).pulse) > 0) isAnyPulsing = true;
     else stop(pin);
   }
 }
 
-uint16_t pulseMsLeft(uint8_t pin) {
+void writeAsOwnCode(uint8_t pin, uint8_t value) {
+  if (at(pin).hasPulse && value == offLevelOf(pin)) stop(pin);
+  else write(pin, value, NO_PHONE);
+}
+
+uint32_t pulseMsLeft(uint8_t pin) {
   if (!at(pin).isPulsing) return 0;
-  const int32_t us = pulseUsLeft(pin);
-  return us > 0 ? (us + 999) / 1000 : 1;
+  const TimedPulse &pulse = records::of(pin).pulse;
+  const int32_t left = timeLeft(pulse);
+  return left <= 0 ? 1 : pulse.isLong ? left : (left + 999) / 1000;
 }
 
 void turnOff(uint8_t pin, uint16_t writer) {

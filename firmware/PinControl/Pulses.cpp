@@ -2,6 +2,8 @@
 
 #include <util/atomic.h>
 
+#include "Work.h"
+
 // Each period of Timer1 is one servo's pulse, or padding up to the 20 ms frame. The overflow
 // interrupt switches the servo pins, and scales the compare values to each period's length.
 namespace pulses {
@@ -84,6 +86,7 @@ ISR(TIMER1_OVF_vect) {
   frameLeft -= min(frameLeft, upcoming.ticks);
   OCR1A = compareValue(dutyA);
   OCR1B = compareValue(dutyB);
+  work::guardPins();
 }
 
 void begin() {

@@ -3,9 +3,11 @@
 #include <Arduino.h>
 
 // The longest check line and reply together.
-constexpr uint8_t FRAME_SIZE = 56;
+constexpr uint8_t FRAME_SIZE = 58;
 
 namespace radio {
+// Before and after the owner's set-up code.
+void prepare();
 void begin();
 void service();
 // The next received byte, or -1.

@@ -13,7 +13,9 @@ struct Tally {
 constexpr uint8_t NO_SERIAL = 0;
 
 struct TimedPulse {
-  uint32_t endsAtUs;
+  // By micros(), or for a long one by millis().
+  uint32_t endsAt;
+  bool isLong;
   uint8_t serial;
 };
 

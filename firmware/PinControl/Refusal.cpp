@@ -7,6 +7,7 @@ PGM_P describe(Refusal refusal) {
     case Refusal::UnknownPin: return PSTR("unknown pin");
     case Refusal::SerialPin: return PSTR("pin reserved for serial");
     case Refusal::RadioPin: return PSTR("pin reserved for radio");
+    case Refusal::TakenPin: return PSTR("pin taken by own code");
     case Refusal::UnknownMode: return PSTR("unknown mode");
     case Refusal::ModeNotOnPin: return PSTR("pin lacks that mode");
     case Refusal::NotAnOutput: return PSTR("set mode O, P or S first");

@@ -10,6 +10,7 @@ enum class Refusal : uint8_t {
   UnknownPin,
   SerialPin,
   RadioPin,
+  TakenPin,
   UnknownMode,
   ModeNotOnPin,
   NotAnOutput,

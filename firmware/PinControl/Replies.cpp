@@ -28,8 +28,7 @@ constexpr uint16_t FLAG_LOCKED = 256;
 constexpr uint16_t FLAG_SET_UPS = 512;
 constexpr uint16_t ABILITY_FLAGS = FLAG_SERVO_FAIL_SAFE | FLAG_PULSE | FLAG_ALL_OFF | FLAG_COUNTS | FLAG_IDENTITY |
                                    FLAG_SET_UPS | (IS_LOW_VOLTAGE ? FLAG_LOW_VOLTAGE : 0);
-// A frame also holds a check line and two line ends.
-constexpr uint8_t LONGEST_REPLY = FRAME_SIZE - CHECK_LENGTH - 2;
+constexpr uint8_t LONGEST_PAGE = 49;
 
 struct Writer {
   char *end;
@@ -69,12 +68,25 @@ uint16_t sampleAnalog(uint8_t channel) {
   return analogRead(channel);
 }
 
+// One hex digit for every four pins, without the zeros at its end.
+void writeTakenPins(Writer &out) {
+  Writer field = out;
+  field.text(PSTR(",T"));
+  for (uint8_t first = FIRST_DIGITAL; first <= LAST_DIGITAL; first += 4) {
+    uint8_t bits = 0;
+    for (uint8_t i = 0; i < 4; i++) bits |= pins::isTaken(first + i) << i;
+    *field.end++ = check::hexDigit(bits);
+    if (bits) out = field;
+  }
+}
+
 void writeAbilities(Writer &out, bool isFresh) {
   const uint16_t lockFlags = (lock::isAllowed() ? FLAG_LOCKABLE : 0) | (lock::isLocked() ? FLAG_LOCKED : 0);
   out.text(PSTR("V," BOARD_NAME)).field(ABILITY_FLAGS | lockFlags | (isFresh ? FLAG_FRESH : 0));
   for (uint8_t pin = FIRST_DIGITAL; pin <= LAST_DIGITAL; pin++) {
     if (radio::owns(pin)) out.text(PSTR(",D")).number(pin);
   }
+  writeTakenPins(out);
 }
 
 void writeError(Writer &out, Refusal refusal) { out.text(PSTR("E,")).text(describe(refusal)); }
@@ -86,7 +98,9 @@ void writeCount(Writer &out, uint8_t pin) {
   out.text(PSTR("Y")).field(2 * tally.edges + inputs::debouncedLevel(pin));
   out.field(uptime::secondsSince(tally.changedAt));
   if (inputs::hasChattered(pin)) out.field(tally.edgesSinceChatter);
-  if (session::phone() != NO_PHONE && inputs::restartsOf(pin)) out.text(PSTR(",R")).number(inputs::restartsOf(pin));
+  if (session::phone() == NO_PHONE) return;
+  if (inputs::restartsOf(pin)) out.text(PSTR(",R")).number(inputs::restartsOf(pin));
+  if (inputs::gaps()) out.text(PSTR(",G")).number(inputs::gaps());
 }
 
 void writeDigests(Writer &out) {
@@ -106,7 +120,7 @@ void writeRow(Writer &out, const rows::Row &row) {
 }
 
 void writeRows(Writer &out, uint8_t pin) {
-  const char *limit = out.end + LONGEST_REPLY;
+  const char *limit = out.end + LONGEST_PAGE;
   out.text(PSTR("C,D")).number(pin);
   for (; pin <= LAST_DIGITAL; pin++) {
     char text[sizeof ",FFFFFF:255/255*"];

@@ -16,6 +16,7 @@ static_assert(SERIAL_TX_BUFFER_SIZE > FRAME_SIZE, "A frame must fit the buffer, 
 #endif
 
 namespace radio {
+void prepare() {}
 void begin() { MODULE_PORT.begin(BAUD_RATE); }
 void service() {}
 int read() { return MODULE_PORT.read(); }

@@ -15,9 +15,15 @@ SetUp SetUp::partial(Mode mode, uint8_t options) {
   return {low, 0};
 }
 
+uint32_t SetUp::pulseLength() const { return code() >> LENGTH_SHIFT; }
+
+bool SetUp::sharesOffWith(SetUp other) const {
+  return (kind() == other.kind() || (isPulse() && other.isPulse())) && !((low ^ other.low) & ACTIVE_LOW);
+}
+
 bool SetUp::makesSense() const {
   if (low & STAYS_OFF && low & STARTS_AT_LAST) return false;
-  const uint32_t length = code() >> LENGTH_SHIFT;
+  const uint32_t length = pulseLength();
   switch (kind()) {
     case Kind::None: return code() == 0;
     case Kind::PulseInMs: return length >= SHORTEST_PULSE_MS && length <= LONGEST_PULSE_MS;

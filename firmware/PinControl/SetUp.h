@@ -26,6 +26,8 @@ struct SetUp {
   uint32_t code() const { return uint32_t(high) << 8 | low; }
   Kind kind() const { return Kind(low & KIND); }
   bool exists() const { return kind() != Kind::None; }
+  bool isPulse() const { return kind() == Kind::PulseInMs || kind() == Kind::PulseInSeconds; }
+  uint32_t pulseLength() const;
   bool startsAtLast() const { return low & STARTS_AT_LAST; }
   bool makesSense() const;
   Mode mode() const;
@@ -37,7 +39,7 @@ struct SetUp {
   uint8_t distanceOf(const PinState &state) const;
   // NO_VALUE for a servo that has no angle.
   int16_t valueAt(uint8_t distance) const;
-  bool sharesOffWith(SetUp other) const { return !((low ^ other.low) & (KIND | ACTIVE_LOW)); }
+  bool sharesOffWith(SetUp other) const;
   // True if a value kept under one set-up means the same under the other.
   bool sharesValuesWith(SetUp other) const { return sharesOffWith(other) && !((low ^ other.low) & FAIL_SAFE); }
 };

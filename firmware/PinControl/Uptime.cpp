@@ -6,13 +6,14 @@ constexpr uint8_t TICKS_PER_SECOND = 8;
 constexpr uint8_t TICK_MS = 1000 / TICKS_PER_SECOND;
 
 uint32_t count;
-uint8_t tickedAt;
+uint32_t tickedAt;
 }
 
 void advance() {
-  if (uint8_t(uint8_t(millis()) - tickedAt) < TICK_MS) return;
-  tickedAt += TICK_MS;
-  count++;
+  const uint32_t passedMs = millis() - tickedAt;
+  if (passedMs < TICK_MS) return;
+  count += passedMs / TICK_MS;
+  tickedAt += passedMs - passedMs % TICK_MS;
 }
 
 uint32_t ticks() { return count; }

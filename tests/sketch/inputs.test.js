@@ -26,10 +26,10 @@ test('the first edge goes out at once and its bounce is ignored', async () => {
   expect(await pushesWithin(200)).toEqual([]);
 });
 
-test('a pulse of 0.2 ms is reported, and the settled level follows', async () => {
+test('a pulse of 0.5 ms is reported, and the settled level follows', async () => {
   const { at, pushesWithin } = await watching('D2');
   at(1, 'D2', 1);
-  at(1.2, 'D2', 0);
+  at(1.5, 'D2', 0);
   expect(await pushesWithin(100)).toEqual(['D,D2,1', 'D,D2,0']);
 });
 

@@ -219,6 +219,36 @@ describe('the compiled sketch', () => {
     expect(await board.ask('V')).toEqual(['V,UNO,1021']);
   });
 
+  test('stays locked, and repeats no challenge, whichever cell of the owner or the run goes bad', async () => {
+    const board = await sketchTerminal('pro8');
+    await lock(board);
+    const challenge = await challengeOf(board);
+    const saved = board.chip.eeprom.bytes.slice();
+    const written = [...saved.keys()].filter((address) => address < 168 && saved[address] !== 0xff);
+    for (const address of written.filter((_, index) => index % 3 === 0)) {
+      board.chip.powerOff();
+      board.chip.eeprom.bytes.set(saved);
+      board.chip.eeprom.bytes[address] ^= 1 << (address % 8);
+      await restart(board);
+      const next = await challengeOf(board);
+      expect([address, next !== challenge, Boolean(next && secretsFor(KEY, ID, next))]).toEqual([
+        address,
+        true,
+        true,
+      ]);
+    }
+  });
+
+  test('repeats no challenge if a cell takes no write', async () => {
+    const board = await sketchTerminal('pro8');
+    const { eeprom } = board.chip;
+    eeprom.onWrite = (write) => write.address === 2 && (write.value = eeprom.bytes[2]);
+    await lock(board);
+    const first = await challengeOf(board);
+    await restart(board);
+    expect(await challengeOf(board)).not.toBe(first);
+  });
+
   test('sends no queued reading once the module says that the owner has gone', async () => {
     const board = await sketchTerminal();
     await lock(board);

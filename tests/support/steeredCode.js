@@ -1,9 +1,6 @@
 // Own code that a test can steer: it writes a pin whenever the reading of A0 moves to another step.
-import MemoryMap from 'nrf-intel-hex';
-import { compile, TARGETS } from '../../scripts/lib/firmware';
-import { SKETCH_TEXT } from '../../src/assets/carried';
+import { upload } from './ownCode';
 
-const PLACE = 'outbox::sendNext();';
 const STEP = 16;
 const LOOK_MS = 5;
 
@@ -23,9 +20,7 @@ if (millis() - lastLook >= ${LOOK_MS}) {
 export async function addOwnCode({ board, clock, referee }, writes) {
   if (board.fake) return (write) => referee.byOwnCode(...write, () => board.fake.writeAsOwnCode(...write));
 
-  const sketch = SKETCH_TEXT.replace(PLACE, codeFor(writes) + PLACE);
-  const { hex } = await compile(TARGETS[board.build], { 'PinControl.ino': sketch });
-  for (const [address, block] of MemoryMap.fromHex(hex)) board.chip.flash.bytes.set(block, address);
+  await upload(board.chip, { loop: codeFor(writes) });
   board.reset();
   return (write) =>
     referee.byOwnCode(...write, async () => {
