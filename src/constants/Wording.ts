@@ -189,6 +189,11 @@ export const moduleIdOf = ({ address, deviceId }: { address: string | null; devi
 export const spokenNameOf = ({ label, pinKey }: { label: string; pinKey: string }) =>
   label === pinKey ? pinKey : `${label}, ${pinKey}`;
 
+export const TAKERS = {
+  radio: { title: 'Radio', name: 'the radio' },
+  ownCode: { title: 'Own code', name: 'your own code' },
+};
+
 export const BEHAVIOUR_TITLES = { SWITCH: 'Switch', HOLD: 'Hold', PULSE: 'Pulse' };
 
 export const SWITCH_TITLES: Record<PinSwitch, string> = {

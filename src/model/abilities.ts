@@ -1,8 +1,14 @@
-import type { PinSwitch } from './pins';
+import { LONGEST_PULSE_IN_MS, type PinSwitch } from './pins';
 import type { Abilities, Behaviour, Feature, PinMode, PinSetup } from './types';
 
 /** A sketch that knows only H, M, W and R. */
-export const BASIC_SKETCH: Abilities = { features: [], isLocked: false, lowVoltage: false, radioPins: [] };
+export const BASIC_SKETCH: Abilities = {
+  features: [],
+  isLocked: false,
+  lowVoltage: false,
+  radioPins: [],
+  ownCodePins: [],
+};
 
 /** A board that has not been met yet is given the benefit of the doubt. */
 export const has = (abilities: Abilities | null, feature: Feature) =>
@@ -21,6 +27,18 @@ export function honours(abilities: Abilities | null, option: PinSwitch, mode: Pi
 
 export const canBehave = (abilities: Abilities | null, behaviour: Behaviour) =>
   behaviour === 'SWITCH' || has(abilities, behaviour === 'HOLD' ? 'checks' : 'pulse');
+
+export const canTime = (abilities: Abilities | null, pulseMs: number) =>
+  pulseMs <= LONGEST_PULSE_IN_MS || has(abilities, 'setups');
+
+export const canWork = (abilities: Abilities | null, { behaviour, pulseMs }: PinSetup) =>
+  canBehave(abilities, behaviour) && (behaviour !== 'PULSE' || canTime(abilities, pulseMs));
+
+/** Who has that pin, if the app has not. */
+export function takerOf(abilities: Abilities | null, pinKey: string): 'radio' | 'ownCode' | null {
+  if (abilities?.radioPins.includes(pinKey)) return 'radio';
+  return abilities?.ownCodePins.includes(pinKey) ? 'ownCode' : null;
+}
 
 /** The setup without what that sketch cannot do. */
 export const honouredSetup = (setup: PinSetup, abilities: Abilities): PinSetup => ({

@@ -1,14 +1,15 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
+import { durationIn, durationOf, isAmbiguous, MILLISECONDS } from './duration';
 import { keyIn } from './key';
-import { PULSE_MS } from './pins';
+import { toPlainNumeral } from './numerals';
+import { LONGEST_PULSE_IN_MS, PULSE_MS } from './pins';
 import { BEHAVIOURS, BOARD_TYPES, DISPLAY_TYPES, PIN_MODES, START_UPS } from './types';
 
 export const LIMITS = {
   name: 40,
   label: 24,
   word: 12,
-  pulseSeconds: { min: PULSE_MS.min / 1000, max: PULSE_MS.max / 1000 },
   vRef: { min: 0.1, max: 60 },
   windowSize: { min: 10, max: 300 },
   pollMs: { min: 100, max: 5000 },
@@ -31,24 +32,6 @@ function optionalText(what: string, max: number) {
 }
 
 const text = (what: string, max: number) => optionalText(what, max).refine(Boolean, `Enter a ${what}.`);
-
-// The zero of each set of digits that a phone's keypad types: Arabic, Persian, the scripts of
-// India, Thai, Lao, Tibetan, Burmese, Khmer and full-width.
-const ZEROS = [
-  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20, 0x1040,
-  0x17e0, 0xff10,
-];
-
-function toPlainNumeral(typed: string): string {
-  return typed
-    .replace(/[\u200e\u200f\u061c]/g, '')
-    .replace(/[,，．。٫٬、]/g, '.')
-    .replace(/[^ -~]/g, (char) => {
-      const zero = ZEROS.find((start) => char.charCodeAt(0) >= start && char.charCodeAt(0) <= start + 9);
-      return zero === undefined ? char : String(char.charCodeAt(0) - zero);
-    })
-    .trim();
-}
 
 interface NumberRule {
   min: number;
@@ -74,23 +57,16 @@ function number({ min, max, unit, typedUnit, isWhole, example }: NumberRule) {
   );
 }
 
-const MILLISECONDS = /(ms|msecs?|milliseconds?|мс|ｍｓ|毫秒)$/i;
-
-const pulseInMs = number({ ...PULSE_MS, unit: 'ms', typedUnit: MILLISECONDS, isWhole: true, example: '500' });
-const pulseInSeconds = number({
-  ...LIMITS.pulseSeconds,
-  unit: 's',
-  typedUnit: /(s|secs?|seconds?|с|сек|ｓ|秒)$/i,
-  isWhole: false,
-  example: '0.5',
-}).transform((seconds) => Math.round(seconds * 1000));
-
-/** Typed in seconds unless it says ms, and read as ms. */
-const pulseLength = z.string().transform((typed, context) => {
-  const result = (MILLISECONDS.test(toPlainNumeral(typed)) ? pulseInMs : pulseInSeconds).safeParse(typed);
-  for (const { message } of result.error?.issues ?? []) context.addIssue(message);
-  return result.data ?? z.NEVER;
-});
+const pulseLength = z
+  .string()
+  .refine((typed) => !isAmbiguous(typed), 'Thousands, or a fraction? Write it as 3600 or as 3.6.')
+  .transform(durationIn)
+  .pipe(z.number('Enter a time, such as 0.5 s, 10 min or 1.5 h.'))
+  .refine(
+    (ms) => ms >= PULSE_MS.min && ms <= PULSE_MS.max,
+    `Out of range: enter ${durationOf(PULSE_MS.min)} to ${durationOf(PULSE_MS.max)}.`,
+  )
+  .transform((ms) => (ms > LONGEST_PULSE_IN_MS ? 1000 * Math.round(ms / 1000) : Math.round(ms)));
 
 export const nameForm = z.object({ name: text('name', LIMITS.name) });
 
@@ -132,7 +108,7 @@ export const pinForm = z.object({
 export const pollInterval = number({
   ...LIMITS.pollMs,
   unit: 'ms',
-  typedUnit: MILLISECONDS,
+  typedUnit: new RegExp(`(${MILLISECONDS}|ｍｓ)$`, 'i'),
   isWhole: true,
   example: '500',
 });

@@ -1,4 +1,5 @@
 // Between a saved pin and its form.
+import { durationOf } from './duration';
 import type { PinEdits, TypedPin } from './fields';
 import type { PinConfig } from './types';
 
@@ -9,7 +10,7 @@ export const typedPinOf = (pin: PinConfig): TypedPin => ({
   activeLow: pin.activeLow,
   failSafe: pin.failSafe,
   behaviour: pin.behaviour,
-  pulseMs: String(pin.pulseMs / 1000),
+  pulseMs: durationOf(pin.pulseMs),
   startUp: pin.startUp,
   activeWord: pin.activeWord,
   idleWord: pin.idleWord,

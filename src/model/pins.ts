@@ -6,7 +6,11 @@ export const ANALOG_MAX = 1023;
 /** It has the board's own LED, and so is the one thing that a new board can switch. */
 export const LED_PIN = 'D13';
 
-export const PULSE_MS = { min: 50, max: 60_000, usual: 500 };
+export const PULSE_MS = { min: 50, max: 86_400_000, usual: 500 };
+/** A longer pulse is counted in whole seconds, which the sketch of 1.1.0 cannot do. */
+export const LONGEST_PULSE_IN_MS = 60_000;
+/** A longer pulse shows its time left, and can be stopped. */
+export const BRIEF_PULSE_MS = 5000;
 
 export const defaultVRef = (lowVoltage: boolean) => (lowVoltage ? 3.3 : 5);
 

@@ -1,4 +1,5 @@
 // A pin's set-up as the one number that the board keeps. docs/protocol.md gives its bits.
+import { LONGEST_PULSE_IN_MS } from './pins';
 import { START_UPS, type PinSetup } from './types';
 
 /** The board has been given none for that pin. */
@@ -12,13 +13,23 @@ const KINDS = [
   { mode: 'OUTPUT', behaviour: 'PULSE' },
   { mode: 'PWM', behaviour: 'SWITCH' },
   { mode: 'SERVO', behaviour: 'SWITCH' },
+  { mode: 'OUTPUT', behaviour: 'PULSE' },
 ] as const;
+const PULSE_IN_SECONDS = 7;
 
 const KIND_BITS = 7;
 const ACTIVE_LOW = 8;
 const PULL_UP_OR_FAIL_SAFE = 16;
 const START_UP_SHIFT = 5;
 const LENGTH_SHIFT = 7;
+
+const lengthBitsOf = (pulseMs: number) =>
+  pulseMs > LONGEST_PULSE_IN_MS
+    ? ((pulseMs / 1000) << LENGTH_SHIFT) | PULSE_IN_SECONDS
+    : pulseMs << LENGTH_SHIFT;
+
+const pulseMsOf = (code: number) =>
+  (code >> LENGTH_SHIFT) * ((code & KIND_BITS) === PULSE_IN_SECONDS ? 1000 : 1);
 
 export function encodeSetup(setup: PinSetup): number {
   const { mode, behaviour, activeLow, pullUp, failSafe, startUp, pulseMs } = setup;
@@ -27,7 +38,7 @@ export function encodeSetup(setup: PinSetup): number {
     (activeLow ? ACTIVE_LOW : 0) |
     (pullUp || failSafe ? PULL_UP_OR_FAIL_SAFE : 0) |
     (START_UPS.indexOf(startUp) << START_UP_SHIFT) |
-    (behaviour === 'PULSE' ? pulseMs << LENGTH_SHIFT : 0)
+    (behaviour === 'PULSE' ? lengthBitsOf(pulseMs) : 0)
   );
 }
 
@@ -43,7 +54,7 @@ export function withSetup<Pin extends PinSetup>(pin: Pin, code: number | null): 
     pullUp: hasOption && kind.mode === 'INPUT',
     failSafe: hasOption && kind.mode !== 'INPUT',
     startUp: START_UPS[(code >> START_UP_SHIFT) & 3] ?? 'OFF',
-    pulseMs: kind.behaviour === 'PULSE' ? code >> LENGTH_SHIFT : pin.pulseMs,
+    pulseMs: kind.behaviour === 'PULSE' ? pulseMsOf(code) : pin.pulseMs,
   };
 }
 

@@ -8,6 +8,7 @@ export interface Count {
   /** Null if the pin has never chattered. */
   edgesSinceChatter: number | null;
   restarts: number;
+  gaps: number;
 }
 
 /** Adds what the board has counted since it was last asked. Returns the same object if that is nothing. */
@@ -18,16 +19,17 @@ export function afterCount(
   epoch: number,
   lastEdgeAt: string,
 ): Tally {
-  const { edges, level, edgesSinceChatter, restarts } = count;
+  const { edges, level, edgesSinceChatter, restarts, gaps } = count;
   const changedAt = edges > 0 ? lastEdgeAt : (tally?.changedAt ?? null);
-  if (!tally) return { count: 0, isLowerBound: false, changedAt, edges, epoch, restarts };
+  if (!tally) return { count: 0, isLowerBound: false, changedAt, edges, epoch, restarts, gaps };
   const continues = tally.epoch === epoch && tally.restarts === restarts && edges >= tally.edges;
   const newEdges = continues ? edges - tally.edges : edges;
-  if (continues && newEdges === 0) return tally;
+  const isUnbroken = continues && tally.gaps === gaps;
+  if (isUnbroken && newEdges === 0) return tally;
   // Edges alternate, and the last one led to the present level.
   const activations = Math.floor((newEdges + Number(isOn(setup, level))) / 2);
-  const isLowerBound = tally.isLowerBound || !continues || (edgesSinceChatter ?? Infinity) < newEdges;
-  return { count: tally.count + activations, isLowerBound, changedAt, edges, epoch, restarts };
+  const isLowerBound = tally.isLowerBound || !isUnbroken || (edgesSinceChatter ?? Infinity) < newEdges;
+  return { count: tally.count + activations, isLowerBound, changedAt, edges, epoch, restarts, gaps };
 }
 
 export const fromZero = (tally: Tally): Tally => ({ ...tally, count: 0, isLowerBound: false });

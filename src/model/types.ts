@@ -49,6 +49,7 @@ export interface Abilities {
   isLocked: boolean;
   lowVoltage: boolean;
   radioPins: string[];
+  ownCodePins: string[];
 }
 
 export interface BoardProfile {
@@ -117,13 +118,15 @@ export interface PinConfig extends PinSetup {
 /** How often an input has been active, and where the board's own count stood then. */
 export interface Tally {
   count: number;
-  /** Some may have been missed, in a reset or while the pin chattered. */
+  /** Some may have been missed, in a reset, while the pin chattered or while own code blocked. */
   isLowerBound: boolean;
   changedAt: string | null;
   edges: number;
   epoch: number;
   /** How often the board had begun its count anew in that epoch. */
   restarts: number;
+  /** How often the board had been kept from counting in that epoch. */
+  gaps: number;
 }
 
 /** What the phone last saw of a pin. Values are electrical: an active-low relay that is off holds 1. */
@@ -218,6 +221,8 @@ export interface PinView {
   status: PinStatus;
   reason: Reason | null;
   tally?: Tally;
+  /** Only while a long pulse runs. */
+  secondsLeft?: number;
 }
 
 export interface AnalogSample {

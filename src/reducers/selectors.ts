@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { takerOf } from '../model/abilities';
 import { offlineView } from '../model/memory';
 import { inOrder } from '../model/pins';
 import type { ConnectionState, PinConfig, PinView } from '../model/types';
@@ -45,8 +46,8 @@ export function selectView(state: RootState, pin: PinConfig): PinView {
   return (boardId === pin.boardId && views[pin.pinKey]) || offlineView(pin, selectPinState(state, pin));
 }
 
-export const selectIsRadioPin = (state: RootState, boardId: string, pinKey: string) =>
-  state.boards[boardId]?.abilities?.radioPins.includes(pinKey) ?? false;
+export const selectTaker = (state: RootState, { boardId, pinKey }: PinConfig) =>
+  takerOf(selectAbilities(state, boardId), pinKey);
 
 export const selectAbilities = (state: RootState, boardId: string) =>
   state.boards[boardId]?.abilities ?? null;

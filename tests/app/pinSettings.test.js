@@ -122,10 +122,10 @@ test('a bad pulse length is kept with its message, and blocks nothing once hidde
   const { app } = await onDashboard({ connects: false });
   await app.editPin('D13', async () => {
     await app.press('Pulse', 'radio');
-    await app.type('Pulse length', '500');
+    await app.type('Pulse length', '500 h');
   });
-  expect(sees(/enter 0.05 to 60 s/)).toBe(true);
-  expect(screen.getByLabelText('Pulse length')).toHaveDisplayValue('500');
+  expect(sees(/enter 0.05 s to 24 h/)).toBe(true);
+  expect(screen.getByLabelText('Pulse length')).toHaveDisplayValue('500 h');
   await app.press('Hold', 'radio');
   expect(control('switch', FAIL_SAFE)).toBeChecked();
   expect(control('switch', FAIL_SAFE)).toBeDisabled();

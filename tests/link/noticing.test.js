@@ -122,6 +122,7 @@ describe('a reply to V', () => {
       isLocked: false,
       lowVoltage: false,
       radioPins: ['D4'],
+      ownCodePins: [],
     });
   });
 

@@ -1,3 +1,4 @@
+import { durationOf } from '../../src/model/duration';
 import { nameForm, pinForm, pollInterval } from '../../src/model/fields';
 
 function read(schema, typed) {
@@ -77,13 +78,25 @@ test.each([
   ['60', 60000],
   ['1,500 ms', 1500],
   ['1,005', 1005],
-  ['0.049', 'Out of range: enter 0.05 to 60 s.'],
-  ['500', 'Out of range: enter 0.05 to 60 s.'],
-  ['49 ms', 'Out of range: enter 50 to 60000 ms.'],
-  ['1 min', 'Enter a number, such as 0.5.'],
-  ['', 'Enter a number, such as 0.5.'],
+  ['90 s', 90_000],
+  ['3,600 s', 'Thousands, or a fraction? Write it as 3600 or as 3.6.'],
+  ['90.4', 90_000],
+  ['10 Min.', 600_000],
+  ['１０分', 600_000],
+  ['1,5 h', 5_400_000],
+  ['1h30m', 5_400_000],
+  ['24 ч', 86_400_000],
+  ...['0.049', '49 ms', '24 h 1 s'].map((typed) => [typed, 'Out of range: enter 0.05 s to 24 h.']),
+  ...['', '1:30', '1h30', '1.2.3', '1,000,5 s', '1 000 s', '-5 s', '3 days'].map((typed) => [
+    typed,
+    'Enter a time, such as 0.5 s, 10 min or 1.5 h.',
+  ]),
 ])('the pulse length "%s" gives %s', (typed, result) => {
   expect(read(pinForm.shape.pulseMs, typed)).toBe(result);
+});
+
+test.each([50, 59_950, 61_000, 600_000, 86_399_000])('a pulse of %i ms reads back as it is shown', (ms) => {
+  expect(read(pinForm.shape.pulseMs, durationOf(ms))).toBe(ms);
 });
 
 test('a word may be blank, and has twelve characters at most', () => {

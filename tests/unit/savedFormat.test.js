@@ -29,6 +29,7 @@ test('what release 1.1.0 saved opens whole', () => {
   const board = decodeBoard(JSON.stringify(formatTwo));
   expect(board.profile).toEqual({
     ...formatTwo.profile,
+    abilities: { ...formatTwo.profile.abilities, ownCodePins: [] },
     lockWish: undefined,
     epoch: null,
     lockSeen: 'locked',

@@ -24,12 +24,13 @@ const FEATURE_TITLES: Record<Feature, string> = {
 function sketchOf(abilities: Abilities | null): string {
   if (!abilities) return 'Has not answered yet';
   if (abilities.features.length === 0) return 'Basic commands only';
-  const { features, lowVoltage, radioPins } = abilities;
+  const { features, lowVoltage, radioPins, ownCodePins } = abilities;
   return [
     ...features.map((feature) => FEATURE_TITLES[feature]),
     abilities.isLocked && 'locked',
     lowVoltage && '3.3 V',
     radioPins.length > 0 && `radio on ${radioPins.join(' ')}`,
+    ownCodePins.length > 0 && `own code on ${ownCodePins.join(' ')}`,
   ]
     .filter(Boolean)
     .join(', ');

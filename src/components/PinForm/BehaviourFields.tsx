@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { BEHAVIOUR_TITLES, unavailableOn } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
-import { canBehave } from '../../model/abilities';
-import { LIMITS } from '../../model/fields';
+import { canBehave, canTime } from '../../model/abilities';
+import { PULSE_MS } from '../../model/pins';
 import { BEHAVIOURS, type Behaviour, type PinConfig } from '../../model/types';
 import { selectAbilities } from '../../reducers/selectors';
 import { Section } from '../Common/Section';
@@ -19,7 +19,6 @@ const NOTES: Record<Behaviour, string> = {
 export function BehaviourFields({ control, pin }: { control: PinFormControl; pin: PinConfig }) {
   const abilities = useAppSelector((state) => selectAbilities(state, pin.boardId));
   const { field } = useController({ control, name: 'behaviour' });
-  const { min, max } = LIMITS.pulseSeconds;
   return (
     <Section title="Behaviour">
       <Choice<Behaviour>
@@ -36,8 +35,11 @@ export function BehaviourFields({ control, pin }: { control: PinFormControl; pin
           control={control}
           name="pulseMs"
           label="Pulse length"
-          hint={`In seconds, ${min} to ${max}.`}
-          inputMode="decimal"
+          hint={
+            canTime(abilities, PULSE_MS.max)
+              ? 'Such as 0.5 s, 10 min or 1.5 h. Up to 24 h.'
+              : 'Such as 0.5 s. Over 60 s needs a newer sketch.'
+          }
         />
       )}
     </Section>

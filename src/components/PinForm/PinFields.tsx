@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { MODE_TITLES } from '../../constants/Wording';
+import { MODE_TITLES, TAKERS } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { LIMITS } from '../../model/fields';
 import { allowedModes } from '../../model/pins';
 import type { PinConfig, PinMode } from '../../model/types';
-import { selectIsRadioPin } from '../../reducers/selectors';
+import { selectTaker } from '../../reducers/selectors';
 import { NextTask } from '../Common/NextTask';
 import { Section } from '../Common/Section';
 import { Text } from '../Common/Text';
@@ -30,15 +30,15 @@ interface Props {
 
 /** Apart from the form, which renders again with each change of its own state. */
 export const PinFields = memo(function PinFields({ control, pin, offered, chosen, onToggle }: Props) {
-  const isTaken = useAppSelector((state) => selectIsRadioPin(state, pin.boardId, pin.pinKey));
+  const taker = useAppSelector((state) => selectTaker(state, pin));
   const { value: mode, onChange } = useController({ control, name: 'mode' }).field;
   const behaviour = useWatch({ control, name: 'behaviour' });
   return (
     <>
       <TextField control={control} name="label" label="Label" hint={`1 to ${LIMITS.label} characters.`} />
       <Section title="Mode">
-        {isTaken ? (
-          <Text>The board’s radio uses this pin, so it cannot be controlled.</Text>
+        {taker ? (
+          <Text>{`This pin is taken by ${TAKERS[taker].name}, so it cannot be controlled.`}</Text>
         ) : (
           <Choice
             label="Mode"
@@ -49,7 +49,7 @@ export const PinFields = memo(function PinFields({ control, pin, offered, chosen
           />
         )}
       </Section>
-      {!isTaken && (
+      {!taker && (
         <NextTask>
           {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
           <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />

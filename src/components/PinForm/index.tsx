@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useReducer } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { takerOf } from '../../model/abilities';
 import { pinForm, type PinEdits, type TypedPin } from '../../model/fields';
 import { editsFor, typedPinOf, withoutHidden } from '../../model/pinEdits';
 import { allowedModes } from '../../model/pins';
@@ -33,16 +34,16 @@ export function PinForm({ pin }: { pin: PinConfig }) {
   });
   const mode = useWatch({ control, name: 'mode' });
   const pins = useAppSelector((state) => selectPins(state, pin.boardId));
-  const radioPins = useAppSelector((state) => selectAbilities(state, pin.boardId)?.radioPins);
+  const abilities = useAppSelector((state) => selectAbilities(state, pin.boardId));
   const offered = useMemo(
     () =>
       pins.filter(
         (other) =>
           other.pinKey !== pin.pinKey &&
           allowedModes(other).includes(mode) &&
-          !radioPins?.includes(other.pinKey),
+          !takerOf(abilities, other.pinKey),
       ),
-    [pins, pin.pinKey, mode, radioPins],
+    [pins, pin.pinKey, mode, abilities],
   );
   const [chosen, toggle] = useReducer(toggled, []);
   const others = offered.filter(({ pinKey }) => chosen.includes(pinKey));

@@ -2,7 +2,8 @@ import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { canBehave } from '../../model/abilities';
+import { canWork } from '../../model/abilities';
+import { BRIEF_PULSE_MS } from '../../model/pins';
 import type { Behaviour, PinConfig, PinMode, PinStatus } from '../../model/types';
 import { selectAbilities, selectView } from '../../reducers/selectors';
 import { requestValue } from '../../store/controlActions';
@@ -13,6 +14,7 @@ import { InputLamp } from './InputLamp';
 import { OutputSwitch } from './OutputSwitch';
 import { PulseButton } from './PulseButton';
 import { Status } from './Status';
+import { StopButton } from './StopButton';
 import { ValueSlider } from './ValueSlider';
 
 const CONTROLS: Record<Exclude<PinMode, 'OUTPUT'> | Behaviour, ComponentType<ControlProps>> = {
@@ -31,22 +33,27 @@ const GREYED: PinStatus[] = ['offline', 'unconfirmed', 'refused'];
 export function PinControl({ pin, room }: { pin: PinConfig; room: number }) {
   const dispatch = useAppDispatch();
   const view = useAppSelector((state) => selectView(state, pin), shallowEqual);
-  const isAble = useAppSelector((state) => canBehave(selectAbilities(state, pin.boardId), pin.behaviour));
+  const isAble = useAppSelector((state) => canWork(selectAbilities(state, pin.boardId), pin));
   const Control = CONTROLS[pin.mode === 'OUTPUT' ? pin.behaviour : pin.mode];
+  const isLive = isAble && !GREYED.includes(view.status);
+  const hasStop =
+    pin.behaviour === 'PULSE' && (pin.pulseMs > BRIEF_PULSE_MS || view.secondsLeft !== undefined);
+  const request = (value: number) => dispatch(requestValue(pin, value));
   return (
     <View style={styles.control}>
       <Control
         pin={pin}
         value={view.value}
-        isLive={isAble && !GREYED.includes(view.status)}
+        isLive={isLive}
         isUnknown={view.status === 'unknown'}
         isSettled={view.status === 'confirmed' || view.status === 'sent'}
         isBusy={view.status === 'pending' || view.status === 'running'}
         isOverruled={view.reason !== null || (pin.failSafe && ['silent', 'unknown'].includes(view.status))}
         room={room}
-        onRequest={(value) => dispatch(requestValue(pin, value))}
+        onRequest={request}
       />
-      <Status pin={pin} status={view.status} reason={view.reason} />
+      <Status pin={pin} status={view.status} reason={view.reason} secondsLeft={view.secondsLeft} />
+      {hasStop && <StopButton pin={pin} view={view} isLive={isLive} onRequest={request} />}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { spokenNameOf } from '../../constants/Wording';
+import { durationOf } from '../../model/duration';
 import { isOn, levelFor } from '../../model/pins';
 import type { ControlProps } from './controlProps';
 import { PushButton } from './PushButton';
 
 export function PulseButton({ pin, value, isLive, isUnknown, isBusy, onRequest }: ControlProps) {
-  const length = `${pin.pulseMs / 1000} s`;
+  const length = durationOf(pin.pulseMs);
   return (
     <PushButton
       aria-label={`Pulse ${spokenNameOf(pin)} for ${length}`}

@@ -1,7 +1,7 @@
 import { Colors } from '../../constants/Colors';
 import { BEHAVIOUR_TITLES, SWITCH_TITLES } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
-import { canBehave, honouredSetup, honours } from '../../model/abilities';
+import { canBehave, canWork, honouredSetup, honours } from '../../model/abilities';
 import { BLANK_MEMORY, hasFailSafe } from '../../model/memory';
 import { switchesOn } from '../../model/pins';
 import { hasSetup } from '../../model/setupCode';
@@ -14,6 +14,7 @@ import { Badge } from '../Common/Badge';
 function selectShortfall(state: RootState, pin: PinConfig): string | null {
   const abilities = selectAbilities(state, pin.boardId);
   if (!canBehave(abilities, pin.behaviour)) return `${BEHAVIOUR_TITLES[pin.behaviour]} needs a newer sketch`;
+  if (!canWork(abilities, pin)) return 'Over 60 s needs a newer sketch';
   const lacking = switchesOn(pin).find((name) => !honours(abilities, name, pin.mode));
   if (lacking) return `No ${SWITCH_TITLES[lacking].toLowerCase()} on this sketch`;
   // Those statuses say so themselves, and a line that came and went would move the tiles below.

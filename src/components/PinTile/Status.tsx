@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { Colors } from '../../constants/Colors';
 import { useAge } from '../../hooks/useAge';
 import { useAppSelector } from '../../hooks/useStore';
-import { isWritable } from '../../model/pins';
+import { countdownOf } from '../../model/duration';
+import { isWritable, levelFor } from '../../model/pins';
 import type { PinConfig, PinStatus, PinView, Reason } from '../../model/types';
 import { selectPinState } from '../../reducers/selectors';
 import { Badge, type BadgeProps } from '../Common/Badge';
@@ -38,16 +39,21 @@ interface Props extends Omit<PinView, 'value'> {
 }
 
 function OfflineStatus({ pin, status, reason }: Props) {
-  const age = useAge(useAppSelector((state) => selectPinState(state, pin)?.updatedAt));
+  const saved = useAppSelector((state) => selectPinState(state, pin));
+  const age = useAge(saved?.updatedAt);
   if (reason === 'pulseUnknown') return <Badge {...REASONS.pulseUnknown} />;
   if (status === 'unconfirmed')
     return <Badge icon="history" text={age ? `Not confirmed, ${age}` : 'Not confirmed'} />;
   if (reason === 'failSafe') return <Badge {...REASONS.failSafe} text={`${REASONS.failSafe.text}, ${age}`} />;
+  if (age && pin.behaviour === 'PULSE' && saved?.seen.value === levelFor(pin, true))
+    return <Badge icon="history" text={`Was running ${age}`} />;
   return age ? <Badge icon="history" text={age} /> : <Badge icon="link-off" text="No value yet" />;
 }
 
 export const Status = memo(function Status(props: Props) {
-  const { pin, status, reason } = props;
+  const { pin, status, reason, secondsLeft } = props;
+  if (status === 'running' && secondsLeft)
+    return <Badge {...BADGES.running} text={`${countdownOf(secondsLeft)} left`} />;
   if (status === 'offline' || status === 'unconfirmed') return <OfflineStatus {...props} />;
   if (reason && (status === 'confirmed' || status === 'undriven')) return <Badge {...REASONS[reason]} />;
   return <Badge {...(status === 'confirmed' && !isWritable(pin.mode) ? LIVE : BADGES[status])} />;

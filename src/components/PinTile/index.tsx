@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { kindTitleOf, spokenNameOf, SWITCH_TITLES } from '../../constants/Wording';
+import { kindTitleOf, spokenNameOf, SWITCH_TITLES, TAKERS } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { switchesOn } from '../../model/pins';
 import type { PinConfig } from '../../model/types';
-import { selectIsRadioPin } from '../../reducers/selectors';
+import { selectTaker } from '../../reducers/selectors';
 import { IconAction } from '../Common/Actions';
 import { Badge } from '../Common/Badge';
 import { PinControl } from './PinControl';
@@ -16,21 +16,21 @@ import { TileFace } from './TileFace';
 export const PinTile = memo(function PinTile({ pin, room }: { pin: PinConfig; room: number }) {
   const navigation = useNavigation();
   const { boardId, pinKey, label } = pin;
-  const isTaken = useAppSelector((state) => selectIsRadioPin(state, boardId, pinKey));
-  const options = isTaken ? [] : switchesOn(pin).map((name) => SWITCH_TITLES[name]);
+  const taker = useAppSelector((state) => selectTaker(state, pin));
+  const options = taker ? [] : switchesOn(pin).map((name) => SWITCH_TITLES[name]);
   return (
     <TileFace pin={pin}>
       <PinHeading
         pinKey={pinKey}
         label={label}
-        kind={isTaken ? 'Radio' : kindTitleOf(pin)}
+        kind={taker ? TAKERS[taker].title : kindTitleOf(pin)}
         options={options}
         room={room}
       />
-      {!isTaken && <Shortfall pin={pin} />}
+      {!taker && <Shortfall pin={pin} />}
       {/* The key ends a press or a drag when the list hands this tile to another pin. */}
-      {isTaken ? (
-        <Badge icon="lock-outline" text="Taken by the radio" />
+      {taker ? (
+        <Badge icon="lock-outline" text={`Taken by ${TAKERS[taker].name}`} />
       ) : (
         <PinControl key={pinKey} pin={pin} room={room} />
       )}

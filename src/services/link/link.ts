@@ -1,4 +1,4 @@
-import { has } from '../../model/abilities';
+import { has, takerOf } from '../../model/abilities';
 import { afterNewMeaning, BLANK_MEMORY } from '../../model/memory';
 import { changesMeaning, isWritable, offValueOf } from '../../model/pins';
 import type { PinTakenOver } from '../../model/takeOver';
@@ -103,7 +103,7 @@ export class Link {
     this.context.epoch = epoch;
     this.isRestoring = pins.some(({ memory }) => memory.asked?.kind === 'restore');
     this.pins = pins
-      .filter(({ pin }) => !this.parts.abilities.radioPins.includes(pin.pinKey))
+      .filter(({ pin }) => !takerOf(this.parts.abilities, pin.pinKey))
       .map(({ pin, memory, start }) => this.createPin(pin, memory, start));
     this.update();
   }

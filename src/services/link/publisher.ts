@@ -8,7 +8,7 @@ interface Told {
   seenAt: number | null;
 }
 
-const SEEN: PinView['status'][] = ['confirmed', 'sent', 'undriven'];
+const SEEN: PinView['status'][] = ['confirmed', 'sent', 'undriven', 'running'];
 
 // This runs for every pin after every line, so it builds nothing.
 function isWithin<Flat extends object>(one: Flat, other: Flat): boolean {

@@ -1,3 +1,4 @@
+import { LONGEST_PULSE_IN_MS } from '../../model/pins';
 import type { PinMode, PinSetup } from '../../model/types';
 import type { Secrets } from './lock';
 
@@ -44,7 +45,7 @@ export function encodeCommand(command: Command): string {
     case 'U':
       return `U,${command.pinKey},${command.code.toString(16).toUpperCase()}`;
     case 'P':
-      return `P,${command.pinKey},${command.ms},${command.serial}`;
+      return `P,${command.pinKey},${command.ms > LONGEST_PULSE_IN_MS ? 'S' : command.ms},${command.serial}`;
     case 'M':
       return `M,${command.pinKey},${MODE_LETTERS[command.mode]}`;
     case 'W':

@@ -54,7 +54,13 @@ const rowsIn = (text: string) =>
     ...(isUnwritten && { last: { value: numberOrNull(last), isMine: Boolean(isMine) } }),
   }));
 
-type Rule = [RegExp, (first: string, second: string, third: string, fourth: string) => Report | null];
+/** Each hex digit stands for four pins, from D2 up and from its lowest bit. */
+const pinsInMask = (digits = '') =>
+  [...digits].flatMap((digit, place) =>
+    [0, 1, 2, 3].flatMap((bit) => ((parseInt(digit, 16) >> bit) & 1 ? [`D${2 + 4 * place + bit}`] : [])),
+  );
+
+type Rule = [RegExp, (...fields: string[]) => Report | null];
 
 const RULES: Rule[] = [
   [/^E,([ -~]+)$/, (text) => ({ kind: 'error', text })],
@@ -68,7 +74,7 @@ const RULES: Rule[] = [
   [extensible(/K(?:,(\d{1,3}))?/), (options) => ({ kind: 'done', options: Number(options) })],
   [extensible(/U,(D\d{1,2})/), (pinKey) => ({ kind: 'undriven', pinKey, value: null })],
   [
-    extensible(/T,(D\d{1,2}),(\d),(\d{1,5})/),
+    extensible(/T,(D\d{1,2}),(\d),(\d{1,8})/),
     (pinKey, serial, msLeft) => ({
       kind: 'pulse',
       pinKey,
@@ -78,14 +84,15 @@ const RULES: Rule[] = [
     }),
   ],
   [
-    extensible(/Y,(\d{1,10}),(\d{1,10})(?:,(\d{1,5}))?(?:,R(\d{1,5}))?/),
-    (edgesAndLevel, seconds, sinceChatter, restarts) => ({
+    extensible(/Y,(\d{1,10}),(\d{1,10})(?:,(\d{1,5}))?(?:,R(\d{1,5}))?(?:,G(\d{1,5}))?/),
+    (edgesAndLevel, seconds, sinceChatter, restarts, gaps) => ({
       kind: 'count',
       edges: Math.floor(Number(edgesAndLevel) / 2),
       level: Number(edgesAndLevel) % 2,
       secondsAgo: Number(seconds),
       edgesSinceChatter: numberOrNull(sinceChatter),
       restarts: Number(restarts),
+      gaps: Number(gaps),
     }),
   ],
   [
@@ -118,6 +125,7 @@ const RULES: Rule[] = [
         isLocked: (Number(flags) & FLAG.locked) !== 0,
         lowVoltage: (Number(flags) & FLAG.lowVoltage) !== 0,
         radioPins: more.split(',').filter((field) => /^D\d{1,2}$/.test(field)),
+        ownCodePins: pinsInMask(/,T([0-9A-F]+)/.exec(more)?.[1]),
       },
     }),
   ],
@@ -127,7 +135,7 @@ const RULES: Rule[] = [
 export function parseReport(line: string): Report | null {
   for (const [pattern, build] of RULES) {
     const match = pattern.exec(line);
-    if (match) return build(match[1] ?? '', match[2] ?? '', match[3] ?? '', match[4] ?? '');
+    if (match) return build(...match.slice(1).map((field = '') => field));
   }
   return null;
 }

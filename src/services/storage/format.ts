@@ -42,6 +42,7 @@ const stateRecord = z.object({
       edges: z.int(),
       epoch: z.int(),
       restarts: z.int().default(0),
+      gaps: z.int().default(0),
     })
     .nullable()
     .default(null),
@@ -64,6 +65,7 @@ const boardRecord = z.object({
         isLocked: z.boolean().default(false),
         lowVoltage: z.boolean(),
         radioPins: z.array(z.string()),
+        ownCodePins: z.array(z.string()).default([]),
       })
       .nullable(),
     areOutputsHalted: z.boolean().default(false),

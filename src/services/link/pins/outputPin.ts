@@ -1,4 +1,4 @@
-import { canBehave, has } from '../../../model/abilities';
+import { canWork, has } from '../../../model/abilities';
 import { mayBeOn } from '../../../model/memory';
 import { isOn, levelFor, offValueOf, staysOff } from '../../../model/pins';
 import type { PinMemory, PinSetup, PinStart, PinView, Reason } from '../../../model/types';
@@ -11,6 +11,7 @@ import {
   isStopping,
   outputViewOf,
   requestOf,
+  secondsUntil,
   type OutputPhase,
   type OutputState,
   type Request,
@@ -47,7 +48,11 @@ export class OutputPin extends Pin {
   }
 
   get deadlines(): number[] {
-    if (this.phase.name === 'pulsing') return [this.phase.endsAt, this.phase.endsAt + PULSE_GRACE_MS];
+    if (this.phase.name === 'pulsing') {
+      const { endsAt } = this.phase;
+      const nextSecondAt = endsAt - 1000 * (secondsUntil(endsAt, this.context.clock.now()) - 1);
+      return [nextSecondAt, endsAt + PULSE_GRACE_MS];
+    }
     const request = requestOf(this.state);
     return request ? [(request.askedAt ?? Infinity) + CONFIRM_MS, this.lastWriteAt + THROTTLE_MS] : [];
   }
@@ -94,7 +99,7 @@ export class OutputPin extends Pin {
   }
 
   protected get ownView(): PinView {
-    const view = outputViewOf(this.state);
+    const view = outputViewOf(this.state, this.context.clock.now());
     // Until the board has the mode, it may still drive the pin in the old one.
     return view.status === 'undriven' && this.needsMode ? { ...view, status: 'waiting' } : view;
   }
@@ -120,7 +125,7 @@ export class OutputPin extends Pin {
     const { setup, context } = this;
     // A silent board's Pulse no longer says Running, so its button takes a tap.
     if (this.phase.name === 'pulsing' && context.isSilent()) this.markUnread();
-    const isPossible = canBehave(context.abilities, setup.behaviour) || !isOn(setup, value);
+    const isPossible = canWork(context.abilities, setup) || !isOn(setup, value);
     if (!isPossible || this.isRefused) return;
     const isMerged =
       setup.behaviour === 'HOLD' &&

@@ -1,6 +1,6 @@
 // The states of an Output, PWM or servo pin, which docs/architecture.md draws.
 import { mayBeOn } from '../../../model/memory';
-import { offValueOf } from '../../../model/pins';
+import { BRIEF_PULSE_MS, offValueOf } from '../../../model/pins';
 import type { PinMemory, PinSetup, PinView, Reason } from '../../../model/types';
 
 export interface Request {
@@ -51,7 +51,9 @@ export function isStopping(state: OutputState): boolean {
   );
 }
 
-export function outputViewOf({ setup, memory: { seen }, phase, reason }: OutputState): PinView {
+export const secondsUntil = (endsAt: number, now: number) => Math.max(1, Math.ceil((endsAt - now) / 1000));
+
+export function outputViewOf({ setup, memory: { seen }, phase, reason }: OutputState, now: number): PinView {
   const value = seen.value ?? offValueOf(setup);
   switch (phase.name) {
     case 'reading':
@@ -59,8 +61,15 @@ export function outputViewOf({ setup, memory: { seen }, phase, reason }: OutputS
     case 'writing':
       if (phase.request.askedAt === null) return { value, reason, status: 'restoring' };
       return { value: phase.request.value, reason, status: phase.isLate ? 'unknown' : 'pending' };
-    case 'pulsing':
-      return { value, reason, status: 'running' };
+    case 'pulsing': {
+      const isLong = Math.max(setup.pulseMs, phase.endsAt - now) > BRIEF_PULSE_MS;
+      return {
+        value,
+        reason,
+        status: 'running',
+        ...(isLong && { secondsLeft: secondsUntil(phase.endsAt, now) }),
+      };
+    }
     case 'settled':
       if (phase.isOld) return { value, reason, status: 'waiting' };
       return {

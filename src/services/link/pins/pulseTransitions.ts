@@ -4,6 +4,8 @@ import { levelFor } from '../../../model/pins';
 import { requestOf, SETTLED, write, type OutputState } from './outputState';
 
 const SERIALS = 9;
+// A pulse may seem to end this early, by a fast clock on the board or a slow radio.
+const slackMsOf = (pulseMs: number) => 1000 + pulseMs / 100;
 
 export interface PulseReport {
   serial: number;
@@ -38,11 +40,15 @@ export function takePulseReport(
     return { ...state, lastSerial: serial, memory: withSeen(memory, { value }) };
   const isOldTap = state.phase.name === 'reading' && state.phase.ifStopped !== null;
   const outcome = isOldTap ? 'pulseUnknown' : isOwn ? 'pulsed' : 'notCarriedOut';
+  const isCutShort =
+    msLeft === 0 && state.phase.name === 'pulsing' && now + slackMsOf(setup.pulseMs) < state.phase.endsAt;
+  // A long pulse is read many times, and each new memory is saved.
+  const isNews = memory.asked !== null || memory.seen.value !== value;
   return {
     ...state,
     lastSerial: serial,
-    reason: memory.asked?.kind === 'more' ? outcome : state.reason,
-    memory: afterReport(setup, memory, value),
+    reason: memory.asked?.kind === 'more' ? outcome : isCutShort ? 'changedOnBoard' : state.reason,
+    memory: isNews ? afterReport(setup, memory, value) : memory,
     phase: msLeft > 0 ? { name: 'pulsing', endsAt: now + msLeft, isOver: false } : SETTLED,
   };
 }
