@@ -10,7 +10,13 @@ import type {
   PinConfig,
   PinMode,
 } from '../model/types';
-import type { Heard, Phase, Problem, SetupQuestion } from '../services/connection/machine';
+import {
+  RETRY_DELAYS_MS,
+  type Heard,
+  type Phase,
+  type Problem,
+  type SetupQuestion,
+} from '../services/connection/machine';
 import type { ChooserProblem, ScanProblem } from '../services/transport/types';
 
 export const MODE_TITLES: Record<PinMode, string> = {
@@ -164,6 +170,11 @@ export function troubleOf(phase: Phase, savedType: BoardType): Explanation | nul
     advice: `It is saved as ${BOARDS[savedType].title}, whose pins differ, so nothing has been sent to it.`,
   };
 }
+
+export const retryOf = (phase: Phase) =>
+  'retry' in phase && phase.retry > 0
+    ? `Retry ${phase.retry} of ${RETRY_DELAYS_MS.length}${phase.name === 'waiting' ? ' soon' : ''}`
+    : null;
 
 export const unavailableOn = (abilities: Abilities | null) =>
   `Not available: this board’s sketch ${has(abilities, 'checks') ? 'is too old' : 'knows only the basic commands'}. Upload the app’s own sketch.`;

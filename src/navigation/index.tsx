@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NextTask } from '../components/Common/NextTask';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
+import { useIsShort } from '../hooks/useIsShort';
 import { AddBoardScreen } from '../screens/AddBoardScreen';
 import { BoardsScreen } from '../screens/BoardsScreen';
 import { ClearBoardScreen } from '../screens/ClearBoardScreen';
@@ -45,6 +46,7 @@ const HEADER: NativeStackNavigationOptions = {
 export function Navigation() {
   const { left, right } = useSafeAreaInsets();
   const clearOfNotch = { paddingLeft: left, paddingRight: right };
+  const withBoardBar = { contentStyle: [clearOfNotch, GREY], headerShown: !useIsShort() };
   return (
     <NavigationContainer theme={navigationTheme} onStateChange={followWithFocus}>
       <Stack.Navigator
@@ -74,7 +76,7 @@ export function Navigation() {
           name="Dashboard"
           component={DashboardScreen}
           options={({ route }) => ({
-            contentStyle: [clearOfNotch, GREY],
+            ...withBoardBar,
             headerRight: () => <OpenLayout boardId={route.params.boardId} />,
           })}
         />
@@ -83,7 +85,7 @@ export function Navigation() {
           component={EditLayoutScreen}
           options={{
             title: 'Edit layout',
-            contentStyle: [clearOfNotch, GREY],
+            ...withBoardBar,
             headerRight: () => <GoBack icon="check" label="Done" />,
           }}
         />

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { hiddenLast } from '../model/layout';
 import { byPinKey, defaultPins, defaultVRef, inOrder } from '../model/pins';
 import type { SavedData } from '../model/types';
 import {
@@ -15,14 +16,17 @@ const slice = createSlice({
   name: 'pins',
   initialState: {} as SavedData['pins'],
   reducers: {
-    /** `by` counts the shown pins. A hidden one keeps its place for when it is shown again. */
     pinMoved(state, { payload }: PayloadAction<{ boardId: string; pinKey: string; by: number }>) {
-      const shown = inOrder(state[payload.boardId]).filter(({ visible }) => visible);
-      const places = shown.map(({ order }) => order);
-      const from = shown.findIndex(({ pinKey }) => pinKey === payload.pinKey);
+      const pins = hiddenLast(inOrder(state[payload.boardId]));
+      const from = pins.findIndex(({ pinKey }) => pinKey === payload.pinKey);
       if (from < 0) return;
-      shown.splice(Math.max(0, from + payload.by), 0, ...shown.splice(from, 1));
-      shown.forEach((pin, index) => (pin.order = places[index] ?? pin.order));
+      pins.splice(Math.max(0, from + payload.by), 0, ...pins.splice(from, 1));
+      hiddenLast(pins).forEach((pin, order) => (pin.order = order));
+    },
+    allShown(state, { payload: boardId }: PayloadAction<string>) {
+      hiddenLast(inOrder(state[boardId])).forEach((pin, order) =>
+        Object.assign(pin, { order, visible: true }),
+      );
     },
     visibilitySet(
       state,
@@ -56,5 +60,5 @@ const slice = createSlice({
       .addCase(allDataDeleted, () => ({})),
 });
 
-export const { pinMoved, visibilitySet } = slice.actions;
+export const { pinMoved, allShown, visibilitySet } = slice.actions;
 export const pins = slice.reducer;

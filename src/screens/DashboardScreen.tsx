@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState, View } from 'react-native';
 import { ScrollArea } from '../components/Common/touch/scrollArea';
+import { BoardBar } from '../components/Dashboard/BoardBar';
 import { ConnectionAdvice } from '../components/Dashboard/ConnectionAdvice';
 import { GridFrame } from '../components/Dashboard/GridFrame';
 import { PinGrid } from '../components/Dashboard/PinGrid';
-import { StateStrip } from '../components/Dashboard/StateStrip';
 import { Surfaces } from '../constants/Layout';
 import { useAppSelector } from '../hooks/useStore';
 import { useTileGrid } from '../hooks/useTileGrid';
@@ -25,7 +25,24 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
   return (
     <View style={Surfaces.fill} onLayout={onLayout}>
       {/* A finger still on a slider would turn its pin on again. */}
-      <StateStrip boardId={board.id} across={across} onAllOff={area.cancelTouches} />
+      <BoardBar
+        boardId={board.id}
+        across={across}
+        onAllOff={area.cancelTouches}
+        title={board.name}
+        actions={[
+          {
+            icon: 'console',
+            label: 'Diagnostics',
+            onPress: () => navigation.navigate('Diagnostics', route.params),
+          },
+          {
+            icon: 'view-dashboard-edit-outline',
+            label: 'Edit layout',
+            onPress: () => navigation.navigate('EditLayout', route.params),
+          },
+        ]}
+      />
       <GridFrame>
         <PinGrid boardId={board.id} area={area} columns={grid.columns} room={grid.room} />
       </GridFrame>

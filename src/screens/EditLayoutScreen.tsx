@@ -2,16 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { TextAction } from '../components/Common/Actions';
 import { Band } from '../components/Common/Band';
 import { Text } from '../components/Common/Text';
-import { StateStrip } from '../components/Dashboard/StateStrip';
+import { BoardBar } from '../components/Dashboard/BoardBar';
 import { LayoutEditor } from '../components/LayoutEditor';
 import { Space, Surfaces } from '../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { useTileGrid } from '../hooks/useTileGrid';
 import type { ScreenProps } from '../navigation/routes';
+import { allShown } from '../reducers/pins';
 import { selectPins } from '../reducers/selectors';
-import { hideUnusedPins, showAllPins } from '../store/layoutActions';
+import { hideUnusedPins } from '../store/layoutActions';
 
-export function EditLayoutScreen({ route }: ScreenProps<'EditLayout'>) {
+export function EditLayoutScreen({ navigation, route }: ScreenProps<'EditLayout'>) {
   const { boardId } = route.params;
   const dispatch = useAppDispatch();
   const pins = useAppSelector((state) => selectPins(state, boardId));
@@ -19,7 +20,7 @@ export function EditLayoutScreen({ route }: ScreenProps<'EditLayout'>) {
   const actions = (
     <>
       <TextAction label="Hide unused" onPress={() => dispatch(hideUnusedPins(boardId))} />
-      <TextAction label="Show all" onPress={() => dispatch(showAllPins(boardId))} />
+      <TextAction label="Show all" onPress={() => dispatch(allShown(boardId))} />
     </>
   );
   const top = (
@@ -33,7 +34,12 @@ export function EditLayoutScreen({ route }: ScreenProps<'EditLayout'>) {
   );
   return (
     <View style={Surfaces.fill} onLayout={onLayout}>
-      <StateStrip boardId={boardId} across={across} />
+      <BoardBar
+        boardId={boardId}
+        across={across}
+        title="Edit layout"
+        actions={[{ icon: 'check', label: 'Done', onPress: () => navigation.goBack() }]}
+      />
       <LayoutEditor
         pins={pins}
         columns={grid.columns}

@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
 import { TILE_GAP } from '../../constants/Layout';
 import { useGrowing } from '../../hooks/useGrowing';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TileGrid } from '../../hooks/useTileGrid';
 import { selectShownKeys } from '../../reducers/selectors';
@@ -40,21 +41,42 @@ function Cell({ boardId, pinKey, room }: { boardId: string; pinKey: string; room
   return pin && <PinTile pin={pin} room={room} />;
 }
 
+// The list's own grid lets a tile cover the next when the tallest of a row shrinks, so it gets whole rows.
+const rowsOf = (pinKeys: string[], columns: number) =>
+  Array.from({ length: Math.ceil(pinKeys.length / columns) }, (_, row) =>
+    pinKeys.slice(row * columns, (row + 1) * columns),
+  );
+
 const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Props & { pinKeys: string[] }) {
   const [hasBeenSeen, setSeen] = useState(false);
   useFocusEffect(useCallback(() => setSeen(true), []));
-  const mounted = useGrowing(pinKeys, 0, hasBeenSeen ? TILES_AT_ONCE : 0);
+  const mounted = useGrowing(
+    pinKeys,
+    0,
+    hasBeenSeen ? columns * Math.max(1, Math.floor(TILES_AT_ONCE / columns)) : 0,
+  );
+  const rows = useMemo(() => rowsOf(mounted, columns), [mounted, columns]);
+  const isShort = useIsShort();
   const lock = useScrollLock(area);
   const { bottom } = useSafeAreaInsets();
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useRef<FlashListRef<string[]>>(null);
   const topIndex = useRef(0);
   // With other columns, the same offset would show other pins.
   useEffect(() => {
-    if (topIndex.current > 0) void list.current?.scrollToIndex({ index: topIndex.current });
+    if (topIndex.current > 0)
+      void list.current?.scrollToIndex({ index: Math.floor(topIndex.current / columns) });
   }, [columns]);
-  const renderTile = useCallback(
-    ({ item }: { item: string }) => <Cell boardId={boardId} pinKey={item} room={room} />,
-    [boardId, room],
+  const renderRow = useCallback(
+    ({ item }: { item: string[] }) => (
+      <View style={styles.row}>
+        {item.map((pinKey, column) => (
+          <View key={column} style={{ width: `${100 / columns}%` }}>
+            <Cell boardId={boardId} pinKey={pinKey} room={room} />
+          </View>
+        ))}
+      </View>
+    ),
+    [boardId, columns, room],
   );
   return (
     <ScrollAreaContext value={area}>
@@ -63,16 +85,15 @@ const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Pro
         ref={list}
         onScroll={({ nativeEvent }) => {
           area.scrolledTo(nativeEvent.contentOffset.y);
-          topIndex.current = list.current?.getFirstVisibleIndex() ?? 0;
+          topIndex.current = columns * (list.current?.getFirstVisibleIndex() ?? 0);
         }}
         scrollEventThrottle={16}
-        data={mounted}
-        numColumns={columns}
+        data={rows}
         drawDistance={SPARE_ROWS_HEIGHT}
-        keyExtractor={(pinKey) => pinKey}
-        getItemType={(pinKey) => pinKey[0]}
-        renderItem={renderTile}
-        ListHeaderComponent={<BoardHeading boardId={boardId} />}
+        keyExtractor={(row) => row.join()}
+        getItemType={(row) => row.map((pinKey) => pinKey[0]).join()}
+        renderItem={renderRow}
+        ListHeaderComponent={isShort ? <View style={styles.gap} /> : <BoardHeading boardId={boardId} />}
         ListHeaderComponentStyle={styles.top}
         ListEmptyComponent={
           pinKeys.length > 0 ? null : (
@@ -92,4 +113,6 @@ const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Pro
 
 const styles = StyleSheet.create({
   top: { marginHorizontal: -GUTTER, marginBottom: -GUTTER },
+  gap: { height: TILE_GAP },
+  row: { flexDirection: 'row' },
 });

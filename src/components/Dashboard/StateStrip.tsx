@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
-import { STATE_TITLES } from '../../constants/Wording';
+import { retryOf, STATE_TITLES } from '../../constants/Wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ConnectionState } from '../../model/types';
 import { selectConnectionState, selectPhase } from '../../reducers/selectors';
-import { RETRY_DELAYS_MS } from '../../services/connection/machine';
 import { allOff, disconnect, reconnect } from '../../store/controlActions';
 import { TextAction } from '../Common/Actions';
 import { Text } from '../Common/Text';
@@ -34,7 +33,7 @@ export function StateStrip({ boardId, across, onAllOff }: Props) {
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) => selectPhase(state, boardId));
   const state = useAppSelector((root) => selectConnectionState(root, boardId));
-  const retry = 'retry' in phase ? phase.retry : 0;
+  const retry = retryOf(phase);
   const isAtRest = state === 'DISCONNECTED' || state === 'SCANNING' || state === 'ERROR';
   const turnAllOff = () => {
     dispatch(allOff(boardId));
@@ -49,9 +48,7 @@ export function StateStrip({ boardId, across, onAllOff }: Props) {
             {STATE_TITLES[state]}
           </Text>
         </Text>
-        {retry > 0 && (
-          <Text variant="caption">{`Retry ${retry} of ${RETRY_DELAYS_MS.length}${phase.name === 'waiting' ? ' soon' : ''}`}</Text>
-        )}
+        {retry && <Text variant="caption">{retry}</Text>}
       </View>
       {isAtRest ? (
         <TextAction label="Reconnect" onPress={() => dispatch(reconnect(boardId))} />

@@ -28,7 +28,7 @@ export function LiftedTile({ from, slots, drag, scroller, onMove, children }: Pr
     const scrolled = scroller.offset - firstOffset;
     moved.set({ x, y: y + scrolled });
     const corner = { x: origin.x + x, y: origin.y + y + scrolled };
-    scroller.reveal(corner.y, corner.y + slots.cellHeight, Math.sign(y));
+    scroller.reveal(corner.y, corner.y + slots.cellHeight, y);
     onMove(corner);
   });
   useEffect(() => {

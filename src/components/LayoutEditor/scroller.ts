@@ -1,6 +1,7 @@
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
-const EDGE = 24;
+// A finger that drags sideways drifts up or down by this much.
+const DRIFT = 20;
 const STEP = 10;
 
 /** Knows which part of the grid is in view, and scrolls toward a tile that is dragged out of it. */
@@ -21,9 +22,10 @@ export class Scroller {
   readonly onGridLayout = ({ nativeEvent }: LayoutChangeEvent) => (this.gridTop = nativeEvent.layout.y);
 
   /** One step, and only the way that the finger has gone: a tile may be lifted at the very edge. */
-  reveal(top: number, bottom: number, direction: number): void {
+  reveal(top: number, bottom: number, travel: number): void {
+    const direction = Math.abs(travel) > DRIFT ? Math.sign(travel) : 0;
     const seenFrom = this.offset - this.gridTop;
-    const isOut = direction < 0 ? top < seenFrom + EDGE : bottom > seenFrom + this.viewHeight - EDGE;
+    const isOut = direction < 0 ? top < seenFrom : bottom > seenFrom + this.viewHeight;
     if (isOut && direction)
       this.view?.scrollTo({ y: Math.max(0, this.offset + direction * STEP), animated: false });
   }

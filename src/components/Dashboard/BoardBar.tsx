@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Colors } from '../../constants/Colors';
+import { Surfaces } from '../../constants/Layout';
+import { useIsShort } from '../../hooks/useIsShort';
+import { IconAction, type Action } from '../Common/Actions';
+import type { IconName } from '../Common/Icon';
+import { Text } from '../Common/Text';
+import { StateStrip } from './StateStrip';
+
+const STRIP_SHARE = 0.55;
+
+interface Props extends ComponentProps<typeof StateStrip> {
+  title: string;
+  actions: (Action & { icon: IconName })[];
+}
+
+/** The state strip. On a phone's side it shares its row with the header, which the navigator then leaves out. */
+export function BoardBar({ title, actions, ...strip }: Props) {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  if (!useIsShort()) return <StateStrip {...strip} />;
+  return (
+    <View style={[styles.bar, { paddingTop: top }]}>
+      <IconAction
+        icon="chevron-left"
+        label="Back"
+        color={Colors.onHeader}
+        onPress={() => navigation.goBack()}
+      />
+      <Text
+        variant="strong"
+        role="heading"
+        aria-level={1}
+        numberOfLines={1}
+        style={[Surfaces.fill, { color: Colors.onHeader }]}
+      >
+        {title}
+      </Text>
+      {actions.map((action) => (
+        <IconAction key={action.label} {...action} color={Colors.onHeader} />
+      ))}
+      <View style={styles.strip}>
+        <StateStrip {...strip} across={strip.across * STRIP_SHARE} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: Colors.header },
+  strip: { width: `${100 * STRIP_SHARE}%` },
+});
