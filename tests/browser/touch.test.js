@@ -210,6 +210,33 @@ test('a held + repeats until the finger lifts, a tap is one step, and a held −
   await page.waitForFunction('changes.at(-1) === "D5=0"');
 });
 
+test('a finger that slides far away ends a repeat, and a Hold', async () => {
+  const { page, touch, changes } = await openRobot();
+  const finger = await touch('Increase D5');
+  await page.waitForFunction('changes.length >= 2');
+  await finger.move(0, 50);
+  await changes();
+  expect(await changes()).toEqual([]);
+  await finger.lift();
+  const thumb = await touch('Hold D2');
+  await page.waitForFunction('changes.length === 1');
+  await thumb.move(-150, 0);
+  expect(await changes()).toEqual(['D2=1', 'D2=0']);
+});
+
+test('40 points across and 12 down is a drag, in one move or in many', async () => {
+  const { touch, changes } = await openRobot();
+  for (const [moves, across] of [
+    [1, 40],
+    [8, -40],
+  ]) {
+    const thumb = await touch('D5');
+    for (let step = 0; step < moves; step++) await thumb.move(across / moves, 12 / moves);
+    await thumb.lift();
+    expect(Math.sign((await changes()).at(-1).slice(3) - 128)).toBe(Math.sign(across));
+  }
+});
+
 test('turning the phone ends a drag where it was', async () => {
   const { page, touch, changes } = await openRobot();
   const thumb = await touch('D5');

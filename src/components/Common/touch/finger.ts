@@ -5,9 +5,9 @@ import type { ScrollArea } from './scrollArea';
 const SCROLL_SLOP = 8;
 // A thumb that sets out to scroll often drifts sideways first.
 const DRAG_SLOP = 16;
-// Until it has come this far on the level, or has rested this long, it may still turn into a scroll.
-const SURE_DRAG = { points: 36, slope: 1 / 4, restMs: 250 };
-const HOLD_DELAY_MS = 80;
+// It may still turn into a scroll until it has come this far, or has rested this long.
+const SURE_DRAG = { across: 36, moreAcrossThanDown: 26, restMs: 250 };
+const USUAL_HOLD = { delayMs: 80, reach: 100 };
 
 export interface FingerHandlers {
   /** At once and for every finger, whatever the touch turns out to be. */
@@ -16,8 +16,8 @@ export interface FingerHandlers {
   onDrag?(x: number): void;
   /** Every true is followed by a false, however the touch ends. */
   onHold?(isHeld: boolean): void;
-  /** How long the finger rests before it holds. */
-  holdDelayMs?: number;
+  /** How long the finger rests before it holds, and how far it may then slide. */
+  hold?: typeof USUAL_HOLD;
 }
 
 /** Decides whether the first touch on one control is a tap, a drag, a hold, or belongs to the scrolling list. */
@@ -51,8 +51,8 @@ export class Finger {
     this.pointer = pointer;
     this.area.report(this, true);
     this.showPressed(true);
-    const { onHold, holdDelayMs = HOLD_DELAY_MS } = this.handlers;
-    if (onHold) this.holdTimer = setTimeout(() => this.hold(), holdDelayMs);
+    const { onHold, hold = USUAL_HOLD } = this.handlers;
+    if (onHold) this.holdTimer = setTimeout(() => this.hold(), hold.delayMs);
   }
 
   move(touches: TouchData[]): void {
@@ -60,25 +60,26 @@ export class Finger {
     if (!touch || !this.start) return;
     this.last = touch;
     const { across, down } = this.travel;
-    if (!this.isHeld) {
-      if (down > SCROLL_SLOP) return this.cancel();
-      if (across <= DRAG_SLOP) return;
-      if (!this.handlers?.onDrag) return this.cancel();
-      this.hold();
+    if (!this.handlers?.onDrag) {
+      const { reach } = this.handlers?.hold ?? USUAL_HOLD;
+      if (this.isHeld ? Math.hypot(across, down) > reach : down > SCROLL_SLOP || across > DRAG_SLOP)
+        this.cancel();
+      return;
     }
-    if (!this.handlers?.onDrag) return;
     if (this.isDragging) return this.drag();
-    if (down > Math.max(DRAG_SLOP, across / 2)) return this.cancel();
+    if (down > Math.max(this.isHeld ? DRAG_SLOP : SCROLL_SLOP, across / 2)) return this.cancel();
+    if (!this.isHeld && across <= DRAG_SLOP) return;
+    if (!this.isHeld) this.hold();
     clearTimeout(this.holdTimer);
-    if (across > SURE_DRAG.points) this.dragIfLevel();
-    else this.holdTimer = setTimeout(() => this.dragIfLevel(), SURE_DRAG.restMs);
+    if (across > SURE_DRAG.across && across - down > SURE_DRAG.moreAcrossThanDown) this.drag();
+    else this.holdTimer = setTimeout(() => this.drag(), SURE_DRAG.restMs);
   }
 
   up(touches: TouchData[]): void {
     const touch = this.ownOf(touches);
     if (!touch) return;
     this.move(touches);
-    this.dragIfLevel();
+    if (this.isHeld && !this.isDragging) this.drag();
     if (this.start && !this.isHeld) {
       if (this.handlers?.onHold) this.hold();
       else this.handlers?.onTap?.(touch.x);
@@ -106,11 +107,6 @@ export class Finger {
     this.isHeld = true;
     this.area.report(this, true);
     this.handlers?.onHold?.(true);
-  }
-
-  private dragIfLevel(): void {
-    const { across, down } = this.travel;
-    if (this.isHeld && !this.isDragging && down <= across * SURE_DRAG.slope) this.drag();
   }
 
   private drag(): void {
