@@ -1,5 +1,5 @@
 // What a save of pin settings could do to a load that is wired for the old ones.
-import { isWritable } from './pins';
+import { isWritable, staysOff } from './pins';
 import type { PinSetup } from './types';
 
 const isHeldHigh = ({ mode, activeLow }: PinSetup) => mode === 'OUTPUT' && activeLow;
@@ -11,4 +11,6 @@ export function maySwitchOn(before: PinSetup, after: PinSetup): boolean {
   return isHeldHigh(before) ? !isHeldHigh(after) : isHeldHigh(after) || after.pullUp;
 }
 
-export const dropsFailSafe = (before: PinSetup, after: PinSetup) => before.failSafe && !after.failSafe;
+/** The pin could now stay on with no link. */
+export const dropsFailSafe = (before: PinSetup, after: PinSetup) =>
+  before.failSafe && isWritable(after.mode) && !staysOff(after);

@@ -23,7 +23,8 @@ export const typedPinOf = (pin: PinConfig): TypedPin => ({
 export function withoutHidden(typed: TypedPin, saved: TypedPin): TypedPin {
   const { pulseMs } = typed.mode === 'OUTPUT' && typed.behaviour === 'PULSE' ? typed : saved;
   const { activeWord, idleWord } = typed.mode === 'INPUT' ? typed : saved;
-  return { ...typed, pulseMs, activeWord, idleWord };
+  const { windowSize } = typed.displayType === 'CHART' ? typed : saved;
+  return { ...typed, pulseMs, activeWord, idleWord, windowSize };
 }
 
 /** Another pin takes everything but the label. */

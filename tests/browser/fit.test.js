@@ -17,6 +17,7 @@ const ROBOT = {
 
 // The status bar and home bar of an iPhone of that size.
 const SYSTEM_BARS = 47 + 34;
+const HOME_BAR_ON_SIDE = 21;
 // The navigator's header is this much taller in a browser than on that iPhone.
 const HEADER_SURPLUS = 64 - 44;
 
@@ -36,7 +37,73 @@ test('a robot’s four Holds and three sliders fit one 390×844 screen', async (
   expect((await boxOf('Hold Forward, D2')).y).toBeGreaterThan(100);
 });
 
-test('on a 568×320 phone the board’s name scrolls away, and the state and All off stay', async () => {
+test('the robot fits 844×390 too, under one bar that has All off', async () => {
+  const { page, find } = await withFingers(openDemo, ROBOT, { width: 844, height: 390 });
+  await page.screenshot({ path: 'build/screens/844-robot.png' });
+  const { y, height } = await page.getByTestId('tile-D9').boundingBox();
+  expect(y + height).toBeLessThan(390 - HOME_BAR_ON_SIDE);
+  expect(await isOnTop(find('button', 'All off'))).toBe(true);
+});
+
+test('no tile covers another after the tallest of a row has shrunk', async () => {
+  const { page, press } = await withFingers(openDemo, {
+    D13: { order: 99 },
+    D9: { order: -2 },
+    D10: { order: -1 },
+    D2: { mode: 'OUTPUT' },
+  });
+  for (const [pinKey, mode] of [
+    ['D9', 'PWM'],
+    ['D10', 'Servo'],
+    ['D9', 'Output'],
+  ]) {
+    await press(`Settings for ${pinKey}`);
+    await press(mode, 'radio');
+    await press('Save');
+  }
+  await page.getByRole('switch', { name: 'D9' }).waitFor();
+  const [upper, lower] = await Promise.all(
+    ['D10', 'D3'].map((key) => page.getByTestId(`tile-${key}`).boundingBox()),
+  );
+  expect(lower.y).toBeGreaterThan(upper.y + upper.height);
+});
+
+test('an error just above Save scrolls into view', async () => {
+  const { page, press, find } = await withFingers(
+    openDemo,
+    { A0: { order: -1 } },
+    { width: 320, height: 568 },
+  );
+  await press('Settings for A0');
+  const field = find('textbox', 'Reference voltage');
+  await field.fill('3V3');
+  await field.evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  await press('Save');
+  await page.waitForTimeout(300);
+  await page.screenshot({ path: 'build/screens/320-error-in-view.png' });
+  expect(await isOnTop(page.getByText('Enter a number'))).toBe(true);
+});
+
+test('a pin of the bottom row that is dragged sideways, with a drift, lands under the finger', async () => {
+  const { page, press, touch, find } = await withFingers(
+    openDemo,
+    {},
+    { boardType: 'MEGA', width: 568, height: 320 },
+  );
+  await press('Edit layout');
+  await find('button', 'Move D7').evaluate((handle) => handle.scrollIntoView({ block: 'end' }));
+  await page.waitForTimeout(600);
+  const finger = await touch('Move D7');
+  for (let step = 0; step < 6; step++) await finger.move(31, 0.5);
+  await page.waitForTimeout(500);
+  await finger.lift();
+  await page.waitForFunction(
+    () => document.querySelectorAll('[aria-label^="Move "]')[7].ariaLabel === 'Move D7',
+  );
+  expect(await isOnTop(find('button', 'Move D7'))).toBe(true);
+});
+
+test('on a 568×320 phone the state and All off stay as the grid scrolls', async () => {
   const { page, find, touchAt, changes, touch } = await withFingers(openDemo, ROBOT, {
     width: 568,
     height: 320,
@@ -45,8 +112,12 @@ test('on a 568×320 phone the board’s name scrolls away, and the state and All
   for (let step = 0; step < 8; step++) await thumb.move(0, -10);
   await changes();
   await thumb.lift();
-  const seen = [find('button', 'Diagnostics'), find('button', 'All off'), page.getByText('State: Connected')];
-  expect(await Promise.all(seen.map(isOnTop))).toEqual([false, true, true]);
+  const seen = [
+    find('button', 'Diagnostics'),
+    find('button', 'All off'),
+    page.getByText('Connected', { exact: true }).last(),
+  ];
+  expect(await Promise.all(seen.map(isOnTop))).toEqual([true, true, true]);
   await touch('Hold Left, D7');
   expect(await changes()).toEqual(['D7=1']);
 });

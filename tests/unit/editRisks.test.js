@@ -1,4 +1,4 @@
-import { maySwitchOn } from '../../src/model/editRisks';
+import { dropsFailSafe, maySwitchOn } from '../../src/model/editRisks';
 
 const pin = (words) => ({
   mode: words.split(' ')[0],
@@ -20,4 +20,12 @@ test.each([
   ['INPUT low pull-up', 'OUTPUT', false],
 ])('from %s to %s may switch a load on: %s', (before, after, expected) => {
   expect(maySwitchOn(pin(before), pin(after))).toBe(expected);
+});
+
+test.each([
+  ['OUTPUT', 'SWITCH', true],
+  ['OUTPUT', 'PULSE', false],
+  ['INPUT', 'SWITCH', false],
+])('a Hold that becomes %s, %s may stay on with no link: %s', (mode, behaviour, expected) => {
+  expect(dropsFailSafe({ failSafe: true }, { mode, behaviour, failSafe: false })).toBe(expected);
 });

@@ -15,17 +15,19 @@ interface Props {
   title: string;
   /** With a note, the option takes a row of its own. */
   note?: string;
+  /** A word beside the title. */
+  tag?: string;
   isChosen: boolean;
   disabled?: boolean;
   onPress(): void;
 }
 
-export function Option({ title, note, isChosen, ...props }: Props) {
+export function Option({ title, note, tag, isChosen, ...props }: Props) {
   return (
     <Touchable
       {...props}
       aria-label={title}
-      accessibilityHint={note}
+      accessibilityHint={note ?? tag}
       aria-checked={isChosen}
       style={[Surfaces.row, styles.option, note !== undefined && styles.wide, isChosen && styles.chosen]}
     >
@@ -38,6 +40,11 @@ export function Option({ title, note, isChosen, ...props }: Props) {
         <Text style={{ color: props.disabled ? Colors.muted : Colors.text }}>{title}</Text>
         {note !== undefined && <Text variant="note">{note}</Text>}
       </View>
+      {tag !== undefined && (
+        <Text variant="note" style={styles.tag}>
+          {tag}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -56,5 +63,6 @@ const styles = StyleSheet.create({
   },
   wide: { width: '100%', paddingVertical: Space.small, borderRadius: 16 },
   words: { flexShrink: 1 },
+  tag: { flexShrink: 0 },
   chosen: { backgroundColor: Colors.controlTint },
 });

@@ -1,4 +1,4 @@
-import type { RefCallback } from 'react';
+import { useContext, useEffect, useRef, useState, type RefCallback } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type InputModeOptions } from 'react-native';
 import { TextInput } from 'react-native-paper';
@@ -6,6 +6,7 @@ import { Colors } from '../../constants/Colors';
 import { Space } from '../../constants/Layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Badge } from '../Common/Badge';
+import { KeepInView } from '../Common/Page';
 import { Text } from '../Common/Text';
 
 interface Look {
@@ -24,16 +25,30 @@ interface InputProps extends Look {
   onBlur(): void;
 }
 
-export function LabelledInput({ label, hint, isCode, error, onChange, ...input }: InputProps) {
+export function LabelledInput({ label, hint, isCode, error, onChange, onBlur, ...input }: InputProps) {
+  const field = useRef<View>(null);
+  const [isFocused, setFocused] = useState(false);
+  const keepInView = useContext(KeepInView);
   useAnnouncement(error);
+  // A form that is refused puts the focus on its first wrong field.
+  useEffect(() => {
+    if (!error || !isFocused) return;
+    keepInView(field.current);
+    return () => keepInView(null);
+  }, [error, isFocused, keepInView]);
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       <Text>{label}</Text>
       <TextInput
         {...input}
         mode="outlined"
         aria-label={label}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur();
+        }}
         error={Boolean(error)}
         autoCorrect={false}
         autoCapitalize={isCode ? 'characters' : undefined}

@@ -1,4 +1,4 @@
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { DISPLAY_TITLES } from '../../constants/Wording';
 import { LIMITS } from '../../model/fields';
 import { DISPLAY_TYPES, type DisplayType } from '../../model/types';
@@ -9,6 +9,7 @@ import type { PinFormControl } from './formControl';
 
 export function AnalogFields({ control }: { control: PinFormControl }) {
   const { min, max } = LIMITS.windowSize;
+  const isChart = useWatch({ control, name: 'displayType' }) === 'CHART';
   return (
     <Section title="Display">
       <Controller
@@ -31,13 +32,15 @@ export function AnalogFields({ control }: { control: PinFormControl }) {
         hint="The volts that read as 1023: the board’s own supply. Leave AREF unwired, since a source on it can damage the chip."
         inputMode="decimal"
       />
-      <TextField
-        control={control}
-        name="windowSize"
-        label="Chart window"
-        hint={`${min} to ${max} samples.`}
-        inputMode="numeric"
-      />
+      {isChart && (
+        <TextField
+          control={control}
+          name="windowSize"
+          label="Chart window"
+          hint={`${min} to ${max} samples.`}
+          inputMode="numeric"
+        />
+      )}
     </Section>
   );
 }

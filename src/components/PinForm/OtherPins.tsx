@@ -1,8 +1,11 @@
 import { memo, useState } from 'react';
-import { spokenNameOf } from '../../constants/Wording';
+import { Colors } from '../../constants/Colors';
+import { kindTitleOf, spokenNameOf } from '../../constants/Wording';
 import { useGrowing } from '../../hooks/useGrowing';
+import { listOf, switchesOn } from '../../model/pins';
 import type { PinConfig } from '../../model/types';
 import { ActionRow } from '../Common/ActionRow';
+import { Badge } from '../Common/Badge';
 import { Section } from '../Common/Section';
 import { Text } from '../Common/Text';
 import { Option, OptionGroup } from '../Form/Option';
@@ -16,6 +19,9 @@ interface Props {
   onToggle(pinKey: string): void;
 }
 
+const isSetUp = (pin: PinConfig) =>
+  pin.kind === 'DIGITAL' && (pin.mode !== 'INPUT' || switchesOn(pin).length > 0 || pin.label !== pin.pinKey);
+
 type PinOptionProps = Pick<Props, 'onToggle'> & { pin: PinConfig; isChosen: boolean };
 
 const PinOption = memo(function PinOption({ pin, isChosen, onToggle }: PinOptionProps) {
@@ -23,6 +29,7 @@ const PinOption = memo(function PinOption({ pin, isChosen, onToggle }: PinOption
     <Option
       role="checkbox"
       title={spokenNameOf(pin)}
+      tag={kindTitleOf(pin)}
       isChosen={isChosen}
       onPress={() => onToggle(pin.pinKey)}
     />
@@ -33,14 +40,26 @@ export function OtherPins({ offered, chosen, onToggle }: Props) {
   const [isOpen, setOpen] = useState(false);
   const mounted = useGrowing(offered, PINS_AT_ONCE, isOpen ? PINS_AT_ONCE : 0);
   if (!isOpen) return <ActionRow icon="content-copy" label={TITLE} onPress={() => setOpen(true)} />;
+  const replaced = listOf(
+    offered.filter((pin) => chosen.includes(pin.pinKey) && isSetUp(pin)).map(({ label }) => label),
+  );
   return (
     <Section title={TITLE}>
-      <Text variant="note">Save gives them this mode and its options. They keep their labels.</Text>
+      <Text variant="note">
+        Save gives them this mode and its options in place of their own. They keep their labels.
+      </Text>
       <OptionGroup role="group" aria-label={TITLE}>
         {mounted.map((pin) => (
           <PinOption key={pin.pinKey} pin={pin} isChosen={chosen.includes(pin.pinKey)} onToggle={onToggle} />
         ))}
       </OptionGroup>
+      {replaced !== '' && (
+        <Badge
+          icon="information-outline"
+          color={Colors.warning}
+          text={`Save replaces the set-up of ${replaced}.`}
+        />
+      )}
     </Section>
   );
 }

@@ -17,6 +17,7 @@ import { CountReset } from './CountReset';
 import type { PinFormControl } from './formControl';
 import { OtherPins } from './OtherPins';
 import { PinSwitches } from './PinSwitches';
+import { CountLoss, OffLevel } from './SaveEffects';
 import { StartUpFields } from './StartUpFields';
 import { WordFields } from './WordFields';
 
@@ -48,11 +49,13 @@ export const PinFields = memo(function PinFields({ control, pin, offered, chosen
             onChange={onChange}
           />
         )}
+        {!taker && <OffLevel control={control} pin={pin} />}
       </Section>
       {!taker && (
         <NextTask>
           {mode === 'OUTPUT' && <BehaviourFields control={control} pin={pin} />}
           <PinSwitches control={control} pin={pin} mode={mode} behaviour={behaviour} />
+          <CountLoss control={control} pin={pin} />
           <NextTask>
             {(mode === 'OUTPUT' || mode === 'PWM') && <StartUpFields control={control} pin={pin} />}
             {mode === 'INPUT' && <WordFields control={control} />}

@@ -1,0 +1,30 @@
+// What Save will do that the fields alone do not show.
+import { useWatch } from 'react-hook-form';
+import { Colors } from '../../constants/Colors';
+import { useAppSelector } from '../../hooks/useStore';
+import type { PinConfig } from '../../model/types';
+import { selectView } from '../../reducers/selectors';
+import { Badge } from '../Common/Badge';
+import type { PinFormControl } from './formControl';
+
+interface Props {
+  control: PinFormControl;
+  pin: PinConfig;
+}
+
+export function OffLevel({ control, pin: { pinKey } }: Props) {
+  const [mode, activeLow] = useWatch({ control, name: ['mode', 'activeLow'] });
+  if (mode !== 'OUTPUT' && mode !== 'PWM') return null;
+  const isHigh = mode === 'OUTPUT' && activeLow;
+  const text = `While off, ${pinKey} is driven ${isHigh ? 'high' : 'low'}. Most relay boards switch on at low, and so need an Output with Active low.`;
+  return <Badge icon="information-outline" color={isHigh ? Colors.muted : Colors.warning} text={text} />;
+}
+
+export function CountLoss({ control, pin }: Props) {
+  const [mode, activeLow, pullUp] = useWatch({ control, name: ['mode', 'activeLow', 'pullUp'] });
+  const count = useAppSelector((state) => selectView(state, pin).tally?.count);
+  if (!count || (mode === pin.mode && activeLow === pin.activeLow && pullUp === pin.pullUp)) return null;
+  return (
+    <Badge icon="information-outline" color={Colors.warning} text={`Save erases the count of ${count}.`} />
+  );
+}
