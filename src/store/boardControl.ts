@@ -62,6 +62,7 @@ export class BoardControl {
     const { deviceId } = outcome;
     if (deviceId !== ownId && selectBoardOnModule(this.store.getState(), deviceId))
       return refuse('anotherBoards');
+    this.chosen.add(boardId);
     this.store.dispatch(moduleChosenAgain({ boardId, deviceId }));
     this.connect(boardId);
   }

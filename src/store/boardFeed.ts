@@ -116,6 +116,7 @@ export class BoardFeed implements BoardOwner {
   private takePhase(phase: Phase): void {
     const { boardId, store, isConnected: wasConnected } = this;
     this.diagnostics.log.isConnected = phase.name === 'connected';
+    if (phase.name === 'connecting' && phase.retry > 0 && !phase.isFound) this.diagnostics.retries++;
     store.dispatch(phaseChanged({ boardId, phase }));
     this.samples.interruptAll();
     const lockSeen = lockSeenIn(phase);

@@ -21,7 +21,7 @@ test('Diagnostics counts what went wrong, keeps a tap behind any number of polls
   const report = await copied(app);
   expect(report).toContain(`App: ${version}`);
   expect(report).toMatch(
-    /Sketch: Checks.*3\.3 V\nRound trip: \d\d ms\nRetries: [1-9]\nFailed checks: [12]\nResets: 1/,
+    /Sketch: Checks.*3\.3 V\nRound trip: \d\d ms\nRetries: 0\nLost commands: [1-9]\nFailed checks: [12]\nResets: 1/,
   );
   expect(report).toMatch(/< \w{5} J \(bad check\)/);
   expect(report).not.toMatch(/R,A0|Desk lamp|A8:10/);
@@ -61,4 +61,24 @@ test('another sketch’s text is not taken for a wrong baud rate', async () => {
   await app.run(100);
   board.module.notify('Temp: 21.5\r\n');
   await app.see(/Another sketch is running/);
+});
+
+test('an Uno that is saved as a Mega is told truly in Diagnostics, the list and the scan', async () => {
+  const { app } = await onDashboard({ build: 'fake', boardType: 'MEGA', connects: false });
+  await app.see('This board says it is an Uno');
+  await app.press('Diagnostics');
+  expect(await copied(app)).toMatch(/State: Error\. This board says it is an Uno\nSketch: Checks/);
+  await app.press('Back');
+  await app.press('Back');
+  expect(sees('Module connected: This board says it is an Uno')).toBe(true);
+  await app.press('Add board');
+  await app.see('No other module found', 11_000);
+  expect([sees(/Desk lamp is saved and connected/), sees('Board not in range')]).toEqual([true, false]);
+});
+
+test('Diagnostics counts the retries of a board that is out of range', async () => {
+  const { app } = await onDashboard({ connects: false, prepare: (_, board) => board.powerOff() });
+  await app.see('Retry 3 of 5', 60_000);
+  await app.press('Diagnostics');
+  expect(await copied(app)).toMatch(/State: Connecting\. Board not in range\. Retry 3 of 5\n.*Retries: 3\n/s);
 });

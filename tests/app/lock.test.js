@@ -87,9 +87,11 @@ test('a board gets no key that the phone has not saved', async () => {
 });
 
 test('a key that may have reached the board is shown, and deleting it is warned of', async () => {
-  const key = newKey();
+  const [key, earlier] = [newKey(), newKey()];
   const app = new TestApp();
-  await app.launch([{ name: 'Desk lamp', key, identity: '1A2B3C4D' }], { autoConnect: false });
+  await app.launch([{ name: 'Desk lamp', key, identity: '1A2B3C4D', formerKeys: [earlier] }], {
+    autoConnect: false,
+  });
   await choose(app, 'Delete');
   expect([sees(/stays locked/), sees(codeOf(key)), hasButton('Delete and clear')]).toEqual([
     true,
@@ -98,6 +100,7 @@ test('a key that may have reached the board is shown, and deleting it is warned 
   ]);
   await app.press('Cancel');
   await choose(app, 'Edit');
+  expect([sees(/^Earlier keys/), sees(codeOf(earlier))]).toEqual([true, true]);
   expect([sees('Not known whether it is locked'), sees(codeOf(key))]).toEqual([true, true]);
 });
 

@@ -156,7 +156,7 @@ test('a board in trouble is whole and accessible', async () => {
   await press('Reconnect');
   await look('no-sketch', 'Sketch not detected');
   await press('Back');
-  await look('boards-why', 'Disconnected: Sketch not detected');
+  await look('boards-why', 'Module connected: Sketch not detected');
 });
 
 test('the lock is whole and accessible', async () => {

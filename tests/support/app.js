@@ -31,7 +31,7 @@ export class TestApp {
 
   /** A board on the rig, and the lines that reach it. */
   addBoard(build = 'uno', options = {}) {
-    const board = this.rig.addBoard(build, options);
+    const board = build === 'fake' ? this.rig.addFake(options) : this.rig.addBoard(build, options);
     let received = '';
     board.module.traffic.add(({ packet, direction }) => direction === 'toBoard' && (received += packet));
     return Object.assign(board, { takeLines: () => [received, (received = '')][0].split('\n') });

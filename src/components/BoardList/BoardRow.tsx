@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { BOARDS } from '../../model/boards';
 import type { BoardProfile, ConnectionState } from '../../model/types';
 import { selectConnectionState, selectPhase } from '../../reducers/selectors';
+import { hasModule } from '../../services/connection/machine';
 import { openBoard } from '../../store/controlActions';
 import { IconAction } from '../Common/Actions';
 import { Badge, type BadgeProps } from '../Common/Badge';
@@ -14,6 +15,7 @@ import { ListRow } from '../Common/ListRow';
 import { Text } from '../Common/Text';
 
 const DISCONNECTED: BadgeProps = { text: 'Disconnected', icon: 'link-off' };
+const MODULE_ONLY: BadgeProps = { text: 'Module connected', icon: 'link' };
 const CONNECTING: BadgeProps = { text: 'Connecting', icon: 'progress-clock', color: Colors.warning };
 
 const BADGES: Partial<Record<ConnectionState, BadgeProps>> = {
@@ -30,7 +32,11 @@ interface Props {
 export const BoardRow = memo(function BoardRow({ board, onMenu }: Props) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const badge = useAppSelector((state) => BADGES[selectConnectionState(state, board.id)] ?? DISCONNECTED);
+  const badge = useAppSelector(
+    (state) =>
+      BADGES[selectConnectionState(state, board.id)] ??
+      (hasModule(selectPhase(state, board.id)) ? MODULE_ONLY : DISCONNECTED),
+  );
   const why = useAppSelector((state) => troubleOf(selectPhase(state, board.id), board.boardType)?.title);
   const isConnected = badge === BADGES.CONNECTED;
   const age = useAge(isConnected ? null : board.lastConnectedAt);

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
 import { APP_VERSION } from '../../constants/App';
-import { familyTitleOf } from '../../constants/Wording';
+import { familyTitleOf, retryOf, STATE_TITLES, troubleOf } from '../../constants/Wording';
 import { BOARDS } from '../../model/boards';
 import type { Abilities, BoardProfile, Feature } from '../../model/types';
 import { connectionStateOf, type Phase } from '../../services/connection/machine';
@@ -22,7 +22,7 @@ const FEATURE_TITLES: Record<Feature, string> = {
 };
 
 function sketchOf(abilities: Abilities | null): string {
-  if (!abilities) return 'Has not answered yet';
+  if (!abilities) return 'Not identified yet';
   if (abilities.features.length === 0) return 'Basic commands only';
   const { features, lowVoltage, radioPins, ownCodePins } = abilities;
   return [
@@ -36,21 +36,22 @@ function sketchOf(abilities: Abilities | null): string {
     .join(', ');
 }
 
-function stateOf(phase: Phase): string {
-  const cause = 'heard' in phase ? `heard ${phase.heard}` : 'problem' in phase ? phase.problem : null;
-  return connectionStateOf(phase) + (cause ? ` (${cause})` : '');
-}
+const stateOf = (phase: Phase, { boardType }: BoardProfile) =>
+  [STATE_TITLES[connectionStateOf(phase)], troubleOf(phase, boardType)?.title, retryOf(phase)]
+    .filter(Boolean)
+    .join('. ');
 
 /** No name, label or address, since people paste this in public. */
 export function factsOf(board: BoardProfile, phase: Phase, diagnostics: Diagnostics): Fact[] {
-  const { roundTripMs, retries, resets, log } = diagnostics;
+  const { roundTripMs, retries, lostCommands, resets, log } = diagnostics;
   return [
     ['App', `${APP_VERSION} on ${Platform.OS}`],
     ['Board', `${BOARDS[board.boardType].title}, ${familyTitleOf(board.moduleFamily)} module`],
-    ['State', stateOf(phase)],
-    ['Sketch', sketchOf(board.abilities)],
+    ['State', stateOf(phase, board)],
+    ['Sketch', sketchOf(diagnostics.abilities ?? board.abilities)],
     ['Round trip', roundTripMs === undefined ? 'Not measured yet' : `${Math.round(roundTripMs)} ms`],
     ['Retries', String(retries)],
+    ['Lost commands', String(lostCommands)],
     ['Failed checks', String(log.failedChecks)],
     ['Resets', String(resets)],
   ];

@@ -9,7 +9,9 @@ import { OPEN_LOCATION_SETTINGS } from '../Common/settingsActions';
 
 export function ScanOutcome({
   status,
+  hasOneInUse,
 }: {
+  hasOneInUse: boolean;
   status: Exclude<ScanStatus, 'checking' | 'scanning' | 'stopped'>;
 }) {
   const navigation = useNavigation();
@@ -19,5 +21,6 @@ export function ScanOutcome({
   if (status === 'locationOff') actions.unshift(...OPEN_LOCATION_SETTINGS);
   if (status === 'noneFound')
     actions.unshift({ label: 'Sketch Help', onPress: () => navigation.navigate('SketchHelp') });
-  return <DockedCallout {...PROBLEMS[status]} actions={actions} />;
+  const title = status === 'noneFound' && hasOneInUse ? 'No other module found' : PROBLEMS[status].title;
+  return <DockedCallout {...PROBLEMS[status]} title={title} actions={actions} />;
 }

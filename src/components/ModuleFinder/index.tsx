@@ -6,6 +6,7 @@ import { Space, Surfaces } from '../../constants/Layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { sortedBySignal } from '../../reducers/scan';
 import { selectSightings } from '../../reducers/selectors';
+import { hasModule } from '../../services/connection/machine';
 import type { Sighting } from '../../services/transport/types';
 import { findAllDevices, leaveScan, scanIfExplained, stopScan } from '../../store/controlActions';
 import { TextAction } from '../Common/Actions';
@@ -25,7 +26,7 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
   const sightings = useAppSelector(selectSightings);
   const isExplained = useAppSelector((state) => state.settings.bluetoothExplained);
   const inUse = useAppSelector(({ boards, connection: { boardId, phase } }) =>
-    boardId && phase.name === 'connected' ? boards[boardId]?.name : undefined,
+    boardId && hasModule(phase) ? boards[boardId]?.name : undefined,
   );
 
   // Not on each focus: Android allows few scans, and a look at a module's form must not cost one.
@@ -95,7 +96,9 @@ export function ModuleFinder({ onPick }: { onPick(sighting: Sighting): void }) {
         contentContainerStyle={{ paddingBottom: bottom }}
       />
       {/* Below the rows, so that its coming and going moves none of them. */}
-      {!isScanning && status !== 'stopped' && <ScanOutcome status={status} />}
+      {!isScanning && status !== 'stopped' && (
+        <ScanOutcome status={status} hasOneInUse={inUse !== undefined} />
+      )}
     </View>
   );
 }

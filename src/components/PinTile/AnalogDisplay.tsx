@@ -6,7 +6,7 @@ import { Text } from '../Common/Text';
 import { Chart, Gauge, Meter } from './AnalogDrawings';
 import { NO_VALUE, type ControlProps } from './controlProps';
 
-export function AnalogDisplay({ pin, value, isLive }: ControlProps) {
+export function AnalogDisplay({ pin, value, isLive, isSettled }: ControlProps) {
   const type = pin.displayType ?? 'CHART';
   const Dial = type === 'GAUGE' ? Gauge : Meter;
   const color = isLive ? Colors.control : Colors.inactive;
@@ -19,7 +19,7 @@ export function AnalogDisplay({ pin, value, isLive }: ControlProps) {
       aria-label={`${spokenNameOf(pin)} ${DISPLAY_TITLES[type].toLowerCase()}: ${reading}`}
     >
       {type === 'CHART' ? (
-        <Chart pin={pin} color={color} />
+        <Chart pin={pin} color={color} isCurrent={isSettled} />
       ) : (
         <Dial share={(value ?? 0) / ANALOG_MAX} color={color} />
       )}

@@ -47,9 +47,11 @@ const briefSpanOf = (ms: number) =>
 export const Chart = memo(function Chart({
   pin: { id, windowSize },
   color,
+  isCurrent,
 }: {
   pin: PinConfig;
   color: string;
+  isCurrent: boolean;
 }) {
   const points = useSamples(id, windowSize);
   const span = spanOf(points, windowSize);
@@ -69,7 +71,7 @@ export const Chart = memo(function Chart({
           />
         </Svg>
       </View>
-      <Span text={span === null ? ' ' : `Last ${briefSpanOf(span)}`} />
+      <Span text={span === null ? ' ' : `${isCurrent ? 'Last' : 'Over'} ${briefSpanOf(span)}`} />
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces, TOUCH_SIZE } from '../../constants/Layout';
 import { inputWordOf, spokenNameOf } from '../../constants/Wording';
@@ -11,15 +11,18 @@ import { InputTally } from './InputTally';
 
 const LAMP_SIZE = 32;
 const WORD_SIZE = 20;
+// Kept free, so that no tile moves under a finger when the first count comes.
+const COUNT_HEIGHT = 32;
 
 export function InputLamp({ pin, value, isLive, room }: ControlProps) {
+  const { fontScale } = useWindowDimensions();
   const isLit = value !== null && isOn(pin, value);
   const word = value === null ? null : inputWordOf(pin, isLit);
   const meaning = word ? `${word}, bulb ${isLit ? 'on' : 'off'}` : 'no value';
   // By both words, so that the size stays as the pin changes.
   const fontSize = fittedSize(`${pin.activeWord} ${pin.idleWord}`, room - LAMP_SIZE - Space.small, WORD_SIZE);
   return (
-    <View>
+    <View style={[styles.box, { minHeight: TOUCH_SIZE + COUNT_HEIGHT * fontScale }]}>
       <View
         accessible
         role="img"
@@ -41,5 +44,6 @@ export function InputLamp({ pin, value, isLive, room }: ControlProps) {
 }
 
 const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
   row: { minHeight: TOUCH_SIZE, justifyContent: 'space-between' },
 });

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAge } from '../../hooks/useAge';
 import { useAppSelector } from '../../hooks/useStore';
-import { has } from '../../model/abilities';
 import type { PinConfig } from '../../model/types';
-import { selectAbilities, selectView } from '../../reducers/selectors';
+import { selectView } from '../../reducers/selectors';
 import { Text } from '../Common/Text';
 
 /** Short enough for one line of the narrowest tile. */
@@ -18,18 +17,15 @@ function briefAgeOf(isoTime: string): string {
   return 'just now';
 }
 
-/** Two lines whatever is known, so that the tiles below stay put as the board connects. */
 export const InputTally = memo(function InputTally({ pin }: { pin: PinConfig }) {
   const tally = useAppSelector((state) => selectView(state, pin).tally, shallowEqual);
-  const canCount = useAppSelector((state) => has(selectAbilities(state, pin.boardId), 'counts'));
   const age = useAge(tally?.changedAt);
-  if (!canCount) return <Text variant="caption">{'Not counted\nby this sketch'}</Text>;
-  const count = tally ? `Count ${tally.isLowerBound ? 'at least ' : ''}${tally.count}` : 'No count yet';
-  const change = tally?.changedAt ? `Changed ${briefAgeOf(tally.changedAt)}` : 'No change seen';
+  if (!tally?.changedAt) return null;
+  const count = tally.count > 0 ? `Count ${tally.isLowerBound ? 'at least ' : ''}${tally.count}` : null;
   return (
-    <View accessible role="img" aria-label={`${count}. ${age ? `Changed ${age}` : change}`}>
-      <Text variant="caption">{count}</Text>
-      <Text variant="caption">{change}</Text>
+    <View accessible role="img" aria-label={`${count ? `${count}. ` : ''}Changed ${age}`}>
+      {count && <Text variant="caption">{count}</Text>}
+      <Text variant="caption">{`Changed ${briefAgeOf(tally.changedAt)}`}</Text>
     </View>
   );
 });

@@ -6,12 +6,11 @@ import type { ControlProps } from './controlProps';
 import { PushButton } from './PushButton';
 
 export function PulseButton({ pin, value, isLive, isUnknown, isBusy, onRequest }: ControlProps) {
-  const length = durationOf(pin.pulseMs);
   return (
     <PushButton
-      aria-label={`Pulse ${spokenNameOf(pin)} for ${length}`}
+      aria-label={`Pulse ${spokenNameOf(pin)} for ${durationOf(pin.pulseMs)}`}
       icon="square-wave"
-      text={length}
+      text="Pulse"
       isOn={isLive && !isUnknown && value !== null && isOn(pin, value)}
       disabled={!isLive || isBusy}
       onPress={() => onRequest(levelFor(pin, true))}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { kindTitleOf, spokenNameOf, SWITCH_TITLES, TAKERS } from '../../constants/Wording';
 import { useAppSelector } from '../../hooks/useStore';
+import { durationOf } from '../../model/duration';
 import { switchesOn } from '../../model/pins';
 import type { PinConfig } from '../../model/types';
 import { selectTaker } from '../../reducers/selectors';
@@ -18,6 +19,7 @@ export const PinTile = memo(function PinTile({ pin, room }: { pin: PinConfig; ro
   const { boardId, pinKey, label } = pin;
   const taker = useAppSelector((state) => selectTaker(state, pin));
   const options = taker ? [] : switchesOn(pin).map((name) => SWITCH_TITLES[name]);
+  if (!taker && pin.behaviour === 'PULSE') options.unshift(durationOf(pin.pulseMs));
   return (
     <TileFace pin={pin}>
       <PinHeading

@@ -95,8 +95,6 @@ export const ADVICE: Topic[] = [
     points: [
       'A locked board obeys only phones that have its key. Edit board shows the key, and can unlock.',
       'For a class set, set ALLOW_LOCK to 0 at the top of the sketch. Nobody can then lock that board.',
-      'A stranger can still occupy the module, or send it AT commands.',
-      'The lock does not stop someone who listens to the radio while the key is set, or who listens and then injects commands in the same session.',
     ],
   },
   CLEARING,

@@ -199,6 +199,7 @@ export class Connection {
       onNotPaired: () => this.handle({ type: 'failed', problem: 'notPaired' }),
       onGreeting: ({ board, abilities, fresh }) => {
         this.hasGreeted = true;
+        this.meter.noteGreeting(abilities);
         if (isSameChip(boardType, board)) this.handle({ type: 'greeted', abilities, isFresh: fresh });
         else this.handle({ type: 'wrongBoard', reported: board });
       },

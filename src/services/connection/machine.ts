@@ -84,6 +84,9 @@ export const isGreeting = (phase: Phase) => phase.name === 'greeting' || phase.n
 
 export const holdsLink = (phase: Phase) => !['idle', 'waiting', 'blocked', 'parked'].includes(phase.name);
 
+/** The module is connected to this phone, whatever the board behind it says. */
+export const hasModule = (phase: Phase) => holdsLink(phase) && phase.name !== 'connecting';
+
 const GREETING = { name: 'greeting', retry: 0, openings: 0, isFresh: false } as const;
 
 /** Returns the same object for an event that means nothing in this phase. */

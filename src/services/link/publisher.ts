@@ -26,15 +26,21 @@ export class Publisher {
   constructor(private readonly owner: LinkOwner) {}
 
   /** With `isFull`, every memory goes out, to date it. */
-  publish(pins: Pin[], board: { isSilent: boolean; lastReplyAt: number }, now: number, isFull = false): void {
+  publish(
+    pins: Pin[],
+    board: { isSilent: boolean; isPaused: boolean; lastReplyAt: number },
+    now: number,
+    isFull = false,
+  ): void {
     const views: Record<string, PinView> = {};
     const memories: Record<string, Remembered> = {};
-    const { isSilent, lastReplyAt } = board;
+    const { isSilent, isPaused, lastReplyAt } = board;
     for (const pin of pins) {
       const { memory, setup } = pin;
       const before = this.told.get(pin);
       // The reply that ends a link must not make an old value live again.
-      const view = isFull && before ? before.view : pin.view(isSilent);
+      let view = isFull && before ? before.view : pin.view(isSilent);
+      if (isPaused && view.status === 'silent') view = { ...view, status: 'waiting' };
       const isNewReport = before !== undefined && memory.seen.value !== before.memory.seen.value;
       const seenAt =
         SEEN.includes(view.status) || (isNewReport && !isFull) ? lastReplyAt : (before?.seenAt ?? null);

@@ -1,3 +1,4 @@
+import type { Abilities } from '../../../model/types';
 import type { Clock } from '../../clock';
 import type { Command } from '../../protocol/commands';
 import type { Secrets } from '../../protocol/lock';
@@ -18,6 +19,7 @@ export interface Exchange {
 
 /** For Diagnostics. */
 export interface Meter {
+  noteGreeting(abilities: Abilities): void;
   noteRoundTrip(ms: number): void;
   noteLoss(): void;
   noteSecrets(secrets: Secrets): void;

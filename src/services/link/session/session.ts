@@ -42,6 +42,7 @@ export class Session {
   private readonly timing: Timing;
   private readonly pushes: PushCounter;
   private beatAt: number;
+  private resumedAt = -Infinity;
   /** Each command earns the board one push, so this many would fill its credit again. */
   private creditOwed = 0;
   /** Held until a heartbeat shows that no reset lay behind it. */
@@ -84,6 +85,11 @@ export class Session {
 
   get isSilent(): boolean {
     return this.phase !== 'open' || this.clock.now() >= this.timing.silentAt;
+  }
+
+  /** The app has closed the session itself, or has only just asked for it again. */
+  get isPaused(): boolean {
+    return this.phase === 'suspended' || this.clock.now() < this.resumedAt + this.timing.silenceMs;
   }
 
   get silentAt(): number {
@@ -175,7 +181,7 @@ export class Session {
     // Without tags, a late reply would pass for the answer to a newer command.
     if (this.dialect.hasSessions) this.channel.giveUp();
     // Time in the background is not silence.
-    this.channel.lastHeardAt = this.clock.now();
+    this.channel.lastHeardAt = this.resumedAt = this.clock.now();
     this.open(this.reopening());
   }
 
@@ -214,7 +220,8 @@ export class Session {
   }
 
   private get probeAt(): number {
-    return Math.min(this.timing.heartbeatAt(), this.offToRepeat ? this.timing.repeatAt() : Infinity);
+    const [heartbeatAt, repeatAt] = [this.timing.heartbeatAt(), this.timing.repeatAt()];
+    return repeatAt < heartbeatAt && this.offToRepeat ? repeatAt : heartbeatAt;
   }
 
   /** A heartbeat puts off the fail-safe, and so would keep a pin on whose off has been lost. */

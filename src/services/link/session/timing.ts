@@ -26,7 +26,11 @@ export class Timing {
 
   /** When nothing shown can be called live any more. */
   get silentAt(): number {
-    return this.channel.provenAt + clamp(8 * this.intervalMs, LAPSE_MS, 2500);
+    return this.channel.provenAt + this.silenceMs;
+  }
+
+  get silenceMs(): number {
+    return clamp(8 * this.intervalMs, LAPSE_MS, 2500);
   }
 
   get dropAt(): number {
