@@ -5,7 +5,7 @@ import { control, onDashboard, sees, TestApp, tile } from '../support/app';
 
 const FAIL_SAFE = 'Fail-safe';
 const onPro = (options) => onDashboard({ build: 'pro8', ...options });
-const mark = (app) => app.editPin('D13', () => app.press(FAIL_SAFE, 'switch'));
+const addFailSafe = (app) => app.editPin('D13', () => app.press(FAIL_SAFE, 'switch'));
 
 async function withMarkedOn(options) {
   const dashboard = await onPro({ pins: { D13: { failSafe: true } }, ...options });
@@ -14,7 +14,7 @@ async function withMarkedOn(options) {
   return dashboard;
 }
 
-describe('a mark that has not reached the board leaves the tile On, and says so', () => {
+describe('a fail-safe that has not reached the board leaves the tile On, and says so', () => {
   async function expectOn(app, sign) {
     await app.run(1500);
     const shown = () => [tile('D13').queryByText('On'), tile('D13').queryByText(sign)];
@@ -28,7 +28,7 @@ describe('a mark that has not reached the board leaves the tile On, and says so'
   test('when the board has just fallen silent', async () => {
     const { app, board, chip } = await onPro({ values: { D13: 1 } });
     board.module.isReachable = false;
-    await mark(app);
+    await addFailSafe(app);
     await app.press('Disconnect');
     await expectOn(app, 'Fail-safe not on the board yet');
     expect(chip.drive('D13')).toBe('high');
@@ -37,7 +37,7 @@ describe('a mark that has not reached the board leaves the tile On, and says so'
   test('offline', async () => {
     const { app } = await onPro({ values: { D13: 1 } });
     await app.press('Disconnect');
-    await mark(app);
+    await addFailSafe(app);
     await expectOn(app, 'Fail-safe not on the board yet');
   });
 
@@ -57,7 +57,7 @@ describe('a mark that has not reached the board leaves the tile On, and says so'
 });
 
 test.each(['pro8', 'uno-1.0.0'])(
-  'a marked pin on %s goes off at Disconnect, and the tile says why',
+  'a fail-safe pin on %s goes off at Disconnect, and the tile says why',
   async (build) => {
     const { app, chip } = await withMarkedOn({ build });
     await app.press('Disconnect');
@@ -69,7 +69,7 @@ test.each(['pro8', 'uno-1.0.0'])(
   },
 );
 
-test('a marked motor that a frozen app lets stop is explained', async () => {
+test('a fail-safe motor that a frozen app lets stop is explained', async () => {
   const { app, chip } = await withMarkedOn();
   app.rig.phone.freeze(1000);
   await app.see(/The fail-safe turned off D13/, 1500);

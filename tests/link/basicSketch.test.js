@@ -66,7 +66,7 @@ test.each([
   expect(writesTo('D9', link.sent)).toEqual(['W,D9,200']);
 });
 
-test('the app itself writes a marked pin off as it goes to the background', async () => {
+test('the app itself writes a fail-safe pin off as it goes to the background', async () => {
   const link = await connected({ pins: { D13: { failSafe: true } } });
   link.tap('D13', 1);
   await link.run(300);

@@ -31,7 +31,7 @@ async function expectToStayTripped(link) {
   expect(['D4', 'D7', 'D9', 'D13'].map((pinKey) => link.app.views[pinKey].value)).toEqual([0, 1, 0, 1]);
 }
 
-test('field case 10: a dropped link turns marked pins off for good and leaves the others', async () => {
+test('field case 10: a dropped link turns fail-safe pins off for good and leaves the others', async () => {
   const link = await running();
   link.module.dropLink();
   await link.run(1000);
@@ -51,7 +51,7 @@ test('neither a buffered nor a retried write turns a tripped pin on again', asyn
   await expectToStayTripped(link);
 });
 
-test('a board reset does not restart a marked pin', async () => {
+test('a board reset does not restart a fail-safe pin', async () => {
   const link = await running();
   link.chip.reset();
   await link.until(() => link.chip.drive('D13') === 'high');
@@ -93,7 +93,7 @@ const isPulsing = async (link, pinKey) => {
   return link.drivesOf(pinKey).includes('high');
 };
 
-test('a marked servo loses its pulses with the link, and only a gesture brings them back', async () => {
+test('a fail-safe servo loses its pulses with the link, and only a gesture brings them back', async () => {
   const link = await settled(linkToSketch({ pins: { D3: { mode: 'SERVO', failSafe: true } } }));
   link.tap('D3', 180);
   await link.settle();

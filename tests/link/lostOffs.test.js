@@ -1,4 +1,4 @@
-// A heartbeat puts off the fail-safe, so a marked pin's unconfirmed off goes again in its place.
+// A heartbeat puts off the fail-safe, so a fail-safe pin's unconfirmed off goes again in its place.
 import { FaultInjector } from '../../rig/faults';
 import { Random } from '../../rig/random';
 import { linkToFake, linkToSketch, settled, writesTo } from '../support/link';
@@ -9,7 +9,7 @@ const pins = {
 };
 const driven = (link, ...pinKeys) => pinKeys.map((pinKey) => link.fake.pins.get(pinKey).driven);
 
-/** Both Holds are down, and the unmarked D13 is on. */
+/** Both Holds are down, and D13, which has no fail-safe, is on. */
 async function holding(linkTo = linkToFake) {
   const link = await settled(linkTo({ pins, pollMs: 100, remembered: { D13: 1 } }));
   ['D4', 'D5'].forEach((pinKey) => link.tap(pinKey, 1));

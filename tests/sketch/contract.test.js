@@ -176,14 +176,14 @@ describe.each([
     expect(['D8', 'D13'].map(board.level)).toEqual([0, 1]);
   });
 
-  test('leaves a marked servo undriven from a trip until the next write', async () => {
+  test('leaves a fail-safe servo undriven from a trip until the next write', async () => {
     await board.ask('V', 'M,D3,S', 'O,D3,4', 'W,D3,180', 'M,D5,S', 'W,D5,45', 'X', 'C');
     expect(board.level('D3')).toBe(null);
     expect(await board.ask('R,D3', 'R,D5', 'M,D3,S')).toEqual(['U,D3', 'A,D5,45', 'K,4']);
     expect(await board.ask('W,D3,90', 'R,D3')).toEqual(['K', 'A,D3,90']);
   });
 
-  test('after silence puts marked pins to their own off level, and obeys nothing until opened again', async () => {
+  test('after silence puts fail-safe pins to their own off level, and obeys nothing until opened again', async () => {
     await board.ask('V', 'M,D7,O', 'O,D7,12', 'W,D7,0', 'M,D8,O', 'O,D8,4', 'W,D8,1', 'M,D13,O', 'W,D13,1');
     await board.ask('M,D12,O', 'O,D12,4');
     await board.clock.run(800);

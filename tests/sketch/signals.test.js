@@ -118,18 +118,18 @@ test.each(['D3', 'D5', 'D9'])(
   },
 );
 
-test('a trip at any moment ends the pulses of every marked servo whole, and spares the others', async () => {
-  const marked = ['D3', 'D5', 'D6', 'D9', 'D11'];
+test('a trip at any moment ends the pulses of every fail-safe servo whole, and spares the others', async () => {
+  const servos = ['D3', 'D5', 'D6', 'D9', 'D11'];
   const random = new Random(11);
   const board = await sketchTerminal('uno-57600');
-  await board.ask('V', 'M,D10,S', 'W,D10,30', ...marked.flatMap((key) => [`M,${key},S`, `O,${key},4`]));
+  await board.ask('V', 'M,D10,S', 'W,D10,30', ...servos.flatMap((key) => [`M,${key},S`, `O,${key},4`]));
   for (let round = 0; round < 12; round++) {
     board.changes.length = 0;
-    await board.ask('C', ...marked.map((pinKey) => `W,${pinKey},180`));
+    await board.ask('C', ...servos.map((pinKey) => `W,${pinKey},180`));
     await board.clock.run(random.between(45, 65));
     await board.ask('X');
-    expect(marked.map(board.level)).toEqual(marked.map(() => null));
-    for (const pinKey of marked) expectServo(pinKey, board.changes, 180);
+    expect(servos.map(board.level)).toEqual(servos.map(() => null));
+    for (const pinKey of servos) expectServo(pinKey, board.changes, 180);
     expectServo('D10', board.changes, 30);
   }
 });

@@ -150,7 +150,7 @@ describe('All off', () => {
   };
   const remembered = { D4: 0, D9: 200, D13: 1, D5: 45 };
 
-  test('is one command that ends a pulse, reaches hidden pins and spares an unmarked servo, also after a loss', async () => {
+  test('is one command that ends a pulse, reaches hidden pins and spares a servo without the fail-safe, also after a loss', async () => {
     const link = await settled(linkToFake({ pins, remembered }));
     link.tap('D3', 180);
     link.tap('D7', 0);

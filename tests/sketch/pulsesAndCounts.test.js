@@ -69,7 +69,7 @@ describe.each([
     expect(await board.ask('T,D7,1,50', 'Y,2,0', 'J,5', 'P,D7,50', 'Q,', 'N', 'G')).toEqual([]);
   });
 
-  test('turns one pin off, or all but the unmarked servos', async () => {
+  test('turns one pin off, or all but servos without the fail-safe', async () => {
     await board.ask('O,D7,8', 'M,D8,O', 'W,D8,1', 'M,D9,P', 'W,D9,99');
     await board.ask('M,D3,S', 'O,D3,4', 'W,D3,10', 'M,D5,S', 'W,D5,45');
     expect(await board.ask('Q,D8', 'R,D8', 'R,D9')).toEqual(['K', 'D,D8,0', 'A,D9,99']);

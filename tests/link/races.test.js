@@ -11,7 +11,7 @@ async function running(pinKey, setup, value, options) {
   return link;
 }
 
-test('a marked servo that is read just ahead of its trip does not come back as confirmed', async () => {
+test('a fail-safe servo that is read just ahead of its trip does not come back as confirmed', async () => {
   const link = await running('D9', { mode: 'SERVO', failSafe: true }, 180, { pollMs: 5000 });
   await link.run(1100);
   link.app.setPresence('background');
@@ -34,7 +34,7 @@ test('a running output that is made a servo is not called undriven before the bo
   expect([drivenOn(link, 'D5'), link.app.views.D5.status]).toEqual([null, 'undriven']);
 });
 
-test('a pin that is unmarked just after an unheard trip is not turned on by the next restore', async () => {
+test('a pin that loses its fail-safe just after an unheard trip is not turned on by the next restore', async () => {
   const link = await running('D7', { mode: 'OUTPUT', failSafe: true }, 1);
   link.module.stall(2000);
   await link.run(1200);
@@ -45,7 +45,7 @@ test('a pin that is unmarked just after an unheard trip is not turned on by the 
   expect(drivenOn(link, 'D7')).toBe(0);
 });
 
-test('a pin that is unmarked while the board holds it on is restored on', async () => {
+test('a pin that loses its fail-safe while the board holds it on is restored on', async () => {
   const link = await running('D7', { mode: 'OUTPUT', failSafe: true }, 1);
   link.app.change('D7', { failSafe: false });
   await link.run(300);
@@ -67,7 +67,7 @@ test('an output that a reset has stopped says so, even if the reply that told of
   expect(link.app.views.D7).toEqual({ value: 0, status: 'confirmed', reason: 'restarted' });
 });
 
-test('making a marked output active-low is not blamed on the fail-safe', async () => {
+test('making a fail-safe output active-low is not blamed on the fail-safe', async () => {
   const link = await running('D7', { mode: 'OUTPUT', failSafe: true }, 0);
   link.app.change('D7', { activeLow: true });
   await link.settle();

@@ -132,7 +132,7 @@ describe('a reply to V', () => {
   });
 });
 
-test('a mark that is taken off as the board falls silent leaves the pin unconfirmed', async () => {
+test('a fail-safe that is taken off as the board falls silent leaves the pin unconfirmed', async () => {
   const link = await settled(linkToFake({ pins: { D13: { failSafe: true } } }));
   link.tap('D13', 1);
   await link.settle();
@@ -142,7 +142,7 @@ test('a mark that is taken off as the board falls silent leaves the pin unconfir
   expect([link.fake.pins.get('D13').driven, link.app.views.D13.status]).toEqual([0, 'unconfirmed']);
 });
 
-test('a mark that is set and taken off again offline changes nothing', async () => {
+test('a fail-safe that is set and taken off again offline changes nothing', async () => {
   const link = await settled(linkToFake({ remembered: { D13: 1 } }));
   link.app.disconnect();
   [true, false].forEach((failSafe) => link.app.change('D13', { failSafe }));
