@@ -16,7 +16,7 @@ export const withSeen = ({ seen, asked }: PinMemory, news: Partial<Seen>): PinMe
 
 export const withAsked = ({ seen }: PinMemory, asked: Asked | null): PinMemory => ({ seen, asked });
 
-/** It may be another board. An off is right for any. */
+/** For a board that may be another one: only a request for off is kept. */
 export const forgotten = ({ asked }: PinMemory) =>
   withAsked(BLANK_MEMORY, asked?.kind === 'off' ? asked : null);
 
@@ -56,7 +56,7 @@ export function afterRequest(setup: PinSetup, memory: PinMemory, value: number):
 export const afterAllOff = (setup: PinSetup, memory: PinMemory) =>
   setup.mode === 'SERVO' && memory.asked ? memory : withAsked(memory, { kind: 'off' });
 
-/** The app writes that value unasked. What the user has asked for outlasts it. */
+/** Asks for a restore to that value, unless the user has a request open. */
 export const afterRestore = (memory: PinMemory, value: number) =>
   ['off', 'less', 'heldBack'].includes(memory.asked?.kind ?? '')
     ? memory

@@ -65,7 +65,7 @@ function setupOf(own: PinConfig, { profile, states, findings }: Meeting): SetupC
   if (told.setup === NO_SETUP || !isPossible(withSetup(own, told.setup)))
     return offerSetup(own, memory, !knowsBoard && !profile.isPasted && !isBlank(findings.pins));
   const choice = chooseSetup(own, memory, told.setup, knowsBoard);
-  // A servo that was never seen would pass for one that was seen without pulses, and has since been started.
+  // Take a new servo's angle as seen, or it would be reported as changed elsewhere.
   const isNewServo = choice.pin.mode === 'SERVO' && memory.seen.setup !== choice.memory.seen.setup;
   const value = choice.memory.seen.value ?? told.value;
   return isNewServo ? { ...choice, memory: withSeen(choice.memory, { value }) } : choice;
@@ -116,7 +116,7 @@ function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
   const held = told?.setup && withSetup(pin, told.setup).mode === pin.mode ? told : undefined;
   const needsMode = told ? !held : !has(findings.abilities, 'setups');
   const isRestart = hasRestarted(profile, findings);
-  // An earlier halt says nothing against what someone else has turned on since.
+  // After repeated resets only this phone's values are held back, not those that others have set since.
   const isHalted = meeting.halts || (profile.areOutputsHalted && held?.last?.isMine !== false);
   const ifStopped = reasonIfStopped(choice, held, isRestart, { restoreOnConnect, isHalted });
   const taken = (memory: PinMemory, start?: Partial<PinStart>): PinTakenOver => ({

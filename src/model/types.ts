@@ -142,7 +142,7 @@ export interface Seen {
 
 /**
  * What the board has not yet taken. `off` and `less` are sent at the next connection, and `more` never again.
- * `restore` is a write that is nobody's gesture, and `heldBack` one that waits for Restore outputs.
+ * `restore` is a write that the app makes by itself, and `heldBack` one that waits for Restore outputs.
  */
 export type Asked = { kind: 'off' } | { kind: 'less' | 'more' | 'restore' | 'heldBack'; value: number };
 

@@ -98,7 +98,7 @@ export class BoardControl {
   autoConnect(): void {
     const state = this.store.getState();
     const { phase } = state.connection;
-    // A cancelled PIN is the user's no, as Disconnect is.
+    // A cancelled PIN stops Auto-connect, as Disconnect does.
     const isBusy = phase.name !== 'idle' || phase.problem === 'notPaired';
     if (!selectIsLoaded(state) || !state.settings.autoConnect || this.userDisconnected || isBusy) return;
     const lastUsed = ({ lastConnectedAt, createdAt }: BoardProfile) => lastConnectedAt ?? createdAt;

@@ -64,7 +64,7 @@ export class BoardNotices {
       const isTripTold = memory?.seen.isTripped && this.reasonsTold.get(pin.pinKey) !== null;
       this.reasonsTold.set(pin.pinKey, isTripTold ? 'failSafe' : null);
     }
-    // A halt has advice of its own.
+    // Repeated resets get the advice about the power supply instead.
     const tellsRestart = !areOutputsHalted && (restart === 'inUse' || (restart === 'unseen' && hadOutputOn));
     this.say([
       ...(tellsRestart ? ['The board restarted.'] : []),

@@ -7,7 +7,7 @@ import { Alarm, type Cancel, type Clock } from '../clock';
 import { startHandshake } from '../link/handshake';
 import { Link } from '../link/link';
 import { ResetWatch } from '../link/resetWatch';
-import type { Meter } from '../link/session/channel';
+import type { LinkStats } from '../link/session/channel';
 import type { Dialogue } from '../link/session/dialogue';
 import type { Transport } from '../transport/types';
 import { isDone, savingMsOf, sendChange, showsDone, wishedChange, type LockChange } from './lockChange';
@@ -30,7 +30,7 @@ import type { BoardOwner } from './owner';
 // Readings change all the time, and each save wears the phone's storage.
 const REMEMBER_EVERY_MS = 120_000;
 
-/** The one that the board already has would pass for a restart, or hide one. */
+/** Never the epoch that the board already has, or a restart could not be told from none. */
 function epochOtherThan(last: number | null): number {
   const epoch = 1000 + Math.floor(8999 * Math.random());
   return epoch === last ? epoch + 1 : epoch;
@@ -54,7 +54,7 @@ export class Connection {
     private readonly transport: Transport,
     private readonly clock: Clock,
     private readonly owner: BoardOwner,
-    private readonly meter: Meter,
+    private readonly stats: LinkStats,
     private presence: Presence = 'active',
   ) {
     this.deadline = new Alarm(clock);
@@ -64,7 +64,7 @@ export class Connection {
   open(): void {
     this.stopListening = this.transport.onState((event) => {
       if (event.type === 'connected') this.owner.tell({ type: 'module', moduleFamily: event.moduleFamily });
-      // A module that has served this connection has not lost its service; the phone has lost sight of it.
+      // The module had the service a moment ago, so this is the phone's fault, and worth a retry.
       const isPassing = this.hasGreeted && event.type === 'failed' && event.problem === 'noSerialService';
       this.handle(isPassing ? { type: 'dropped' } : event);
     });
@@ -118,7 +118,7 @@ export class Connection {
 
   /** Drives the outputs again after repeated resets made the link stop. */
   resumeOutputs(): void {
-    this.resets.forgive();
+    this.resets.startOver();
     this.link?.resumeOutputs();
   }
 
@@ -143,7 +143,7 @@ export class Connection {
     const { link } = this;
     this.link = null;
     if (next.name !== 'noSketch') this.stopWaiting();
-    const lingerMs = link && next === IDLE ? link.sayGoodbye() : 0;
+    const lingerMs = link && next === IDLE ? link.endSession() : 0;
     link?.stop();
     if (link && before.name === 'connected') this.resets.linkEnded(link);
     if (holdsLink(before) && !holdsLink(next)) this.transport.disconnect(lingerMs);
@@ -199,7 +199,7 @@ export class Connection {
       onNotPaired: () => this.handle({ type: 'failed', problem: 'notPaired' }),
       onGreeting: ({ board, abilities, fresh }) => {
         this.hasGreeted = true;
-        this.meter.noteGreeting(abilities);
+        this.stats.noteGreeting(abilities);
         if (isSameChip(boardType, board)) this.handle({ type: 'greeted', abilities, isFresh: fresh });
         else this.handle({ type: 'wrongBoard', reported: board });
       },
@@ -207,13 +207,13 @@ export class Connection {
   }
 
   private openLink(greeting: Extract<Phase, { name: 'opening' }>): void {
-    const { transport, clock, owner, meter } = this;
+    const { transport, clock, owner, stats } = this;
     const { abilities } = greeting;
     this.link = new Link({
       transport,
       clock,
       owner,
-      meter,
+      stats,
       abilities,
       onEnd: (type) => this.handle({ type }),
     });
@@ -249,7 +249,7 @@ export class Connection {
     const { settings, ...saved } = this.owner.saved();
     const wasInUse = this.hasLinked;
     const isRestart = hasRestarted(saved.profile, findings);
-    const halts = isRestart && this.resets.isOneTooMany();
+    const halts = isRestart && this.resets.countAndCheckLimit();
     const taken = takeOver({
       ...saved,
       findings,

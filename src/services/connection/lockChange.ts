@@ -14,7 +14,7 @@ export const wishedChange = ({ nextLockStep, key }: BoardProfile): LockChange | 
 export const isDone = ({ kind }: LockChange, { abilities }: Findings) =>
   kind === (abilities.isLocked ? 'lock' : 'unlock');
 
-/** A clearing whose reply was lost shows in a board that is blank. */
+/** If the reply to a clearing is lost, a blank board confirms it. */
 export const showsDone = ({ kind }: LockChange, phase: Phase) =>
   kind === 'clear' ? phase.name === 'asking' && phase.question.identity === null : phase.name === 'connected';
 

@@ -31,7 +31,7 @@ export type Phase =
   | { name: 'connecting'; retry: number; problem: Problem | null; isFound?: true }
   /** `openings` counts those that the board has cut short. `isFresh` says that it has restarted. */
   | { name: 'greeting'; retry: number; openings: number; isFresh: boolean }
-  /** The session is being opened, and the board learnt. */
+  /** The session is being opened, and the board's identity and pins are read. */
   | { name: 'opening'; retry: number; openings: number; isFresh: boolean; abilities: Abilities }
   | { name: 'asking'; question: SetupQuestion }
   /** The link stays open and the hellos go on, with pauses. */

@@ -7,7 +7,7 @@ export interface TakeOver {
   findings: Findings;
   pins: PinTakenOver[];
   areOutputsHalted: boolean;
-  /** Whether the board has restarted since this phone last looked, and whether under its eyes. */
+  /** Whether the board has restarted since this phone last looked, and whether that was while connected. */
   restart: 'inUse' | 'unseen' | null;
 }
 

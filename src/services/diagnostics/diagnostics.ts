@@ -1,13 +1,13 @@
 import Denque from 'denque';
 import type { Abilities } from '../../model/types';
-import type { Meter } from '../link/session/channel';
+import type { LinkStats } from '../link/session/channel';
 import type { Secrets } from '../protocol/lock';
 import { TrafficLog } from './trafficLog';
 
 const ROUND_TRIPS_KEPT = 21;
 
 /** What has happened on one board's link. Outside the store, so that nothing renders for it while unseen. */
-export class Diagnostics implements Meter {
+export class Diagnostics implements LinkStats {
   readonly log = new TrafficLog();
   /** From the last greeting, also of a board that could not be used. */
   abilities: Abilities | null = null;

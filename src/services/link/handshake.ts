@@ -87,7 +87,7 @@ export function startHandshake(
   }
 
   function endRound(board: string) {
-    // After a stall, the answers to the hellos before the first question pass for rounds.
+    // After a stall, late answers to the first hellos would count as rounds, so more are needed.
     const needed = hadChecks || heardCheck ? Infinity : ROUNDS + Math.max(0, bareHellos - 1);
     if (++rounds < Math.min(needed, MOST_ROUNDS)) return repeat.set(ROUND_GAP_MS, ask);
     if (!heardCheck) return finish({ board, abilities: BASIC_SKETCH, fresh: false });

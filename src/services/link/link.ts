@@ -12,7 +12,7 @@ import { OutputPin } from './pins/outputPin';
 import type { Pin, PinContext } from './pins/pin';
 import { Publisher } from './publisher';
 import { Scheduler } from './scheduler';
-import type { Meter } from './session/channel';
+import type { LinkStats } from './session/channel';
 import { dialectFor } from './session/dialect';
 import type { Dialogue } from './session/dialogue';
 import { Session, type Ending } from './session/session';
@@ -31,7 +31,7 @@ interface LinkParts {
   clock: Clock;
   abilities: Abilities;
   owner: LinkOwner;
-  meter: Meter;
+  stats: LinkStats;
   onEnd(ending: Ending): void;
 }
 
@@ -54,7 +54,7 @@ export class Link {
   private isUpdating = false;
 
   constructor(private readonly parts: LinkParts) {
-    const { transport, clock, abilities, owner, meter, onEnd } = parts;
+    const { transport, clock, abilities, owner, stats, onEnd } = parts;
     const dialect = dialectFor(abilities);
     this.context = {
       owner,
@@ -67,7 +67,7 @@ export class Link {
       isSilent: () => this.session.isSilent,
       silentAt: () => this.session.silentAt,
     };
-    this.session = new Session(transport, clock, dialect, meter, {
+    this.session = new Session(transport, clock, dialect, stats, {
       onEnd,
       onBoardError: (text) => owner.tell({ type: 'error', text }),
       onReading: (reading) => this.pin(reading.pinKey)?.take(reading),
@@ -133,7 +133,7 @@ export class Link {
   request(pinKey: string, value: number): void {
     const pin = this.pin(pinKey);
     if (!this.session.isRunning || !(pin instanceof OutputPin)) return;
-    // A finger that lifts from a Hold afterwards takes nothing back.
+    // Releasing a Hold must not replace the All off that is under way.
     if (this.awaitsAllOff && value === offValueOf(pin.setup) && pin.hasWork) return;
     this.awaitsAllOff &&= !pin.hasOff || value === offValueOf(pin.setup);
     pin.ask(value);
@@ -168,7 +168,7 @@ export class Link {
       pin.abandon();
       pin.lapse();
     }
-    // A fail-safe that the board does not hold needs its write, while that can still be sent.
+    // Offs go out before the session closes, for pins whose fail-safe the board does not hold.
     this.update();
     this.session.suspend();
     this.update();
@@ -180,7 +180,7 @@ export class Link {
   }
 
   /** Ends the board's session, which trips its fail-safes. Returns how long that needs the link. */
-  sayGoodbye(): number {
+  endSession(): number {
     return this.session.suspend();
   }
 

@@ -16,7 +16,7 @@ export class PollRound {
       this.left = pins.filter(this.includes);
       this.startedAt = now;
     }
-    // An edit may have replaced a pin, and the old one would take the new value for a reset.
+    // An edit may have replaced a pin, whose old object would mistake the new value for a reset.
     const isWanted = (pin: Pin) => pin.setup.visible && pin.canRead && pins.includes(pin);
     while (this.left[0] && !isWanted(this.left[0])) this.left.shift();
     return this.left[0];

@@ -12,13 +12,13 @@ export class ResetWatch {
   }
 
   /** Counts a reset, and tells whether it is one too many. */
-  isOneTooMany(): boolean {
+  countAndCheckLimit(): boolean {
     this.resetsInARow = this.endedSoon ? this.resetsInARow + 1 : 0;
     this.endedSoon = false;
     return this.resetsInARow >= RESETS_TO_HALT;
   }
 
-  forgive(): void {
+  startOver(): void {
     this.resetsInARow = 0;
   }
 }

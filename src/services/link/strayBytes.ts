@@ -2,7 +2,7 @@ import type { Heard } from '../connection/machine';
 
 export const STRAY_BYTES_KEPT = 200;
 
-// A module's own words say nothing about the board behind it.
+// A module's own notices are left out: they do not come from the board.
 const MODULE_NOTICES = /OK\+[A-Z]{4}(:\w+)?|\+?(DIS)?CONNECTED\S*|ERROR/g;
 
 /** At a wrong baud rate a good part of the bytes is not text at all. */

@@ -7,7 +7,7 @@ export const COMMAND_TAGS = BOARD_TAGS.replace('d', '');
 export const PUSH_TAGS = '0123456789';
 
 const CHECK_LINE = /^[a-z0-9][0-9A-F]{4}$/;
-// These come before there is a secret, or say that there is none.
+// These lines keep the plain check: they open a locked session, or say that it is closed.
 const NEVER_KEYED = /^[VIFSZ](,|$)/;
 const encoder = new TextEncoder();
 

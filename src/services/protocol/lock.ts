@@ -20,7 +20,7 @@ export interface Secrets {
 
 const macOf = (key: string, message: string) => cmac(hexToBytes(message), hexToBytes(key.padEnd(32, '0')));
 
-/** Made from a key, so that a phone knows it for its own gift though the board's reply was lost. */
+/** Made from the key, so that a phone recognises the identity that it gave even if the reply was lost. */
 export const identityFor = (key: string) =>
   hexOf(macOf(key, PURPOSE.identity).subarray(0, 4)).replace(NO_IDENTITY, '00000001');
 

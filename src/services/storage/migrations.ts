@@ -54,7 +54,7 @@ const QUESTION_FOR_WISH = { lock: 'ask', ask: 'ask', unlock: 'askUnlock' } as co
 export function fromOlderFormat(record: unknown, version: number): unknown {
   const board = formatTwoBoard.parse(version === 1 ? boardFromFormatOne(record) : record);
   const { abilities, key, lockWish } = board.profile;
-  // A wish may have been carried out unheard.
+  // The board may have carried out a wish without the app hearing so.
   const isKnown = abilities && (lockWish === null || lockWish === 'ask');
   const lockSeen = !isKnown ? null : !abilities.isLocked ? 'open' : key ? 'locked' : 'keyless';
   return {

@@ -10,7 +10,7 @@ export type InputState =
   | { name: 'holding'; value: number; until: number; latest: number; hasLeft: boolean; staleAt: number };
 
 export type InputEvent =
-  /** A reading that a stall has held back is soon too old to be called live, so no hold outlasts `staleAt`. */
+  /** A level is never held past `staleAt`, when its reading is too old to be called live. */
   | { type: 'level' | 'measured'; value: number; now: number; staleAt: number }
   | { type: 'time'; now: number }
   | { type: 'missed' };
@@ -43,7 +43,7 @@ export function nextInput(state: InputState, event: InputEvent): InputState {
     }
     case 'time':
       if (state.name !== 'holding' || event.now < state.until) return state;
-      // The other level has come behind the hold, and gets its own.
+      // The level changed during the hold, so the new one is held in turn.
       if (state.hasLeft) return hold(1 - state.value, state.latest, event.now, state.staleAt);
       return { name: 'live', value: state.latest };
   }

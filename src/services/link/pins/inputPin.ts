@@ -87,7 +87,7 @@ export class InputPin extends Pin {
     this.handle({ type: isAnalog ? 'measured' : 'level', value, now: clock.now(), staleAt: silentAt() });
   }
 
-  // The sketch counts a level as told once it has left, and will not push it again.
+  // The sketch will not push a level again that it has sent, even if that reply was lost.
   protected override missReading(): void {
     if (this.isPushed) this.markUnread();
   }

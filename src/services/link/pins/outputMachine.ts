@@ -19,7 +19,7 @@ import { isStopping, requestOf, SETTLED, write, type OutputState, type Request }
 import { takePulseReport, tapPulse, type PulseReport } from './pulseTransitions';
 
 export const CONFIRM_MS = 2000;
-/** How long after its end a pulse may be called running, while the board's word is awaited. */
+/** How long after its end a pulse may be called running, until the board confirms it. */
 export const PULSE_GRACE_MS = 500;
 
 export type OutputEvent =
@@ -34,7 +34,7 @@ export type OutputEvent =
   /** Null if the pin is not driven. */
   | { type: 'read'; value: number | null; mayFloat: boolean }
   | { type: 'time'; now: number; canRead: boolean }
-  /** The session has ended or is about to, and with it go the fail-safes. */
+  /** The session has ended or is about to, which trips the fail-safes. */
   | { type: 'lapse'; isSetUp: boolean }
   | { type: 'abandon'; canRead: boolean };
 
@@ -46,7 +46,7 @@ const readAgain = (state: OutputState): OutputState => ({
   phase: { name: 'reading', ifStopped: null },
 });
 
-/** A pin that cannot be read is made true again by writing the value that it last had, or a lower one asked for. */
+/** A pin that cannot be read is written instead: its last value, or a lower one that was asked for. */
 function giveUp(state: OutputState, canRead: boolean): OutputState {
   const { setup, memory } = state;
   const { value } = memory.seen;
@@ -96,7 +96,7 @@ function reasonOnReading({ setup, memory, phase, reason }: OutputState, found: n
 function read(state: OutputState, level: number | null, mayFloat: boolean): OutputState {
   const { setup, memory, phase } = state;
   const { seen } = memory;
-  // A board that has a pulse to tell of gives no plain level.
+  // A plain level shows that the board holds no pulse's serial.
   if (phase.name === 'writing') return phase.request.isPulse ? { ...state, lastSerial: 0 } : state;
   if (phase.name === 'settled' && (mayFloat || level === seen.value))
     return phase.isOld ? { ...state, phase: SETTLED } : state;
@@ -143,7 +143,7 @@ function lapse(state: OutputState, isSetUp: boolean): OutputState {
     memory: afterFailSafe(setup, memory),
     reason: isAskedOff ? state.reason : wasSeenOn(setup, memory) ? 'failSafe' : 'unconfirmed',
   };
-  // Written off even where the board has done so itself, since it may never have had the fail-safe.
+  // The off is written even where the board has done so itself, since it may never have had the fail-safe.
   return off === null ? readAgain(tripped) : restore(tripped, off);
 }
 

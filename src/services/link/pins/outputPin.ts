@@ -33,7 +33,7 @@ export class OutputPin extends Pin {
   private readonly inFlight: Request[] = [];
   /** An on has gone out since the last confirmed off. Its reply may be all that was lost. */
   private hasSentOn = false;
-  /** A lapse is announced ahead of the trip, so the next reading may still be from before it. */
+  /** The app knows of a session's end before the board does, so the next reading may be from before the trip. */
   private isReadingEarly = false;
 
   constructor(setup: PinSetup, memory: PinMemory, start: PinStart, context: PinContext) {
@@ -116,7 +116,7 @@ export class OutputPin extends Pin {
     if (this.setup.visible && this.context.dialect.tellsUndriven) this.handle({ type: 'missed' });
   }
 
-  /** Restores what a halt has held back. */
+  /** Restores a value that was held back after repeated resets. */
   resume(): void {
     this.handle({ type: 'resume' });
   }
@@ -132,14 +132,14 @@ export class OutputPin extends Pin {
       !isOn(setup, value) &&
       requestOf(this.state)?.value === levelFor(setup, true);
     this.handle({ type: 'ask', value, now: context.clock.now() });
-    if (isMerged) this.spareOff();
+    if (isMerged) this.skipNeedlessOff();
   }
 
   turnOffWithAll(): void {
     if (this.hasOff) this.handle({ type: 'allOff', now: this.context.clock.now() });
   }
 
-  /** For when no finger can be on the screen any more. */
+  /** For when the app loses the screen, and with it the touch. */
   releaseHold(): void {
     if (this.setup.behaviour === 'HOLD' && mayBeOn(this.setup, this.memory))
       this.ask(levelFor(this.setup, false));
@@ -222,7 +222,7 @@ export class OutputPin extends Pin {
   }
 
   /** A press that never went out needs no off of its own. */
-  private spareOff(): void {
+  private skipNeedlessOff(): void {
     const [request, last] = [requestOf(this.state), this.inFlight.at(-1)];
     if (!request) return;
     if (last?.value === request.value) this.phase = { name: 'writing', request: last, isLate: false };

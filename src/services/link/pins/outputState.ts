@@ -6,16 +6,16 @@ import type { PinMemory, PinSetup, PinView, Reason } from '../../../model/types'
 export interface Request {
   /** Null takes a servo's pulses away. */
   value: number | null;
-  /** Null for a restore, which is nobody's gesture. */
+  /** Null for a restore, which the user has not asked for. */
   askedAt: number | null;
   isPartOfAllOff?: boolean;
   isPulse?: boolean;
 }
 
 export type OutputPhase =
-  /** Only the board can say what the pin holds. A link's first read has a reason ready, in case it has stopped. */
+  /** The pin is being read. `ifStopped` is the reason to give if a connection's first read finds it off. */
   | { name: 'reading'; ifStopped: Reason | null }
-  /** Late after two seconds, which only an off outlives. */
+  /** After two seconds an off is late, and any other request is given up. */
   | { name: 'writing'; request: Request; isLate: boolean }
   /** The board is timing a pulse. Once it should be over, the board is asked. */
   | { name: 'pulsing'; endsAt: number; isOver: boolean }

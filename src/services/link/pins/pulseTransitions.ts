@@ -35,7 +35,7 @@ export function takePulseReport(
   const { setup, memory, lastSerial } = state;
   const value = levelFor(setup, msLeft > 0);
   const isOwn = lastSerial !== null && serial === serialAfter(lastSerial);
-  // This is word of the pulse before, and the tap still waits for its turn.
+  // This report is of the previous pulse, and the new one is still to be sent.
   if (requestOf(state) && !isOwn && msLeft === 0)
     return { ...state, lastSerial: serial, memory: withSeen(memory, { value }) };
   const isOldTap = state.phase.name === 'reading' && state.phase.ifStopped !== null;

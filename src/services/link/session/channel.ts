@@ -4,7 +4,7 @@ import type { Command } from '../../protocol/commands';
 import type { Secrets } from '../../protocol/lock';
 import type { Transport } from '../../transport/types';
 import type { Answer, Dialect, News, Outgoing } from './dialect';
-import { Pace, type Flight } from './pace';
+import { Pace, type SentPacket } from './pace';
 
 export const HEARTBEAT: Command = { verb: 'B' };
 
@@ -18,14 +18,14 @@ export interface Exchange {
 }
 
 /** For Diagnostics. */
-export interface Meter {
+export interface LinkStats {
   noteGreeting(abilities: Abilities): void;
   noteRoundTrip(ms: number): void;
   noteLoss(): void;
   noteSecrets(secrets: Secrets): void;
 }
 
-type Unanswered = Exchange & Flight & Outgoing;
+type Unanswered = Exchange & SentPacket & Outgoing;
 
 const sizeOf = ({ lines }: Outgoing) => lines.join('\n').length + 1;
 
@@ -52,7 +52,7 @@ export class Channel {
     private readonly transport: Pick<Transport, 'write'>,
     private readonly clock: Clock,
     private readonly dialect: Dialect,
-    private readonly meter: Meter,
+    private readonly stats: LinkStats,
   ) {
     this.lastSentAt = this.lastHeardAt = this.lastReplyAt = this.provenAt = clock.now();
   }
@@ -78,7 +78,7 @@ export class Channel {
     const isSecond = this.unanswered.length > 0 && now - this.lastSentAt < 0.9 * this.pace.intervalMs;
     this.unanswered.push({ ...exchange, ...outgoing, sentAt: now, heardAt: this.lastHeardAt, isSecond });
     this.lastSentAt = now;
-    if (exchange.command.verb === 'F') this.meter.noteSecrets(exchange.command.secrets);
+    if (exchange.command.verb === 'F') this.stats.noteSecrets(exchange.command.secrets);
     this.transport.write(...outgoing.lines);
   }
 
@@ -95,7 +95,7 @@ export class Channel {
       this.lastHeardAt = this.lastReplyAt = now;
       this.provenAt = exchange.sentAt;
       this.pace.answered(exchange, now);
-      this.meter.noteRoundTrip(now - exchange.sentAt);
+      this.stats.noteRoundTrip(now - exchange.sentAt);
       exchange.onAnswer(answer);
       return null;
     }
@@ -112,7 +112,7 @@ export class Channel {
     for (const exchange of this.unanswered.splice(0, count)) {
       this.lostAt = this.clock.now();
       this.pace.lost(exchange);
-      this.meter.noteLoss();
+      this.stats.noteLoss();
       exchange.onAnswer({ kind: 'lost' });
     }
   }

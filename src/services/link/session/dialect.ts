@@ -8,7 +8,7 @@ import { parseReport, type Reading, type Report } from '../../protocol/reports';
 
 export type Answer =
   | Exclude<Report, { kind: 'done' | 'beat' }>
-  /** Not proven if the board has merely got past the line. `options` is null if it keeps none. */
+  /** Not proven if a basic sketch has only answered the read behind it. `options` is null if it keeps none. */
   | { kind: 'done'; options: number | null; isProven: boolean }
   | { kind: 'beat'; nextPush: number | null }
   /** The pin has not followed a write, so it may have lost its mode. */

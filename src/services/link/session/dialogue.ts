@@ -14,7 +14,7 @@ export function* untilAnswered(command: Command): Dialogue<Answer> {
   }
 }
 
-/** The command that answers a board's challenge, if one of the keys is the board's. None is given away by trying. */
+/** The command that answers a board's challenge, if one of the keys is the board's. Trying them sends nothing. */
 export function proofFor(told: Answer, keys: string[]): { verb: 'F'; key: string; secrets: Secrets } | null {
   if (told.kind !== 'identity' || told.challenge === null) return null;
   for (const key of keys) {

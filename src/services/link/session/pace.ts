@@ -1,10 +1,10 @@
 import Denque from 'denque';
 
-export interface Flight {
+export interface SentPacket {
   sentAt: number;
   /** The last arrival before it was sent. */
   heardAt: number;
-  /** It was sent on the heels of another, to share that one's connection event. */
+  /** It was sent right after another, to share that one's connection event. */
   isSecond: boolean;
 }
 
@@ -32,16 +32,16 @@ export class Pace {
   private nextPenalty = FIRST_PENALTY;
 
   /** When the next packet may go. Reads go singly, which leaves a fast radio's second packet to a tap. */
-  turnAt(isWrite: boolean, flights: Flight[]): number {
+  turnAt(isWrite: boolean, flights: SentPacket[]): number {
     const perEvent = isWrite && this.mayPair ? 2 : 1;
-    // One event's worth on its way there, and one on its way back. On a fast radio the wire holds a third.
+    // One event's packets may be on their way to the board, and one's on their way back. A fast radio takes a third.
     const isFast = this.intervalMs <= FAST_INTERVAL_MS;
     const window = Math.max(isFast ? 3 : 2, isFast || this.carriesPairs ? 2 * perEvent : 0);
     if (flights.length >= window) return Infinity;
     return (flights.at(-perEvent)?.sentAt ?? -Infinity) + Math.max(this.intervalMs, SHORTEST_GAP_MS);
   }
 
-  answered({ sentAt, heardAt, isSecond }: Flight, now: number): void {
+  answered({ sentAt, heardAt, isSecond }: SentPacket, now: number): void {
     // Lines arrive only at events. The command left at a later one than it was sent after, and its reply at a third.
     this.samples.push(Math.min(now - sentAt, (now - heardAt) / 2));
     this.intervalMs = Math.min(...this.samples.toArray());
@@ -52,7 +52,7 @@ export class Pace {
     this.penalty = Math.max(0, this.penalty - 1);
   }
 
-  lost({ isSecond }: Flight): void {
+  lost({ isSecond }: SentPacket): void {
     if (!isSecond || this.penalty > 0) return;
     this.penalty = this.nextPenalty;
     this.nextPenalty = Math.min(2 * this.nextPenalty, LONGEST_PENALTY);

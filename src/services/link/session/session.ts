@@ -1,7 +1,7 @@
 import type { Clock } from '../../clock';
 import type { Reading } from '../../protocol/reports';
 import type { Transport } from '../../transport/types';
-import { Channel, HEARTBEAT, type Exchange, type Meter } from './channel';
+import { Channel, HEARTBEAT, type Exchange, type LinkStats } from './channel';
 import type { Answer, Dialect, News } from './dialect';
 import { reopening, type Dialogue } from './dialogue';
 import { PushCounter } from './pushCounter';
@@ -33,7 +33,7 @@ export interface SessionListener {
 /** Keeps the board's session alive, opens it again after a lapse, and tells when there is room to send. */
 export class Session {
   private phase: 'open' | 'opening' | 'suspended' | 'stopped' = 'opening';
-  /** A locked board calls itself fresh until then. */
+  /** Until then a locked board keeps reporting its restart. */
   private hasOpened = false;
   /** One at a time: a second, held up by the radio, would open the way for a late write behind it. */
   private opening: { dialogue: Dialogue<void>; since: number } | null = null;
@@ -45,17 +45,17 @@ export class Session {
   private resumedAt = -Infinity;
   /** Each command earns the board one push, so this many would fill its credit again. */
   private creditOwed = 0;
-  /** Held until a heartbeat shows that no reset lay behind it. */
+  /** Not shown until a heartbeat proves that a reset did not cause it. */
   private heldError: string | null = null;
 
   constructor(
     private readonly transport: Pick<Transport, 'write' | 'isWriting'>,
     private readonly clock: Clock,
     private readonly dialect: Dialect,
-    meter: Meter,
+    stats: LinkStats,
     private readonly listener: SessionListener,
   ) {
-    this.channel = new Channel(transport, clock, dialect, meter);
+    this.channel = new Channel(transport, clock, dialect, stats);
     this.timing = new Timing(this.channel);
     this.pushes = new PushCounter(listener.onMissedPushes);
     this.beatAt = clock.now();
@@ -65,7 +65,7 @@ export class Session {
   open(dialogue: Dialogue<void>): void {
     this.phase = 'opening';
     this.opening = { dialogue, since: this.clock.now() };
-    this.converse(dialogue, []);
+    this.continueDialogue(dialogue, []);
   }
 
   takeOpen(): void {
@@ -110,7 +110,7 @@ export class Session {
     return [timing.silentAt, this.dropAt, this.probeAt];
   }
 
-  /** A heartbeat for a turn among the reads. It earns the board a push, which is worth only a turn that is spare. */
+  /** A heartbeat to send among the reads: to look for lost pushes, or in a spare turn to give the board push credit. */
   wantedHeartbeat(isSpareTurn: boolean): Exchange | null {
     const isCheckDue = this.dialect.pushesInputs && this.clock.now() - this.beatAt >= this.timing.pushCheckMs;
     return isCheckDue || (isSpareTurn && this.creditOwed > 0) ? this.heartbeat() : null;
@@ -190,7 +190,7 @@ export class Session {
     this.opening = null;
   }
 
-  /** What follows that command may be obeyed however late, which does no harm to an off. */
+  /** The command that opens the session is on its way. An off may follow it, since a late off does no harm. */
   private get isAboutToOpen(): boolean {
     return this.channel.unanswered.some(({ command }) => command.verb === 'C' || command.verb === 'F');
   }
@@ -243,7 +243,7 @@ export class Session {
     this.heldError = null;
   }
 
-  private converse(dialogue: Dialogue<void>, lastAnswers: Answer[]): void {
+  private continueDialogue(dialogue: Dialogue<void>, lastAnswers: Answer[]): void {
     if (this.opening?.dialogue !== dialogue) return;
     // A large board on a slow radio takes many steps.
     if (lastAnswers[0]?.kind === 'table' || lastAnswers[0]?.kind === 'done')
@@ -253,7 +253,8 @@ export class Session {
     for (const command of commands ?? [])
       this.send({
         command,
-        onAnswer: (answer) => answers.push(answer) === commands?.length && this.converse(dialogue, answers),
+        onAnswer: (answer) =>
+          answers.push(answer) === commands?.length && this.continueDialogue(dialogue, answers),
       });
   }
 

@@ -11,7 +11,7 @@ const DROP_MS = 3000;
 const WORK_BYTES = 63;
 const MOST_BYTES = 90;
 const SILENT_PROBE_MS = 500;
-// The board takes a tag further ahead for a repeat.
+// With more, the board would mistake a new tag for a repeated one.
 const MOST_UNANSWERED = 12;
 // With no room left, probes are too rare to hold the session open, so a board that floods the radio stops.
 const LAST_RESORT_MS = 1000;

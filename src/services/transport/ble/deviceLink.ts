@@ -101,7 +101,7 @@ export class DeviceLink {
         this.routes = [route];
         return;
       } catch (error) {
-        // Only the module's own no moves us on, since the last route may configure it.
+        // Try the next route only if the module refused the write, since the last route may configure it.
         if (route === this.routes.at(-1) || !this.adapter.isRejectedWrite(error)) throw error;
       }
     }

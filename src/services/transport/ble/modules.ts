@@ -24,7 +24,7 @@ export const SERVICE_UUIDS = Object.values(SERIAL_SERVICES).map(({ service }) =>
 export const familyOffering = (services: string[]) =>
   MODULE_FAMILIES.find((family) => services.includes(SERIAL_SERVICES[family].service));
 
-/** The ways in that the module claims to offer, best first. */
+/** The characteristics and write types that the module offers, best first. */
 export function routesThrough(family: ModuleFamily, characteristics: Characteristic[]): Route[] {
   const { service, write, notify } = SERIAL_SERVICES[family];
   const find = (uuid: string) => characteristics.find((candidate) => candidate.uuid === uuid);

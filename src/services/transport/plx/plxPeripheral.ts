@@ -34,7 +34,7 @@ export class PlxPeripheral implements Peripheral {
       ...(isAfresh && { refreshGatt: 'OnConnected' }),
     });
     scanner?.met.add(deviceId);
-    // Android stays at 30 to 50 ms unless asked. As an option of connecting, a no would fail the attempt.
+    // Android stays at 30 to 50 ms unless asked. Asked while connecting, a refusal would fail the attempt.
     this.manager.requestConnectionPriorityForDevice(deviceId, ConnectionPriority.High).catch(() => {});
   }
 
