@@ -55,11 +55,17 @@ export const GARAGE = simulated('Garage', {
 
 export const ROBOT = simulated('Robot', {
   D2: hold('Left forward'),
-  D7: hold('Right forward'),
   D4: hold('Left back'),
   D8: hold('Right back'),
+  D7: hold('Right forward'),
   D5: { label: 'Left speed', mode: 'PWM', failSafe: true },
   D6: { label: 'Right speed', mode: 'PWM', failSafe: true },
+  D9: { label: 'Gripper', mode: 'SERVO' },
+});
+
+export const GARDEN = simulated('Garden', {
+  D7: { label: 'Valve', mode: 'OUTPUT', behaviour: 'PULSE', pulseMs: 600_000, activeLow: true },
+  A0: { label: 'Soil', displayType: 'GAUGE' },
 });
 
 export const SENSORS = simulated('Windowsill', {

@@ -1,5 +1,5 @@
 import type { BoardSeed } from '../../rig/savedBoards';
-import { CLASS_SET, DESK, elsewhere, GARAGE, GREENHOUSE, ROBOT, SENSORS, TANK } from './boards';
+import { CLASS_SET, DESK, elsewhere, GARAGE, GARDEN, GREENHOUSE, ROBOT, SENSORS, TANK } from './boards';
 import type { Phone, Size } from './phone';
 
 export interface Scene {
@@ -69,14 +69,22 @@ export const SCENES: Record<string, Scene> = {
       await phone.shoot('Pulsed');
     },
   },
+  watering: {
+    boards: [GARDEN],
+    size: { width: 390, height: 390 },
+    async play(phone) {
+      await phone.tap(/^Garden/);
+      await phone.shoot('Confirmed');
+      await phone.tap(/^Pulse Valve/);
+      await phone.shoot(/left$/);
+    },
+  },
   robot: {
     boards: [ROBOT],
-    size: { width: 390, height: 630 },
+    size: { width: 844, height: 390 },
     async play(phone) {
       await phone.tap(/^Robot/);
-      await phone.tap('Edit layout');
-      await phone.shoot('Hide unused');
-      await phone.tap('Done');
+      await phone.tap('Gripper, D9', 'slider', 60);
       await phone.tap('Left speed, D5', 'slider', 110);
       await phone.tap('Right speed, D6', 'slider', 110);
       await phone.hold('Hold Left forward, D2', 'Hold Right forward, D7');
@@ -85,7 +93,7 @@ export const SCENES: Record<string, Scene> = {
   },
   sensors: {
     boards: [SENSORS],
-    size: { width: 667, height: 375 },
+    size: { width: 667, height: 240 },
     async play(phone) {
       await phone.tap(/^Windowsill/);
       await phone.apply('A1', [412]);
