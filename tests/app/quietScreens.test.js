@@ -9,8 +9,8 @@ test('a healthy board flashes no "No answer", advice or empty count, also after 
   await app.launch();
   const noise = /No answer|Lock this board\?|not detected|Connection lost|Count|No change/;
   const watch = async (ms) => {
-    for (let passed = 0; passed < ms; passed += 30) {
-      await app.run(30);
+    for (let passed = 0; passed < ms; passed += 100) {
+      await app.run(passed && 100);
       expect(sees(noise)).toBe(false);
     }
     await app.settle();

@@ -2,6 +2,7 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, Scroll
 
 // A finger that drags sideways drifts up or down by this much.
 const DRIFT = 20;
+const EDGE = 24;
 const STEP = 10;
 
 /** Knows which part of the grid is in view, and scrolls toward a tile that is dragged out of it. */
@@ -25,7 +26,7 @@ export class Scroller {
   reveal(top: number, bottom: number, travel: number): void {
     const direction = Math.abs(travel) > DRIFT ? Math.sign(travel) : 0;
     const seenFrom = this.offset - this.gridTop;
-    const isOut = direction < 0 ? top < seenFrom : bottom > seenFrom + this.viewHeight;
+    const isOut = direction < 0 ? top < seenFrom + EDGE : bottom > seenFrom + this.viewHeight - EDGE;
     if (isOut && direction)
       this.view?.scrollTo({ y: Math.max(0, this.offset + direction * STEP), animated: false });
   }
