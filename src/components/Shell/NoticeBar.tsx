@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   dock: { position: 'relative', backgroundColor: Colors.snackbar },
   bar: { margin: 0 },
   content: { marginVertical: -Space.medium, marginRight: -Space.medium },
-  text: { flex: 1, fontSize: 14, color: Colors.surface },
+  text: { flex: 1, paddingVertical: Space.small, fontSize: 14, color: Colors.surface },
 });
