@@ -72,14 +72,14 @@ export class Finger {
     if (!this.isHeld) this.hold();
     clearTimeout(this.holdTimer);
     if (across > SURE_DRAG.across && across - down > SURE_DRAG.moreAcrossThanDown) this.drag();
-    else this.holdTimer = setTimeout(() => this.drag(), SURE_DRAG.restMs);
+    else this.holdTimer = setTimeout(() => this.dragIfSideways(), SURE_DRAG.restMs);
   }
 
   up(touches: TouchData[]): void {
     const touch = this.ownOf(touches);
     if (!touch) return;
     this.move(touches);
-    if (this.isHeld && !this.isDragging) this.drag();
+    this.dragIfSideways();
     if (this.start && !this.isHeld) {
       if (this.handlers?.onHold) this.hold();
       else this.handlers?.onTap?.(touch.x);
@@ -107,6 +107,11 @@ export class Finger {
     this.isHeld = true;
     this.area.report(this, true);
     this.handlers?.onHold?.(true);
+  }
+
+  private dragIfSideways(): void {
+    const { across, down } = this.travel;
+    if (this.isHeld && !this.isDragging && down <= across / 2) this.drag();
   }
 
   private drag(): void {

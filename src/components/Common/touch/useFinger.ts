@@ -9,17 +9,22 @@ const NEVER = 1e9;
 // Android reports a later finger with the number that stands for a key.
 const pointerOf = (reported: PointerType) => (Platform.OS === 'android' ? PointerType.TOUCH : reported);
 
+const IS_WEB = Platform.OS === 'web';
+
 /**
  * It only watches: a gesture that became active would cancel the other fingers' touches.
- * It is a Pan because a LongPress fails when a second finger lands, and a Manual never ends by itself.
+ * On a phone it is a Pan, since a LongPress fails when a second finger lands, and only a worklet can end a Manual.
+ * In a browser it is a Manual, since a Pan there reports no move outside its view.
  */
 const gestureOf = (finger: Finger, name: string) =>
-  Gesture.Pan()
-    .minDistance(NEVER)
+  (IS_WEB ? Gesture.Manual() : Gesture.Pan().minDistance(NEVER))
     .runOnJS(true)
     .onTouchesDown((event) => finger.down(event.changedTouches, pointerOf(event.pointerType)))
     .onTouchesMove((event) => finger.move(event.changedTouches))
-    .onTouchesUp((event) => finger.up(event.changedTouches))
+    .onTouchesUp((event, gesture) => {
+      finger.up(event.changedTouches);
+      if (IS_WEB && event.numberOfTouches === 0) gesture.fail();
+    })
     .onTouchesCancelled(() => finger.cancel())
     .onFinalize(() => finger.cancel())
     .withTestId(name);
