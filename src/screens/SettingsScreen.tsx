@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
           <SettingSwitch
             label="Restore last pin states"
-            hint="On connecting, set outputs to their last values. When off, they are read from the board."
+            hint="After the board restarts, give its outputs their last values. When off, they stay as it started them."
             value={restoreOnConnect}
             onChange={(value) => change({ restoreOnConnect: value })}
           />

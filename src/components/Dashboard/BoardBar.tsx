@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
-import { Surfaces } from '../../constants/Layout';
+import { Space, Surfaces } from '../../constants/Layout';
 import { useIsShort } from '../../hooks/useIsShort';
 import { IconAction, type Action } from '../Common/Actions';
 import type { IconName } from '../Common/Icon';
@@ -11,6 +11,7 @@ import { Text } from '../Common/Text';
 import { StateStrip } from './StateStrip';
 
 const STRIP_SHARE = 0.55;
+const RIM = 2;
 
 interface Props extends ComponentProps<typeof StateStrip> {
   title: string;
@@ -23,7 +24,7 @@ export function BoardBar({ title, actions, ...strip }: Props) {
   const { top } = useSafeAreaInsets();
   if (!useIsShort()) return <StateStrip {...strip} />;
   return (
-    <View style={[styles.bar, { paddingTop: top }]}>
+    <View style={[styles.bar, { paddingTop: top + RIM }]}>
       <IconAction
         icon="chevron-left"
         label="Back"
@@ -39,17 +40,23 @@ export function BoardBar({ title, actions, ...strip }: Props) {
       >
         {title}
       </Text>
-      {actions.map((action) => (
-        <IconAction key={action.label} {...action} color={Colors.onHeader} />
-      ))}
       <View style={styles.strip}>
         <StateStrip {...strip} across={strip.across * STRIP_SHARE} />
       </View>
+      {/* In the corner, where a form has Save: a second tap there must not be All off. */}
+      {actions.map((action) => (
+        <IconAction key={action.label} {...action} color={Colors.onHeader} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: Colors.header },
-  strip: { width: `${100 * STRIP_SHARE}%` },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: RIM, backgroundColor: Colors.header },
+  strip: {
+    width: `${100 * STRIP_SHARE}%`,
+    marginHorizontal: Space.small,
+    borderRadius: 16,
+    overflow: 'hidden',
+  },
 });

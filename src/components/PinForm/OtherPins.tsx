@@ -2,8 +2,10 @@ import { memo, useState } from 'react';
 import { Colors } from '../../constants/Colors';
 import { kindTitleOf, spokenNameOf } from '../../constants/Wording';
 import { useGrowing } from '../../hooks/useGrowing';
+import { useAppSelector } from '../../hooks/useStore';
 import { listOf, switchesOn } from '../../model/pins';
 import type { PinConfig } from '../../model/types';
+import { selectView } from '../../reducers/selectors';
 import { ActionRow } from '../Common/ActionRow';
 import { Badge } from '../Common/Badge';
 import { Section } from '../Common/Section';
@@ -39,10 +41,14 @@ const PinOption = memo(function PinOption({ pin, isChosen, onToggle }: PinOption
 export function OtherPins({ offered, chosen, onToggle }: Props) {
   const [isOpen, setOpen] = useState(false);
   const mounted = useGrowing(offered, PINS_AT_ONCE, isOpen ? PINS_AT_ONCE : 0);
-  if (!isOpen) return <ActionRow icon="content-copy" label={TITLE} onPress={() => setOpen(true)} />;
-  const replaced = listOf(
-    offered.filter((pin) => chosen.includes(pin.pinKey) && isSetUp(pin)).map(({ label }) => label),
+  const replaced = useAppSelector((state) =>
+    listOf(
+      offered
+        .filter((pin) => chosen.includes(pin.pinKey) && (isSetUp(pin) || selectView(state, pin).tally?.count))
+        .map(({ label }) => label),
+    ),
   );
+  if (!isOpen) return <ActionRow icon="content-copy" label={TITLE} onPress={() => setOpen(true)} />;
   return (
     <Section title={TITLE}>
       <Text variant="note">

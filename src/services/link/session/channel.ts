@@ -108,6 +108,11 @@ export class Channel {
     this.lose(this.unanswered.length);
   }
 
+  /** For Diagnostics, when the link ends with them still unanswered. */
+  countAsLost(): void {
+    this.unanswered.forEach(() => this.stats.noteLoss());
+  }
+
   private lose(count: number): void {
     for (const exchange of this.unanswered.splice(0, count)) {
       this.lostAt = this.clock.now();

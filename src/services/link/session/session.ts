@@ -186,6 +186,7 @@ export class Session {
   }
 
   stop(): void {
+    if (this.phase === 'open' && this.isSilent) this.channel.countAsLost();
     this.phase = 'stopped';
     this.opening = null;
   }
