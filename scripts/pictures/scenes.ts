@@ -93,7 +93,7 @@ export const SCENES: Record<string, Scene> = {
   },
   sensors: {
     boards: [SENSORS],
-    size: { width: 667, height: 240 },
+    size: { width: 667, height: 255 },
     async play(phone) {
       await phone.tap(/^Windowsill/);
       await phone.apply('A1', [412]);

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NextTask } from '../components/Common/NextTask';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
-import { useIsShort } from '../hooks/useIsShort';
+import { useHasOneBar } from '../hooks/useIsShort';
 import { AddBoardScreen } from '../screens/AddBoardScreen';
 import { BoardsScreen } from '../screens/BoardsScreen';
 import { ClearBoardScreen } from '../screens/ClearBoardScreen';
@@ -46,7 +46,7 @@ const HEADER: NativeStackNavigationOptions = {
 export function Navigation() {
   const { left, right } = useSafeAreaInsets();
   const clearOfNotch = { paddingLeft: left, paddingRight: right };
-  const withBoardBar = { contentStyle: [clearOfNotch, GREY], headerShown: !useIsShort() };
+  const withBoardBar = { contentStyle: [clearOfNotch, GREY], headerShown: !useHasOneBar() };
   return (
     <NavigationContainer theme={navigationTheme} onStateChange={followWithFocus}>
       <Stack.Navigator

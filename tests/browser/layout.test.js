@@ -122,12 +122,15 @@ test('on a 568×320 phone the state and All off stay as the grid scrolls', async
   expect(await changes()).toEqual(['D7=1']);
 });
 
-test('at 320 wide no word of a label or an input breaks', async () => {
+test('no word breaks at 320 wide, or on half a screen', async () => {
   const pins = {
     D2: { label: 'Temperature sensor', idleWord: 'Disconnected' },
     D3: { label: 'Bewässerungsventil' },
   };
-  await lookAt(await withFingers(openDemo, pins), 'long-words', 'Temperature sensor', [[320, 568]]);
+  await lookAt(await withFingers(openDemo, pins), 'long-words', 'Temperature sensor', [
+    [320, 568],
+    [390, 380],
+  ]);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
-import { useIsShort } from '../../hooks/useIsShort';
+import { useHasOneBar } from '../../hooks/useIsShort';
 import { IconAction, type Action } from '../Common/Actions';
 import type { IconName } from '../Common/Icon';
 import { Text } from '../Common/Text';
@@ -22,7 +22,7 @@ interface Props extends ComponentProps<typeof StateStrip> {
 export function BoardBar({ title, actions, ...strip }: Props) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  if (!useIsShort()) return <StateStrip {...strip} />;
+  if (!useHasOneBar()) return <StateStrip {...strip} />;
   return (
     <View style={[styles.bar, { paddingTop: top + RIM }]}>
       <IconAction

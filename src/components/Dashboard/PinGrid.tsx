@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
 import { TILE_GAP } from '../../constants/Layout';
 import { useGrowing } from '../../hooks/useGrowing';
-import { useIsShort } from '../../hooks/useIsShort';
+import { useHasOneBar } from '../../hooks/useIsShort';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TileGrid } from '../../hooks/useTileGrid';
 import { selectShownKeys } from '../../reducers/selectors';
@@ -56,7 +56,7 @@ const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Pro
     hasBeenSeen ? columns * Math.max(1, Math.floor(TILES_AT_ONCE / columns)) : 0,
   );
   const rows = useMemo(() => rowsOf(mounted, columns), [mounted, columns]);
-  const isShort = useIsShort();
+  const hasOneBar = useHasOneBar();
   const lock = useScrollLock(area);
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<string[]>>(null);
@@ -93,7 +93,7 @@ const Tiles = memo(function Tiles({ boardId, pinKeys, columns, room, area }: Pro
         keyExtractor={(row) => row.join()}
         getItemType={(row) => row.map((pinKey) => pinKey[0]).join()}
         renderItem={renderRow}
-        ListHeaderComponent={isShort ? <View style={styles.gap} /> : <BoardHeading boardId={boardId} />}
+        ListHeaderComponent={hasOneBar ? <View style={styles.gap} /> : <BoardHeading boardId={boardId} />}
         ListHeaderComponentStyle={styles.top}
         ListEmptyComponent={
           pinKeys.length > 0 ? null : (

@@ -12,12 +12,19 @@ interface Props {
   pin: PinConfig;
 }
 
-export function OffLevel({ control, pin: { pinKey } }: Props) {
+export function OffLevel({ control, pin }: Props) {
   const [mode, activeLow] = useWatch({ control, name: ['mode', 'activeLow'] });
-  if (mode !== 'OUTPUT' && mode !== 'PWM') return null;
+  const isNewMode = mode !== pin.mode;
+  if (mode !== 'OUTPUT' && !(mode === 'PWM' && isNewMode)) return null;
   const isHigh = mode === 'OUTPUT' && activeLow;
-  const text = `While off, ${pinKey} is driven ${isHigh ? 'high' : 'low'}. Most relay boards switch on at low, and so need an Output with Active low.`;
-  return <Badge icon="information-outline" color={isHigh ? Colors.muted : Colors.warning} text={text} />;
+  const text = `While off, ${pin.pinKey} is driven ${isHigh ? 'high' : 'low'}. Most relay boards switch on at low, and so need an Output with Active low.`;
+  return (
+    <Badge
+      icon="information-outline"
+      color={isNewMode && !isHigh ? Colors.warning : Colors.muted}
+      text={text}
+    />
+  );
 }
 
 export function CountLoss({ control, pin }: Props) {
