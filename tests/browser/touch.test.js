@@ -218,9 +218,11 @@ test('a finger that slides far away ends a repeat, and a Hold', async () => {
   await changes();
   expect(await changes()).toEqual([]);
   await finger.lift();
+  await (await touch('Increase D5')).lift();
+  expect(await changes()).toHaveLength(1);
   const thumb = await touch('Hold D2');
   await page.waitForFunction('changes.length === 1');
-  await thumb.move(-150, 0);
+  for (let step = 0; step < 5; step++) await thumb.move(0, 30);
   expect(await changes()).toEqual(['D2=1', 'D2=0']);
 });
 

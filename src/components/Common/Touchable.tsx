@@ -2,7 +2,6 @@ import { useContext } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { TOUCH_SIZE } from '../../constants/Layout';
-import type { FingerHandlers } from './touch/finger';
 import { isBareClick } from './touch/press';
 import { ScrollAreaContext } from './touch/scrollArea';
 import { useFinger } from './touch/useFinger';
@@ -13,7 +12,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   /** Either takes the place of `onPress` for fingers and a browser's keys. A screen reader still presses. */
   onHold?(isHeld: boolean): void;
   onLand?(): void;
-  hold?: FingerHandlers['hold'];
+  holdDelayMs?: number;
+  /** The touch ends as the finger leaves the control. */
+  endsOutside?: boolean;
 }
 
 /** Large enough for a thumb, and dims when pressed. */
@@ -38,11 +39,20 @@ const KEYS_DO_NOT_CLICK = {
 };
 
 /** Takes touches from Gesture Handler alone. React Native's may be those of a finger on another control. */
-function FingerTouchable({ style, onPress, onHold, onLand, hold, ...props }: TouchableProps) {
-  const handlers = onLand ? { onLand } : { onTap: () => onPress?.(), onHold, hold };
+function FingerTouchable({
+  style,
+  onPress,
+  onHold,
+  onLand,
+  holdDelayMs,
+  endsOutside,
+  ...props
+}: TouchableProps) {
+  const handlers = onLand ? { onLand } : { onTap: () => onPress?.(), onHold, holdDelayMs };
   const { finger, gesture, isPressed } = useFinger(
     props['aria-label'] ?? '',
     props.disabled ? null : handlers,
+    endsOutside,
   );
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -7,7 +7,7 @@ import { Icon } from '../Common/Icon';
 import { Touchable } from '../Common/Touchable';
 import type { ControlProps } from './controlProps';
 
-const HOLD = { delayMs: 400, reach: 32 };
+const FIRST_REPEAT_MS = 400;
 const REPEAT_MS = 30;
 
 interface Props extends ControlProps {
@@ -43,7 +43,8 @@ export function StepButton({ pin, value, from, by, isLive, isSettled, onRequest 
       disabled={!isLive}
       onPress={step}
       onHold={hold}
-      hold={HOLD}
+      holdDelayMs={FIRST_REPEAT_MS}
+      endsOutside
       style={styles.button}
     >
       <Icon name={by > 0 ? 'plus' : 'minus'} color={isLive ? Colors.control : Colors.inactive} />

@@ -7,7 +7,9 @@ const SCROLL_SLOP = 8;
 const DRAG_SLOP = 16;
 // It may still turn into a scroll until it has come this far, or has rested this long.
 const SURE_DRAG = { across: 36, moreAcrossThanDown: 26, restMs: 250 };
-const USUAL_HOLD = { delayMs: 80, reach: 100 };
+const HOLD_DELAY_MS = 80;
+// A thumb that holds may wander off its button by this much.
+const HOLD_REACH = 100;
 
 export interface FingerHandlers {
   /** At once and for every finger, whatever the touch turns out to be. */
@@ -16,8 +18,8 @@ export interface FingerHandlers {
   onDrag?(x: number): void;
   /** Every true is followed by a false, however the touch ends. */
   onHold?(isHeld: boolean): void;
-  /** How long the finger rests before it holds, and how far it may then slide. */
-  hold?: typeof USUAL_HOLD;
+  /** How long the finger rests before it holds. */
+  holdDelayMs?: number;
 }
 
 /** Decides whether the first touch on one control is a tap, a drag, a hold, or belongs to the scrolling list. */
@@ -51,8 +53,8 @@ export class Finger {
     this.pointer = pointer;
     this.area.report(this, true);
     this.showPressed(true);
-    const { onHold, hold = USUAL_HOLD } = this.handlers;
-    if (onHold) this.holdTimer = setTimeout(() => this.hold(), hold.delayMs);
+    const { onHold, holdDelayMs = HOLD_DELAY_MS } = this.handlers;
+    if (onHold) this.holdTimer = setTimeout(() => this.hold(), holdDelayMs);
   }
 
   move(touches: TouchData[]): void {
@@ -61,8 +63,7 @@ export class Finger {
     this.last = touch;
     const { across, down } = this.travel;
     if (!this.handlers?.onDrag) {
-      const { reach } = this.handlers?.hold ?? USUAL_HOLD;
-      if (this.isHeld ? Math.hypot(across, down) > reach : down > SCROLL_SLOP || across > DRAG_SLOP)
+      if (this.isHeld ? Math.hypot(across, down) > HOLD_REACH : down > SCROLL_SLOP || across > DRAG_SLOP)
         this.cancel();
       return;
     }

@@ -30,11 +30,14 @@ const gestureOf = (finger: Finger, name: string) =>
     .withTestId(name);
 
 /** Gives a control a finger of its own, where React Native has one responder for the whole app. */
-export function useFinger(name: string, handlers: FingerHandlers | null) {
+export function useFinger(name: string, handlers: FingerHandlers | null, endsOutside = false) {
   const area = useContext(ScrollAreaContext);
   const [isPressed, setIsPressed] = useState(false);
   const [finger] = useState(() => new Finger(area ?? new ScrollArea(), setIsPressed));
-  const gesture = useMemo(() => gestureOf(finger, name), [finger, name]);
+  const gesture = useMemo(
+    () => gestureOf(finger, name).shouldCancelWhenOutside(endsOutside),
+    [finger, name, endsOutside],
+  );
   useLayoutEffect(() => finger.setHandlers(handlers));
   useEffect(() => () => finger.cancel(), [finger]);
   return { finger, gesture, isPressed };
