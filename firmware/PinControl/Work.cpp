@@ -52,6 +52,8 @@ Busy::~Busy() {
 }
 
 void prepare() {
+  // An old Nano's or a Pro's bootloader leaves its LED an output, which would look like own code's.
+  pinMode(LED_BUILTIN, INPUT);
   clears = jumper::isFitted();
   pulses::begin();
   memory::begin();
