@@ -54,6 +54,8 @@ test('a new user adds the simulated board, switches a pin, reads one, and finds 
   await page.reload();
   await find('button', /^Desk lamp, .*Connected$/).waitFor();
   await seeBoardPin(page, 'D13', 'HIGH');
+  await press('Clear');
+  await see('This is not the board that you saved');
 });
 
 test('a slider follows a drag, and its buttons reach an exact value', async () => {

@@ -87,7 +87,7 @@ test.each([
   ['1h30m', 5_400_000],
   ['24 ч', 86_400_000],
   ...['0.049', '49 ms', '24 h 1 s'].map((typed) => [typed, 'Out of range: enter 0.05 s to 24 h.']),
-  ...['', '1:30', '1h30', '1.2.3', '1,000,5 s', '1 000 s', '-5 s', '3 days'].map((typed) => [
+  ...['', '1:30', '1h30', '1.2.3', '1,2,5 s', '1 000 s', '-5 s', '3 days'].map((typed) => [
     typed,
     'Enter a time, such as 0.5 s, 10 min or 1.5 h.',
   ]),

@@ -78,7 +78,7 @@ test.each([
   ['a pin of another board', ({ pins }) => (pins[0].pinKey = 'D40')],
   ['a switch that is text', ({ pins }) => (pins[0].failSafe = 'true')],
   ['a switch that is null', ({ pins }) => (pins[0].visible = null)],
-  ['a pulse that is too long', ({ pins }) => (pins[0].pulseMs = 60_001)],
+  ['a pulse that is too long', ({ pins }) => (pins[0].pulseMs = 86_401_000)],
   ['a state that is a list', ({ pins }) => (pins[0].state = [])],
   ['a value above its mode’s', ({ pins }) => (pins[0].state.value = 2)],
   ['a value below zero', ({ pins }) => (pins[0].state.asked = { kind: 'less', value: -1 })],
