@@ -169,3 +169,27 @@ test('Restore outputs leaves a motor alone that was started during the halt', as
     1,
   ]);
 });
+
+test('a tap that it is too late to send is told as soon as the board answers again', async () => {
+  const link = await settled(linkToFake());
+  link.block('toBoard');
+  await link.run(300);
+  link.tap('D13', 1);
+  await link.run(1060);
+  link.block(null);
+  await link.until(() => link.app.views.D13.reason === 'notCarriedOut', 850);
+});
+
+test('a Pulse whose late reply comes just before a drop is told as unknown', async () => {
+  const link = await settled(linkToFake({ pins: { D7: { mode: 'OUTPUT', behaviour: 'PULSE' } } }));
+  const reasons = new Set();
+  link.app.viewChanges.add(({ pinKey, reason }) => pinKey === 'D7' && reason && reasons.add(reason));
+  link.tap('D7', 1);
+  await link.run(40);
+  link.module.stall(2500);
+  link.app.transport.onLine(
+    (line) => line.startsWith('T,') && link.clock.after(0, () => link.module.dropLink()),
+  );
+  await link.run(6000);
+  expect([...reasons]).toEqual(['pulseUnknown']);
+});

@@ -199,8 +199,9 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
     case 'pulse': {
       if (request && !request.isPulse) return state;
       const told = takePulseReport(state, event.report, event.now);
-      // A stall may have held the report for longer than the pulse had left.
-      return event.isLate && told.phase.name === 'pulsing' ? readAgain(told) : told;
+      // After a stall its time left is out of date, and the link may end before the tile has shown its outcome.
+      const isNews = told.phase.name === 'pulsing' || told.reason !== state.reason;
+      return event.isLate && isNews ? readAgain(state) : told;
     }
     case 'read':
       return read(state, event.value, event.mayFloat);
