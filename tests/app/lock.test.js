@@ -7,9 +7,9 @@ import { add, addOnAnotherPhone, choose, hasButton, profileOf, takePhone } from 
 const untilLocked = (app, lockSeen = 'locked') =>
   app.until(() => profileOf(app).lockSeen === lockSeen && app.state.connection.phase.name === 'connected');
 
-async function lockedBoard() {
+async function lockedBoard(build = 'pro8') {
   const key = newKey();
-  const { app, ...rest } = await onDashboard({ build: 'pro8', key });
+  const { app, ...rest } = await onDashboard({ build, key });
   expect(profileOf(app).lockSeen).toBe('locked');
   return { app, key, ...rest };
 }
@@ -135,7 +135,7 @@ test.each([
 });
 
 test('Unlock and then Lock shuts a former guest out, and neither is offered offline', async () => {
-  const { app, key } = await lockedBoard();
+  const { app, key } = await lockedBoard('fake');
   await app.press('Back');
   await unlock(app);
   const lock = control('button', 'Lock');
@@ -158,7 +158,7 @@ test('Unlock and then Lock shuts a former guest out, and neither is offered offl
 });
 
 test('a guest who deletes the board leaves it locked', async () => {
-  const { app, key } = await lockedBoard();
+  const { app, key } = await lockedBoard('fake');
   const owner = await addOnAnotherPhone(app);
   await typeKey(app, key);
   await app.press('Back');
@@ -172,7 +172,7 @@ test('a guest who deletes the board leaves it locked', async () => {
 });
 
 test('an owner who finds the lock gone is told, and offered it again', async () => {
-  const { app, key } = await lockedBoard();
+  const { app, key } = await lockedBoard('fake');
   const owner = await addOnAnotherPhone(app);
   await typeKey(app, key);
   await app.press('Back');
@@ -205,7 +205,7 @@ test.each(['was refused before', 'adds it with the defaults'])(
 );
 
 test('a phone that was refused knows so after a restart, and the key changes nothing of the lock', async () => {
-  const { app, key } = await lockedBoard();
+  const { app, key } = await lockedBoard('fake');
   await addOnAnotherPhone(app, () => app.press('Auto-connect', 'switch'));
   await app.see('This board is locked');
   await app.restart();
@@ -243,7 +243,7 @@ test('a board that does not confirm the clearing keeps its profile and key', asy
 });
 
 test('the key is in no Diagnostics copy', async () => {
-  const { app, key } = await lockedBoard();
+  const { app, key } = await lockedBoard('fake');
   await app.press('Diagnostics');
   await app.press('Show polls and heartbeats', 'switch');
   await app.press('Copy');

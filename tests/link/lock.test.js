@@ -117,7 +117,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   'a fault at any moment of locking leaves the owner in (seed %i)',
   async (seed) => {
     const random = new Random(seed);
-    const link = linkToSketch({ key: KEY });
+    const link = linkToSketch({ build: 'pro8', key: KEY });
     await link.until(() => link.sent.includes(`L,${KEY}`));
     await link.run(random.between(0, 90));
     if (seed % 4 === 0) link.module.dropLink();
