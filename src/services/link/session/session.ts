@@ -222,7 +222,8 @@ export class Session {
 
   private get probeAt(): number {
     const [heartbeatAt, repeatAt] = [this.timing.heartbeatAt(), this.timing.repeatAt()];
-    return repeatAt < heartbeatAt && this.offToRepeat ? repeatAt : heartbeatAt;
+    // Opening waits on each answer, so it must learn of a loss soon too.
+    return repeatAt < heartbeatAt && (this.opening || this.offToRepeat) ? repeatAt : heartbeatAt;
   }
 
   /** A heartbeat puts off the fail-safe, and so would keep a pin on whose off has been lost. */

@@ -76,7 +76,7 @@ export class Timing {
     return keepAliveAt < this.silentAt ? keepAliveAt : channel.lastSentAt + SILENT_PROBE_MS;
   }
 
-  /** When an off may go again ahead of the heartbeat's turn. On a radio that is only late, it would lengthen the queue. */
+  /** When a probe may go ahead of the heartbeat's turn. On a radio that is only late, it would lengthen the queue. */
   repeatAt(): number {
     const { lastSentAt, lostAt } = this.channel;
     const isWorthwhile = lastSentAt < lostAt + LOSSY_MS && this.hasRoom(HEARTBEAT, WORK_BYTES);
