@@ -114,9 +114,8 @@ export class WordJudge {
       case 'unconfirmed':
         return tap !== undefined;
       case 'pulsed':
-        return Boolean(
-          tap?.pulseMs && tap.wasCarriedOut && tap.tappedAt >= phone.openedAt && !isOffline(view),
-        );
+        if (!tap?.pulseMs || tap.tappedAt < phone.openedAt || isOffline(view)) return false;
+        return driven.changes.some(({ at, pulseEndsAt }) => pulseEndsAt && at >= tap.tappedAt);
       case 'pulseUnknown':
         return requests.open.some(({ pulseMs }) => pulseMs);
     }

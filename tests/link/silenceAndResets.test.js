@@ -181,12 +181,13 @@ test('a tap that it is too late to send is told as soon as the board answers aga
 });
 
 test('a Pulse whose late reply comes just before a drop is told as unknown', async () => {
-  const link = await settled(linkToFake({ pins: { D7: { mode: 'OUTPUT', behaviour: 'PULSE' } } }));
+  const link = await settled(
+    linkToSketch({ build: 'pro8', pins: { D7: { mode: 'OUTPUT', behaviour: 'PULSE' } } }),
+  );
   const reasons = new Set();
   link.app.viewChanges.add(({ pinKey, reason }) => pinKey === 'D7' && reason && reasons.add(reason));
+  link.chip.changes.add(({ drive }) => drive === 'high' && link.module.stall(2500));
   link.tap('D7', 1);
-  await link.run(40);
-  link.module.stall(2500);
   link.app.transport.onLine(
     (line) => line.startsWith('T,') && link.clock.after(0, () => link.module.dropLink()),
   );
