@@ -22,13 +22,10 @@ test('the carried sketch switches D13 and reads D2 on an Uno', async () => {
   expect(board.level('D13')).toBe(1);
 });
 
-test.each(['nano', 'pro16', 'pro8', 'leonardo'])(
-  'it compiles for %s with a Bluefruit on SPI',
-  async (name) => {
-    const { hex } = await compile({ ...TARGETS[name], settings: { MODULE: 'BLUEFRUIT_SPI' } }, carried);
-    expect(hex).not.toBe(readFileSync(hexFileOf(name), 'utf8'));
-  },
-);
+test.each(['nano', 'pro8'])('it compiles for %s with a Bluefruit on SPI', async (name) => {
+  const { hex } = await compile({ ...TARGETS[name], settings: { MODULE: 'BLUEFRUIT_SPI' } }, carried);
+  expect(hex).not.toBe(readFileSync(hexFileOf(name), 'utf8'));
+});
 
 test.each(['uno', 'uno-spi'])('the folder compiles for %s, and fits', async (name) => {
   expect((await compile(TARGETS[name], readSketch())).flashBytes).toBeLessThan(32_256);

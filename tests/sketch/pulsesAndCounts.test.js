@@ -1,4 +1,5 @@
 // Timed pulses, all off and counts: one suite for the sketch and the fake board.
+import { IS_WHOLE } from '../support/runs';
 import { fakeTerminal, pulsesOn, sketchTerminal } from '../support/terminal';
 
 /** Schedules levels on a pin, each as [ms from now, level]. */
@@ -114,16 +115,17 @@ describe.each([
   });
 });
 
-test('1,000 bouncing presses at 5 a second count as 1,000', async () => {
+test('bouncing presses at 5 a second each count once', async () => {
+  const presses = IS_WHOLE ? 1000 : 150;
   // The slowest chip: the cheapest to emulate, and the hardest for the sketch.
   const board = await sketchTerminal('pro8');
   await board.ask('V', 'M,D2,I', 'X');
-  for (let press = 0; press < 1000; press++) {
+  for (let press = 0; press < presses; press++) {
     const heldMs = 6 + ((press * 37) % 150);
     play(board, 'D2', [...bounceTo(1, 1), ...bounceTo(0, 1 + heldMs)]);
     await board.clock.run(200);
   }
-  expect(await board.ask('C', 'N,D2')).toEqual(['K', 'Y,4000,0']);
+  expect(await board.ask('C', 'N,D2')).toEqual(['K', `Y,${4 * presses},0`]);
 }, 300_000);
 
 test('a Mega counts a 2 ms tap on each of 51 inputs at once, while it times a pulse', async () => {
