@@ -72,7 +72,7 @@ export class OutputPin extends Pin {
     if (isStopping(this.state)) return lane;
     // A slider's value waits for the write before it, and a newer one replaces it meanwhile.
     const isHeld = this.inFlight.length > 0 && lane !== 'press';
-    return isHeld || this.isTooLateToSend ? null : lane;
+    return isHeld || now > (request.askedAt ?? Infinity) + SEND_WITHIN_MS ? null : lane;
   }
 
   /** A servo has an off only if the board holds its fail-safe. */
@@ -156,10 +156,7 @@ export class OutputPin extends Pin {
   }
 
   passTime(now: number): void {
-    if (this.phase.name === 'settled') return;
-    this.handle({ type: 'time', now, canRead: this.isReadable });
-    // It can no longer be sent, so a board that answers is read at once.
-    if (this.isTooLateToSend && this.inFlight.length === 0 && !this.context.isSilent()) this.abandon();
+    if (this.phase.name !== 'settled') this.handle({ type: 'time', now, canRead: this.isReadable });
   }
 
   override nextWrite(): Step {
@@ -209,10 +206,6 @@ export class OutputPin extends Pin {
     return (
       this.setup.behaviour === 'HOLD' && clock.now() - this.lastWriteAt > MERGING_INTERVALS * intervalMs()
     );
-  }
-
-  private get isTooLateToSend(): boolean {
-    return this.context.clock.now() > (requestOf(this.state)?.askedAt ?? Infinity) + SEND_WITHIN_MS;
   }
 
   private get needsSerial(): boolean {
