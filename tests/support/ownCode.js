@@ -2,6 +2,7 @@ import MemoryMap from 'nrf-intel-hex';
 import { compile, TARGETS } from '../../scripts/lib/firmware';
 import { SKETCH_TEXT } from '../../src/assets/carried';
 
+const NUDGE_MS = 50;
 const compiled = new Map();
 
 /** Fills in the sketch's two empty functions, as a user does, and puts it on the chip. */
@@ -17,7 +18,7 @@ export async function upload(chip, { above = '', setup = '', loop = '' }) {
     chip.flash.bytes.set(block, address);
 }
 
-/** Moves millis() on. Its counter is the one number in RAM that keeps step with the run's time. */
+/** Moves millis() on. Its counter is a number in RAM that keeps step with the run's time. */
 export async function skipAhead(chip, run, ms) {
   const { cpu } = chip.core;
   const read = (address) => cpu.dataView.getUint32(address, true);
@@ -27,6 +28,12 @@ export async function skipAhead(chip, run, ms) {
     await run(stepMs);
     addresses = addresses.filter((address, index) => Math.abs(read(address) - before[index] - stepMs) <= 3);
   }
-  expect(addresses).toHaveLength(1);
-  cpu.dataView.setUint32(addresses[0], read(addresses[0]) + ms, true);
+  // A mere copy of the counter does not keep a nudge.
+  for (const address of addresses) {
+    const nudged = read(address) + NUDGE_MS;
+    cpu.dataView.setUint32(address, nudged, true);
+    await run(3);
+    if (read(address) >= nudged) return cpu.dataView.setUint32(address, read(address) + ms - NUDGE_MS, true);
+  }
+  throw new Error('The counter of millis() was not found');
 }
