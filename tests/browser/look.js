@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import { IS_WHOLE } from '../support/runs';
 
 /** Runs in the page. */
 function layoutFaults() {
@@ -41,13 +42,7 @@ async function auditOf(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
-export const SIZES = [
-  [390, 844],
-  [320, 568],
-  [568, 320],
-  [844, 390],
-  [800, 1100],
-];
+export const SIZES = [[390, 844], [320, 568], [568, 320], [844, 390], ...(IS_WHOLE ? [[800, 1100]] : [])];
 
 /** Checks what is on the screen at each size, and leaves its pictures in build/screens. */
 export async function lookAt({ page, see }, name, text, sizes = SIZES) {
