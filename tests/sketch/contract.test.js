@@ -148,6 +148,13 @@ describe.each([
       expect(pushesIn(await board.ask('B', 'B'))).toEqual(['D,D2,0', 'D,D2,1']);
     });
 
+    test('drops a latched pulse that is too old to show', async () => {
+      for (const pinKey of ['D2', 'D3', 'D4', 'D5']) await edge(pinKey, 1);
+      for (const level of [1, 0]) await edge('D6', level);
+      await pushesAfter(250);
+      expect(await board.ask('B', 'R,D6')).toEqual(['B,4', 'D,D6,0']);
+    });
+
     test('still counts a pin as quiet after a read that found no change', async () => {
       expect(await board.ask('R,D3')).toEqual(['D,D3,0']);
       for (const level of [1, 0, 1, 0]) await edge('D2', level);
