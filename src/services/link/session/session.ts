@@ -107,7 +107,7 @@ export class Session {
   /** The moments at which time alone changes something. */
   get deadlines(): number[] {
     const { timing } = this;
-    return [timing.silentAt, this.dropAt, this.probeAt];
+    return [timing.silentAt, this.dropAt, timing.probeAt];
   }
 
   /** A heartbeat to send among the reads: to look for lost pushes, or in a spare turn to give the board push credit. */
@@ -164,7 +164,7 @@ export class Session {
   }
 
   keepAlive(): void {
-    if (this.clock.now() >= this.probeAt && !this.transport.isWriting) this.probe();
+    if (this.clock.now() >= this.timing.probeAt && !this.transport.isWriting) this.probe();
   }
 
   /** Closes the board's session, and returns how long that may take to reach it. */
@@ -216,19 +216,9 @@ export class Session {
     return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...cutTimes);
   }
 
-  private get offToRepeat(): Step | undefined {
-    return this.phase === 'open' ? this.listener.offToRepeat() : undefined;
-  }
-
-  private get probeAt(): number {
-    const [heartbeatAt, repeatAt] = [this.timing.heartbeatAt(), this.timing.repeatAt()];
-    // Opening waits on each answer, so it must learn of a loss soon too.
-    return repeatAt < heartbeatAt && (this.opening || this.offToRepeat) ? repeatAt : heartbeatAt;
-  }
-
   /** A heartbeat puts off the fail-safe, and so would keep a pin on whose off has been lost. */
   private probe(): void {
-    const off = this.offToRepeat;
+    const off = this.phase === 'open' ? this.listener.offToRepeat() : undefined;
     off?.begin();
     this.send(off ? { ...off, isRepeat: true, expiresAt: Infinity } : this.heartbeat());
   }

@@ -1,3 +1,4 @@
+import { COMMAND_TAGS } from '../../protocol/checks';
 import type { Command } from '../../protocol/commands';
 import { HEARTBEAT, type Channel } from './channel';
 
@@ -13,6 +14,8 @@ const MOST_BYTES = 90;
 const SILENT_PROBE_MS = 500;
 // With more, the board would mistake a new tag for a repeated one.
 const MOST_UNANSWERED = 12;
+// A probe that the board ignores does no harm, and any other may save the link.
+const MOST_WITH_EARLY_PROBES = 20;
 // With no room left, probes are too rare to hold the session open, so a board that floods the radio stops.
 const LAST_RESORT_MS = 1000;
 // Losses come in bursts.
@@ -60,6 +63,7 @@ export class Timing {
   /** When that command may go, or Infinity if a reply must come first. */
   turnAt(command: Command, urgency: Urgency, now: number): number {
     const { channel } = this;
+    if (this.isOutOfTags) return Infinity;
     // Probes are so short that the wire drains them faster than a radio brings them.
     if (urgency === 'off') return channel.bytesWith(command, false) <= MOST_BYTES ? now : Infinity;
     if (now >= this.overdueAt || !this.hasRoom(command, WORK_BYTES)) return Infinity;
@@ -68,23 +72,34 @@ export class Timing {
     return Math.min(channel.pace.turnAt(urgency === 'write', channel.unanswered), this.keepAliveAt);
   }
 
-  /** When a heartbeat must go, to keep the session open or to learn what became of the commands before it. */
-  heartbeatAt(): number {
+  /** When a probe must go, to keep the session open or to learn what became of the commands before it. */
+  get probeAt(): number {
+    return this.isOutOfTags ? Infinity : Math.min(this.heartbeatAt, this.earlyProbeAt);
+  }
+
+  private get heartbeatAt(): number {
     const { channel, overdueAt, keepAliveAt } = this;
     if (!this.hasRoom(HEARTBEAT, MOST_BYTES)) return channel.lastSentAt + LAST_RESORT_MS;
     if (channel.lastSentAt < overdueAt) return Math.min(overdueAt, keepAliveAt);
     return keepAliveAt < this.silentAt ? keepAliveAt : channel.lastSentAt + SILENT_PROBE_MS;
   }
 
-  /** When a probe may go ahead of the heartbeat's turn. On a radio that is only late, it would lengthen the queue. */
-  repeatAt(): number {
-    const { lastSentAt, lostAt } = this.channel;
-    const isWorthwhile = lastSentAt < lostAt + LOSSY_MS && this.hasRoom(HEARTBEAT, WORK_BYTES);
-    return isWorthwhile ? lastSentAt + Math.max(90, 3 * this.intervalMs) : Infinity;
+  /** Only on a radio that loses packets. On one that is merely late, it would lengthen the queue. */
+  private get earlyProbeAt(): number {
+    const { lastSentAt, lostAt, unanswered } = this.channel;
+    const mayBeLost = unanswered.length > 0 && lastSentAt < lostAt + LOSSY_MS;
+    return mayBeLost && this.hasRoom(HEARTBEAT, WORK_BYTES, MOST_WITH_EARLY_PROBES)
+      ? lastSentAt + Math.max(90, 3 * this.intervalMs)
+      : Infinity;
   }
 
-  private hasRoom(command: Command, limitBytes: number): boolean {
-    return this.channel.unanswered.length < MOST_UNANSWERED && this.channel.bytesWith(command) <= limitBytes;
+  /** The next command would share its tag with an unanswered one, which would then take its reply. */
+  private get isOutOfTags(): boolean {
+    return this.channel.unanswered.length >= COMMAND_TAGS.length;
+  }
+
+  private hasRoom(command: Command, limitBytes: number, limitCount = MOST_UNANSWERED): boolean {
+    return this.channel.unanswered.length < limitCount && this.channel.bytesWith(command) <= limitBytes;
   }
 
   private get intervalMs(): number {

@@ -1,0 +1,57 @@
+// On a radio that has just lost a packet, the app asks again sooner, since waiting would end in a drop.
+import { Referee } from '../../rig/referee';
+import { linkToFake, linkToSketch, settled } from '../support/link';
+
+async function afterALoss(link) {
+  link.block('toBoard');
+  await link.run(300);
+  link.block(null);
+  await link.run(800);
+  return link;
+}
+
+/** Spoils the check of that many replies. The lines still arrive, so the radio has not stalled. */
+function damageReplies(link, count) {
+  const spoil = (check) => (count-- > 0 ? `${check}0` : check);
+  link.module.tamper = (packet, direction) => [
+    direction === 'toPhone' ? packet.replace(/[a-z]/g, spoil) : packet,
+  ];
+}
+
+test.each([8, 12, 16])('a tap outlasts %i damaged replies in a row, with no drop', async (count) => {
+  const link = await afterALoss(await settled(linkToSketch({ build: 'pro8' })));
+  const referee = new Referee(link.board, link.app, link.clock);
+  const phases = new Set();
+  link.app.changes.add(() => phases.add(link.app.phase.name));
+  damageReplies(link, count);
+  referee.tap('D13', 1);
+  await link.run(2500);
+  expect(link.app.views.D13).toMatchObject({ value: 1, status: 'confirmed' });
+  expect([[...phases], referee.wrongReadings, referee.mismatches()]).toEqual([['connected'], [], []]);
+});
+
+test('a reply is never taken for that of an older command with the same tag', async () => {
+  const pins = { D4: { mode: 'OUTPUT' } };
+  const link = await afterALoss(await settled(linkToFake({ pins, pollMs: 5000, remembered: { D13: 1 } })));
+  const lies = [];
+  link.onShown(({ pinKey, value, status }) => {
+    if (status === 'confirmed' && value !== link.fake.pins.get(pinKey).value) lies.push(pinKey);
+  });
+  let firstTag = null;
+  let hasTagComeRound = false;
+  link.module.tamper = (packet, direction) => {
+    if (direction === 'toPhone') return [hasTagComeRound ? packet : '?\n'];
+    hasTagComeRound ||= packet[0] === firstTag;
+    if (firstTag || !packet.includes('W,D13,0')) return [packet];
+    firstTag = packet[0];
+    return [];
+  };
+  link.tap('D13', 0);
+  for (let tap = 0; tap < 30; tap++) {
+    await link.run(60);
+    link.tap('D4', 0);
+  }
+  link.block(null);
+  await link.run(5000);
+  expect([lies, link.fake.pins.get('D13').driven]).toEqual([[], 0]);
+});
