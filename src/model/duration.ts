@@ -15,19 +15,15 @@ const PART = /(\d+\.?\d*|\.\d+)\s*(\p{L}+)\.?\s*/gu;
 // A fraction of a millisecond is never meant, so there the mark groups thousands.
 const GROUPED_MS = new RegExp(`^([1-9]\\d{0,2})[.\\s'](\\d{3}\\s*(${MILLISECONDS}))$`);
 
+const tidied = (typed: string) =>
+  toPlainNumeral(typed).normalize('NFKC').toLowerCase().replace(/^\+/, '').replace(GROUPED_MS, '$1$2');
+
 /** As in `3,600 s`, where the mark may be a decimal comma or may group thousands. */
-export const isAmbiguous = (typed: string) => {
-  const text = toPlainNumeral(typed).toLowerCase();
-  return /^[1-9]\d{0,2}\.\d\d0(?!\d)/.test(text) && !GROUPED_MS.test(text);
-};
+export const isAmbiguous = (typed: string) => /(^|[^\d.])[1-9]\d{0,2}\.\d\d0(?!\d)/.test(tidied(typed));
 
 /** In ms, from parts such as `1 h 30 min`. A number alone is seconds. NaN if it is no length of time. */
 export function durationIn(typed: string): number {
-  const text = toPlainNumeral(typed)
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/^\+/, '')
-    .replace(GROUPED_MS, '$1$2');
+  const text = tidied(typed);
   const withUnit = /^[\d.]+$/.test(text) ? `${text}s` : text;
   if (!text || text.length > LONGEST_TEXT || withUnit.replace(PART, '')) return NaN;
   let total = 0;

@@ -79,7 +79,11 @@ test.each([
   ['1,500 ms', 1500],
   ['1,005', 1005],
   ['90 s', 90_000],
-  ['3,600 s', 'Thousands, or a fraction? Write it as 3600 or as 3.6.'],
+  ['１，５００ ｍｓ', 1500],
+  ...['3,600 s', '+3,600 s', '３，６００ ｓ', '1 h 1,800 s'].map((typed) => [
+    typed,
+    'Thousands, or a fraction? Write it as 3600 or as 3.6.',
+  ]),
   ['90.4', 90_000],
   ['10 Min.', 600_000],
   ['１０分', 600_000],
