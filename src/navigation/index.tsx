@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Done, GoBack, OpenLayout, OpenSettings } from '../components/Common/HeaderActions';
 import { NextTask } from '../components/Common/NextTask';
 import { Colors } from '../constants/Colors';
 import { navigationTheme } from '../constants/Theme';
@@ -22,7 +23,6 @@ import { ScanScreen } from '../screens/ScanScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SketchHelpScreen } from '../screens/SketchHelpScreen';
 import { followWithFocus } from './followWithFocus';
-import { GoBack, OpenLayout, OpenSettings } from './headerActions';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -37,7 +37,7 @@ const HEADER: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   // The system's back button raises no tap shield, so a double tap on it could leave two screens.
   headerBackVisible: false,
-  headerLeft: ({ canGoBack }) => (canGoBack ? <GoBack icon="chevron-left" label="Back" /> : null),
+  headerLeft: ({ canGoBack }) => (canGoBack ? <GoBack /> : null),
   // iOS 26 would put pale glass behind the white icons.
   headerLeftBackgroundVisible: false,
   headerRightBackgroundVisible: false,
@@ -86,7 +86,7 @@ export function Navigation() {
           options={{
             title: 'Edit layout',
             ...withBoardBar,
-            headerRight: () => <GoBack icon="check" label="Done" />,
+            headerRight: () => <Done />,
           }}
         />
         <Stack.Screen name="PinSettings" component={PinSettingsScreen} options={{ title: 'Pin Settings' }} />

@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 import { AppState, View } from 'react-native';
+import { OpenDiagnostics, OpenLayout } from '../components/Common/HeaderActions';
 import { ScrollArea } from '../components/Common/touch/scrollArea';
 import { BoardBar } from '../components/Dashboard/BoardBar';
 import { ConnectionAdvice } from '../components/Dashboard/ConnectionAdvice';
 import { GridFrame } from '../components/Dashboard/GridFrame';
 import { PinGrid } from '../components/Dashboard/PinGrid';
+import { Colors } from '../constants/Colors';
 import { Surfaces } from '../constants/Layout';
 import { useAppSelector } from '../hooks/useStore';
 import { useTileGrid } from '../hooks/useTileGrid';
@@ -30,18 +32,12 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
         across={across}
         onAllOff={area.cancelTouches}
         title={board.name}
-        actions={[
-          {
-            icon: 'console',
-            label: 'Diagnostics',
-            onPress: () => navigation.navigate('Diagnostics', route.params),
-          },
-          {
-            icon: 'view-dashboard-edit-outline',
-            label: 'Edit layout',
-            onPress: () => navigation.navigate('EditLayout', route.params),
-          },
-        ]}
+        actions={
+          <>
+            <OpenDiagnostics boardId={board.id} color={Colors.onHeader} />
+            <OpenLayout boardId={board.id} />
+          </>
+        }
       />
       <GridFrame>
         <PinGrid boardId={board.id} area={area} columns={grid.columns} room={grid.room} />

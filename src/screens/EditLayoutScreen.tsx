@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TextAction } from '../components/Common/Actions';
 import { Band } from '../components/Common/Band';
+import { Done } from '../components/Common/HeaderActions';
 import { Text } from '../components/Common/Text';
 import { BoardBar } from '../components/Dashboard/BoardBar';
 import { LayoutEditor } from '../components/LayoutEditor';
@@ -12,7 +13,7 @@ import { allShown } from '../reducers/pins';
 import { selectPins } from '../reducers/selectors';
 import { hideUnusedPins } from '../store/layoutActions';
 
-export function EditLayoutScreen({ navigation, route }: ScreenProps<'EditLayout'>) {
+export function EditLayoutScreen({ route }: ScreenProps<'EditLayout'>) {
   const { boardId } = route.params;
   const dispatch = useAppDispatch();
   const pins = useAppSelector((state) => selectPins(state, boardId));
@@ -34,12 +35,7 @@ export function EditLayoutScreen({ navigation, route }: ScreenProps<'EditLayout'
   );
   return (
     <View style={Surfaces.fill} onLayout={onLayout}>
-      <BoardBar
-        boardId={boardId}
-        across={across}
-        title="Edit layout"
-        actions={[{ icon: 'check', label: 'Done', onPress: () => navigation.goBack() }]}
-      />
+      <BoardBar boardId={boardId} across={across} title="Edit layout" actions={<Done />} />
       <LayoutEditor
         pins={pins}
         columns={grid.columns}

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Space, Surfaces } from '../../constants/Layout';
 import { useHasOneBar } from '../../hooks/useIsShort';
-import { IconAction, type Action } from '../Common/Actions';
-import type { IconName } from '../Common/Icon';
+import { GoBack } from '../Common/HeaderActions';
 import { Text } from '../Common/Text';
 import { StateStrip } from './StateStrip';
 
@@ -15,22 +13,16 @@ const RIM = 2;
 
 interface Props extends ComponentProps<typeof StateStrip> {
   title: string;
-  actions: (Action & { icon: IconName })[];
+  actions: ReactNode;
 }
 
 /** The state strip. On a phone's side it shares its row with the header, which the navigator then leaves out. */
 export function BoardBar({ title, actions, ...strip }: Props) {
-  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   if (!useHasOneBar()) return <StateStrip {...strip} />;
   return (
     <View style={[styles.bar, { paddingTop: top + RIM }]}>
-      <IconAction
-        icon="chevron-left"
-        label="Back"
-        color={Colors.onHeader}
-        onPress={() => navigation.goBack()}
-      />
+      <GoBack />
       <Text
         variant="strong"
         role="heading"
@@ -44,9 +36,7 @@ export function BoardBar({ title, actions, ...strip }: Props) {
         <StateStrip {...strip} across={strip.across * STRIP_SHARE} />
       </View>
       {/* In the corner, where a form has Save: a second tap there must not be All off. */}
-      {actions.map((action) => (
-        <IconAction key={action.label} {...action} color={Colors.onHeader} />
-      ))}
+      {actions}
     </View>
   );
 }
