@@ -14,6 +14,10 @@ export const keysOf = ({ key, typedKey, formerKeys }: BoardProfile) =>
 export const heldKeyOf = ({ key, identity, lockSeen }: BoardProfile) =>
   identity !== null && lockSeen !== 'open' ? key : null;
 
+/** The key to show or hand on: none if the board has refused it. */
+export const shareableKeyOf = (profile: BoardProfile) =>
+  profile.lockSeen === 'keyless' ? null : heldKeyOf(profile);
+
 /** The keys that would be lost with the profile. */
 export const keysInUse = (profile: BoardProfile) =>
   [heldKeyOf(profile), ...profile.formerKeys].filter((held) => held !== null);

@@ -1,8 +1,8 @@
 // How a pin's memory changes: what the phone last saw, and what the board has yet to take.
 import { changesMeaning, isNearerOff, offValueOf } from './pins';
 import { encodeSetup, hasSetup, withSetup } from './setupCode';
-import { fromZero } from './tally';
-import type { Asked, PinMemory, PinSetup, PinState, PinView, Reason, Seen, Tally } from './types';
+import { tallyAfterEdit } from './tally';
+import type { Asked, PinMemory, PinSetup, PinState, PinView, Reason, Seen } from './types';
 
 export const BLANK_MEMORY: PinMemory = {
   seen: { setup: null, value: null, isTripped: false, tally: null },
@@ -94,11 +94,6 @@ export function afterFailSafe(setup: PinSetup, memory: PinMemory): PinMemory {
   return changesMeaning(withSetup(setup, seen.setup), setup)
     ? afterNewMeaning(setup, memory)
     : withAsked(memory, { kind: 'more', value: seen.value });
-}
-
-function tallyAfterEdit(before: PinSetup, after: PinSetup, tally: Tally | null): Tally | null {
-  if (!tally || before.mode !== after.mode || before.pullUp !== after.pullUp) return null;
-  return before.activeLow === after.activeLow ? tally : fromZero(tally);
 }
 
 export function afterEdit(before: PinSetup, after: PinSetup, memory: PinMemory): PinMemory {

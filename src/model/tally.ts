@@ -33,3 +33,10 @@ export function afterCount(
 }
 
 export const fromZero = (tally: Tally): Tally => ({ ...tally, count: 0, isLowerBound: false });
+
+type Counted = Pick<PinSetup, 'mode' | 'pullUp' | 'activeLow'>;
+
+export function tallyAfterEdit(before: Counted, after: Counted, tally: Tally | null): Tally | null {
+  if (!tally || before.mode !== after.mode || before.pullUp !== after.pullUp) return null;
+  return before.activeLow === after.activeLow ? tally : fromZero(tally);
+}

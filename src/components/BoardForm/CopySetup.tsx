@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useCopy } from '../../hooks/useCopy';
-import { heldKeyOf } from '../../model/lock';
+import { shareableKeyOf } from '../../model/lock';
 import type { BoardProfile, PinConfig } from '../../model/types';
 import { setupTextOf } from '../../services/storage/setupText';
 import { ActionRow } from '../Common/ActionRow';
@@ -9,8 +9,8 @@ import { Option } from '../Form/Option';
 export function CopySetup({ board, pins }: { board: BoardProfile; pins: PinConfig[] }) {
   const copy = useCopy();
   const [includesKey, setIncludesKey] = useState(false);
-  const { boardType, name, lockSeen } = board;
-  const key = lockSeen === 'keyless' ? null : heldKeyOf(board);
+  const { boardType, name } = board;
+  const key = shareableKeyOf(board);
   return (
     <>
       {key && (

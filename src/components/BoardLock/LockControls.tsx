@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { has } from '../../model/abilities';
 import { codeOf } from '../../model/key';
-import { heldKeyOf, keysInUse } from '../../model/lock';
+import { keysInUse, shareableKeyOf } from '../../model/lock';
 import type { BoardProfile } from '../../model/types';
 import { selectPhase } from '../../reducers/selectors';
 import { isAttempt } from '../../services/connection/machine';
@@ -45,7 +45,7 @@ export function LockControls({ board }: { board: BoardProfile }) {
   const [isAsking, setIsAsking] = useState(false);
   const canChange = has(abilities, 'lock') && (lockSeen === 'open' || lockSeen === 'locked');
   const isConnected = phase.name === 'connected';
-  const ownKey = lockSeen === 'keyless' ? null : heldKeyOf(board);
+  const ownKey = shareableKeyOf(board);
   const formerKeys = keysInUse(board).filter((key) => key !== ownKey);
   const [title, note] = describe(board);
   const status = isAttempt(phase) ? 'Waiting for the board…' : title;

@@ -2,6 +2,7 @@
 import { useWatch } from 'react-hook-form';
 import { Colors } from '../../constants/Colors';
 import { useAppSelector } from '../../hooks/useStore';
+import { tallyAfterEdit } from '../../model/tally';
 import type { PinConfig } from '../../model/types';
 import { selectView } from '../../reducers/selectors';
 import { Badge } from '../Common/Badge';
@@ -29,9 +30,13 @@ export function OffLevel({ control, pin }: Props) {
 
 export function CountLoss({ control, pin }: Props) {
   const [mode, activeLow, pullUp] = useWatch({ control, name: ['mode', 'activeLow', 'pullUp'] });
-  const count = useAppSelector((state) => selectView(state, pin).tally?.count);
-  if (!count || (mode === pin.mode && activeLow === pin.activeLow && pullUp === pin.pullUp)) return null;
+  const tally = useAppSelector((state) => selectView(state, pin).tally);
+  if (!tally?.count || tallyAfterEdit(pin, { mode, activeLow, pullUp }, tally)?.count) return null;
   return (
-    <Badge icon="information-outline" color={Colors.warning} text={`Save erases the count of ${count}.`} />
+    <Badge
+      icon="information-outline"
+      color={Colors.warning}
+      text={`Save erases the count of ${tally.count}.`}
+    />
   );
 }
