@@ -15,7 +15,7 @@ import type {
   SavedData,
 } from '../src/model/types';
 import { rootReducer } from '../src/reducers';
-import { pinEdited } from '../src/reducers/events';
+import { pinsEdited } from '../src/reducers/events';
 import { selectPhase, selectPins, selectView } from '../src/reducers/selectors';
 import type { Clock } from '../src/services/clock';
 import type { Phase, Presence } from '../src/services/connection/machine';
@@ -164,7 +164,7 @@ export class HeadlessApp {
 
   change(pinKey: string, changes: Partial<PinSetup>): void {
     const before = this.pin(pinKey);
-    this.store.dispatch(pinEdited({ before, after: editedPin(before, changes) }));
+    this.store.dispatch(pinsEdited([{ before, after: editedPin(before, changes) }]));
   }
 
   allOff(): void {

@@ -48,7 +48,7 @@ export const boardGreeted = createAction<{
 
 export const boardLeft = createAction<{ boardId: string; at: string }>('boardLeft');
 
-export const pinEdited = createAction<{ before: PinConfig; after: PinConfig }>('pinEdited');
+export const pinsEdited = createAction<{ before: PinConfig; after: PinConfig }[]>('pinsEdited');
 
 export const haltChanged = createAction<{ boardId: string; areOutputsHalted: boolean }>('haltChanged');
 

@@ -9,7 +9,7 @@ import {
   boardEdited,
   boardGreeted,
   boardTakenOver,
-  pinEdited,
+  pinsEdited,
 } from './events';
 
 const slice = createSlice({
@@ -42,9 +42,11 @@ const slice = createSlice({
     builder
       .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = byPinKey(defaultPins(payload))))
       .addCase(boardEdited, (state, { payload }) => void (state[payload.profile.id] = byPinKey(payload.pins)))
-      .addCase(pinEdited, (state, { payload: { after } }) => {
-        const pins = state[after.boardId];
-        if (pins) pins[after.pinKey] = after;
+      .addCase(pinsEdited, (state, { payload: edits }) => {
+        for (const { after } of edits) {
+          const pins = state[after.boardId];
+          if (pins) pins[after.pinKey] = after;
+        }
       })
       .addCase(boardTakenOver, (state, { payload: { boardId, pins } }) => {
         Object.assign(state[boardId] ?? {}, byPinKey(pins.map(({ pin }) => pin)));

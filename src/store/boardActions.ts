@@ -13,7 +13,7 @@ import {
   boardEdited,
   lockEdited,
   pasteAccepted,
-  pinEdited,
+  pinsEdited,
   setupPasted,
 } from '../reducers/events';
 import { selectPhase, selectPins } from '../reducers/selectors';
@@ -34,7 +34,7 @@ const applyPaste =
       return before ? [{ before, after: { ...pin, id: before.id, boardId } }] : [];
     });
     dispatch(setupPasted({ boardId, key }));
-    for (const edit of edits) dispatch(pinEdited(edit));
+    dispatch(pinsEdited(edits));
   };
 
 export const addBoard =
@@ -99,10 +99,11 @@ export const answerSetupQuestion =
     } else if (whose === 'phone') {
       dispatch(pasteAccepted({ boardId, ...question }));
     } else {
-      for (const before of selectPins(getState(), boardId)) {
+      const edits = selectPins(getState(), boardId).flatMap((before) => {
         const code = conflicts[before.pinKey];
-        if (code) dispatch(pinEdited({ before, after: withSetup(before, code) }));
-      }
+        return code ? [{ before, after: withSetup(before, code) }] : [];
+      });
+      dispatch(pinsEdited(edits));
     }
     board.connect(boardId);
   };
@@ -123,9 +124,12 @@ export const deleteAllData =
     return persistence.save();
   };
 
-export const editPin =
-  ({ boardId, pinKey }: PinConfig, edits: PinEdits): Thunk =>
+export const editPins =
+  (changes: { pin: PinConfig; edits: PinEdits }[]): Thunk =>
   (dispatch, getState) => {
-    const before = getState().pins[boardId]?.[pinKey];
-    if (before) dispatch(pinEdited({ before, after: editedPin(before, edits) }));
+    const edited = changes.flatMap(({ pin: { boardId, pinKey }, edits }) => {
+      const before = getState().pins[boardId]?.[pinKey];
+      return before ? [{ before, after: editedPin(before, edits) }] : [];
+    });
+    dispatch(pinsEdited(edited));
   };

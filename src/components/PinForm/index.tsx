@@ -9,7 +9,7 @@ import { editsFor, typedPinOf, withoutHidden } from '../../model/pinEdits';
 import { allowedModes } from '../../model/pins';
 import type { PinConfig } from '../../model/types';
 import { selectAbilities, selectPins } from '../../reducers/selectors';
-import { editPin } from '../../store/boardActions';
+import { editPins } from '../../store/boardActions';
 import { Identity } from '../Common/Identity';
 import { FormPage, type Commit } from '../Form/FormPage';
 import { PinFields } from './PinFields';
@@ -51,8 +51,12 @@ export function PinForm({ pin }: { pin: PinConfig }) {
   const save = (commit: Commit) => (edits: PinEdits) =>
     commit(
       () => {
-        dispatch(editPin(pin, edits));
-        for (const other of others) dispatch(editPin(other, editsFor(other, edits)));
+        dispatch(
+          editPins([
+            { pin, edits },
+            ...others.map((other) => ({ pin: other, edits: editsFor(other, edits) })),
+          ]),
+        );
         navigation.goBack();
       },
       saveWarning([pin, ...others], edits),
