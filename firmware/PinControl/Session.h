@@ -1,4 +1,4 @@
-// The app's hold on the board. It lapses with silence, which trips the fail-safe, and nothing
+// The app's hold on the board. Silence closes it, which trips the fail-safe, and nothing
 // is obeyed again until the app has opened a new one and so knows of the trip.
 #pragma once
 #include <Arduino.h>
@@ -13,7 +13,7 @@ bool isFresh();
 // The first number given since boot, by which an app knows that the counts have run on.
 uint16_t epoch();
 void offerEpoch(uint16_t number);
-// The phone that has introduced itself, or NO_PHONE. It outlasts a lapse.
+// The phone that has introduced itself, or NO_PHONE. It is kept when the session closes.
 uint16_t phone();
 void introduce(uint16_t phone);
 // Accepts a command's tag, unless it is a repeat of one already seen.

@@ -63,7 +63,7 @@ function byRestore(pin: PinBooks, tile: TileBooks, { value }: Drive, sentAt: num
   if (
     isOff &&
     setup.failSafe &&
-    latest.at <= Math.max(phone.openedAt, phone.pausedAt, pin.board.link.lapsedAt)
+    latest.at <= Math.max(phone.openedAt, phone.pausedAt, pin.board.link.mayHaveClosedAt)
   )
     return {
       cause:

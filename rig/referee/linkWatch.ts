@@ -6,7 +6,7 @@ import { Phone } from '../phone/phone';
 import type { RadioModule } from '../radio/radioModule';
 
 // The sketch waits 900 ms from the end of a line, and a packet may lie this long in the module's buffer.
-const LAPSE_MS = 900;
+const SESSION_TIMEOUT_MS = 900;
 const BUFFER_MS = 100;
 const MOST_FAILED_CHECKS = 8;
 const REFERENCE_TURN_MS = 30;
@@ -20,7 +20,7 @@ export class LinkWatch {
   /** The last moment of a stall or a freeze. */
   heldUpAt = -Infinity;
   /** The last moment at which the board had cause to trip its fail-safes. */
-  lapsedAt = -Infinity;
+  mayHaveClosedAt = -Infinity;
   /** The last moment at which the module had power. */
   reachedAt = -Infinity;
   private readonly freezes: { from: number; until: number }[] = [];
@@ -89,7 +89,7 @@ export class LinkWatch {
     const { isAppFrozen } = this.clock;
     const now = this.clock.now();
     if (isAppFrozen || this.module.isStalled || !this.module.isReachable) this.heldUpAt = now;
-    if (this.givesCauseToTrip(now)) this.lapsedAt = now;
+    if (this.givesCauseToTrip(now)) this.mayHaveClosedAt = now;
     if (this.module.isReachable) this.reachedAt = now;
     const freeze = this.freezes.at(-1);
     if (this.wasFrozen && freeze) freeze.until = now;
@@ -109,6 +109,6 @@ export class LinkWatch {
   /** True if the board has cause to end its session: it was told to, or has heard nothing or only damage. */
   givesCauseToTrip(at: number): boolean {
     const heardAt = this.intactAt.findLast((time) => time < at - BUFFER_MS) ?? -Infinity;
-    return at - heardAt >= LAPSE_MS || at - this.closedAt <= BUFFER_MS;
+    return at - heardAt >= SESSION_TIMEOUT_MS || at - this.closedAt <= BUFFER_MS;
   }
 }

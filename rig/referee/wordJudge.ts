@@ -85,15 +85,15 @@ export class WordJudge {
         const wasOn = driven.changes
           .slice(Math.max(0, settled.changeCount - 1))
           .some(({ value }) => (value ?? off) !== off);
-        const hasLapsed =
-          view.status === 'offline' || Math.max(board.link.lapsedAt, phone.pausedAt) >= settled.at;
+        const mayHaveClosed =
+          view.status === 'offline' || Math.max(board.link.mayHaveClosedAt, phone.pausedAt) >= settled.at;
         const { phase } = phone.app;
         const knowsOfRestart = isOffline(view)
           ? phase.name === 'greeting' && phase.isFresh
           : !board.isBasic && board.starts.some((at) => at > settled.at && at < phone.openedAt);
         const hasFailSafe = setups.possible.some(({ failSafe }) => failSafe);
         return (
-          has('failSafe') || (wasOn && hasFailSafe && hasLapsed && !knowsOfRestart && !has('stoppedLate'))
+          has('failSafe') || (wasOn && hasFailSafe && mayHaveClosed && !knowsOfRestart && !has('stoppedLate'))
         );
       }
       case 'stoppedLate':

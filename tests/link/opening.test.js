@@ -24,7 +24,7 @@ describe('a locked board that has just started recovers', () => {
 
 test.each([
   ['at first', (link) => link.fake.reset()],
-  ['after a lapse', (link) => link.module.stall(1000)],
+  ['after a session timeout', (link) => link.module.stall(1000)],
 ])('a session that will not open %s is a drop', async (_, endSession) => {
   const link = await settled(linkToFake({ key: KEY }));
   link.module.tamper = (packet) => (isProof(packet) ? [] : [packet]);

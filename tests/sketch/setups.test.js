@@ -139,7 +139,7 @@ describe.each([
     expect(await rowsOf(2, 3, 4, 7, 8)).toEqual(['53:0/0*', '56/*', '1944:0/0*', '52:0/0*', '42:0/0*']);
   });
 
-  test('names the last phone to change a pin, through a lapse and until the next V', async () => {
+  test('names the last phone to change a pin, through a session timeout and until the next V', async () => {
     const pins = [2, 3, 4, 5];
     await board.ask(...pins.flatMap((pin) => [`U,D${pin},2`, `W,D${pin},1`]));
     await board.ask('V', 'G,1,4094', 'W,D2,1', 'X', 'C', 'Q,D3', 'V', 'W,D4,0');

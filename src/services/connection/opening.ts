@@ -15,7 +15,7 @@ import { identityFor, NO_IDENTITY } from '../protocol/lock';
 import type { ConnectionEvent, SetupQuestion } from './machine';
 import type { BoardOwner } from './owner';
 
-/** The board has restarted, or its session has lapsed, so it is greeted again. */
+/** The board has restarted, or its session has closed, so it is greeted again. */
 export const CHANGED: ConnectionEvent = { type: 'changed' };
 
 type Summary = Extract<Answer, { kind: 'summary' }>;

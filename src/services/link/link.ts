@@ -71,7 +71,7 @@ export class Link {
       onEnd,
       onBoardError: (text) => owner.tell({ type: 'error', text }),
       onReading: (reading) => this.pin(reading.pinKey)?.take(reading),
-      onLapse: () => this.outputs.forEach((pin) => pin.lapse()),
+      onClosed: () => this.outputs.forEach((pin) => pin.noteSessionClosed()),
       onMissedPushes: () => this.inputs.forEach((pin) => pin.isPushed && pin.markUnread()),
       onSilenceOver: () => this.pins.forEach((pin) => pin.markUnread()),
       offToRepeat: () => this.scheduler.offToRepeat(this.pins),
@@ -166,7 +166,7 @@ export class Link {
     this.remember();
     for (const pin of this.outputs) {
       pin.abandon();
-      pin.lapse();
+      pin.noteSessionClosed();
     }
     // Offs go out before the session closes, for pins whose fail-safe the board does not hold.
     this.update();

@@ -35,7 +35,7 @@ export type OutputEvent =
   | { type: 'read'; value: number | null; mayFloat: boolean }
   | { type: 'time'; now: number; canRead: boolean }
   /** The session has ended or is about to, which trips the fail-safes. */
-  | { type: 'lapse'; isSetUp: boolean }
+  | { type: 'sessionClosed'; isSetUp: boolean }
   | { type: 'abandon'; canRead: boolean };
 
 const restore = (state: OutputState, value: number) =>
@@ -128,7 +128,7 @@ function read(state: OutputState, level: number | null, mayFloat: boolean): Outp
   return restore({ ...told, reason: told.reason ?? reasonForOpenTap(setup, memory, off) }, off);
 }
 
-function lapse(state: OutputState, isSetUp: boolean): OutputState {
+function sessionClosed(state: OutputState, isSetUp: boolean): OutputState {
   const { setup, memory, phase } = state;
   if (!mayBeOn(setup, memory)) return state;
   // The edit that drops its fail-safe may have come too late.
@@ -207,8 +207,8 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
       return read(state, event.value, event.mayFloat);
     case 'time':
       return passTime(state, event.now, event.canRead);
-    case 'lapse':
-      return lapse(state, event.isSetUp);
+    case 'sessionClosed':
+      return sessionClosed(state, event.isSetUp);
     case 'abandon':
       return request && request.askedAt !== null && !isStopping(state) ? giveUp(state, event.canRead) : state;
   }

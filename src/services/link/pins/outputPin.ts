@@ -5,7 +5,7 @@ import type { PinMemory, PinSetup, PinStart, PinView, Reason } from '../../../mo
 import type { Command } from '../../protocol/commands';
 import type { Reading } from '../../protocol/reports';
 import type { Step } from '../session/step';
-import { LAPSE_MS } from '../session/timing';
+import { SESSION_TIMEOUT_MS } from '../session/timing';
 import { CONFIRM_MS, nextOutput, PULSE_GRACE_MS, type OutputEvent } from './outputMachine';
 import {
   isStopping,
@@ -22,7 +22,7 @@ import { serialAfter, type PulseReport } from './pulseTransitions';
 const THROTTLE_MS = 50;
 const MERGING_INTERVALS = 5;
 // Sent within this time, a write arrives before it expires or else meets a closed session.
-const SEND_WITHIN_MS = CONFIRM_MS - LAPSE_MS - 50;
+const SEND_WITHIN_MS = CONFIRM_MS - SESSION_TIMEOUT_MS - 50;
 
 /** An Output, PWM or servo pin: puts its machine's requests on the wire, and feeds it the answers. */
 export class OutputPin extends Pin {
@@ -145,8 +145,8 @@ export class OutputPin extends Pin {
       this.ask(levelFor(this.setup, false));
   }
 
-  lapse(): void {
-    this.handle({ type: 'lapse', isSetUp: this.isSetUp });
+  noteSessionClosed(): void {
+    this.handle({ type: 'sessionClosed', isSetUp: this.isSetUp });
     this.isReadingEarly = this.needsReading;
   }
 

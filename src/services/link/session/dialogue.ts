@@ -24,7 +24,7 @@ export function proofFor(told: Answer, keys: string[]): { verb: 'F'; key: string
   return null;
 }
 
-/** After a lapse. `key` is null for a board that is not locked. False if the board is not as it was. */
+/** Opens a closed session again. `key` is null if unlocked. False if the board has restarted or its lock has changed. */
 export function* reopening(key: string | null): Dialogue<boolean> {
   if (key === null) return (yield* untilAnswered({ verb: 'C' })).kind !== 'closed';
   for (;;) {

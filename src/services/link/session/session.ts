@@ -6,7 +6,7 @@ import type { Answer, Dialect, News } from './dialect';
 import { reopening, type Dialogue } from './dialogue';
 import { PushCounter } from './pushCounter';
 import type { Step } from './step';
-import { LAPSE_MS, Timing, type Urgency } from './timing';
+import { SESSION_TIMEOUT_MS, Timing, type Urgency } from './timing';
 
 // A write needs this long to get from the module into the pin.
 const WIRE_MS = 100;
@@ -21,7 +21,7 @@ export interface SessionListener {
   onReading(reading: Reading): void;
   onBoardError(text: string): void;
   /** The board has closed the session, which trips its fail-safes. */
-  onLapse(): void;
+  onClosed(): void;
   onMissedPushes(): void;
   /** The board is heard again after a silence, so every reading is old. */
   onSilenceOver(): void;
@@ -30,7 +30,7 @@ export interface SessionListener {
   offToRepeat(): Step | undefined;
 }
 
-/** Keeps the board's session alive, opens it again after a lapse, and tells when there is room to send. */
+/** Keeps the board's session alive, opens it again once it has closed, and tells when there is room to send. */
 export class Session {
   private phase: 'open' | 'opening' | 'suspended' | 'stopped' = 'opening';
   /** Until then a locked board keeps reporting its restart. */
@@ -143,7 +143,7 @@ export class Session {
         exchange.onAnswer(answer);
         // Losses come in bursts, so a push may have gone with it.
         if (answer.kind === 'lost') this.beatAt = -Infinity;
-        if (answer.kind === 'closed' && this.phase === 'open') this.takeLapse();
+        if (answer.kind === 'closed' && this.phase === 'open') this.takeClosed();
       },
     });
   }
@@ -209,7 +209,7 @@ export class Session {
       ? Infinity
       : opening
         ? -Infinity
-        : channel.lastHeardAt + 2 * LAPSE_MS;
+        : channel.lastHeardAt + 2 * SESSION_TIMEOUT_MS;
     const cutTimes = channel.unanswered
       .map(({ expiresAt = Infinity }) => expiresAt)
       .filter((at) => at + WIRE_MS < closedBy);
@@ -255,9 +255,9 @@ export class Session {
     else this.listener.onEnd('changed');
   }
 
-  private takeLapse(): void {
+  private takeClosed(): void {
     this.open(this.reopening());
-    this.listener.onLapse();
+    this.listener.onClosed();
   }
 
   private takeNews(news: News): void {

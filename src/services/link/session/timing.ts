@@ -6,7 +6,7 @@ import { HEARTBEAT, type Channel } from './channel';
 export type Urgency = 'off' | 'press' | 'write' | 'read';
 
 /** The sketch closes its session, and trips its fail-safes, after this long without a good command. */
-export const LAPSE_MS = 900;
+export const SESSION_TIMEOUT_MS = 900;
 const DROP_MS = 3000;
 // The board's buffer holds 63 bytes and a module's 90.
 const WORK_BYTES = 63;
@@ -33,7 +33,7 @@ export class Timing {
   }
 
   get silenceMs(): number {
-    return clamp(8 * this.intervalMs, LAPSE_MS, 2500);
+    return clamp(8 * this.intervalMs, SESSION_TIMEOUT_MS, 2500);
   }
 
   get dropAt(): number {
@@ -47,7 +47,7 @@ export class Timing {
 
   /** A stalling radio can hand the board each packet ahead just in time to keep its session open. */
   get longestDelayMs(): number {
-    return (this.channel.unanswered.length + 1) * LAPSE_MS;
+    return (this.channel.unanswered.length + 1) * SESSION_TIMEOUT_MS;
   }
 
   /** Among polls a heartbeat is still needed this often, since only its reply shows a lost push. */
@@ -115,7 +115,11 @@ export class Timing {
   private get overdueAt(): number {
     const { unanswered, lastReplyAt, pace } = this.channel;
     // The last round trip too, since the interval is slow to follow a radio that has slowed.
-    const patienceMs = Math.max(150, 4 * this.intervalMs, Math.min(LAPSE_MS, 1.5 * pace.lastRoundTripMs));
+    const patienceMs = Math.max(
+      150,
+      4 * this.intervalMs,
+      Math.min(SESSION_TIMEOUT_MS, 1.5 * pace.lastRoundTripMs),
+    );
     return Math.max(unanswered[0]?.sentAt ?? Infinity, lastReplyAt) + patienceMs;
   }
 }
