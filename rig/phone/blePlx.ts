@@ -58,7 +58,7 @@ export class BleManager {
   }
 
   async startDeviceScan(uuids: string[] | null, _options: object, listener: Listener<object>) {
-    const { clock, os, scanStarts, modules, met } = this.phone;
+    const { clock, os, scanStarts, modules, seen } = this.phone;
     const isThrottled = os === 'android' && scanStarts.filter((at) => clock.now() - at < 30_000).length >= 5;
     const refusal =
       ERROR_IN_STATE[this.currentState] ??
@@ -70,7 +70,7 @@ export class BleManager {
       for (const { identity, isReachable, isConnected } of modules) {
         const advertised = identity.hidesService ? null : identity.gatt.service;
         if (!isReachable || isConnected || (uuids && !uuids.includes(advertised ?? ''))) continue;
-        met.add(identity.id);
+        seen.add(identity.id);
         const { id, name, rssi, manufacturerData } = identity;
         const data = manufacturerData && encode(manufacturerData);
         listener(null, {
@@ -99,7 +99,7 @@ export class BleManager {
     const refusal = ERROR_IN_STATE[this.currentState] ?? (!module && os === 'ios' ? 'DeviceNotFound' : null);
     if (refusal) throw bleError(refusal);
 
-    const isUnknown = os === 'android' && module?.identity.hasRandomAddress && !this.phone.met.has(id);
+    const isUnknown = os === 'android' && module?.identity.hasRandomAddress && !this.phone.seen.has(id);
     const deadline = clock.now() + timeout;
     await new Promise<void>((resolve, reject) => {
       const fail = (name: ErrorName, status?: number) => {

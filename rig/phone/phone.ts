@@ -28,8 +28,8 @@ export class Phone {
   readonly scanStarts: number[] = [];
   readonly connectStarts: number[] = [];
   readonly appStates = new Listeners<AppState>();
-  /** Modules that a scan has met since Bluetooth came on. */
-  readonly met = new Set<string>();
+  /** Modules that a scan has seen since Bluetooth came on. */
+  readonly seen = new Set<string>();
   readonly paired = new Set<string>();
   /** Faults that the next attempts meet, one each. */
   readonly mishaps: ('gatt133' | 'noServices' | 'dropInDiscovery' | 'busyWrite')[] = [];
@@ -90,7 +90,7 @@ export class Phone {
 
   setState(state: AdapterState): void {
     this.state = state;
-    this.met.clear();
+    this.seen.clear();
     if (state !== 'PoweredOn') for (const module of this.modules) module.dropLink();
     this.stateChanges.emit(state);
   }

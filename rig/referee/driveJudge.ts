@@ -12,7 +12,7 @@ const SUPERVISION_MS = 6000;
 type Drive = Pick<Change, 'value' | 'at'>;
 type Why = Omit<Change, 'value' | 'at'> | null;
 
-const comesBack = ({ failSafe, behaviour, startUp }: PinSetup) =>
+const isRestorable = ({ failSafe, behaviour, startUp }: PinSetup) =>
   !failSafe && behaviour === 'SWITCH' && startUp !== 'STAY_OFF';
 
 export function explainStart({ setups, driven }: PinBooks, { value }: Drive): Why {
@@ -76,10 +76,12 @@ function byRestore(pin: PinBooks, tile: TileBooks, { value }: Drive, sentAt: num
   if (!pin.board.isBasic && (start?.cause !== 'restart' || start.at < tile.settledIn)) return null;
   if (start !== latest && value === start?.value) return { cause: 'restore' };
   const isHalted = phone.app.profile?.areOutputsHalted;
-  if (isOff && (isHalted || !comesBack(tile.setupOnConnecting))) return { cause: 'restart' };
+  if (isOff && (isHalted || !isRestorable(tile.setupOnConnecting))) return { cause: 'restart' };
   const isHeldBack = isHalted && pin.driven.lastSet.by === phone.app.boardId;
   const restores =
-    !isHeldBack && comesBack(tile.setupOnConnecting) && phone.app.store.getState().settings.restoreOnConnect;
+    !isHeldBack &&
+    isRestorable(tile.setupOnConnecting) &&
+    phone.app.store.getState().settings.restoreOnConnect;
   const isRewrite = pin.board.isBasic && setup.mode !== 'OUTPUT';
   return (restores || isRewrite) && restorableBy(tile, learnt, sentAt).includes(value)
     ? { cause: 'restore' }

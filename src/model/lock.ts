@@ -42,10 +42,10 @@ export function onAnotherBoard(
 }
 
 /** Why Add board's wish for a lock is not honoured, if it is not. */
-export function whyLeftUnlocked({ nextLockStep }: BoardProfile, { abilities, isNamedHere }: Findings) {
+export function whyLeftUnlocked({ nextLockStep }: BoardProfile, { abilities, isIdentityOurs }: Findings) {
   if (nextLockStep !== 'lock' || abilities.isLocked) return null;
   if (!has(abilities, 'lock')) return has(abilities, 'identity') ? 'forbidden' : 'oldSketch';
-  return isNamedHere ? null : 'usedBefore';
+  return isIdentityOurs ? null : 'usedBefore';
 }
 
 export const hasJustLocked = (profile: BoardProfile, { provenKey }: Findings) =>

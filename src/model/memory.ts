@@ -17,7 +17,7 @@ export const withSeen = ({ seen, asked }: PinMemory, news: Partial<Seen>): PinMe
 export const withAsked = ({ seen }: PinMemory, asked: Asked | null): PinMemory => ({ seen, asked });
 
 /** For a board that may be another one: only a request for off is kept. */
-export const forgotten = ({ asked }: PinMemory) =>
+export const forAnotherBoard = ({ asked }: PinMemory) =>
   withAsked(BLANK_MEMORY, asked?.kind === 'off' ? asked : null);
 
 /** The value of the write that is still open. Null if there is none, or it takes a servo's pulses away. */

@@ -6,13 +6,13 @@ import type { BoardProfile, Findings, HeldPin, PinMemory, PinSetup } from './typ
 export const hasRestarted = ({ epoch }: BoardProfile, findings: Findings) =>
   findings.isFresh || (epoch !== null && epoch !== findings.epoch);
 
-export const comesBack = (setup: PinSetup) => !staysOff(setup) && setup.startUp !== 'STAY_OFF';
+export const isRestorable = (setup: PinSetup) => !staysOff(setup) && setup.startUp !== 'STAY_OFF';
 
 /** What a restart restores. Null leaves a servo without pulses. `last` is the board's record, if it keeps one. */
 export function restoredValue(setup: PinSetup, memory: PinMemory, last: HeldPin['last']): number | null {
   const { seen, asked } = memory;
   const off = offValueOf(setup);
-  if (!comesBack(setup) || staysOff(withSetup(setup, seen.setup))) return off;
+  if (!isRestorable(setup) || staysOff(withSetup(setup, seen.setup))) return off;
   const isOwed = asked?.kind === 'restore' || asked?.kind === 'heldBack';
   const remembered = isOwed ? asked.value : seen.value;
   // The record may lag behind, so the phone that made the last change knows better.

@@ -6,7 +6,7 @@ import {
   afterNewMeaning,
   afterRestore,
   BLANK_MEMORY,
-  forgotten,
+  forAnotherBoard,
   hasFailSafe,
   reasonFor,
   reasonForOpenTap,
@@ -14,7 +14,7 @@ import {
   withSeen,
 } from './memory';
 import { changesMeaning, isPossible, isWritable, offValueOf, staysOff } from './pins';
-import { afterRestart, comesBack, hasRestarted, restoredValue } from './restart';
+import { afterRestart, isRestorable, hasRestarted, restoredValue } from './restart';
 import { NO_SETUP, withSetup } from './setupCode';
 import type {
   Findings,
@@ -29,7 +29,7 @@ import type {
 import { chooseSetup, offerSetup, type SetupChoice } from './whoseSetup';
 
 /** A saved board, and the one that has answered. */
-export interface Meeting extends SavedBoard {
+export interface TakeOverInput extends SavedBoard {
   findings: Findings;
   restoreOnConnect: boolean;
   /** The app was connected until just now. */
@@ -56,24 +56,28 @@ export function expectedPin(pin: PinSetup, { seen }: PinMemory, isAfterRestart: 
   return { setup, value: held.startUp === 'LAST' ? value : off, last: { value, isMine: true } };
 }
 
-function setupOf(own: PinConfig, { profile, states, findings }: Meeting): SetupChoice {
+function setupOf(own: PinConfig, { profile, states, findings }: TakeOverInput): SetupChoice {
   const saved = states[own.pinKey] ?? BLANK_MEMORY;
-  const memory = isOwnBoard(profile, findings.identity) ? saved : forgotten(saved);
-  const told = findings.pins[own.pinKey];
+  const memory = isOwnBoard(profile, findings.identity) ? saved : forAnotherBoard(saved);
+  const reported = findings.pins[own.pinKey];
   const knowsBoard = profile.identity === findings.identity;
-  if (!told) return { pin: own, memory, change: null, needsSetup: true };
-  if (told.setup === NO_SETUP || !isPossible(withSetup(own, told.setup)))
+  if (!reported) return { pin: own, memory, change: null, needsSetup: true };
+  if (reported.setup === NO_SETUP || !isPossible(withSetup(own, reported.setup)))
     return offerSetup(own, memory, !knowsBoard && !profile.isPasted && !isBlank(findings.pins));
-  const choice = chooseSetup(own, memory, told.setup, knowsBoard);
+  const choice = chooseSetup(own, memory, reported.setup, knowsBoard);
   // Take a new servo's angle as seen, or it would be reported as changed elsewhere.
   const isNewServo = choice.pin.mode === 'SERVO' && memory.seen.setup !== choice.memory.seen.setup;
-  const value = choice.memory.seen.value ?? told.value;
+  const value = choice.memory.seen.value ?? reported.value;
   return isNewServo ? { ...choice, memory: withSeen(choice.memory, { value }) } : choice;
 }
 
 /** Whether the pin is still without the value that it had before the board restarted. */
-function awaitsRestore({ pin, memory }: SetupChoice, held: HeldPin | undefined, meeting: Meeting): boolean {
-  const { profile, findings, wasInUse } = meeting;
+function awaitsRestore(
+  { pin, memory }: SetupChoice,
+  held: HeldPin | undefined,
+  input: TakeOverInput,
+): boolean {
+  const { profile, findings, wasInUse } = input;
   const isUnfinished = memory.asked?.kind === 'restore';
   if (held)
     return (
@@ -82,11 +86,11 @@ function awaitsRestore({ pin, memory }: SetupChoice, held: HeldPin | undefined, 
       (findings.epoch !== profile.epoch || isUnfinished)
     );
   // A basic sketch cannot tell that it has restarted.
-  if ((isUnfinished && wasInUse) || (!has(findings.abilities, 'checks') && comesBack(pin))) return true;
+  if ((isUnfinished && wasInUse) || (!has(findings.abilities, 'checks') && isRestorable(pin))) return true;
   // The sketch of 1.1.0 tells no last values, and may have started this pin at another phone's.
   const hasOwnValue =
     !has(findings.abilities, 'setups') && withSetup(pin, memory.seen.setup).startUp === 'LAST';
-  return findings.isFresh && (wasInUse || !hasOwnValue || !comesBack(pin));
+  return findings.isFresh && (wasInUse || !hasOwnValue || !isRestorable(pin));
 }
 
 /** Drops a restore that is no longer due. If the pin shows that it has arrived, that is nobody else's change. */
@@ -108,16 +112,16 @@ function reasonIfStopped(
   return pin.failSafe && !held ? 'stoppedLate' : 'changedOnBoard';
 }
 
-function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
-  const { profile, findings, restoreOnConnect } = meeting;
-  const choice = setupOf(own, meeting);
+function takePin(own: PinConfig, input: TakeOverInput): PinTakenOver {
+  const { profile, findings, restoreOnConnect } = input;
+  const choice = setupOf(own, input);
   const { pin, change, needsSetup } = choice;
-  const told = findings.pins[pin.pinKey];
-  const held = told?.setup && withSetup(pin, told.setup).mode === pin.mode ? told : undefined;
-  const needsMode = told ? !held : !has(findings.abilities, 'setups');
+  const reported = findings.pins[pin.pinKey];
+  const held = reported?.setup && withSetup(pin, reported.setup).mode === pin.mode ? reported : undefined;
+  const needsMode = reported ? !held : !has(findings.abilities, 'setups');
   const isRestart = hasRestarted(profile, findings);
   // After repeated resets only this phone's values are held back, not those that others have set since.
-  const isHalted = meeting.halts || (profile.areOutputsHalted && held?.last?.isMine !== false);
+  const isHalted = input.halts || (profile.areOutputsHalted && held?.last?.isMine !== false);
   const ifStopped = reasonIfStopped(choice, held, isRestart, { restoreOnConnect, isHalted });
   const taken = (memory: PinMemory, start?: Partial<PinStart>): PinTakenOver => ({
     pin,
@@ -135,7 +139,7 @@ function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
     : afterFailSafe(pin, choice.memory);
   // A sketch with no record drives nothing as it starts.
   const value = findings.isFresh && !has(findings.abilities, 'identity') ? null : held?.value;
-  const isDue = awaitsRestore(choice, held, meeting);
+  const isDue = awaitsRestore(choice, held, input);
   // An older sketch may not have stopped a fail-safe pin.
   if ((isDue && (restoreOnConnect || isHalted)) || (pin.failSafe && !held)) {
     const restored = restoredValue(pin, memory, held?.last);
@@ -153,12 +157,12 @@ function takePin(own: PinConfig, meeting: Meeting): PinTakenOver {
 const anyAsks = (pins: PinTakenOver[], kind: 'restore' | 'heldBack') =>
   pins.some(({ memory }) => memory.asked?.kind === kind);
 
-export function takeOver(meeting: Meeting): { pins: PinTakenOver[]; areOutputsHalted: boolean } {
-  const { profile, findings } = meeting;
+export function takeOver(input: TakeOverInput): { pins: PinTakenOver[]; areOutputsHalted: boolean } {
+  const { profile, findings } = input;
   const takeAll = (halts: boolean) =>
-    Object.values(meeting.pins).map((pin) => takePin(pin, { ...meeting, halts }));
+    Object.values(input.pins).map((pin) => takePin(pin, { ...input, halts }));
   // Short starts are no cause for advice if nothing was on.
-  const halts = meeting.halts || (findings.isHeldOff && anyAsks(takeAll(true), 'heldBack'));
+  const halts = input.halts || (findings.isHeldOff && anyAsks(takeAll(true), 'heldBack'));
   const pins = takeAll(halts);
   const isRestore = findings.epoch !== profile.epoch && anyAsks(pins, 'restore');
   return {

@@ -164,7 +164,7 @@ export interface Findings {
   abilities: Abilities;
   identity: string | null;
   /** Its identity is the one that this profile gave it, when it was added with the lock. */
-  isNamedHere: boolean;
+  isIdentityOurs: boolean;
   /** The key that has opened it, or null if it is not locked. */
   provenKey: string | null;
   removalProof?: string;

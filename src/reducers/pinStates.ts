@@ -1,5 +1,5 @@
 import { createReducer } from '@reduxjs/toolkit';
-import { afterAllOff, afterEdit, BLANK_MEMORY, forgotten, withSeen } from '../model/memory';
+import { afterAllOff, afterEdit, BLANK_MEMORY, forAnotherBoard, withSeen } from '../model/memory';
 import { pinIdOf } from '../model/pins';
 import type { PinMemory, SavedData } from '../model/types';
 import {
@@ -35,7 +35,7 @@ export const pinStates = createReducer<States>({}, (builder) =>
     .addCase(boardAdded, (state, { payload }) => void (state[payload.id] = {}))
     .addCase(anotherBoardAccepted, (state, { payload: { boardId } }) => {
       for (const [pinKey, memory] of Object.entries(state[boardId] ?? {})) {
-        put(state, boardId, pinKey, forgotten(memory));
+        put(state, boardId, pinKey, forAnotherBoard(memory));
         setDate(state, boardId, pinKey, null);
       }
     })
@@ -43,7 +43,7 @@ export const pinStates = createReducer<States>({}, (builder) =>
       for (const [pinKey, setup] of Object.entries(conflicts)) {
         const memory = memoryOf(state, boardId, pinKey);
         if (memory.seen.setup === setup) continue;
-        put(state, boardId, pinKey, withSeen(forgotten(memory), { setup }));
+        put(state, boardId, pinKey, withSeen(forAnotherBoard(memory), { setup }));
         setDate(state, boardId, pinKey, null);
       }
     })

@@ -65,8 +65,8 @@ export const addBoard =
     if (pasted) dispatch(applyPaste(profile, pasted));
     board.connect(id);
     void persistence.save().then((isSaved) => {
-      const isUnmet = getState().boards[id]?.lockSeen === null;
-      if (locks && isSaved && isUnmet) dispatch(lockEdited({ boardId: id, nextLockStep: 'lock' }));
+      const isLockUnknown = getState().boards[id]?.lockSeen === null;
+      if (locks && isSaved && isLockUnknown) dispatch(lockEdited({ boardId: id, nextLockStep: 'lock' }));
     });
     return id;
   };

@@ -16,7 +16,7 @@ interface Current {
   boardId: string;
   connection: Connection;
   /** The parts of the store that the link was last told of. */
-  told: unknown[];
+  lastConfig: unknown[];
 }
 
 /** Decides which board is connected, one at a time. */
@@ -78,7 +78,7 @@ export class BoardControl {
     this.diagnostics = this.diagnosticsOf(boardId);
     const feed = new BoardFeed(profile, this.store, clock, this.samples, this.diagnostics);
     const connection = new Connection(transport, clock, feed, this.diagnostics, this.presence);
-    this.current = { boardId, connection, told: [] };
+    this.current = { boardId, connection, lastConfig: [] };
     connection.open();
   }
 
@@ -167,8 +167,8 @@ export class BoardControl {
     if (!current) return;
     const { pins, settings } = this.store.getState();
     const parts = [pins[current.boardId], settings];
-    if (parts.every((part, index) => part === current.told[index])) return;
-    current.told = parts;
+    if (parts.every((part, index) => part === current.lastConfig[index])) return;
+    current.lastConfig = parts;
     current.connection.refreshConfig();
   }
 

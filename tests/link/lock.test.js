@@ -192,7 +192,7 @@ test.each([
   [{ build: 'uno-lockless' }, /left unlocked.*ALLOW_LOCK 0/],
   [{ build: 'uno-1.0.0' }, /left unlocked.*has no lock/],
   [{ isBasic: true }, /left unlocked.*has no lock/],
-])('a wish for the lock that %j cannot honour is told once', async (board, notice) => {
+])('a request for the lock that %j cannot honour is told once', async (board, notice) => {
   const link = await settled((board.build ? linkToSketch : linkToFake)({ ...board, key: KEY }), 10_000);
   await link.handOver(link.app, link.app);
   expect(link.app.notices).toEqual([expect.stringMatching(notice)]);

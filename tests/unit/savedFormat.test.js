@@ -57,7 +57,7 @@ test('what release 1.1.0 saved opens whole', () => {
 test.each([
   ['lock', 'ask'],
   ['unlock', 'askUnlock'],
-])('a wish of release 1.1.0 to %s becomes the question %s', (lockWish, nextLockStep) => {
+])('a request of release 1.1.0 to %s becomes the question %s', (lockWish, nextLockStep) => {
   const { profile } = decodeBoard(
     JSON.stringify({ ...formatTwo, profile: { ...formatTwo.profile, lockWish } }),
   );

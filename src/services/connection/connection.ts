@@ -10,7 +10,7 @@ import { ResetWatch } from '../link/resetWatch';
 import type { LinkStats } from '../link/session/channel';
 import type { Dialogue } from '../link/session/dialogue';
 import type { Transport } from '../transport/types';
-import { isDone, savingMsOf, sendChange, showsDone, wishedChange, type LockChange } from './lockChange';
+import { isDone, savingMsOf, sendChange, showsDone, requestedLock, type LockChange } from './lockChange';
 import {
   holdsLink,
   IDLE,
@@ -65,8 +65,8 @@ export class Connection {
     this.stopListening = this.transport.onState((event) => {
       if (event.type === 'connected') this.owner.tell({ type: 'module', moduleFamily: event.moduleFamily });
       // The module had the service a moment ago, so this is the phone's fault, and worth a retry.
-      const isPassing = this.hasGreeted && event.type === 'failed' && event.problem === 'noSerialService';
-      this.handle(isPassing ? { type: 'dropped' } : event);
+      const isTransient = this.hasGreeted && event.type === 'failed' && event.problem === 'noSerialService';
+      this.handle(isTransient ? { type: 'dropped' } : event);
     });
     this.handle({ type: 'open' });
   }
@@ -79,7 +79,7 @@ export class Connection {
     const [wasAway, isAway] = [this.presence === 'background', presence === 'background'];
     this.presence = presence;
     // Time under a prompt or away counts toward no limit, and no output is restored meanwhile.
-    this.waitAfresh();
+    this.restartWaiting();
     if (presence !== 'active') this.link?.releaseHolds();
     if (isAway === wasAway) return;
     this.endChange(false);
@@ -171,7 +171,7 @@ export class Connection {
       deadline.set(RETRY_DELAYS_MS[phase.retry - 1] ?? 0, () => this.handle({ type: 'retryDue' }));
   }
 
-  private waitAfresh(): void {
+  private restartWaiting(): void {
     this.stopWaiting();
     this.startWaiting();
   }
@@ -192,7 +192,7 @@ export class Connection {
     const { abilities: last, boardType } = this.owner.saved().profile;
     const expected = {
       hadChecks: last !== null && has(last, 'checks'),
-      isAwake: this.phase.name === 'greeting' && (this.phase.isFresh || this.phase.openings > 0),
+      wasJustHeard: this.phase.name === 'greeting' && (this.phase.isFresh || this.phase.openings > 0),
     };
     this.stopHandshake = startHandshake(this.transport, this.clock, expected, {
       onSilence: (heard) => this.handle({ type: 'silence', heard }),
@@ -224,7 +224,7 @@ export class Connection {
     const findings = yield* learnBoard(this.owner, greeting, this.epochOffer);
     if ('type' in findings) return this.handle(findings);
     const pins = this.takeOver(findings);
-    const change = this.pending?.change ?? wishedChange(this.owner.saved().profile);
+    const change = this.pending?.change ?? requestedLock(this.owner.saved().profile);
     if (change && !isDone(change, findings)) return yield* this.changingLock(change, findings);
     this.handle({ type: 'opened' });
     this.link?.start(findings.epoch, pins);

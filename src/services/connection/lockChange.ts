@@ -8,7 +8,7 @@ import type { Phase } from './machine';
 
 export type LockChange = { kind: 'lock'; key: string } | { kind: 'unlock' | 'clear' };
 
-export const wishedChange = ({ nextLockStep, key }: BoardProfile): LockChange | null =>
+export const requestedLock = ({ nextLockStep, key }: BoardProfile): LockChange | null =>
   nextLockStep === 'lock' && key ? { kind: 'lock', key } : null;
 
 export const isDone = ({ kind }: LockChange, { abilities }: Findings) =>

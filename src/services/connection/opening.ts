@@ -27,14 +27,14 @@ function* logIn(
   question: Command,
 ): Dialogue<{ identity: string; proof: ReturnType<typeof proofFor>; summary: Summary } | ConnectionEvent> {
   for (;;) {
-    const told = yield* untilAnswered({ verb: 'I' });
-    if (told.kind !== 'identity' || isLocked !== (told.challenge !== null)) return CHANGED;
-    const proof = proofFor(told, keys);
+    const reply = yield* untilAnswered({ verb: 'I' });
+    if (reply.kind !== 'identity' || isLocked !== (reply.challenge !== null)) return CHANGED;
+    const proof = proofFor(reply, keys);
     if (isLocked && !proof) return { type: 'failed', problem: 'locked' };
-    const [admission, early] = proof ? yield [proof, question] : [];
-    if (proof && admission?.kind !== 'done' && early?.kind !== 'summary') continue;
-    const summary = early?.kind === 'summary' ? early : yield* untilAnswered(question);
-    return summary.kind === 'summary' ? { identity: told.identity, proof, summary } : CHANGED;
+    const [proofReply, earlyReply] = proof ? yield [proof, question] : [];
+    if (proof && proofReply?.kind !== 'done' && earlyReply?.kind !== 'summary') continue;
+    const summary = earlyReply?.kind === 'summary' ? earlyReply : yield* untilAnswered(question);
+    return summary.kind === 'summary' ? { identity: reply.identity, proof, summary } : CHANGED;
   }
 }
 
@@ -76,7 +76,7 @@ export function* learnBoard(
     abilities,
     isFresh,
     identity: null,
-    isNamedHere: false,
+    isIdentityOurs: false,
     provenKey: null,
     epoch: null,
     isHeldOff: false,
@@ -94,7 +94,7 @@ export function* learnBoard(
       provenKey: proof?.key ?? null,
       removalProof: proof?.secrets.removalProof,
       identity: identity === NO_IDENTITY ? null : identity,
-      isNamedHere: identity === NO_IDENTITY || identity === ownIdentity,
+      isIdentityOurs: identity === NO_IDENTITY || identity === ownIdentity,
       epoch: summary.epoch,
       // Unlike the greeting's flag, this outlasts a lost reply.
       isFresh: summary.epoch === epoch,
@@ -118,6 +118,6 @@ export function* learnBoard(
   }
   if (Object.keys(conflicts).length > 0) return ask('paste');
   if (identity !== null || !has(abilities, 'identity')) return findings;
-  const named = yield* untilAnswered({ verb: 'I', hex: ownIdentity });
-  return named.kind === 'identity' ? { ...findings, identity: named.identity } : CHANGED;
+  const offerReply = yield* untilAnswered({ verb: 'I', hex: ownIdentity });
+  return offerReply.kind === 'identity' ? { ...findings, identity: offerReply.identity } : CHANGED;
 }

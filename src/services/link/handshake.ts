@@ -18,7 +18,7 @@ interface Expectations {
   /** Its sketch had the checks last time. */
   hadChecks: boolean;
   /** It has just been heard, so the first hello can be skipped. */
-  isAwake: boolean;
+  wasJustHeard: boolean;
 }
 
 interface HandshakeListener {
@@ -46,7 +46,7 @@ const QUESTION_CHECK = checkLineFor(COMMAND_TAGS.charAt(0), 'V');
 export function startHandshake(
   transport: Pick<Transport, 'write' | 'isWriting' | 'onWritten' | 'onLine' | 'onTraffic'>,
   clock: Clock,
-  { hadChecks, isAwake }: Expectations,
+  { hadChecks, wasJustHeard }: Expectations,
   listener: HandshakeListener,
 ): Cancel {
   const frames = new FrameReader();
@@ -55,7 +55,7 @@ export function startHandshake(
   let rounds = 0;
   let bareHellos = 0;
   let heardCheck = false;
-  let heardHello = isAwake;
+  let heardHello = wasJustHeard;
   let awaitsRound = false;
   let lateHellos = 0;
   let received = '';

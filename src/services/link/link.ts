@@ -99,7 +99,7 @@ export class Link {
   }
 
   start(epoch: number | null, pins: PinTakenOver[]): void {
-    this.session.takeOpen();
+    this.session.markOpen();
     this.context.epoch = epoch;
     this.isRestoring = pins.some(({ memory }) => memory.asked?.kind === 'restore');
     this.pins = pins

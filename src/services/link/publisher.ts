@@ -2,7 +2,7 @@ import type { PinMemory, PinView } from '../../model/types';
 import type { LinkOwner, Remembered } from './news';
 import type { Pin } from './pins/pin';
 
-interface Told {
+interface Published {
   view: PinView;
   memory: PinMemory;
   seenAt: number | null;
@@ -11,17 +11,17 @@ interface Told {
 const SEEN: PinView['status'][] = ['confirmed', 'sent', 'undriven', 'running'];
 
 // This runs for every pin after every line, so it builds nothing.
-function isWithin<Flat extends object>(one: Flat, other: Flat): boolean {
+function isSubset<Flat extends object>(one: Flat, other: Flat): boolean {
   for (const key in one) if (one[key] !== other[key]) return false;
   return true;
 }
 
 const isSame = <Flat extends object>(one: Flat, other?: Flat) =>
-  one === other || (other !== undefined && isWithin(one, other) && isWithin(other, one));
+  one === other || (other !== undefined && isSubset(one, other) && isSubset(other, one));
 
 /** Tells the store what has changed in the pins' views and memories. */
 export class Publisher {
-  private readonly told = new WeakMap<Pin, Told>();
+  private readonly published = new WeakMap<Pin, Published>();
 
   constructor(private readonly owner: LinkOwner) {}
 
@@ -37,14 +37,14 @@ export class Publisher {
     const { isSilent, isPaused, lastReplyAt } = board;
     for (const pin of pins) {
       const { memory, setup } = pin;
-      const before = this.told.get(pin);
+      const before = this.published.get(pin);
       // The reply that ends a link must not make an old value live again.
       let view = isFull && before ? before.view : pin.view(isSilent);
       if (isPaused && view.status === 'silent') view = { ...view, status: 'waiting' };
       const isNewReport = before !== undefined && memory.seen.value !== before.memory.seen.value;
       const seenAt =
         SEEN.includes(view.status) || (isNewReport && !isFull) ? lastReplyAt : (before?.seenAt ?? null);
-      this.told.set(pin, { view, memory, seenAt });
+      this.published.set(pin, { view, memory, seenAt });
       if (!isSame(view, before?.view)) views[setup.pinKey] = view;
       if (isFull || memory !== before?.memory)
         memories[setup.pinKey] = { memory, seenMsAgo: seenAt === null ? null : now - seenAt };

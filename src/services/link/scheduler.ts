@@ -10,7 +10,7 @@ import type { Step } from './session/step';
 const pollsPerDoubleCheck = (pins: Pin[]) => (pins.length > 30 ? 2 : 6);
 const READS_PER_HEARTBEAT = 4;
 const POLLS_PER_COUNT = 4;
-const DOUBTS_PER_POLL = 4;
+const STALE_READS_PER_POLL = 4;
 // A lane that has been passed over this often goes next, after any off or press.
 const STARVED_TURNS = 4;
 
@@ -44,7 +44,7 @@ export class Scheduler {
   private pollCount = 0;
   private countedAtPoll = 0;
   private readsInARow = 0;
-  private doubtsInARow = 0;
+  private staleReadsInARow = 0;
 
   constructor(
     private readonly session: Pick<Session, 'turnAt' | 'send' | 'wantedHeartbeat'>,
@@ -112,11 +112,10 @@ export class Scheduler {
 
   private read(pins: Pin[]): Step | undefined {
     const isReadable = (pin: Pin) => pin.needsReading && pin.canRead;
-    const doubtful =
-      pins.find((pin) => !(pin instanceof InputPin) && isReadable(pin)) ?? pins.find(isReadable);
+    const stale = pins.find((pin) => !(pin instanceof InputPin) && isReadable(pin)) ?? pins.find(isReadable);
     const poll = this.poll(pins);
-    if (doubtful && !(poll && this.doubtsInARow >= DOUBTS_PER_POLL))
-      return followedBy(doubtful.nextRead(), () => this.doubtsInARow++);
+    if (stale && !(poll && this.staleReadsInARow >= STALE_READS_PER_POLL))
+      return followedBy(stale.nextRead(), () => this.staleReadsInARow++);
     const count = (!poll || this.pollCount >= this.countedAtPoll + POLLS_PER_COUNT) && this.count(pins);
     return count ? followedBy(count, () => (this.countedAtPoll = this.pollCount)) : poll;
   }
@@ -135,7 +134,7 @@ export class Scheduler {
       const pin = round.peek(pins, this.pollMs, this.clock.now());
       if (!pin) continue;
       return followedBy(pin.nextRead(), () => {
-        this.doubtsInARow = 0;
+        this.staleReadsInARow = 0;
         this.pollCount++;
         round.advance();
       });

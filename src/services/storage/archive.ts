@@ -72,8 +72,8 @@ export class Archive {
 
   /** Erases those records, or all of the app's. */
   async erase(keys?: string[]): Promise<void> {
-    const doomed = keys ?? (await this.ownKeys());
-    if (doomed.length > 0) await this.store.multiRemove(doomed);
+    const keysToErase = keys ?? (await this.ownKeys());
+    if (keysToErase.length > 0) await this.store.multiRemove(keysToErase);
   }
 
   /** One write at a time. What a failed one left unsaved goes out with the next. */

@@ -93,18 +93,18 @@ const settingsRecord = z.object({
 
 const versioned = z.object({ version: z.int().min(1) });
 
-function open(text: string, migrate = (record: unknown, _version: number) => record): unknown {
+function parseRecord(text: string, migrate = (record: unknown, _version: number) => record): unknown {
   const record: unknown = JSON.parse(text);
   const { version } = versioned.parse(record);
   if (version > FORMAT_VERSION) throw new NewerFormatError();
   return version < FORMAT_VERSION ? migrate(record, version) : record;
 }
 
-const seal = (record: object) => JSON.stringify({ version: FORMAT_VERSION, ...record });
+const stringifyRecord = (record: object) => JSON.stringify({ version: FORMAT_VERSION, ...record });
 
-export const encodeSettings = (settings: AppSettings) => seal(settings);
+export const encodeSettings = (settings: AppSettings) => stringifyRecord(settings);
 
-export const decodeSettings = (text: string): AppSettings => settingsRecord.parse(open(text));
+export const decodeSettings = (text: string): AppSettings => settingsRecord.parse(parseRecord(text));
 
 const recordOf = ({ seen, asked, updatedAt }: PinState) =>
   Object.fromEntries(
@@ -116,12 +116,12 @@ export function encodeBoard({ profile, pins, states }: SavedBoard): string {
     const state = states[pin.pinKey];
     return { ...recordOfPin(pin), state: state && recordOf(state) };
   });
-  return seal({ profile, pins: records });
+  return stringifyRecord({ profile, pins: records });
 }
 
 /** Throws if the record is damaged. */
 export function decodeBoard(text: string): SavedBoard {
-  const { version, profile, pins: records } = boardRecord.parse(open(text, fromOlderFormat));
+  const { version, profile, pins: records } = boardRecord.parse(parseRecord(text, fromOlderFormat));
   const pins = pinsOfRecords(
     records.map(({ state: _, ...record }) => record),
     profile.boardType,

@@ -79,8 +79,8 @@ function start(before: OutputState, how: PinStart, canRead: boolean): OutputStat
   const isServoToStop = kind === 'off' && setup.failSafe && typeof value === 'number';
   if (isServoToStop) return write(state, { value: null, askedAt: null });
   // A running pulse is read, for its time left.
-  const isTold = value !== undefined && (setup.behaviour !== 'PULSE' || value === off);
-  return isTold ? read(state, value, false) : state;
+  const isReported = value !== undefined && (setup.behaviour !== 'PULSE' || value === off);
+  return isReported ? read(state, value, false) : state;
 }
 
 function reasonOnReading({ setup, memory, phase, reason }: OutputState, found: number | null): Reason | null {
@@ -99,7 +99,7 @@ function read(state: OutputState, level: number | null, mayFloat: boolean): Outp
   // A plain level shows that the board holds no pulse's serial.
   if (phase.name === 'writing') return phase.request.isPulse ? { ...state, lastSerial: 0 } : state;
   if (phase.name === 'settled' && (mayFloat || level === seen.value))
-    return phase.isOld ? { ...state, phase: SETTLED } : state;
+    return phase.isStale ? { ...state, phase: SETTLED } : state;
   const [off, asked] = [offValueOf(setup), openValueOf(setup, memory)];
   // A level that may float is believed only as an on that the app has asked of a pin it had seen driven.
   const isBelieved =
@@ -119,13 +119,13 @@ function read(state: OutputState, level: number | null, mayFloat: boolean): Outp
     phase.ifStopped
   )
     return restore(found, asked);
-  const told = { ...found, reason: reasonOnReading(state, value) };
+  const next = { ...found, reason: reasonOnReading(state, value) };
   // Once the tile has said that it was not carried out, no later connection may do so.
-  if (told.memory.asked?.kind === 'less') told.memory = withAsked(told.memory, null);
+  if (next.memory.asked?.kind === 'less') next.memory = withAsked(next.memory, null);
   // An output must not float, and a Hold or Pulse pin that is unexpectedly on is turned off.
   const mustStop = value === null || (setup.behaviour !== 'SWITCH' && value !== off);
-  if (!mustStop || off === null) return told;
-  return restore({ ...told, reason: told.reason ?? reasonForOpenTap(setup, memory, off) }, off);
+  if (!mustStop || off === null) return next;
+  return restore({ ...next, reason: next.reason ?? reasonForOpenTap(setup, memory, off) }, off);
 }
 
 function sessionClosed(state: OutputState, isSetUp: boolean): OutputState {
@@ -160,8 +160,8 @@ function written(state: OutputState, done: Request, isProven: boolean): OutputSt
   const { setup, memory } = state;
   const request = requestOf(state);
   const isOvertaken = request ? request !== done : done.value !== openValueOf(setup, memory);
-  const told = { ...state, lastSerial: 0, memory: afterReport(setup, memory, done.value, isOvertaken) };
-  return isOvertaken ? told : { ...told, phase: { name: 'settled', isProven } };
+  const next = { ...state, lastSerial: 0, memory: afterReport(setup, memory, done.value, isOvertaken) };
+  return isOvertaken ? next : { ...next, phase: { name: 'settled', isProven } };
 }
 
 function passTime(state: OutputState, now: number, canRead: boolean): OutputState {
@@ -186,7 +186,7 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
       return restore({ ...state, reason: null, memory: withAsked(memory, null) }, memory.asked.value);
     case 'missed':
       if (state.phase.name === 'pulsing') return readAgain(state);
-      return state.phase.name === 'settled' ? { ...state, phase: { ...state.phase, isOld: true } } : state;
+      return state.phase.name === 'settled' ? { ...state, phase: { ...state.phase, isStale: true } } : state;
     case 'ask':
       return ask(state, clampValue(setup.mode, event.value), event.now);
     case 'allOff':
@@ -198,10 +198,10 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
       return written(state, event.request, event.isProven);
     case 'pulse': {
       if (request && !request.isPulse) return state;
-      const told = takePulseReport(state, event.report, event.now);
+      const next = takePulseReport(state, event.report, event.now);
       // After a stall its time left is out of date, and the link may end before the tile has shown its outcome.
-      const isNews = told.phase.name === 'pulsing' || told.reason !== state.reason;
-      return event.isLate && isNews ? readAgain(state) : told;
+      const isNews = next.phase.name === 'pulsing' || next.reason !== state.reason;
+      return event.isLate && isNews ? readAgain(state) : next;
     }
     case 'read':
       return read(state, event.value, event.mayFloat);

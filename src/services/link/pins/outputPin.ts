@@ -43,7 +43,7 @@ export class OutputPin extends Pin {
 
   get needsReading(): boolean {
     const { phase } = this;
-    if (phase.name === 'settled') return Boolean(phase.isOld);
+    if (phase.name === 'settled') return Boolean(phase.isStale);
     return phase.name === 'reading' || (phase.name === 'pulsing' && phase.isOver);
   }
 

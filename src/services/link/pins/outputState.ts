@@ -20,7 +20,7 @@ export type OutputPhase =
   /** The board is timing a pulse. Once it should be over, the board is asked. */
   | { name: 'pulsing'; endsAt: number; isOver: boolean }
   /** Old after a silence, in which the sketch's own code may have changed it. */
-  | { name: 'settled'; isProven: boolean; isOld?: true };
+  | { name: 'settled'; isProven: boolean; isStale?: true };
 
 export interface OutputState {
   setup: PinSetup;
@@ -71,7 +71,7 @@ export function outputViewOf({ setup, memory: { seen }, phase, reason }: OutputS
       };
     }
     case 'settled':
-      if (phase.isOld) return { value, reason, status: 'waiting' };
+      if (phase.isStale) return { value, reason, status: 'waiting' };
       return {
         value,
         reason,

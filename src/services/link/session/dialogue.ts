@@ -15,10 +15,10 @@ export function* untilAnswered(command: Command): Dialogue<Answer> {
 }
 
 /** The command that answers a board's challenge, if one of the keys is the board's. Trying them sends nothing. */
-export function proofFor(told: Answer, keys: string[]): { verb: 'F'; key: string; secrets: Secrets } | null {
-  if (told.kind !== 'identity' || told.challenge === null) return null;
+export function proofFor(reply: Answer, keys: string[]): { verb: 'F'; key: string; secrets: Secrets } | null {
+  if (reply.kind !== 'identity' || reply.challenge === null) return null;
   for (const key of keys) {
-    const secrets = secretsFor(key, told.identity, told.challenge);
+    const secrets = secretsFor(key, reply.identity, reply.challenge);
     if (secrets) return { verb: 'F', key, secrets };
   }
   return null;
@@ -29,9 +29,9 @@ export function* reopening(key: string | null): Dialogue<boolean> {
   if (key === null) return (yield* untilAnswered({ verb: 'C' })).kind !== 'closed';
   for (;;) {
     // A proof clears the restart flag. The heartbeat reads it first, as does any reply that shows its loss.
-    const [told] = yield [{ verb: 'I' }, HEARTBEAT];
-    if (!told || told.kind === 'lost') continue;
-    const proof = proofFor(told, [key]);
+    const [reply] = yield [{ verb: 'I' }, HEARTBEAT];
+    if (!reply || reply.kind === 'lost') continue;
+    const proof = proofFor(reply, [key]);
     if (!proof) return false;
     const [answer] = yield [proof];
     if (answer?.kind === 'done') return true;

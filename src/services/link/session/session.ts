@@ -61,14 +61,14 @@ export class Session {
     this.beatAt = clock.now();
   }
 
-  /** Runs the dialogue that opens the session. Its last step calls `takeOpen`, or ends the link. */
+  /** Runs the dialogue that opens the session. Its last step calls `markOpen`, or ends the link. */
   open(dialogue: Dialogue<void>): void {
     this.phase = 'opening';
     this.opening = { dialogue, since: this.clock.now() };
     this.continueDialogue(dialogue, []);
   }
 
-  takeOpen(): void {
+  markOpen(): void {
     if (this.hasOpened) this.pushes.restart();
     this.hasOpened = true;
     this.phase = 'open';
@@ -121,7 +121,7 @@ export class Session {
     const { phase, timing, channel, transport } = this;
     const now = this.clock.now();
     const isQueueing = transport.isWriting && urgency !== 'press';
-    const isTooLate = now + channel.pace.lastRoundTripMs > this.cutTimeOf(exchange);
+    const isTooLate = now + channel.pace.lastRoundTripMs > this.dropTimeOf(exchange);
     const isAllowed =
       urgency === 'off'
         ? phase !== 'opening' || this.isAboutToOpen
@@ -136,7 +136,7 @@ export class Session {
     this.creditOwed = Math.max(0, this.creditOwed - 1);
     this.channel.send({
       ...exchange,
-      expiresAt: this.cutTimeOf(exchange),
+      expiresAt: this.dropTimeOf(exchange),
       onAnswer: (answer) => {
         const isReset = answer.kind === 'closed' && answer.fresh && this.isRunning && this.hasOpened;
         if (isReset) return this.listener.onEnd('reset');
@@ -197,7 +197,7 @@ export class Session {
   }
 
   /** If it could arrive after its expiry, the link must end first: nothing else empties the phone's queue. */
-  private cutTimeOf({ expiresAt = Infinity }: Exchange): number {
+  private dropTimeOf({ expiresAt = Infinity }: Exchange): number {
     const isInTime = this.dialect.hasSessions && this.clock.now() + this.timing.longestDelayMs <= expiresAt;
     return isInTime ? Infinity : expiresAt - WIRE_MS;
   }
@@ -210,10 +210,10 @@ export class Session {
       : opening
         ? -Infinity
         : channel.lastHeardAt + 2 * SESSION_TIMEOUT_MS;
-    const cutTimes = channel.unanswered
+    const dropTimes = channel.unanswered
       .map(({ expiresAt = Infinity }) => expiresAt)
       .filter((at) => at + WIRE_MS < closedBy);
-    return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...cutTimes);
+    return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...dropTimes);
   }
 
   /** A heartbeat puts off the fail-safe, and so would keep a pin on whose off has been lost. */
@@ -251,7 +251,7 @@ export class Session {
   }
 
   private *reopening(): Dialogue<void> {
-    if (yield* reopening(this.key)) this.takeOpen();
+    if (yield* reopening(this.key)) this.markOpen();
     else this.listener.onEnd('changed');
   }
 
@@ -275,14 +275,14 @@ export class Session {
       case 'boot':
         if (news.isProof) return this.listener.onEnd('reset');
         // Its reply tells a restart from a stray OK.
-        if (this.isRunning && this.isWaitingInVain) this.send(this.heartbeat());
+        if (this.isRunning && this.hasLastCommandLeft) this.send(this.heartbeat());
         return;
       case 'otherSketch':
         return this.listener.onEnd('dropped');
     }
   }
 
-  private get isWaitingInVain(): boolean {
+  private get hasLastCommandLeft(): boolean {
     return this.clock.now() - this.channel.lastSentAt > this.channel.pace.intervalMs;
   }
 }

@@ -115,11 +115,11 @@ export class Timing {
   private get overdueAt(): number {
     const { unanswered, lastReplyAt, pace } = this.channel;
     // The last round trip too, since the interval is slow to follow a radio that has slowed.
-    const patienceMs = Math.max(
+    const timeoutMs = Math.max(
       150,
       4 * this.intervalMs,
       Math.min(SESSION_TIMEOUT_MS, 1.5 * pace.lastRoundTripMs),
     );
-    return Math.max(unanswered[0]?.sentAt ?? Infinity, lastReplyAt) + patienceMs;
+    return Math.max(unanswered[0]?.sentAt ?? Infinity, lastReplyAt) + timeoutMs;
   }
 }

@@ -18,8 +18,8 @@ export interface Route {
 
 /** One attempt to connect to one module. Its promises reject with the library's own errors. */
 export interface Peripheral {
-  /** `isAfresh` drops what the system has cached of the module's services, where it can. */
-  connect(isAfresh: boolean): Promise<void>;
+  /** `clearsCache` drops what the system has cached of the module's services, where it can. */
+  connect(clearsCache: boolean): Promise<void>;
   discoverServices(): Promise<string[]>;
   characteristicsOf(service: string): Promise<Characteristic[]>;
   listen(route: Route, onPacket: (packet: string) => void): Promise<void>;

@@ -5,7 +5,7 @@ import type { Adapter } from './adapter';
 import { DeviceLink } from './deviceLink';
 
 // A stack fails to connect, or finds no services, now and then for no reason of the module's.
-const MAY_PASS: ConnectProblem[] = ['notInRange', 'refused', 'noSerialService'];
+const TRANSIENT_PROBLEMS: ConnectProblem[] = ['notInRange', 'refused', 'noSerialService'];
 const SECOND_TRY_AFTER_MS = 300;
 
 /** The one link to a module, over either Bluetooth library. */
@@ -60,7 +60,7 @@ export class BleTransport implements Transport {
     this.disconnect();
     const fail = (problem: ConnectProblem) => {
       if (link.isClosed) return;
-      if (isSecond || !MAY_PASS.includes(problem)) return this.end({ type: 'failed', problem });
+      if (isSecond || !TRANSIENT_PROBLEMS.includes(problem)) return this.end({ type: 'failed', problem });
       this.disconnect();
       this.secondTry.set(SECOND_TRY_AFTER_MS, () => this.attempt(deviceId, true));
     };
@@ -87,12 +87,12 @@ export class BleTransport implements Transport {
       });
   }
 
-  private async open(link: DeviceLink, isAfresh: boolean): Promise<ConnectProblem | null> {
+  private async open(link: DeviceLink, clearsCache: boolean): Promise<ConnectProblem | null> {
     // A cancel still under way would end the new link instead of the old.
     if (this.closing?.deviceId === link.deviceId) await this.closing.done;
     const problem = await this.access(false);
     if (problem || link.isClosed) return problem;
-    const moduleFamily = await link.open(isAfresh);
+    const moduleFamily = await link.open(clearsCache);
     if (!moduleFamily) return 'noSerialService';
     if (!link.isClosed) this.events.emit({ type: 'connected', moduleFamily });
     return null;

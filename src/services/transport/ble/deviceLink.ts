@@ -51,9 +51,9 @@ export class DeviceLink {
   }
 
   /** Resolves to null if there is no route, or if closed meanwhile. Rejects with the library's errors. */
-  async open(isAfresh: boolean): Promise<ModuleFamily | null> {
+  async open(clearsCache: boolean): Promise<ModuleFamily | null> {
     const { peripheral } = this;
-    await peripheral.connect(isAfresh);
+    await peripheral.connect(clearsCache);
     if (this.isClosed) return null;
     this.listener.onFound();
     const family = familyOffering(await this.waitFor(peripheral.discoverServices()));

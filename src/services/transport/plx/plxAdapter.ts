@@ -60,7 +60,7 @@ export class PlxAdapter implements Adapter {
     if (!this.createdManager) {
       this.createdManager = new BleManager();
       this.createdManager.onStateChange((state) => {
-        if (state !== State.PoweredOn) this.scanner.met.clear();
+        if (state !== State.PoweredOn) this.scanner.seen.clear();
         if (state === State.PoweredOn || state === State.PoweredOff)
           this.power.emit(state === State.PoweredOn);
       });

@@ -23,7 +23,7 @@ export class PlxPeripheral implements Peripheral {
     return this.getManager();
   }
 
-  async connect(isAfresh: boolean): Promise<void> {
+  async connect(clearsCache: boolean): Promise<void> {
     const { scanner, deviceId } = this;
     if (scanner)
       await new Promise<void>((done) => this.subscriptions.push({ remove: scanner.lookFor(deviceId, done) }));
@@ -31,9 +31,9 @@ export class PlxPeripheral implements Peripheral {
     this.hasTried = true;
     await this.manager.connectToDevice(deviceId, {
       timeout: NATIVE_TIMEOUT_MS,
-      ...(isAfresh && { refreshGatt: 'OnConnected' }),
+      ...(clearsCache && { refreshGatt: 'OnConnected' }),
     });
-    scanner?.met.add(deviceId);
+    scanner?.seen.add(deviceId);
     // Android stays at 30 to 50 ms unless asked. Asked while connecting, a refusal would fail the attempt.
     this.manager.requestConnectionPriorityForDevice(deviceId, ConnectionPriority.High).catch(() => {});
   }

@@ -9,8 +9,8 @@ const LOOK_MS = 3000;
 
 /** The library's one scan, shared by the user's search and by the look for a saved module. */
 export class PlxScanner {
-  /** Modules that the system has met since Bluetooth came on. */
-  readonly met = new Set<string>();
+  /** Modules that the system has seen since Bluetooth came on. */
+  readonly seen = new Set<string>();
   private readonly sightings = new Listeners<string>();
   private starts: number[] = [];
   private stopCurrent: Cancel | null = null;
@@ -48,7 +48,7 @@ export class PlxScanner {
         (error, device) => {
           if (error) return fail(error);
           if (!device || !isRunning()) return;
-          this.met.add(device.id);
+          this.seen.add(device.id);
           onDevice(device);
           this.sightings.emit(device.id);
         },
@@ -62,25 +62,25 @@ export class PlxScanner {
   }
 
   /**
-   * Android cannot reach a module with a random address until a scan has met it. Calls back once
+   * Android cannot reach a module with a random address until a scan has seen it. Calls back once
    * one has, or has had its chance: most modules need none.
    */
   lookFor(deviceId: string, onDone: () => void): Cancel {
     const isShared = this.stopCurrent !== null;
-    if (this.met.has(deviceId) || (!isShared && this.recentStarts.length >= MOST_SCANS)) {
+    if (this.seen.has(deviceId) || (!isShared && this.recentStarts.length >= MOST_SCANS)) {
       onDone();
       return () => {};
     }
-    const patience = new Alarm(this.clock);
+    const timeout = new Alarm(this.clock);
     const finish = () => {
       stopListening();
       stopScan?.();
-      patience.clear();
+      timeout.clear();
       onDone();
     };
     const stopListening = this.sightings.add((id) => id === deviceId && finish());
     const stopScan = isShared ? null : this.start(null, () => {}, finish);
-    patience.set(LOOK_MS, finish);
+    timeout.set(LOOK_MS, finish);
     return finish;
   }
 
