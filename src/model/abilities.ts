@@ -10,11 +10,11 @@ export const BASIC_SKETCH: Abilities = {
   ownCodePins: [],
 };
 
-/** A board that has not been met yet is given the benefit of the doubt. */
+/** Until its first connection, a board is assumed to have every feature. */
 export const has = (abilities: Abilities | null, feature: Feature) =>
   abilities?.features.includes(feature) ?? true;
 
-/** What the sketch must have for that option. Active low is the app's own doing. */
+/** The feature that the sketch needs for that option. Active low needs none, since the app inverts the level. */
 export function featureFor(option: PinSwitch, mode: PinMode): Feature | null {
   if (option === 'activeLow') return null;
   return mode === 'SERVO' ? 'servoFailSafe' : 'checks';
@@ -34,7 +34,7 @@ export const canTime = (abilities: Abilities | null, pulseMs: number) =>
 export const canWork = (abilities: Abilities | null, { behaviour, pulseMs }: PinSetup) =>
   canBehave(abilities, behaviour) && (behaviour !== 'PULSE' || canTime(abilities, pulseMs));
 
-/** Who has that pin, if the app has not. */
+/** What has taken that pin: the radio, or the sketch's own code. Null if the app may control it. */
 export function takerOf(abilities: Abilities | null, pinKey: string): 'radio' | 'ownCode' | null {
   if (abilities?.radioPins.includes(pinKey)) return 'radio';
   return abilities?.ownCodePins.includes(pinKey) ? 'ownCode' : null;

@@ -12,7 +12,7 @@ const UNITS: [names: string, ms: number][] = [
 
 const LONGEST_TEXT = 60;
 const PART = /(\d+\.?\d*|\.\d+)\s*(\p{L}+)\.?\s*/gu;
-// A fraction of a millisecond is never meant, so there the mark groups thousands.
+// Nobody means a fraction of a millisecond, so in `1.500 ms` the separator groups thousands.
 const GROUPED_MS = new RegExp(`^([1-9]\\d{0,2})[.\\s'](\\d{3}\\s*(${MILLISECONDS}))$`);
 
 const tidied = (typed: string) =>

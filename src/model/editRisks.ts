@@ -7,7 +7,7 @@ const isHeldHigh = ({ mode, activeLow }: PinSetup) => mode === 'OUTPUT' && activ
 /** The pin leaves the level that kept its load off. An input had no load to keep off. */
 export function maySwitchOn(before: PinSetup, after: PinSetup): boolean {
   if (!isWritable(before.mode)) return false;
-  // A pull-up is enough to open a MOSFET.
+  // A pull-up is enough to turn a MOSFET on.
   return isHeldHigh(before) ? !isHeldHigh(after) : isHeldHigh(after) || after.pullUp;
 }
 

@@ -15,9 +15,9 @@ export const LIMITS = {
   pollMs: { min: 100, max: 5000 },
 };
 
-// No emoji is longer, so text past this many code units a character is refused without counting.
+// In code units; no emoji is longer. This lets a huge text be refused without counting its characters.
 const LONGEST_CHARACTER = 32;
-// Nothing that has ink of its own. The last three are a pasted picture's stand-in, and the blanks of Braille and music.
+// Text that draws nothing. The last three are a pasted picture's placeholder, and the Braille and music blanks.
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\p{Mark}\ufffc\u2800\u{1d159}]*$/u;
 
 function optionalText(what: string, max: number) {

@@ -1,4 +1,4 @@
-// What a profile and the board that answers it make of each other.
+// A profile's identity, keys and lock state, and how a connection updates them.
 import { has } from './abilities';
 import type { BoardProfile, Findings, LockStep } from './types';
 
@@ -22,7 +22,7 @@ export const shareableKeyOf = (profile: BoardProfile) =>
 export const keysInUse = (profile: BoardProfile) =>
   [heldKeyOf(profile), ...profile.formerKeys].filter((held) => held !== null);
 
-/** No key that the board before may hold is lost, and the user is asked before this one is locked. */
+/** Moves the profile to another board. The old board's keys are kept, and the user is asked before locking. */
 export function onAnotherBoard(
   profile: BoardProfile,
   identity: string | null,
@@ -41,7 +41,7 @@ export function onAnotherBoard(
   };
 }
 
-/** Why Add board's wish for a lock is not honoured, if it is not. */
+/** Why the board stays unlocked although Add board asked for the lock. Null in any other case. */
 export function whyLeftUnlocked({ nextLockStep }: BoardProfile, { abilities, isIdentityOurs }: Findings) {
   if (nextLockStep !== 'lock' || abilities.isLocked) return null;
   if (!has(abilities, 'lock')) return has(abilities, 'identity') ? 'forbidden' : 'oldSketch';

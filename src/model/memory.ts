@@ -52,7 +52,7 @@ export function afterRequest(setup: PinSetup, memory: PinMemory, value: number):
   return withAsked(memory, { kind: isLess ? 'less' : 'more', value });
 }
 
-/** Also for an input or a servo, which another phone may have made an output. */
+/** The off is noted for an input or a servo too, since another phone may have made it an output. */
 export const afterAllOff = (setup: PinSetup, memory: PinMemory) =>
   setup.mode === 'SERVO' && memory.asked ? memory : withAsked(memory, { kind: 'off' });
 
@@ -62,7 +62,7 @@ export const afterRestore = (memory: PinMemory, value: number) =>
     ? memory
     : withAsked(memory, { kind: 'restore', value });
 
-/** The board holds that value, or drives nothing. It is overtaken if a newer request is on its way. */
+/** The board has reported that value, or null for not driven. `isOvertaken`: a newer request is on its way. */
 export function afterReport(
   setup: PinSetup,
   memory: PinMemory,
@@ -81,7 +81,7 @@ export const afterSetUp = (taken: PinSetup, memory: PinMemory) =>
     ? memory
     : withSeen(memory, { setup: encodeSetup(taken) });
 
-/** The session has ended. Only a fail-safe that the board had confirmed is taken to have acted. */
+/** Once the session has closed, a pin is assumed off only if the board had confirmed its fail-safe. */
 export function afterFailSafe(setup: PinSetup, memory: PinMemory): PinMemory {
   const { seen, asked } = memory;
   if (!hasFailSafe(setup, memory) || !wasSeenOn(withSetup(setup, seen.setup), memory)) return memory;
@@ -112,7 +112,7 @@ export function afterNewMeaning(setup: PinSetup, memory: PinMemory): PinMemory {
   return off === null ? memory : afterRestore(memory, off);
 }
 
-/** Null unless the last connection has left a tap open that the pin does not show. */
+/** The reason to show for a tap that the last connection left unconfirmed, unless the pin has its value. */
 export function reasonForOpenTap(setup: PinSetup, { asked }: PinMemory, value: number | null): Reason | null {
   if ((asked?.kind !== 'more' && asked?.kind !== 'less') || value === asked.value) return null;
   return setup.behaviour === 'PULSE' ? 'pulseUnknown' : 'unconfirmed';

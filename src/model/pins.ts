@@ -61,7 +61,7 @@ export function offValueOf({ mode, activeLow }: Polarity): number | null {
   return mode === 'PWM' ? 0 : null;
 }
 
-/** Only a gesture turns it on, and no restore. */
+/** No restore turns such a pin on; only a gesture does. */
 export const staysOff = ({ failSafe, behaviour }: PinSetup) => failSafe || behaviour !== 'SWITCH';
 
 export const isOn = ({ activeLow }: Polarity, level: number) => level === (activeLow ? 0 : 1);

@@ -15,15 +15,15 @@ export function restoredValue(setup: PinSetup, memory: PinMemory, last: HeldPin[
   if (!isRestorable(setup) || staysOff(withSetup(setup, seen.setup))) return off;
   const isOwed = asked?.kind === 'restore' || asked?.kind === 'heldBack';
   const remembered = isOwed ? asked.value : seen.value;
-  // The record may lag behind, so the phone that made the last change knows better.
+  // The board's record may lag, so it is used only if this phone did not make the last change.
   const value = (last && !last.isMine ? last.value : remembered) ?? off;
   const unconfirmed = isOwed ? null : openValueOf(setup, memory);
   if (unconfirmed === null || value === null) return value;
-  // That request is neither replayed nor undone.
+  // An unconfirmed request is neither replayed nor undone: the value nearer off wins.
   return off === null ? null : isNearerOff(setup, unconfirmed, value) ? unconfirmed : value;
 }
 
-/** Asks for the value that is to be restored. A halt holds it back, and the pin is written off. */
+/** Asks for the value to be restored. While outputs are halted it is held back, and the pin is turned off. */
 export function afterRestart(
   setup: PinSetup,
   memory: PinMemory,

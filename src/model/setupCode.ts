@@ -2,7 +2,7 @@
 import { LONGEST_PULSE_IN_MS } from './pins';
 import { START_UPS, type PinSetup } from './types';
 
-/** The board has been given none for that pin. */
+/** The board holds no set-up for that pin. */
 export const NO_SETUP = 0;
 
 const KINDS = [
@@ -61,7 +61,7 @@ export function withSetup<Pin extends PinSetup>(pin: Pin, code: number | null): 
 export const hasSetup = (pin: PinSetup, code: number | null) =>
   Boolean(code) && encodeSetup(withSetup(pin, code)) === encodeSetup(pin);
 
-/** It comes from release 1.1.0, which kept no Hold, Pulse, Stay off, servo or input's Active low. */
+/** A partial set-up comes from release 1.1.0, which kept no Hold, Pulse, Stay off, servo or input's Active low. */
 export const isPartial = (code: number) =>
   KINDS[code & KIND_BITS]?.behaviour !== 'PULSE' && code >> LENGTH_SHIFT === 1;
 

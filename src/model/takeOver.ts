@@ -1,4 +1,4 @@
-// The board owns its pins. This is what a phone makes of them as it connects.
+// The board owns its pins. As a phone connects, this decides each pin's set-up and whether to restore its value.
 import { has } from './abilities';
 import { isOwnBoard } from './lock';
 import {
@@ -28,13 +28,13 @@ import type {
 } from './types';
 import { chooseSetup, offerSetup, type SetupChoice } from './whoseSetup';
 
-/** A saved board, and the one that has answered. */
+/** A saved board, with what the new connection has learned. */
 export interface TakeOverInput extends SavedBoard {
   findings: Findings;
   restoreOnConnect: boolean;
   /** The app was connected until just now. */
   wasInUse: boolean;
-  /** This restart is one too many. */
+  /** The board has reset after too many restores in a row, so its outputs must stay off. */
   halts: boolean;
 }
 
@@ -87,13 +87,13 @@ function awaitsRestore(
     );
   // A basic sketch cannot tell that it has restarted.
   if ((isUnfinished && wasInUse) || (!has(findings.abilities, 'checks') && isRestorable(pin))) return true;
-  // The sketch of 1.1.0 tells no last values, and may have started this pin at another phone's.
+  // The sketch of 1.1.0 reports no last values, and may have started this pin at a value that another phone set.
   const hasOwnValue =
     !has(findings.abilities, 'setups') && withSetup(pin, memory.seen.setup).startUp === 'LAST';
   return findings.isFresh && (wasInUse || !hasOwnValue || !isRestorable(pin));
 }
 
-/** Drops a restore that is no longer due. If the pin shows that it has arrived, that is nobody else's change. */
+/** Drops a restore that is no longer due. If the pin has its value already, that is not shown as a change. */
 function withoutRestore(memory: PinMemory, value: PinStart['value']): PinMemory {
   if (memory.asked?.kind !== 'restore') return memory;
   return withAsked(memory.asked.value === value ? withSeen(memory, { value }) : memory, null);
@@ -161,7 +161,7 @@ export function takeOver(input: TakeOverInput): { pins: PinTakenOver[]; areOutpu
   const { profile, findings } = input;
   const takeAll = (halts: boolean) =>
     Object.values(input.pins).map((pin) => takePin(pin, { ...input, halts }));
-  // Short starts are no cause for advice if nothing was on.
+  // A board that started with everything held off halts the outputs only if one of them was on.
   const halts = input.halts || (findings.isHeldOff && anyAsks(takeAll(true), 'heldBack'));
   const pins = takeAll(halts);
   const isRestore = findings.epoch !== profile.epoch && anyAsks(pins, 'restore');

@@ -1,7 +1,7 @@
 export const BOARD_TYPES = ['UNO', 'MEGA', 'LEONARDO', 'NANO', 'PRO'] as const;
 export const MODULE_FAMILIES = ['HM10', 'NORDIC_UART', 'REDBEAR'] as const;
 export const PIN_MODES = ['OUTPUT', 'PWM', 'SERVO', 'INPUT', 'ANALOG'] as const;
-/** How an Output is worked. */
+/** How the user operates an Output. */
 export const BEHAVIOURS = ['SWITCH', 'HOLD', 'PULSE'] as const;
 export const DISPLAY_TYPES = ['CHART', 'GAUGE', 'METER'] as const;
 /** What a sketch can do beyond the basic lines. `checks` brings confirmations, pushes, pull-ups and the fail-safe. */
@@ -17,7 +17,7 @@ export const FEATURES = [
 ] as const;
 /** What an Output or PWM pin does when the board starts. `OFF` lasts until the app restores it. */
 export const START_UPS = ['OFF', 'STAY_OFF', 'LAST'] as const;
-/** `lock` is Add board's wish. The others are questions for the user, and `askAgain` is about a lock that has gone. */
+/** `lock`: Add board asked for the lock. The others are questions for the user; `askAgain` if the lock has gone. */
 export const LOCK_STEPS = ['lock', 'ask', 'askAgain', 'askUnlock'] as const;
 /** `keyless` is locked against this phone. */
 export const LOCK_STATES = ['open', 'locked', 'keyless'] as const;
@@ -35,6 +35,7 @@ export type DisplayType = (typeof DISPLAY_TYPES)[number];
 /** What has become of an output or its last gesture, where its value alone does not say. */
 export type Reason =
   | 'failSafe'
+  /** The board lacked the pin's fail-safe, so the pin ran until this connection. */
   | 'stoppedLate'
   | 'restarted'
   | 'changedOnBoard'
@@ -66,20 +67,23 @@ export interface BoardProfile {
   abilities: Abilities | null;
   /** The board kept resetting, so its outputs stay off until the user says otherwise. */
   areOutputsHalted: boolean;
-  /** In hex. It outlives an unlock, which may not have reached the board. */
+  /** In hex. It is kept after an unlock, since that may not have reached the board. */
   key: string | null;
   /** Typed or pasted, and not yet known to open anything. */
   typedKey: string | null;
-  /** Of boards that this profile has had before, which may still be locked. */
+  /** The keys of this profile's earlier boards, which may still be locked. */
   formerKeys: string[];
-  /** Null until the board has been met, and from a change being sent until it is met again. */
+  /** Null before the first connection, and after a lock change is sent until the board has shown the result. */
   lockSeen: LockState | null;
   nextLockStep: LockStep | null;
   /** A pasted set-up has yet to be compared with the board's. */
   isPasted: boolean;
-  /** Of the board that the remembered values came from. */
+  /** The identity of the board that the remembered values came from. */
   identity: string | null;
-  /** Names the board's run as of the last connection. Another number shows a restart. */
+  /**
+   * The epoch is a random number that the first phone gives a board after each start, and that the board keeps
+   * until it restarts. This is the one from the last connection, so a different one shows a restart.
+   */
   epoch: number | null;
   /** The module has been chosen anew, and no board has answered through it since. */
   isUnproven: boolean;
@@ -115,7 +119,10 @@ export interface PinConfig extends PinSetup {
   windowSize: number;
 }
 
-/** How often an input has been active, and where the board's own count stood then. */
+/**
+ * The tally is the count on an input's tile: how often it has become active. The phone keeps it through resets.
+ * `edges`, `epoch`, `restarts` and `gaps` are the board's figures as last read, so that only new edges are added.
+ */
 export interface Tally {
   count: number;
   /** Some may have been missed, in a reset, while the pin chattered or while own code blocked. */
@@ -135,7 +142,7 @@ export interface Seen {
   setup: number | null;
   /** Null if the pin was not driven, or has never been seen. */
   value: number | null;
-  /** The value is the off that its fail-safe must have given since. */
+  /** The value was not reported: it is off because the fail-safe must have tripped. */
   isTripped: boolean;
   tally: Tally | null;
 }
@@ -169,7 +176,7 @@ export interface Findings {
   provenKey: string | null;
   removalProof?: string;
   epoch: number | null;
-  /** No phone has met it since it started. */
+  /** No phone has connected since it started. */
   isFresh: boolean;
   /** Three short starts have made it start with everything off. */
   isHeldOff: boolean;
@@ -177,13 +184,13 @@ export interface Findings {
   pins: Record<string, HeldPin>;
 }
 
-/** How a link takes a pin up. */
+/** What a new link must send or read for a pin. */
 export interface PinStart {
   needsMode: boolean;
   needsSetup: boolean;
   /** As the board has just told it. Without one, the pin is read. */
   value?: number | null;
-  /** If it is being restored, and why to another value than the one last seen. */
+  /** Set if the pin is being restored. `reason` explains a value that differs from the one last seen. */
   restore?: { reason: Reason | null };
   /** The reason, if the pin turns out to have gone off. */
   ifStopped: Reason;

@@ -12,7 +12,7 @@ export interface SetupChoice {
   needsSetup: boolean;
 }
 
-/** The board's wins. An edit stands only if the board still has the set-up that the edit was made to. */
+/** The board's set-up wins. An edit is kept only if the board still has the set-up that the edit was made to. */
 export function chooseSetup(
   own: PinConfig,
   memory: PinMemory,
@@ -22,7 +22,7 @@ export function chooseSetup(
   const lastSeen = memory.seen.setup;
   const fillsIn = knowsBoard && isPartial(code) && lastSeen !== code;
   const held = fillsIn ? encodeSetup(completed(code, withSetup(own, lastSeen))) : code;
-  // Before this phone could give the pin its own, a guest may have made it a plain input.
+  // Another phone may have made the pin a plain input before this one could send its first set-up.
   const base = lastSeen === NO_SETUP ? encodeSetup({ ...own, ...PLAIN_INPUT }) : (lastSeen ?? held);
   const stands = (knowsBoard && base === held) || hasSetup(own, held);
   const pin = stands ? own : withSetup(own, held);
@@ -36,7 +36,10 @@ export function chooseSetup(
   };
 }
 
-/** For a pin that the board has none for. A guest knows nothing of its wiring, and so drives nothing. */
+/**
+ * For a pin with no set-up on the board. A guest is a phone that is new to a board which another has set up.
+ * It does not know the wiring, so it makes the pin a plain input.
+ */
 export const offerSetup = (own: PinConfig, memory: PinMemory, isGuest: boolean): SetupChoice => ({
   pin: isGuest ? { ...own, ...PLAIN_INPUT } : own,
   memory: withSeen(memory, { setup: memory.seen.setup ?? NO_SETUP }),
@@ -44,7 +47,7 @@ export const offerSetup = (own: PinConfig, memory: PinMemory, isGuest: boolean):
   needsSetup: true,
 });
 
-/** The board's set-ups that a paste would replace. An older sketch tells none, so there it is those last sent. */
+/** The board's set-ups that a paste would replace. An older sketch reports none, so those last sent are used. */
 export function pasteConflicts(
   { profile, pins, states }: SavedBoard,
   findings: Findings,

@@ -19,7 +19,7 @@ export class SampleTrack {
     this.listeners.emit();
   }
 
-  /** Nobody knows what the pin does from now until its next reading. */
+  /** Leaves a gap in the chart before the next reading. */
   interrupt(): void {
     this.isInterrupted = true;
   }

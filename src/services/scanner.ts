@@ -2,7 +2,7 @@ import { Alarm, type Cancel, type Clock } from './clock';
 import type { ScanProblem, Sighting, Transport } from './transport/types';
 
 const SCAN_MS = 10_000;
-// Signal strength changes with every advertisement; more often than this it cannot be read.
+// Signal strength changes with every advertisement, and faster updates than this are unreadable.
 const REFRESH_MS = 1000;
 
 export type ScanStatus = 'checking' | 'scanning' | 'stopped' | 'noneFound' | ScanProblem;

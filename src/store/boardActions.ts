@@ -40,7 +40,7 @@ const applyPaste =
 export const addBoard =
   (edits: BoardEdits, locks: boolean, pasted: SharedSetup | null): Thunk<string> =>
   (dispatch, getState, { board, persistence }) => {
-    // First, so that the board that is left does not count as used after this one.
+    // Disconnect first, or the previous board would count as used more recently than the new one.
     board.release();
     const id = uuid();
     const profile: BoardProfile = {
@@ -52,7 +52,7 @@ export const addBoard =
       typedKey: null,
       formerKeys: [],
       lockSeen: null,
-      // Only a question until the key is saved.
+      // Becomes `lock` only once the key is saved, below, so that a crash cannot lock the user out.
       nextLockStep: locks ? 'ask' : null,
       isPasted: false,
       identity: null,

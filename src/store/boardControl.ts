@@ -25,7 +25,7 @@ export class BoardControl {
   private diagnostics: Diagnostics | null = null;
   /** Boards whose module has been chosen since the page loaded. */
   private readonly chosen = new Set<string>();
-  /** Its module may not advertise its service, so the next chooser lists every device. */
+  /** After a cancel, that board's next chooser lists every device, since its module may not advertise its service. */
   private lastCancelled: string | null = null;
   private readonly storeChanges = new Listeners<void>();
   private userDisconnected = false;
@@ -147,7 +147,7 @@ export class BoardControl {
     if (isReturn && now - this.promptedAt > PAIRING_MS) this.autoConnect();
   }
 
-  /** Until the attempt that is under way has connected, or has not. */
+  /** Resolves when the attempt that is under way has connected or failed. */
   attemptEnded(): Promise<void> {
     return new Promise((resolve) => {
       const look = () => {
@@ -172,7 +172,7 @@ export class BoardControl {
     current.connection.refreshConfig();
   }
 
-  /** Once for a board from an earlier page, when it has its module again, whichever screen chose it. */
+  /** After a page reload, notes once that a saved board's module has been chosen again, on whichever screen. */
   private noteChoice({ id, deviceId, lastConnectedAt }: BoardProfile): void {
     if (!this.environment.chooser?.hasChosen(deviceId) || this.chosen.has(id)) return;
     this.chosen.add(id);

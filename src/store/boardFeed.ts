@@ -27,7 +27,7 @@ import { timestamp } from './timestamp';
 // By then the board has closed its session, whatever was still on its way.
 const FAIL_SAFE_MS = 1000;
 
-/** What an attempt that has stopped short shows of the lock, if anything. Another board shows that it is not known. */
+/** The lock state that an unfinished attempt shows: null (unknown) for another board, undefined for no change. */
 function lockSeenIn(phase: Phase): LockState | null | undefined {
   if (phase.name === 'idle' && phase.problem === 'locked') return 'keyless';
   if (phase.name !== 'asking') return undefined;

@@ -7,9 +7,9 @@ import type { Clock } from '../services/clock';
 import type { TakeOver } from '../services/connection/owner';
 import type { StoreAccess } from './environment';
 
-// An error that has been quiet this long is news again.
+// The same error is shown again only after this long without it.
 const REPEAT_ERROR_MS = 10_000;
-// One toast replaces another, so what is said within this time is said together.
+// One toast replaces another, so sentences within this time share a toast.
 const TOGETHER_MS = 1000;
 
 const SENTENCES = {
@@ -73,7 +73,7 @@ export class BoardNotices {
     ]);
   }
 
-  /** Says why those pins have changed without a gesture, where that is news. */
+  /** Says why those pins have changed without a gesture, unless it has said so already. */
   tellReasons(reasons: [PinConfig, Reason | null][]): void {
     const news = reasons.filter(([{ pinKey }, reason]) => reason !== this.reasonsTold.get(pinKey));
     for (const [{ pinKey }, reason] of news) this.reasonsTold.set(pinKey, reason);

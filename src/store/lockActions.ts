@@ -15,13 +15,13 @@ export const lockBoard =
   (boardId: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { board, persistence }) => {
     const phase = selectPhase(getState(), boardId);
-    // Only then is the old key known to be of no use.
+    // The old key may be replaced only once the board is known to be unlocked.
     if (phase.name !== 'connected' || phase.abilities.isLocked) return;
     const key = newKey();
     dispatch(lockEdited({ boardId, key, nextLockStep: 'ask' }));
     // A key that a crash could still lose would lock its owner out.
     const isSaved = await persistence.save();
-    // A second tap has made another.
+    // A second tap has replaced the key meanwhile.
     if (getState().boards[boardId]?.key !== key) return;
     if (!isSaved) dispatch(failure('The board was left unlocked, since its key could not be saved.'));
     else if (!(await board.changeLock(boardId, { kind: 'lock', key }))) dispatch(unconfirmed('locked'));

@@ -57,7 +57,7 @@ export class ScanControl {
 
   setFindsAll(findsAll: boolean): void {
     this.store.dispatch(findsAllChanged(findsAll));
-    // The rows of a wider scan hold those of a narrower one.
+    // Narrowing needs no new scan, since the wider one's results include the serial modules.
     if (findsAll) this.start(false);
   }
 

@@ -30,7 +30,7 @@ import type { BoardOwner } from './owner';
 // Readings change all the time, and each save wears the phone's storage.
 const REMEMBER_EVERY_MS = 120_000;
 
-/** Never the epoch that the board already has, or a restart could not be told from none. */
+/** A random epoch to offer. It differs from the last one, or the board would seem to have restarted. */
 function epochOtherThan(last: number | null): number {
   const epoch = 1000 + Math.floor(8999 * Math.random());
   return epoch === last ? epoch + 1 : epoch;
@@ -44,7 +44,7 @@ export class Connection {
   private stopHandshake: Cancel = () => {};
   private stopListening: Cancel = () => {};
   private hasLinked = false;
-  /** Kept until an opening succeeds, so that a board which took it is still known as fresh. */
+  /** Reused until an opening succeeds, so that a restart is still noticed if an earlier attempt was cut short. */
   private epochOffer: number;
   private pending: { change: LockChange; end(isDone: boolean): void } | null = null;
   private readonly deadline: Alarm;
@@ -78,7 +78,7 @@ export class Connection {
   setPresence(presence: Presence): void {
     const [wasAway, isAway] = [this.presence === 'background', presence === 'background'];
     this.presence = presence;
-    // Time under a prompt or away counts toward no limit, and no output is restored meanwhile.
+    // Timeouts and the handshake run only while the app is active, so a prompt fails nothing and restores nothing.
     this.restartWaiting();
     if (presence !== 'active') this.link?.releaseHolds();
     if (isAway === wasAway) return;
@@ -107,7 +107,7 @@ export class Connection {
     if (this.phase.name === 'connected') this.link?.refreshConfig();
   }
 
-  /** True once the board has shown it done. It is given up with the link, and never carried out later. */
+  /** True once the board has confirmed the change. If the link ends first, the change is never sent again. */
   async changeLock(change: LockChange): Promise<boolean> {
     if (this.phase.name !== 'connected' || this.presence === 'background') return false;
     return new Promise((end) => {
@@ -157,7 +157,7 @@ export class Connection {
     if (phase.name !== 'noSketch' && this.phase === phase) this.startWaiting();
   }
 
-  /** For whatever ends the present phase: the module, the sketch's answer, or the next retry. */
+  /** Waits for whatever ends the present phase: the module, the sketch's answer, or the next retry. */
   private startWaiting(): void {
     const { phase, deadline } = this;
     if (this.presence !== 'active') return;

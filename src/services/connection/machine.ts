@@ -10,7 +10,7 @@ const MOST_OPENINGS = 4;
 
 export type Problem = ConnectProblem | 'linkLost' | 'anotherBoards' | 'locked';
 
-/** iOS tells a prompt over the app from leaving it. Android reports both as the background. */
+/** `covered` is a system prompt over the app, on iOS. Android reports that as `background`. */
 export type Presence = 'active' | 'covered' | 'background';
 
 /** What has come from a board that does not finish the handshake. */
@@ -19,7 +19,7 @@ export type Heard = 'nothing' | 'garbage' | 'text' | 'strangeSketch';
 /** The user must choose whose set-up the board gets. Until then nothing is sent. */
 export interface SetupQuestion extends Pick<Findings, 'identity' | 'epoch'> {
   isLocked: boolean;
-  /** The first two are not the board that the profile knows. */
+  /** `blankBoard` and `otherBoard`: this is not the board that the profile knows. */
   about: 'blankBoard' | 'otherBoard' | 'paste';
   /** The board's own set-ups, where they differ from the pasted ones. */
   conflicts: Record<string, number>;
@@ -29,7 +29,7 @@ export interface SetupQuestion extends Pick<Findings, 'identity' | 'epoch'> {
 export type Phase =
   | { name: 'idle'; problem: Problem | null }
   | { name: 'connecting'; retry: number; problem: Problem | null; isFound?: true }
-  /** `openings` counts those that the board has cut short. `isFresh` says that it has restarted. */
+  /** `openings` counts the openings that this attempt has had to start over. `isFresh`: the board has restarted. */
   | { name: 'greeting'; retry: number; openings: number; isFresh: boolean }
   /** The session is being opened, and the board's identity and pins are read. */
   | { name: 'opening'; retry: number; openings: number; isFresh: boolean; abilities: Abilities }
@@ -41,7 +41,7 @@ export type Phase =
   | { name: 'waiting'; retry: number; problem: Problem }
   /** Retrying is pointless until the user changes something on the phone. */
   | { name: 'blocked'; problem: RadioProblem }
-  /** Wanted, but the app is in the background. */
+  /** The app is in the background, and connects when it returns. */
   | { name: 'parked' };
 
 export type ConnectionEvent =
@@ -71,7 +71,7 @@ function afterFailure(phase: Phase, problem: Problem, inBackground: boolean): Ph
   if (isRadioProblem(problem)) return { name: 'blocked', problem };
   if (NEEDS_THE_USER.includes(problem) && (isAttempt(phase) || !inBackground))
     return { name: 'idle', problem };
-  // An attempt keeps its count, or each return from a cancelled PIN dialog would raise the next.
+  // An attempt is not parked: that resets its retry count, so a cancelled PIN dialog would come back for ever.
   if (inBackground && !isAttempt(phase)) return { name: 'parked' };
   const retry = (isAttempt(phase) ? phase.retry : 0) + 1;
   return retry > RETRY_DELAYS_MS.length ? { name: 'idle', problem } : { name: 'waiting', retry, problem };

@@ -20,7 +20,7 @@ export const CHANGED: ConnectionEvent = { type: 'changed' };
 
 type Summary = Extract<Answer, { kind: 'summary' }>;
 
-/** Proves the key if the board is locked, and gets the answer to that question. */
+/** Proves the key if the board is locked, and sends `question` for the board's summary. */
 function* logIn(
   { isLocked }: Abilities,
   keys: string[],
@@ -38,7 +38,7 @@ function* logIn(
   }
 }
 
-/** Asks for no pin if the summary shows that the board is as expected. Null if it stops telling. */
+/** Reads the pins' rows, unless the digests match what the phone expects. Null if a reply is not the rows asked for. */
 function* learnPins(
   { profile, pins, states }: SavedBoard,
   { epoch, digests }: Summary,
@@ -96,7 +96,7 @@ export function* learnBoard(
       identity: identity === NO_IDENTITY ? null : identity,
       isIdentityOurs: identity === NO_IDENTITY || identity === ownIdentity,
       epoch: summary.epoch,
-      // Unlike the greeting's flag, this outlasts a lost reply.
+      // The board took our epoch, so it had none. Unlike the greeting's flag, this survives a lost reply.
       isFresh: summary.epoch === epoch,
       isHeldOff: summary.isHeldOff,
     } satisfies Partial<Findings>);

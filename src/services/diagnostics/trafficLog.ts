@@ -9,7 +9,7 @@ const LONGEST_LINE = 60;
 const POLL_OR_HEARTBEAT = /^([RN],|B$)/;
 const THEIR_REPLY = /^[ADUBY],[!-~]+$/;
 const NEVER_BARE = /^[ABCDJKSTUVXYZ](,|$)/;
-// Also as an echo, cut or damaged. A challenge has 16 digits.
+// Matches a key even if it is echoed, cut or damaged. A challenge has only 16 digits, and so stays visible.
 const KEY = /(?<=L,)[0-9A-F].*|[0-9A-F]{17,}/;
 
 export interface LoggedLine {
@@ -27,12 +27,12 @@ const ring = () => new Denque<LoggedLine>([], { capacity: LINES_EACH_WAY });
 // Two rings, or a few seconds of polls would push out everything worth reading.
 const oneWay = () => ({ notable: ring(), routine: ring(), check: null as string | null, partial: '' });
 
-/** The latest lines in each direction, as they crossed the radio, but for a key. */
+/** The latest lines in each direction, as they crossed the radio, with any key hidden. */
 export class TrafficLog {
   failedChecks = 0;
-  /** Until then every line is news. */
+  /** While this is false, no line counts as routine. */
   isConnected = false;
-  /** Where the checks of a locked board's latest session start. */
+  /** The CRC start value of a locked board's lines, in its latest session. */
   secret: number | undefined;
   private readonly ways = { sent: oneWay(), received: oneWay() };
   private expectsChecks = false;

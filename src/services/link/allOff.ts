@@ -2,8 +2,8 @@ import type { OutputPin } from './pins/outputPin';
 import type { Step } from './session/step';
 
 /**
- * One command in place of every output's own off. The board goes by the off levels that it holds and
- * spares no pin, so this needs every output set up, and none asked for anything else since.
+ * One `Q` in place of a write for each output. The board turns every output off, by the off levels that it holds.
+ * So every output must be set up, and none may have had another request since All off.
  */
 export function allOffStep(outputs: OutputPin[], mayRepeat: boolean): Step | undefined {
   const stoppable = outputs.filter((pin) => pin.hasOff);

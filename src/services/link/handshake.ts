@@ -23,7 +23,7 @@ interface Expectations {
 
 interface HandshakeListener {
   onGreeting(greeting: Greeting): void;
-  /** Three seconds without an OK. The hellos go on in bursts, and it is told again if what is heard changes. */
+  /** Three seconds without an OK. The hellos go on in bursts, and this is called again if what is heard changes. */
   onSilence(heard: Heard): void;
   onNotPaired(): void;
 }

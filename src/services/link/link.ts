@@ -17,7 +17,7 @@ import { dialectFor } from './session/dialect';
 import type { Dialogue } from './session/dialogue';
 import { Session, type Ending } from './session/session';
 
-// A timer that fires this late shows that the app itself has stood still.
+// A timer that fires this late shows that the app itself was frozen.
 const FREEZE_MS = 100;
 
 const FROM_SCRATCH: PinStart = {
@@ -114,7 +114,7 @@ export class Link {
     this.update();
   }
 
-  /** Takes up edits of pins and settings. */
+  /** Applies edits of pins and settings. */
   refreshConfig(): void {
     const { pins, states, settings } = this.parts.owner.saved();
     this.scheduler.pollMs = settings.pollMs;
@@ -156,7 +156,7 @@ export class Link {
     this.update();
   }
 
-  /** Has every pin's last value remembered, with its age. */
+  /** Gives the store every pin's last value, with its age. */
   remember(): void {
     this.inputs.forEach((pin) => pin.rememberReading());
     this.publisher.publish(this.pins, this.session, this.parts.clock.now(), true);
@@ -179,7 +179,7 @@ export class Link {
     this.update();
   }
 
-  /** Ends the board's session, which trips its fail-safes. Returns how long that needs the link. */
+  /** Closes the board's session, which trips its fail-safes. Returns the ms for which the link must stay up. */
   endSession(): number {
     return this.session.suspend();
   }

@@ -10,7 +10,7 @@ interface Published {
 
 const SEEN: PinView['status'][] = ['confirmed', 'sent', 'undriven', 'running'];
 
-// This runs for every pin after every line, so it builds nothing.
+// This runs for every pin after every line, so it allocates nothing.
 function isSubset<Flat extends object>(one: Flat, other: Flat): boolean {
   for (const key in one) if (one[key] !== other[key]) return false;
   return true;
@@ -25,7 +25,7 @@ export class Publisher {
 
   constructor(private readonly owner: LinkOwner) {}
 
-  /** With `isFull`, every memory goes out, to date it. */
+  /** With `isFull`, unchanged memories are published too, to update when each was last seen. */
   publish(
     pins: Pin[],
     board: { isSilent: boolean; isPaused: boolean; lastReplyAt: number },
@@ -38,7 +38,7 @@ export class Publisher {
     for (const pin of pins) {
       const { memory, setup } = pin;
       const before = this.published.get(pin);
-      // The reply that ends a link must not make an old value live again.
+      // Keep the last view, or a reply that ends the link would make a stale value look live.
       let view = isFull && before ? before.view : pin.view(isSilent);
       if (isPaused && view.status === 'silent') view = { ...view, status: 'waiting' };
       const isNewReport = before !== undefined && memory.seen.value !== before.memory.seen.value;

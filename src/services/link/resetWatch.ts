@@ -11,7 +11,7 @@ export class ResetWatch {
     this.endedSoon = aliveAt - restoredAt <= SOON_MS;
   }
 
-  /** Counts a reset, and tells whether it is one too many. */
+  /** Counts a reset. True if the outputs must now be halted. */
   countAndCheckLimit(): boolean {
     this.resetsInARow = this.endedSoon ? this.resetsInARow + 1 : 0;
     this.endedSoon = false;

@@ -6,7 +6,7 @@ import { PollRound } from './pollRound';
 import type { Session } from './session/session';
 import type { Step } from './session/step';
 
-// A Mega's many pins need the larger share to come round within seconds.
+// A double-check reads an output or a pushed input. A Mega needs more of them, to cover its pins within seconds.
 const pollsPerDoubleCheck = (pins: Pin[]) => (pins.length > 30 ? 2 : 6);
 const READS_PER_HEARTBEAT = 4;
 const POLLS_PER_COUNT = 4;

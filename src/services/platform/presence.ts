@@ -6,7 +6,7 @@ const PRESENCES: Partial<Record<AppStateStatus, Presence>> = {
   inactive: 'covered',
 };
 
-/** Not in a component: Android mounts the screens anew at a change of text size, and they would miss the return. */
+/** Not a hook: Android remounts the screens when the text size changes, and they would miss the app's return. */
 export function watchPresence(listener: (presence: Presence) => void): void {
   const tell = (state: AppStateStatus) => listener(PRESENCES[state] ?? 'active');
   AppState.addEventListener('change', tell);

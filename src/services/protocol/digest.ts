@@ -15,6 +15,6 @@ export const digestsOf = (pins: HeldPin[]) => ({
 
 const LAST_PHONE_NUMBER = 4094;
 
-/** By this the board's record tells which phone changed a pin last. */
+/** The number by which the board's record knows which phone changed a pin last. */
 export const phoneNumberOf = (profileId: string) =>
   1 + (digestOf([...new TextEncoder().encode(profileId)]) % LAST_PHONE_NUMBER);

@@ -12,7 +12,7 @@ export interface Secrets {
   proof: string;
   /** Sent only to unlock or clear the board. */
   removalProof: string;
-  /** Where each direction's checks start. */
+  /** The CRC start value for each direction. */
   toBoard: number;
   fromBoard: number;
   pads: Uint8Array;

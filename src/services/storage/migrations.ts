@@ -54,7 +54,7 @@ const QUESTION_FOR_WISH = { lock: 'ask', ask: 'ask', unlock: 'askUnlock' } as co
 export function fromOlderFormat(record: unknown, version: number): unknown {
   const board = formatTwoBoard.parse(version === 1 ? boardFromFormatOne(record) : record);
   const { abilities, key, lockWish } = board.profile;
-  // The board may have carried out a wish without the app hearing so.
+  // The board may have locked or unlocked as asked, without the app hearing of it.
   const isKnown = abilities && (lockWish === null || lockWish === 'ask');
   const lockSeen = !isKnown ? null : !abilities.isLocked ? 'open' : key ? 'locked' : 'keyless';
   return {

@@ -4,18 +4,18 @@ import type { Step } from '../session/step';
 import type { PinContext } from './pin';
 
 const CALM_GAP_MS = 150;
-// A floating pin would otherwise take the wire for a count that means nothing.
+// Otherwise the meaningless count of a floating pin would crowd out other traffic.
 const CHATTER_GAP_MS = 20_000;
 // Finds a pulse that the board counted but had no room to push.
 const SWEEP_MS = 30_000;
 
-/** Keeps one input's tally up with the board's count. */
+/** Keeps one input's tally up to date, by reading the board's count. */
 export class Counter {
   private askedAt = -Infinity;
   private gapMs = CALM_GAP_MS;
   private hasChanged = true;
   private isAsking = false;
-  /** What the board has counted so far is not wanted. */
+  /** The count has been reset, so the board's next answer is only a baseline. */
   private isRestarting = false;
 
   constructor(
@@ -29,7 +29,7 @@ export class Counter {
     return this.askedAt + (this.hasChanged ? this.gapMs : SWEEP_MS);
   }
 
-  /** Asked for even while the pin is hidden. */
+  /** A baseline is read even while the pin is hidden. */
   get needsBaseline(): boolean {
     return this.tally === null || this.isRestarting;
   }

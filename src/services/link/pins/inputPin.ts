@@ -17,7 +17,7 @@ export class InputPin extends Pin {
     this.counter = this.counterFrom(memory.seen.tally);
   }
 
-  /** Otherwise it is polled. */
+  /** The board pushes this pin's changes. Any other input is polled. */
   get isPushed(): boolean {
     return this.setup.mode === 'INPUT' && this.context.dialect.pushesInputs;
   }
@@ -41,7 +41,6 @@ export class InputPin extends Pin {
       : Infinity;
   }
 
-  /** A request for its count, if one is due. */
   nextCount(now: number): Step | undefined {
     return now >= this.countDueAt ? this.counter?.nextStep(this.setup) : undefined;
   }
@@ -61,7 +60,7 @@ export class InputPin extends Pin {
     this.counter?.noteChange();
   }
 
-  /** Readings come too often to be remembered each. */
+  /** Readings come too often to save each one, so the latest is saved only when this is called. */
   rememberReading(): void {
     this.memory = withSeen(this.memory, { value: latestOf(this.state), tally: this.counter?.tally ?? null });
   }
@@ -75,11 +74,11 @@ export class InputPin extends Pin {
   }
 
   protected takeReading({ value }: Reading): void {
-    // A hidden pin that stays calm costs no command.
+    // A hidden pin is muted only at its first push, so one that never changes costs no command.
     if (!this.setup.visible && this.isPushed) this.mute();
     if (value === null || !this.setup.visible) return;
     const isAnalog = this.setup.mode === 'ANALOG';
-    // A stall may have held it for seconds, and a chart would take it for new.
+    // A stall may have delayed this reading by seconds, and a chart would show it as new.
     if (isAnalog && this.context.isSilent()) return;
     if (isAnalog) this.context.owner.tell({ type: 'sample', pinKey: this.setup.pinKey, value });
     if (value !== latestOf(this.state)) this.counter?.noteChange();

@@ -34,7 +34,7 @@ export type OutputEvent =
   /** Null if the pin is not driven. */
   | { type: 'read'; value: number | null; mayFloat: boolean }
   | { type: 'time'; now: number; canRead: boolean }
-  /** The session has ended or is about to, which trips the fail-safes. */
+  /** The session has closed or is about to, which trips the fail-safes. */
   | { type: 'sessionClosed'; isSetUp: boolean }
   | { type: 'abandon'; canRead: boolean };
 
@@ -70,7 +70,7 @@ function start(before: OutputState, how: PinStart, canRead: boolean): OutputStat
   const isOwed =
     kind === 'restore' || kind === 'off' || (!canRead && isAboveAsked(setup, memory, memory.seen.value ?? 0));
   const owed = isOwed ? openValueOf(setup, memory) : kind === 'heldBack' && how.restore ? off : null;
-  // An off goes ahead of the others if the pin is known to be on.
+  // Note the reported value, since an off is sent ahead of other restores if the pin is known to be on.
   if (owed !== null)
     return restore(
       owed === off && value !== undefined ? { ...state, memory: withSeen(memory, { value }) } : state,
@@ -96,12 +96,12 @@ function reasonOnReading({ setup, memory, phase, reason }: OutputState, found: n
 function read(state: OutputState, level: number | null, mayFloat: boolean): OutputState {
   const { setup, memory, phase } = state;
   const { seen } = memory;
-  // A plain level shows that the board holds no pulse's serial.
+  // The board answers with a level, not a pulse report, only if it holds no pulse serial.
   if (phase.name === 'writing') return phase.request.isPulse ? { ...state, lastSerial: 0 } : state;
   if (phase.name === 'settled' && (mayFloat || level === seen.value))
     return phase.isStale ? { ...state, phase: SETTLED } : state;
   const [off, asked] = [offValueOf(setup), openValueOf(setup, memory)];
-  // A level that may float is believed only as an on that the app has asked of a pin it had seen driven.
+  // A basic sketch's pin may float. Trust only an on that was seen or asked for, on a pin that was seen driven.
   const isBelieved =
     !mayFloat || (level !== off && seen.value !== null && [seen.value, asked].includes(level));
   const value = isBelieved ? level : null;
@@ -120,7 +120,7 @@ function read(state: OutputState, level: number | null, mayFloat: boolean): Outp
   )
     return restore(found, asked);
   const next = { ...found, reason: reasonOnReading(state, value) };
-  // Once the tile has said that it was not carried out, no later connection may do so.
+  // Drop a lower value that the tile reports as not carried out, or the next connection would send it.
   if (next.memory.asked?.kind === 'less') next.memory = withAsked(next.memory, null);
   // An output must not float, and a Hold or Pulse pin that is unexpectedly on is turned off.
   const mustStop = value === null || (setup.behaviour !== 'SWITCH' && value !== off);
@@ -199,7 +199,7 @@ export function nextOutput(state: OutputState, event: OutputEvent): OutputState 
     case 'pulse': {
       if (request && !request.isPulse) return state;
       const next = takePulseReport(state, event.report, event.now);
-      // After a stall its time left is out of date, and the link may end before the tile has shown its outcome.
+      // After a stall, read again: the time left is stale, and the link may end before the tile shows the outcome.
       const isNews = next.phase.name === 'pulsing' || next.reason !== state.reason;
       return event.isLate && isNews ? readAgain(state) : next;
     }

@@ -29,7 +29,7 @@ export class OutputPin extends Pin {
   private phase: OutputPhase = { name: 'reading', ifStopped: null };
   private reason: Reason | null = null;
   private lastSerial: number | null = null;
-  /** Oldest first. An off that has been repeated is in it more than once. */
+  /** Unanswered requests, oldest first. A repeated off appears more than once. */
   private readonly inFlight: Request[] = [];
   /** An on has gone out since the last confirmed off. Its reply may be all that was lost. */
   private hasSentOn = false;
@@ -123,7 +123,7 @@ export class OutputPin extends Pin {
 
   ask(value: number): void {
     const { setup, context } = this;
-    // A silent board's Pulse no longer says Running, so its button takes a tap.
+    // While the board is silent the tile does not say Running, so a tap must not be ignored as if it did.
     if (this.phase.name === 'pulsing' && context.isSilent()) this.markUnread();
     const isPossible = canWork(context.abilities, setup) || !isOn(setup, value);
     if (!isPossible || this.isRefused) return;
@@ -139,7 +139,7 @@ export class OutputPin extends Pin {
     if (this.hasOff) this.handle({ type: 'allOff', now: this.context.clock.now() });
   }
 
-  /** For when the app loses the screen, and with it the touch. */
+  /** For when the app is covered or in the background, where the finger's release would not be seen. */
   releaseHold(): void {
     if (this.setup.behaviour === 'HOLD' && mayBeOn(this.setup, this.memory))
       this.ask(levelFor(this.setup, false));
@@ -200,7 +200,7 @@ export class OutputPin extends Pin {
     else this.handle({ type: 'read', value, mayFloat });
   }
 
-  /** A Hold's press waits for nothing, unless it follows another so soon that the two may merge. */
+  /** A Hold's press is sent at once, unless it follows the last write so soon that the presses may merge. */
   private get isFirstPress(): boolean {
     const { clock, intervalMs } = this.context;
     return (

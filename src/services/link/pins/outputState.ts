@@ -19,7 +19,7 @@ export type OutputPhase =
   | { name: 'writing'; request: Request; isLate: boolean }
   /** The board is timing a pulse. Once it should be over, the board is asked. */
   | { name: 'pulsing'; endsAt: number; isOver: boolean }
-  /** Old after a silence, in which the sketch's own code may have changed it. */
+  /** Stale after a silence, during which the sketch's own code may have changed the pin. */
   | { name: 'settled'; isProven: boolean; isStale?: true };
 
 export interface OutputState {
@@ -27,7 +27,7 @@ export interface OutputState {
   memory: PinMemory;
   phase: OutputPhase;
   reason: Reason | null;
-  /** Of the board's latest pulse: 0 if it has none, and null if that must be asked first. */
+  /** The serial of the board's latest pulse: 0 if it has none, and null if it must be read first. */
   lastSerial: number | null;
 }
 
@@ -42,7 +42,7 @@ export const write = (state: OutputState, request: Request): OutputState => ({
 
 export const requestOf = ({ phase }: OutputState) => (phase.name === 'writing' ? phase.request : null);
 
-/** A write that stops something, as opposed to one that restores an off. */
+/** True for an off that the user asked for or that may stop a load. False for restoring a pin that is off already. */
 export function isStopping(state: OutputState): boolean {
   const request = requestOf(state);
   return (

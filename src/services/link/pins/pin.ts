@@ -36,7 +36,7 @@ export abstract class Pin {
   protected isReading = false;
   protected isMuted = false;
   private taken: Taken;
-  /** The code that the board is known to hold, or null. */
+  /** The set-up code that the board is known to hold, or null. */
   private heldCode: number | null;
   private isSettingUp = false;
 
@@ -51,7 +51,7 @@ export abstract class Pin {
     this.taken = needsMode ? 'nothing' : lacksCode ? 'mode' : 'everything';
   }
 
-  /** The app's value is in doubt, so the pin is read ahead of the polls. */
+  /** The app's value may be stale, so the pin is read ahead of the polls. */
   abstract get needsReading(): boolean;
   /** The moments at which time alone changes something. */
   abstract get deadlines(): number[];

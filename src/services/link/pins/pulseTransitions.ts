@@ -42,7 +42,7 @@ export function takePulseReport(
   const outcome = isOldTap ? 'pulseUnknown' : isOwn ? 'pulsed' : 'notCarriedOut';
   const isCutShort =
     msLeft === 0 && state.phase.name === 'pulsing' && now + slackMsOf(setup.pulseMs) < state.phase.endsAt;
-  // A long pulse is read many times, and each new memory is saved.
+  // Keep the same memory object if nothing has changed, or each read of a long pulse would cause a save.
   const isNews = memory.asked !== null || memory.seen.value !== value;
   return {
     ...state,

@@ -10,7 +10,7 @@ export const HEARTBEAT: Command = { verb: 'B' };
 
 export interface Exchange {
   command: Command;
-  /** An off that goes again in a heartbeat's turn. It counts as one, or it would use up the room of a newer off. */
+  /** An off resent in place of a heartbeat. Its bytes count as a heartbeat's, to leave room for a newer off. */
   isRepeat?: boolean;
   /** By then it must have arrived, or the board's session must have ended. */
   expiresAt?: number;
@@ -44,7 +44,7 @@ export class Channel {
   provenAt: number;
   /** When a command last proved to be lost. */
   lostAt = -Infinity;
-  /** Damaged ones too. */
+  /** When the last line came, even a damaged one. */
   private lastLineAt = -Infinity;
   private sentCount = 0;
 

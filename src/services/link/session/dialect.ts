@@ -8,7 +8,7 @@ import { parseReport, type Reading, type Report } from '../../protocol/reports';
 
 export type Answer =
   | Exclude<Report, { kind: 'done' | 'beat' }>
-  /** Not proven if a basic sketch has only answered the read behind it. `options` is null if it keeps none. */
+  /** `isProven` is false if a basic sketch has only answered the read after it. Such a sketch has null `options`. */
   | { kind: 'done'; options: number | null; isProven: boolean }
   | { kind: 'beat'; nextPush: number | null }
   /** The pin has not followed a write, so it may have lost its mode. */
@@ -18,7 +18,7 @@ export type Answer =
 /** What a line means if it answers nothing. */
 export type News =
   | { kind: 'reading'; reading: Reading; pushNumber: number | null }
-  /** Doubtful if it may be about a frame that a reset has cut. */
+  /** `isDoubtful` if the cause may be a command that a reset has cut in two. */
   | { kind: 'error'; text: string; isDoubtful: boolean }
   | { kind: 'boot'; isProof: boolean }
   | { kind: 'otherSketch' };
@@ -50,7 +50,7 @@ const isReading = (report: Report | null): report is Reading => report !== null 
 
 function checkedDialect(): Dialect {
   const frames = new FrameReader();
-  // Of a locked board's latest session.
+  // The secrets of a locked board's latest session.
   let secrets: Secrets | undefined;
   let checkStart: number | undefined;
 
@@ -91,7 +91,7 @@ function checkedDialect(): Dialect {
 }
 
 // M and W get no reply, so a read follows each, and a read is the heartbeat too. The reply to H
-// would not do: it is also the boot line. They take turns, so that a lost one shows.
+// would not do: it is also the boot line. The reads rotate through these pins, so that a lost one shows.
 const SPARE_READS = ['A0', 'A1', 'A2'];
 const PASSED = { kind: 'done', options: null, isProven: false } as const;
 

@@ -28,7 +28,7 @@ export function proofFor(reply: Answer, keys: string[]): { verb: 'F'; key: strin
 export function* reopening(key: string | null): Dialogue<boolean> {
   if (key === null) return (yield* untilAnswered({ verb: 'C' })).kind !== 'closed';
   for (;;) {
-    // A proof clears the restart flag. The heartbeat reads it first, as does any reply that shows its loss.
+    // Read the restart flag first, with a heartbeat: the proof clears it. If that is lost, a later reply has it too.
     const [reply] = yield [{ verb: 'I' }, HEARTBEAT];
     if (!reply || reply.kind === 'lost') continue;
     const proof = proofFor(reply, [key]);

@@ -12,7 +12,7 @@ const SAMPLES = 12;
 const INTERVAL_UNTIL_MEASURED_MS = 200;
 // A packet takes 21 ms at 9600 baud, and a poll with its reply 28.
 const SHORTEST_GAP_MS = 30;
-// Up to here the wire hides whether two packets shared an event, and a wrong guess costs little.
+// At intervals up to this, the serial wire hides whether two packets shared an event. A wrong guess costs little.
 const FAST_INTERVAL_MS = 35;
 const FIRST_PENALTY = 32;
 const LONGEST_PENALTY = 2048;
@@ -27,7 +27,7 @@ export class Pace {
   private readonly samples = new Denque<number>([], { capacity: SAMPLES });
   private carriesPairs: boolean | null = null;
   private repliedAt = -Infinity;
-  /** Replies to go before a pair is risked again, after one that a small buffer may have cut. */
+  /** Replies to wait for before sending two packets in one event again, since a small buffer may drop the second. */
   private penalty = 0;
   private nextPenalty = FIRST_PENALTY;
 
@@ -42,7 +42,7 @@ export class Pace {
   }
 
   answered({ sentAt, heardAt, isSecond }: SentPacket, now: number): void {
-    // Lines arrive only at events. The command left at a later one than it was sent after, and its reply at a third.
+    // Lines arrive only at connection events, and at least two lie between `heardAt` and the reply: one for each way.
     this.samples.push(Math.min(now - sentAt, (now - heardAt) / 2));
     this.intervalMs = Math.min(...this.samples.toArray());
     if (isSecond)

@@ -33,9 +33,9 @@ export interface SessionListener {
 /** Keeps the board's session alive, opens it again once it has closed, and tells when there is room to send. */
 export class Session {
   private phase: 'open' | 'opening' | 'suspended' | 'stopped' = 'opening';
-  /** Until then a locked board keeps reporting its restart. */
+  /** Before the first opening, a locked board's restart flag is still set and shows no new reset. */
   private hasOpened = false;
-  /** One at a time: a second, held up by the radio, would open the way for a late write behind it. */
+  /** One at a time: a second one, delayed by the radio, could reopen the session and let a late write through. */
   private opening: { dialogue: Dialogue<void>; since: number } | null = null;
   private key: string | null = null;
   private readonly channel: Channel;
@@ -116,7 +116,7 @@ export class Session {
     return isCheckDue || (isSpareTurn && this.creditOwed > 0) ? this.heartbeat() : null;
   }
 
-  /** When that may be sent. All but an off wait here rather than in the write queue, where nothing overtakes. */
+  /** When that may be sent. Most commands wait here, since in the write queue an off could not overtake them. */
   turnAt(exchange: Exchange, urgency: Urgency): number {
     const { phase, timing, channel, transport } = this;
     const now = this.clock.now();
@@ -196,7 +196,7 @@ export class Session {
     return this.channel.unanswered.some(({ command }) => command.verb === 'C' || command.verb === 'F');
   }
 
-  /** If it could arrive after its expiry, the link must end first: nothing else empties the phone's queue. */
+  /** When to drop the link so that this command cannot arrive expired. Nothing else empties the phone's queue. */
   private dropTimeOf({ expiresAt = Infinity }: Exchange): number {
     const isInTime = this.dialect.hasSessions && this.clock.now() + this.timing.longestDelayMs <= expiresAt;
     return isInTime ? Infinity : expiresAt - WIRE_MS;
@@ -204,7 +204,8 @@ export class Session {
 
   private get dropAt(): number {
     const { opening, timing, channel } = this;
-    // A closed session obeys nothing. If a packet had kept it open, the next would have brought its reply.
+    // No drop is needed once the session must have closed, since the board then obeys nothing. Two timeouts of
+    // silence show that: had one packet kept it open, the next would have brought its reply.
     const closedBy = !this.dialect.hasSessions
       ? Infinity
       : opening
@@ -216,7 +217,7 @@ export class Session {
     return Math.min(timing.dropAt, (opening?.since ?? Infinity) + timing.openingMs, ...dropTimes);
   }
 
-  /** A heartbeat puts off the fail-safe, and so would keep a pin on whose off has been lost. */
+  /** Repeats an unconfirmed off in place of a heartbeat, which would delay the fail-safe and keep that pin on. */
   private probe(): void {
     const off = this.phase === 'open' ? this.listener.offToRepeat() : undefined;
     off?.begin();
@@ -274,7 +275,7 @@ export class Session {
         return;
       case 'boot':
         if (news.isProof) return this.listener.onEnd('reset');
-        // Its reply tells a restart from a stray OK.
+        // The reply to a heartbeat shows whether this OK was a restart or a stray line.
         if (this.isRunning && this.hasLastCommandLeft) this.send(this.heartbeat());
         return;
       case 'otherSketch':

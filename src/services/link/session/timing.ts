@@ -2,7 +2,7 @@ import { COMMAND_TAGS } from '../../protocol/checks';
 import type { Command } from '../../protocol/commands';
 import { HEARTBEAT, type Channel } from './channel';
 
-/** A press does not wait its turn, or its release would replace it. */
+/** `press` is a Hold's. It is sent without pacing, or its release could replace it before it went. */
 export type Urgency = 'off' | 'press' | 'write' | 'read';
 
 /** The sketch closes its session, and trips its fail-safes, after this long without a good command. */
@@ -14,11 +14,11 @@ const MOST_BYTES = 90;
 const SILENT_PROBE_MS = 500;
 // With more, the board would mistake a new tag for a repeated one.
 const MOST_UNANSWERED = 12;
-// A probe that the board ignores does no harm, and any other may save the link.
+// Early probes may exceed that: one that the board ignores does no harm, and any other may save the link.
 const MOST_WITH_EARLY_PROBES = 20;
-// With no room left, probes are too rare to hold the session open, so a board that floods the radio stops.
+// The gap between probes when buffers are full. The session times out in it, which stops a flood of pushes.
 const LAST_RESORT_MS = 1000;
-// Losses come in bursts.
+// Losses come in bursts, so the radio counts as lossy for this long after one.
 const LOSSY_MS = 5000;
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
@@ -45,7 +45,7 @@ export class Timing {
     return Math.max(5000, 16 * this.intervalMs);
   }
 
-  /** A stalling radio can hand the board each packet ahead just in time to keep its session open. */
+  /** How late a command can still be obeyed: each packet ahead may arrive just in time to keep the session open. */
   get longestDelayMs(): number {
     return (this.channel.unanswered.length + 1) * SESSION_TIMEOUT_MS;
   }
@@ -64,15 +64,15 @@ export class Timing {
   turnAt(command: Command, urgency: Urgency, now: number): number {
     const { channel } = this;
     if (this.isOutOfTags) return Infinity;
-    // Probes are so short that the wire drains them faster than a radio brings them.
+    // Probes take no room from an off: they are so short that the wire drains them faster than a radio brings them.
     if (urgency === 'off') return channel.bytesWith(command, false) <= MOST_BYTES ? now : Infinity;
     if (now >= this.overdueAt || !this.hasRoom(command, WORK_BYTES)) return Infinity;
     if (urgency === 'press') return now;
-    // Work keeps the session alive as well as a heartbeat does, and so gets its turn.
+    // When a heartbeat is due, this command goes instead, since it keeps the session alive just as well.
     return Math.min(channel.pace.turnAt(urgency === 'write', channel.unanswered), this.keepAliveAt);
   }
 
-  /** When a probe must go, to keep the session open or to learn what became of the commands before it. */
+  /** When to send a probe, a heartbeat or a repeated off. It keeps the session open, and its reply shows losses. */
   get probeAt(): number {
     return this.isOutOfTags ? Infinity : Math.min(this.heartbeatAt, this.earlyProbeAt);
   }
@@ -114,7 +114,7 @@ export class Timing {
 
   private get overdueAt(): number {
     const { unanswered, lastReplyAt, pace } = this.channel;
-    // The last round trip too, since the interval is slow to follow a radio that has slowed.
+    // The last round trip counts too, since the measured interval lags when a radio slows down.
     const timeoutMs = Math.max(
       150,
       4 * this.intervalMs,

@@ -4,7 +4,7 @@ import type { ConnectProblem, Traffic, Transport, TransportEvent } from '../type
 import type { Adapter } from './adapter';
 import { DeviceLink } from './deviceLink';
 
-// A stack fails to connect, or finds no services, now and then for no reason of the module's.
+// A Bluetooth stack sometimes gives these for a healthy module, so each gets a second try.
 const TRANSIENT_PROBLEMS: ConnectProblem[] = ['notInRange', 'refused', 'noSerialService'];
 const SECOND_TRY_AFTER_MS = 300;
 

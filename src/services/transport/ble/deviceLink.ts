@@ -23,7 +23,7 @@ export class DeviceLink {
   private readonly peripheral: Peripheral;
   private readonly splitter = new LineSplitter();
   private queue: WriteQueue | null = null;
-  /** The first is in use. The others are given up once a write has been taken. */
+  /** The first is in use. The others are dropped once a write has succeeded. */
   private routes: Route[] = [];
   /** When the discovery or the write that is under way began. */
   private waitingSince = Infinity;

@@ -7,7 +7,7 @@ const SCAN_LIMIT_MS = 30_000;
 const MOST_SCANS = 5;
 const LOOK_MS = 3000;
 
-/** The library's one scan, shared by the user's search and by the look for a saved module. */
+/** The library's one scan, shared by the user's search and the search for a saved module. */
 export class PlxScanner {
   /** Modules that the system has seen since Bluetooth came on. */
   readonly seen = new Set<string>();
@@ -63,7 +63,7 @@ export class PlxScanner {
 
   /**
    * Android cannot reach a module with a random address until a scan has seen it. Calls back once
-   * one has, or has had its chance: most modules need none.
+   * one has, or after `LOOK_MS`, since most modules need no scan.
    */
   lookFor(deviceId: string, onDone: () => void): Cancel {
     const isShared = this.stopCurrent !== null;
