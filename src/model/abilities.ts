@@ -15,7 +15,7 @@ export const has = (abilities: Abilities | null, feature: Feature) =>
   abilities?.features.includes(feature) ?? true;
 
 /** The feature that the sketch needs for that option. Active low needs none, since the app inverts the level. */
-export function featureFor(option: PinSwitch, mode: PinMode): Feature | null {
+function featureFor(option: PinSwitch, mode: PinMode): Feature | null {
   if (option === 'activeLow') return null;
   return mode === 'SERVO' ? 'servoFailSafe' : 'checks';
 }

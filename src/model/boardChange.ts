@@ -1,7 +1,7 @@
 import { allowedModes, defaultPins, PLAIN_INPUT } from './pins';
 import type { BoardProfile, PinConfig } from './types';
 
-export interface BoardChange {
+interface BoardChange {
   pins: PinConfig[];
   /** Pins that the new type lacks. */
   dropped: string[];

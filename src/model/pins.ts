@@ -32,7 +32,7 @@ export const SWITCHES_IN_MODE: Record<PinMode, PinSwitch[]> = {
   ANALOG: [],
 };
 
-export const SWITCHES_OFF: Record<PinSwitch, boolean> = { pullUp: false, activeLow: false, failSafe: false };
+const SWITCHES_OFF: Record<PinSwitch, boolean> = { pullUp: false, activeLow: false, failSafe: false };
 
 export const PLAIN_INPUT = { ...SWITCHES_OFF, mode: 'INPUT', behaviour: 'SWITCH', startUp: 'OFF' } as const;
 

@@ -29,7 +29,7 @@ import type {
 import { chooseSetup, offerSetup, type SetupChoice } from './whoseSetup';
 
 /** A saved board, with what the new connection has learned. */
-export interface TakeOverInput extends SavedBoard {
+interface TakeOverInput extends SavedBoard {
   findings: Findings;
   restoreOnConnect: boolean;
   /** The app was connected until just now. */

@@ -5,7 +5,7 @@ import type { AnalogSample } from '../model/types';
 import { Listeners } from './listeners';
 
 /** The latest readings of one analog pin. */
-export class SampleTrack {
+class SampleTrack {
   private readonly ring = new Denque<TracePoint>([], { capacity: LIMITS.windowSize.max });
   private readonly listeners = new Listeners<void>();
   private isInterrupted = true;

@@ -7,7 +7,7 @@ import { parseReport } from '../protocol/reports';
 import type { Transport } from '../transport/types';
 import { judgeStrayBytes, STRAY_BYTES_KEPT } from './strayBytes';
 
-export interface Greeting {
+interface Greeting {
   board: string;
   abilities: Abilities;
   /** The board has restarted since an app last used it. */

@@ -19,7 +19,7 @@ export function checkLineFor(tag: string, line: string, secret?: number): string
   return tag + crc.toString(16).toUpperCase().padStart(4, '0');
 }
 
-export interface Frame {
+interface Frame {
   line: string;
   /** Null for a bare line. */
   tag: string | null;

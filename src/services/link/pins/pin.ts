@@ -34,7 +34,7 @@ type Taken = 'nothing' | 'mode' | 'everything' | 'refused';
 export abstract class Pin {
   lastWriteAt = -Infinity;
   protected isReading = false;
-  protected isMuted = false;
+  private isMuted = false;
   private taken: Taken;
   /** The set-up code that the board is known to hold, or null. */
   private heldCode: number | null;

@@ -23,7 +23,7 @@ export type News =
   | { kind: 'boot'; isProof: boolean }
   | { kind: 'otherSketch' };
 
-export interface Incoming {
+interface Incoming {
   report: Report | null;
   tag: string | null;
   news: News | null;

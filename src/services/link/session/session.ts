@@ -16,7 +16,7 @@ const PUSH_CREDIT = 4;
 /** The board has restarted, is not as it was at the greeting, or is out of reach. */
 export type Ending = 'reset' | 'changed' | 'dropped';
 
-export interface SessionListener {
+interface SessionListener {
   /** A reading that nobody asked for. */
   onReading(reading: Reading): void;
   onBoardError(text: string): void;
