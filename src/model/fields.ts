@@ -57,6 +57,10 @@ function number({ min, max, unit, typedUnit, isWhole, example }: NumberRule) {
   );
 }
 
+/** The board keeps whole milliseconds, or for a long Pulse whole seconds. */
+export const roundedPulseMs = (ms: number) =>
+  ms > LONGEST_PULSE_IN_MS ? 1000 * Math.round(ms / 1000) : Math.round(ms);
+
 const pulseLength = z
   .string()
   .refine((typed) => !isAmbiguous(typed), 'Thousands, or a fraction? Write it as 3600 or as 3.6.')
@@ -66,7 +70,7 @@ const pulseLength = z
     (ms) => ms >= PULSE_MS.min && ms <= PULSE_MS.max,
     `Out of range: enter ${durationOf(PULSE_MS.min)} to ${durationOf(PULSE_MS.max)}.`,
   )
-  .transform((ms) => (ms > LONGEST_PULSE_IN_MS ? 1000 * Math.round(ms / 1000) : Math.round(ms)));
+  .transform(roundedPulseMs);
 
 export const nameForm = z.object({ name: text('name', LIMITS.name) });
 

@@ -50,6 +50,10 @@ test.each([
   ['damaged', LESSON.replace(/\n.{60}/, '')],
   ['damaged', setupTextOf({ ...lesson, pins: lesson.pins.slice(1) })],
   ['damaged', setupTextOf({ ...lesson, name: 'x'.repeat(2_000_000) })],
+  ...[500.5, 60_500].map((pulseMs) => [
+    'damaged',
+    setupTextOf({ ...lesson, pins: lesson.pins.map((pin) => ({ ...pin, pulseMs })) }),
+  ]),
   ['newer', LESSON.replace('version 1', 'version 2')],
   ['several', LESSON + setupTextOf({ ...lesson, name: 'Lesson 4' })],
   ['tooLong', LESSON + 'я'.repeat(33_000)],

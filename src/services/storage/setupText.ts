@@ -3,7 +3,7 @@ import { base32crockford } from '@scure/base';
 import crc32 from 'crc/calculators/crc32';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
-import { nameForm, pinForm } from '../../model/fields';
+import { nameForm, pinForm, roundedPulseMs } from '../../model/fields';
 import { editedPin } from '../../model/pins';
 import { BOARD_TYPES, type SharedSetup } from '../../model/types';
 import { keyRecord, pinRecord, pinsOfRecords, recordOfPin } from './pinRecords';
@@ -30,6 +30,7 @@ const setupRecord = nameForm.extend({
   pins: z.array(
     pinRecord.extend({
       label: label.optional(),
+      pulseMs: pinRecord.shape.pulseMs.refine((ms) => ms === roundedPulseMs(ms)),
       activeWord: activeWord.default(''),
       idleWord: activeWord.default(''),
     }),
