@@ -46,7 +46,8 @@ export function restorableBy(
   changes: Change[],
   at: number,
 ): (number | null)[] {
-  const asked = requests.open.findLast(({ tappedAt }) => tappedAt < at)?.value ?? null;
+  const asked =
+    requests.open.findLast(({ tappedAt, isGivenUp }) => tappedAt < at && !isGivenUp)?.value ?? null;
   return lastValues(changes, phone.app.boardId).map((last) => {
     if (asked === null || last === null || asked === last) return last;
     return setup.mode === 'SERVO' ? null : isNearerOff(setup, asked, last) ? asked : last;

@@ -8,6 +8,8 @@ export interface Request {
   pulseMs?: number;
   wasSent?: boolean;
   wasCarriedOut?: boolean;
+  /** A restore has replaced it, and the tile has said so. */
+  isGivenUp?: boolean;
 }
 
 interface Write {

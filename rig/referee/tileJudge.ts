@@ -158,6 +158,8 @@ export class TileJudge implements TileBooks {
       this.counts?.accepts(view.tally, now, isClaim(view) ? ageMs : Number.MAX_SAFE_INTEGER) === false
     )
       this.blame('wrongReadings', `counted ${view.tally.count}`);
+    if (view.status === 'restoring' && view.reason === 'unconfirmed')
+      for (const request of this.requests.open) request.isGivenUp = true;
     if (!isClaim(view)) return;
     const tap = this.requests.latest;
     // A tap for the value that the pin has moves nothing, but sets it all the same.
