@@ -30,6 +30,44 @@ test.each([8, 12, 16])('a tap outlasts %i damaged replies in a row, with no drop
   expect([[...phases], referee.wrongReadings, referee.mismatches()]).toEqual([['connected'], [], []]);
 });
 
+test.each([
+  [200, 1],
+  [400, 2],
+])(
+  'no probes queue ahead of an off when the radio then slows to %i×%i',
+  async (intervalMs, packetsPerEvent) => {
+    const link = await afterALoss(await settled(linkToSketch({ build: 'pro8', remembered: { D13: 1 } })));
+    Object.assign(link.module, { intervalMs, packetsPerEvent });
+    await link.run(2500);
+    link.tap('D13', 0);
+    await link.until(() => link.chip.drive('D13') === 'low', 1000);
+  },
+);
+
+test('All off goes out however many commands are unanswered', async () => {
+  const pins = { D4: { mode: 'OUTPUT' } };
+  const link = await afterALoss(await settled(linkToFake({ pins, remembered: { D13: 1 } })));
+  damageReplies(link, Infinity);
+  for (let tap = 0; tap < 30; tap++) {
+    link.tap('D4', 0);
+    await link.run(60);
+  }
+  link.app.allOff();
+  await link.until(() => link.fake.pins.get('D13').driven === 0, 100);
+});
+
+test('a locked board is connected again after 4 s in which only its hellos get through', async () => {
+  const link = await settled(linkToFake({ key: '0123456789ABCDEF0A1B', remembered: { D13: 1 } }));
+  link.module.tamper = (packet, direction) => [
+    direction === 'toBoard' ? packet.replace(/^([a-z])\w{4}/, '$10000') : packet,
+  ];
+  link.tap('D13', 0);
+  await link.run(4000);
+  link.block(null);
+  await link.settle();
+  expect(link.fake.pins.get('D13').driven).toBe(0);
+});
+
 test('a reply is never taken for that of an older command with the same tag', async () => {
   const pins = { D4: { mode: 'OUTPUT' } };
   const link = await afterALoss(await settled(linkToFake({ pins, pollMs: 5000, remembered: { D13: 1 } })));

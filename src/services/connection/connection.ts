@@ -195,7 +195,11 @@ export class Connection {
       wasJustHeard: this.phase.name === 'greeting' && (this.phase.isFresh || this.phase.openings > 0),
     };
     this.stopHandshake = startHandshake(this.transport, this.clock, expected, {
-      onSilence: (heard) => this.handle({ type: 'silence', heard }),
+      onSilence: (heard) => {
+        // This sketch was understood a moment ago, so it is the radio's fault, and worth a retry.
+        const isTransient = this.hasGreeted && heard === 'strangeSketch';
+        this.handle(isTransient ? { type: 'dropped' } : { type: 'silence', heard });
+      },
       onNotPaired: () => this.handle({ type: 'failed', problem: 'notPaired' }),
       onGreeting: ({ board, abilities, fresh }) => {
         this.hasGreeted = true;

@@ -1,5 +1,6 @@
 import type { Abilities } from '../../../model/types';
 import type { Clock } from '../../clock';
+import { COMMAND_TAGS } from '../../protocol/checks';
 import type { Command } from '../../protocol/commands';
 import type { Secrets } from '../../protocol/lock';
 import type { Transport } from '../../transport/types';
@@ -44,6 +45,7 @@ export class Channel {
   provenAt: number;
   /** When a command last proved to be lost. */
   lostAt = -Infinity;
+  sentSinceLastLine = 0;
   /** When the last line came, even a damaged one. */
   private lastLineAt = -Infinity;
   private sentCount = 0;
@@ -78,6 +80,7 @@ export class Channel {
     const isSecond = this.unanswered.length > 0 && now - this.lastSentAt < 0.9 * this.pace.intervalMs;
     this.unanswered.push({ ...exchange, ...outgoing, sentAt: now, heardAt: this.lastHeardAt, isSecond });
     this.lastSentAt = now;
+    this.sentSinceLastLine++;
     if (exchange.command.verb === 'F') this.stats.noteSecrets(exchange.command.secrets);
     this.transport.write(...outgoing.lines);
   }
@@ -86,10 +89,13 @@ export class Channel {
   receive(line: string): News | null {
     const now = this.clock.now();
     this.lastLineAt = now;
+    this.sentSinceLastLine = 0;
     const incoming = this.dialect.decode(line);
     for (const [index, exchange] of this.unanswered.entries()) {
       const answer = exchange.answerIn(incoming);
       if (!answer) continue;
+      // The tags have come round, so this may be the reply to a later command.
+      if (incoming.tag && index + COMMAND_TAGS.length < this.unanswered.length) return null;
       this.lose(index);
       this.unanswered.shift();
       this.lastHeardAt = this.lastReplyAt = now;

@@ -1,4 +1,3 @@
-import { COMMAND_TAGS } from '../../protocol/checks';
 import type { Command } from '../../protocol/commands';
 import { HEARTBEAT, type Channel } from './channel';
 
@@ -15,7 +14,9 @@ const SILENT_PROBE_MS = 500;
 // With more, the board would mistake a new tag for a repeated one.
 const MOST_UNANSWERED = 12;
 // Early probes may exceed that: one that the board ignores does no harm, and any other may save the link.
-const MOST_WITH_EARLY_PROBES = 20;
+const MOST_WITH_EARLY_PROBES = 18;
+// This many commands in a row with no line back, not even a damaged one, look like a stall.
+const STALL_COMMANDS = 3;
 // The gap between probes when buffers are full. The session times out in it, which stops a flood of pushes.
 const LAST_RESORT_MS = 1000;
 // Losses come in bursts, so the radio counts as lossy for this long after one.
@@ -63,7 +64,6 @@ export class Timing {
   /** When that command may go, or Infinity if a reply must come first. */
   turnAt(command: Command, urgency: Urgency, now: number): number {
     const { channel } = this;
-    if (this.isOutOfTags) return Infinity;
     // Probes take no room from an off: they are so short that the wire drains them faster than a radio brings them.
     if (urgency === 'off') return channel.bytesWith(command, false) <= MOST_BYTES ? now : Infinity;
     if (now >= this.overdueAt || !this.hasRoom(command, WORK_BYTES)) return Infinity;
@@ -74,7 +74,7 @@ export class Timing {
 
   /** When to send a probe, a heartbeat or a repeated off. It keeps the session open, and its reply shows losses. */
   get probeAt(): number {
-    return this.isOutOfTags ? Infinity : Math.min(this.heartbeatAt, this.earlyProbeAt);
+    return Math.min(this.heartbeatAt, this.earlyProbeAt);
   }
 
   private get heartbeatAt(): number {
@@ -84,18 +84,14 @@ export class Timing {
     return keepAliveAt < this.silentAt ? keepAliveAt : channel.lastSentAt + SILENT_PROBE_MS;
   }
 
-  /** Only on a radio that loses packets. On one that is merely late, it would lengthen the queue. */
+  /** Only on a radio that loses packets. On one that is late or has stalled, probes would queue ahead of an off. */
   private get earlyProbeAt(): number {
-    const { lastSentAt, lostAt, unanswered } = this.channel;
+    const { lastSentAt, lostAt, unanswered, sentSinceLastLine, pace } = this.channel;
     const mayBeLost = unanswered.length > 0 && lastSentAt < lostAt + LOSSY_MS;
-    return mayBeLost && this.hasRoom(HEARTBEAT, WORK_BYTES, MOST_WITH_EARLY_PROBES)
-      ? lastSentAt + Math.max(90, 3 * this.intervalMs)
-      : Infinity;
-  }
-
-  /** The next command would share its tag with an unanswered one, which would then take its reply. */
-  private get isOutOfTags(): boolean {
-    return this.channel.unanswered.length >= COMMAND_TAGS.length;
+    const mayBeStalled = sentSinceLastLine >= STALL_COMMANDS;
+    if (!mayBeLost || mayBeStalled || !this.hasRoom(HEARTBEAT, WORK_BYTES, MOST_WITH_EARLY_PROBES))
+      return Infinity;
+    return lastSentAt + Math.max(90, 3 * this.intervalMs, 1.5 * pace.lastRoundTripMs);
   }
 
   private hasRoom(command: Command, limitBytes: number, limitCount = MOST_UNANSWERED): boolean {
