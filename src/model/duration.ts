@@ -1,5 +1,6 @@
 // Lengths of time, as people type and read them.
 import { toPlainNumeral } from './numerals';
+import { LONGEST_PULSE_IN_MS } from './pins';
 
 export const MILLISECONDS = 'ms|msecs?|milliseconds?|мс|毫秒';
 
@@ -13,13 +14,23 @@ const UNITS: [names: string, ms: number][] = [
 const LONGEST_TEXT = 60;
 const PART = /(\d+\.?\d*|\.\d+)\s*(\p{L}+)\.?\s*/gu;
 // Nobody means a fraction of a millisecond, so in `1.500 ms` the separator groups thousands.
-const GROUPED_MS = new RegExp(`^([1-9]\\d{0,2})[.\\s'](\\d{3}\\s*(${MILLISECONDS}))$`);
+const GROUPED_MS = new RegExp(`(?<![\\d.])([1-9]\\d{0,2})\\.(?=\\d{3}\\s*(${MILLISECONDS}))`);
+const GROUPING_SPACE = /(\d)[\s'’](?=\d{3}(?!\d))/g;
+const MAYBE_GROUPED = /(?<![\d.])[1-9]\d{0,2}\.\d{3}(?!\d)/;
 
 const tidied = (typed: string) =>
-  toPlainNumeral(typed).normalize('NFKC').toLowerCase().replace(/^\+/, '').replace(GROUPED_MS, '$1$2');
+  toPlainNumeral(typed)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/^\+/, '')
+    .replace(GROUPING_SPACE, '$1')
+    .replace(GROUPED_MS, '$1');
 
-/** As in `3,600 s`, where the mark may be a decimal comma or may group thousands. */
-export const isAmbiguous = (typed: string) => /(^|[^\d.])[1-9]\d{0,2}\.\d\d0(?!\d)/.test(tidied(typed));
+/** As in `3,600 s`, where the mark may group thousands. Only a length that needs all three decimals is a fraction. */
+export function isAmbiguous(typed: string): boolean {
+  const [number] = MAYBE_GROUPED.exec(tidied(typed)) ?? [];
+  return number !== undefined && (number.endsWith('0') || durationIn(typed) > LONGEST_PULSE_IN_MS);
+}
 
 /** In ms, from parts such as `1 h 30 min`. A number alone is seconds. NaN if it is no length of time. */
 export function durationIn(typed: string): number {
