@@ -110,6 +110,27 @@ test('field case 7: notifications that cut lines anywhere give whole readings on
   expect([samples, link.app.views.D2.value]).toEqual([[['A0', 512]], 1]);
 });
 
+test('a servo’s unconfirmed move is not undone', async () => {
+  const link = await connected({ pins: { D9: { mode: 'SERVO' } }, remembered: { D9: 10 } });
+  await link.run(300);
+  link.tap('D9', 90);
+  link.app.setPresence('background');
+  await link.run(50);
+  link.app.setPresence('active');
+  await link.run(3000);
+  expect([writesTo('D9', link.sent), link.fake.pins.get('D9').driven]).toEqual([['W,D9,90'], 90]);
+});
+
+test('a restart is still told after a stall has held up the greeting', async () => {
+  const link = await connected({ remembered: { D13: 1 } });
+  link.fake.reset();
+  await link.run(200);
+  link.module.stall(4000);
+  await link.until(() => link.app.phase.name === 'noSketch');
+  await link.settle();
+  expect(link.app.notices).toEqual(['The board restarted.']);
+});
+
 test('malformed lines, and readings that do not fit their pin, are ignored', async () => {
   const link = await connected({ pollMs: 1e9 });
   await link.run(1000);

@@ -35,7 +35,7 @@ export type Phase =
   | { name: 'opening'; retry: number; openings: number; isFresh: boolean; abilities: Abilities }
   | { name: 'asking'; question: SetupQuestion }
   /** The link stays open and the hellos go on, with pauses. */
-  | { name: 'noSketch'; heard: Heard }
+  | { name: 'noSketch'; heard: Heard; isFresh: boolean }
   | { name: 'wrongBoard'; reported: string }
   | { name: 'connected'; abilities: Abilities }
   | { name: 'waiting'; retry: number; problem: Problem }
@@ -108,7 +108,7 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
       if (phase.openings >= MOST_OPENINGS) return afterFailure(phase, 'linkLost', inBackground);
       return { ...GREETING, retry: phase.retry, openings: phase.openings + 1 };
     case 'silence':
-      return isGreeting(phase) ? { name: 'noSketch', heard: event.heard } : phase;
+      return isGreeting(phase) ? { name: 'noSketch', heard: event.heard, isFresh: phase.isFresh } : phase;
     case 'greeted': {
       if (!isGreeting(phase)) return phase;
       const greeting = phase.name === 'greeting' ? phase : GREETING;
@@ -116,7 +116,7 @@ export function nextPhase(phase: Phase, event: ConnectionEvent, inBackground: bo
         ...greeting,
         name: 'opening',
         abilities: event.abilities,
-        isFresh: greeting.isFresh || event.isFresh,
+        isFresh: phase.isFresh || event.isFresh,
       };
     }
     case 'opened':

@@ -46,11 +46,11 @@ const readAgain = (state: OutputState): OutputState => ({
   phase: { name: 'reading', ifStopped: null },
 });
 
-/** A pin that cannot be read is written instead: its last value, or a lower one that was asked for. */
+/** A PWM pin that cannot be read gets its last value, or a lower one that was asked for. A servo is not moved. */
 function giveUp(state: OutputState, canRead: boolean): OutputState {
   const { setup, memory } = state;
   const { value } = memory.seen;
-  if (canRead || value === null) return readAgain(state);
+  if (canRead || value === null || setup.mode === 'SERVO') return readAgain(state);
   if (isAboveAsked(setup, memory, value)) return restore(state, openValueOf(setup, memory) ?? value);
   return restore({ ...state, reason: 'notCarriedOut' }, value);
 }
