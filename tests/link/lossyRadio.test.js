@@ -32,13 +32,14 @@ test.each([8, 12, 16])('a tap outlasts %i damaged replies in a row, with no drop
 
 test.each([
   [200, 1],
+  [300, 1],
   [400, 2],
 ])(
   'no probes queue ahead of an off when the radio then slows to %i×%i',
   async (intervalMs, packetsPerEvent) => {
     const link = await afterALoss(await settled(linkToSketch({ build: 'pro8', remembered: { D13: 1 } })));
     Object.assign(link.module, { intervalMs, packetsPerEvent });
-    await link.run(2500);
+    await link.run(3500);
     link.tap('D13', 0);
     await link.until(() => link.chip.drive('D13') === 'low', 1000);
   },

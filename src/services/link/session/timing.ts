@@ -86,12 +86,12 @@ export class Timing {
 
   /** Only on a radio that loses packets. On one that is late or has stalled, probes would queue ahead of an off. */
   private get earlyProbeAt(): number {
-    const { lastSentAt, lostAt, unanswered, sentSinceLastLine, pace } = this.channel;
+    const { lastSentAt, lostAt, unanswered, sentSinceLastLine } = this.channel;
     const mayBeLost = unanswered.length > 0 && lastSentAt < lostAt + LOSSY_MS;
     const mayBeStalled = sentSinceLastLine >= STALL_COMMANDS;
     if (!mayBeLost || mayBeStalled || !this.hasRoom(HEARTBEAT, WORK_BYTES, MOST_WITH_EARLY_PROBES))
       return Infinity;
-    return lastSentAt + Math.max(90, 3 * this.intervalMs, 1.5 * pace.lastRoundTripMs);
+    return lastSentAt + Math.max(90, 1.5 * this.roundTripMs);
   }
 
   private hasRoom(command: Command, limitBytes: number, limitCount = MOST_UNANSWERED): boolean {
@@ -102,15 +102,19 @@ export class Timing {
     return this.channel.pace.intervalMs;
   }
 
+  /** The last one counts too, since the measured interval lags when a radio slows down. */
+  private get roundTripMs(): number {
+    return Math.max(2 * this.intervalMs, this.channel.pace.lastRoundTripMs);
+  }
+
   private get keepAliveAt(): number {
     const { lastSentAt, unanswered } = this.channel;
     // On the slowest radios even heartbeats would keep a queue standing, so they leave it time to drain.
-    return lastSentAt + clamp(2 * this.intervalMs, 250, unanswered.length < 3 ? 400 : 650);
+    return lastSentAt + clamp(this.roundTripMs, 250, unanswered.length < 3 ? 400 : 650);
   }
 
   private get overdueAt(): number {
     const { unanswered, lastReplyAt, pace } = this.channel;
-    // The last round trip counts too, since the measured interval lags when a radio slows down.
     const timeoutMs = Math.max(
       150,
       4 * this.intervalMs,
