@@ -36,6 +36,10 @@ function epochOtherThan(last: number | null): number {
   return epoch === last ? epoch + 1 : epoch;
 }
 
+const isUnusableBoard = (event: ConnectionEvent) =>
+  (event.type === 'failed' && event.problem === 'noSerialService') ||
+  (event.type === 'silence' && event.heard === 'strangeSketch');
+
 /** Runs the life cycle of the connection to one board. Once closed it leaves nothing behind. */
 export class Connection {
   private phase: Phase = IDLE;
@@ -64,9 +68,7 @@ export class Connection {
   open(): void {
     this.stopListening = this.transport.onState((event) => {
       if (event.type === 'connected') this.owner.tell({ type: 'module', moduleFamily: event.moduleFamily });
-      // The module had the service a moment ago, so this is the phone's fault, and worth a retry.
-      const isTransient = this.hasGreeted && event.type === 'failed' && event.problem === 'noSerialService';
-      this.handle(isTransient ? { type: 'dropped' } : event);
+      this.handle(event);
     });
     this.handle({ type: 'open' });
   }
@@ -124,7 +126,13 @@ export class Connection {
 
   private handle(event: ConnectionEvent): void {
     const before = this.phase;
-    const phase = nextPhase(before, event, this.presence === 'background');
+    // This board was understood a moment ago, so the phone or the radio is at fault, and a retry may cure it.
+    const isTransient = this.hasGreeted && isUnusableBoard(event);
+    const phase = nextPhase(
+      before,
+      isTransient ? { type: 'dropped' } : event,
+      this.presence === 'background',
+    );
     if (phase === before) return;
     this.phase = phase;
     this.leave(before, phase);
@@ -195,11 +203,7 @@ export class Connection {
       wasJustHeard: this.phase.name === 'greeting' && (this.phase.isFresh || this.phase.openings > 0),
     };
     this.stopHandshake = startHandshake(this.transport, this.clock, expected, {
-      onSilence: (heard) => {
-        // This sketch was understood a moment ago, so it is the radio's fault, and worth a retry.
-        const isTransient = this.hasGreeted && heard === 'strangeSketch';
-        this.handle(isTransient ? { type: 'dropped' } : { type: 'silence', heard });
-      },
+      onSilence: (heard) => this.handle({ type: 'silence', heard }),
       onNotPaired: () => this.handle({ type: 'failed', problem: 'notPaired' }),
       onGreeting: ({ board, abilities, fresh }) => {
         this.hasGreeted = true;
