@@ -1,14 +1,9 @@
 // On a radio that has just lost a packet, the app asks again sooner, since waiting would end in a drop.
 import { Referee } from '../../rig/referee';
-import { linkToFake, linkToSketch, settled } from '../support/link';
+import { afterALoss, linkToFake, linkToSketch, settled } from '../support/link';
 
-async function afterALoss(link) {
-  link.block('toBoard');
-  await link.run(300);
-  link.block(null);
-  await link.run(800);
-  return link;
-}
+// Long enough to lose a heartbeat, where no poll is due.
+const lossy = (link) => afterALoss(link, 300, 800);
 
 /** Spoils the check of that many replies. The lines still arrive, so the radio has not stalled. */
 function damageReplies(link, count) {
@@ -19,7 +14,7 @@ function damageReplies(link, count) {
 }
 
 test.each([8, 12, 16])('a tap outlasts %i damaged replies in a row, with no drop', async (count) => {
-  const link = await afterALoss(await settled(linkToSketch({ build: 'pro8' })));
+  const link = await lossy(await settled(linkToSketch({ build: 'pro8' })));
   const referee = new Referee(link.board, link.app, link.clock);
   const phases = new Set();
   link.app.changes.add(() => phases.add(link.app.phase.name));
@@ -37,7 +32,7 @@ test.each([
 ])(
   'no probes queue ahead of an off when the radio then slows to %i×%i',
   async (intervalMs, packetsPerEvent) => {
-    const link = await afterALoss(await settled(linkToSketch({ build: 'pro8', remembered: { D13: 1 } })));
+    const link = await lossy(await settled(linkToSketch({ build: 'pro8', remembered: { D13: 1 } })));
     Object.assign(link.module, { intervalMs, packetsPerEvent });
     await link.run(3500);
     link.tap('D13', 0);
@@ -47,7 +42,7 @@ test.each([
 
 test('All off goes out however many commands are unanswered', async () => {
   const pins = { D4: { mode: 'OUTPUT' } };
-  const link = await afterALoss(await settled(linkToFake({ pins, remembered: { D13: 1 } })));
+  const link = await lossy(await settled(linkToFake({ pins, remembered: { D13: 1 } })));
   damageReplies(link, Infinity);
   for (let tap = 0; tap < 30; tap++) {
     link.tap('D4', 0);
@@ -71,7 +66,7 @@ test('a locked board is connected again after 4 s in which only its hellos get t
 
 test('a reply is never taken for that of an older command with the same tag', async () => {
   const pins = { D4: { mode: 'OUTPUT' } };
-  const link = await afterALoss(await settled(linkToFake({ pins, pollMs: 5000, remembered: { D13: 1 } })));
+  const link = await lossy(await settled(linkToFake({ pins, pollMs: 5000, remembered: { D13: 1 } })));
   const lies = [];
   link.onShown(({ pinKey, value, status }) => {
     if (status === 'confirmed' && value !== link.fake.pins.get(pinKey).value) lies.push(pinKey);

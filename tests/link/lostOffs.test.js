@@ -1,7 +1,7 @@
 // A heartbeat puts off the fail-safe, so a fail-safe pin's unconfirmed off goes again in its place.
 import { FaultInjector } from '../../rig/faults';
 import { Random } from '../../rig/random';
-import { linkToFake, linkToSketch, settled, writesTo } from '../support/link';
+import { afterALoss, linkToFake, linkToSketch, settled, writesTo } from '../support/link';
 
 const pins = {
   D4: { mode: 'OUTPUT', behaviour: 'HOLD' },
@@ -14,14 +14,6 @@ async function holding(linkTo = linkToFake) {
   const link = await settled(linkTo({ pins, pollMs: 100, remembered: { D13: 1 } }));
   ['D4', 'D5'].forEach((pinKey) => link.tap(pinKey, 1));
   await link.settle();
-  return link;
-}
-
-async function afterALoss(link) {
-  link.block('toBoard');
-  await link.run(60);
-  link.block(null);
-  await link.run(500);
   return link;
 }
 

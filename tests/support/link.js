@@ -87,4 +87,13 @@ export async function settled(link, limitMs) {
   return link;
 }
 
+/** Loses the commands of `lossMs`, and then leaves the link `calmMs` to notice. */
+export async function afterALoss(link, lossMs = 60, calmMs = 500) {
+  link.block('toBoard');
+  await link.run(lossMs);
+  link.block(null);
+  await link.run(calmMs);
+  return link;
+}
+
 export const writesTo = (pinKey, sent) => sent.filter((line) => line.startsWith(`W,${pinKey},`));
